@@ -1,0 +1,5 @@
+export default {
+  transform: { '\\.[jt]s$': '@swc/jest' },
+  roots: ['src'],
+  setupFiles: ['./src/testing/seed.ts'],
+};

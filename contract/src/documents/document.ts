@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { calendarDate, id } from '../api/fields';
+
+export const SEARCH_NOT_READY_MESSAGE = 'Search not ready for this document';
+
+export const documentType = z.enum(['specification', 'plan', 'addendum', 'other']);
+export type DocumentType = z.infer<typeof documentType>;
+
+export const documentTypeLabels: Record<DocumentType, string> = {
+  specification: 'Specification',
+  plan: 'Plan',
+  addendum: 'Addendum',
+  other: 'Other',
+};
+
+export const documentState = z.enum(['queued', 'ready', 'partly_readable', 'failed']);
+export type DocumentState = z.infer<typeof documentState>;
+
+export const projectDocument = z.object({
+  id,
+  projectId: id,
+  type: documentType,
+  title: z.string(),
+  issuedAt: calendarDate,
+  /** Null until the file has been read. */
+  pageCount: z.number().nullable(),
+  /** SHA-256 of the file. Caches key on this, never on a signed URL. */
+  hash: z.string(),
+  sizeBytes: z.number(),
+  indexed: z.boolean(),
+  state: documentState,
+  failure: z.string().nullable(),
+  /** Pages without usable text, such as scans, which search cannot see. */
+  unreadablePages: z.array(z.number()),
+});
+export type ProjectDocument = z.infer<typeof projectDocument>;
+
+/** Box coordinates are in these parts of the page's width and height. */
+export const BOX_SCALE = 10_000;
+
+export const pageWords = z.object({
+  /** Words parted by one space, lines by one newline. */
+  text: z.string(),
+  /** Left, top, right and bottom of each word, from the top left of the page as it is shown. */
+  boxes: z.array(z.number()),
+});
+export type PageWords = z.infer<typeof pageWords>;

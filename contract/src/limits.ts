@@ -1,0 +1,17 @@
+const MB = 1024 * 1024;
+const GB = 1024 * MB;
+
+export const limits = {
+  pdfBytes: GB,
+  pdfPages: 10_000,
+  streamedListBytes: 2 * GB,
+  bufferedListBytes: 100 * MB,
+  unpackedWorkbookBytes: GB,
+  requestBodyBytes: MB,
+  queryCharacters: 500,
+  documentQueryMinCharacters: 2,
+  exactTotal: 1000,
+  failedSignIns: 10,
+  failedSignInMinutes: 15,
+  passwordMinCharacters: 10,
+} as const;

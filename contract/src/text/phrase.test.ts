@@ -1,0 +1,61 @@
+import fc from 'fast-check';
+import { mustMatch, mustNotMatch } from '../testing/spellings';
+import { endsInPartialWord, findPhrase, parsePhrase } from './phrase';
+import { termsOf, tokenize } from './tokens';
+
+const found = (query, text) =>
+  findPhrase(text, parsePhrase(query, { asPrefix: endsInPartialWord(query) })).map(
+    ({ start, end }) => text.slice(start, end),
+  );
+
+test.each(mustMatch)('%j is found in %j', (query, text) => {
+  expect(found(query, text)).toHaveLength(1);
+});
+
+test.each(mustNotMatch)('%j is not found in %j', (query, text) => {
+  expect(found(query, text)).toEqual([]);
+});
+
+test('matches point at the text as it was printed', () => {
+  expect(found('curtain wall', 'A \ufb01xed Curtain-Wall, two curtainwalls.')).toEqual([
+    'Curtain-Wall',
+    'curtainwalls',
+  ]);
+  expect(found('the manufacturer shall', 'the manu-\nfacturer shall')).toEqual([
+    'the manu-\nfacturer shall',
+  ]);
+});
+
+test('a line break without a hyphen joins nothing', () => {
+  expect(found('carpet', 'car\npet')).toEqual([]);
+});
+
+test('punctuation alone matches nothing', () => {
+  expect(found('%_*', '100% of _all_ *')).toEqual([]);
+});
+
+test('any run of whole words finds the text it was cut from', () => {
+  const word = fc.oneof(
+    fc.stringMatching(/^[A-Za-zé]{1,9}$/),
+    fc.stringMatching(/^[0-9]{1,6}$/),
+    fc.constantFrom('curtainwall', 'A-101', '1600UT', "O'Brien", 'U.S.'),
+  );
+  const words = fc.array(word, { maxLength: 4 });
+  fc.assert(
+    fc.property(words, fc.array(word, { minLength: 1, maxLength: 3 }), words, (a, cut, b) => {
+      expect(found(cut.join(' '), [...a, ...cut, ...b].join(' '))).not.toEqual([]);
+    }),
+    { numRuns: 3000 },
+  );
+});
+
+test('whatever the text, terms are short runs of letters and digits', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'binary', maxLength: 200, size: 'max' }), (text) => {
+      for (const term of tokenize(text).flatMap(termsOf)) {
+        expect(term).toMatch(/^[\p{L}\p{N}]{1,120}$/u);
+      }
+    }),
+    { numRuns: 500 },
+  );
+});

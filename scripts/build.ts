@@ -1,0 +1,12 @@
+import { server } from './build/server';
+import { buildIfStale } from './build/step';
+import { web } from './build/web';
+
+/** In order: a step may use the output of those before it. */
+const steps = [server, web];
+
+const last = process.argv[2];
+for (const step of steps) {
+  await buildIfStale(step);
+  if (step.name === last) break;
+}
