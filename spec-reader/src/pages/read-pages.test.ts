@@ -1,0 +1,153 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import fc from 'fast-check';
+import { makePdf, outlines, scan, unicodeText } from '../testing/pdfs';
+import { PdfError } from './pdf-error';
+import { readPages } from './read-pages';
+
+const folder = mkdtempSync(join(tmpdir(), 'read-pages-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+async function read(bytes) {
+  const path = join(folder, randomUUID());
+  writeFileSync(path, await bytes);
+  const pages = [];
+  for await (const page of readPages(path)) pages.push(page);
+  return pages;
+}
+
+const readOne = async (drawing) => (await read(makePdf([drawing])))[0];
+const linesOf = (page) => page.lines.map((line) => line.map((word) => word.text).join(' '));
+const near = (points) => expect.toSatisfy((value) => Math.abs(value - points) < 4);
+const box = (left, top, right, bottom) => ({
+  left: near(left),
+  top: near(top),
+  right: near(right),
+  bottom: near(bottom),
+});
+
+describe('text', () => {
+  test('words keep their lines', async () => {
+    const page = await readOne('SECTION 08 44 13\nGlazed   curtain walls');
+    expect(linesOf(page)).toEqual(['SECTION 08 44 13', 'Glazed curtain walls']);
+  });
+
+  test('a hyphen at the end of a line stays there', async () => {
+    const page = await readOne('one manu-\nfacturer of built-up roofs');
+    expect(linesOf(page)).toEqual(['one manu-', 'facturer of built-up roofs']);
+  });
+
+  test('any script survives, and control characters do not', async () => {
+    const page = await readOne(unicodeText('Häfele Łódź 屋根 𠮷 do\u0007or'));
+    expect(linesOf(page)).toEqual(['Häfele Łódź 屋根 𠮷 door']);
+  });
+
+  test('a long document comes whole and in order', async () => {
+    const texts = Array.from({ length: 120 }, (_, index) => `Page ${index + 1}`);
+    const pages = await read(makePdf(texts));
+    expect(pages.map((page) => [`Page ${page.number}`])).toEqual(pages.map(linesOf));
+    expect(pages).toHaveLength(120);
+  });
+
+  test('typed markups and CAD lettering are read, and hidden comments are not', async () => {
+    const page = await readOne((pdf) => {
+      pdf.textAnnotation(72, 72, 100, 20, 'Use cover board');
+      pdf.note(72, 150, 20, 20, 'A private comment');
+      const T = new String('AutoCAD SHX Text');
+      pdf.rectAnnotation(300, 400, 80, 10, { T });
+      pdf.annotate(300, 300, 80, 10, { Subtype: 'Square', T, Contents: new String('ROOF DRAIN') });
+    });
+    expect(linesOf(page)).toEqual(['Use cover board', 'ROOF DRAIN']);
+    expect(page.lines[1][0]).toMatchObject(box(300, 300, 380, 310));
+  });
+});
+
+describe('boxes', () => {
+  // "Roofing" in 12-point Helvetica is 42 points wide.
+  const roofing = (entries) => (pdf) => {
+    Object.assign(pdf.page.dictionary.data, entries);
+    pdf.text('Roofing', 100, 200);
+  };
+
+  test.each([
+    [0, 612, box(100, 200, 142, 212)],
+    [90, 792, box(580, 100, 592, 142)],
+    [180, 612, box(470, 580, 512, 592)],
+    [270, 792, box(200, 470, 212, 512)],
+  ])('follow a page turned by %i degrees', async (Rotate, width, expected) => {
+    expect(await readOne(roofing({ Rotate }))).toMatchObject({ width, lines: [[expected]] });
+  });
+
+  test('start from the crop box, and words outside it are left out', async () => {
+    const page = await readOne((pdf) => {
+      roofing({ CropBox: [50, 292, 450, 692] })(pdf);
+      pdf.text('Trimmed', 100, 700);
+    });
+    expect(page).toMatchObject({ width: 400, height: 400, lines: [[box(50, 100, 92, 112)]] });
+  });
+
+  test('enclose text that runs up the page', async () => {
+    const page = await readOne((pdf) => roofing({})(pdf.rotate(-90, { origin: [100, 200] })));
+    expect(page.lines).toMatchObject([[{ text: 'Roofing', ...box(100, 158, 112, 200) }]]);
+  });
+});
+
+describe('readability', () => {
+  const stamped = (drawing) => (pdf) => {
+    drawing(pdf);
+    pdf.text('REVIEWED FOR CODE COMPLIANCE\nJob copy, to remain on site', 72, 72);
+  };
+  const recognised = (pdf) => scan(pdf).addContent('3 Tr').text('Addendum 1');
+  const lettered = (pdf) => {
+    outlines(pdf);
+    pdf.text('Flashing at parapet. '.repeat(40));
+  };
+
+  test.each([
+    ['a blank page', true, () => {}],
+    ['a page with only a border', true, (pdf) => pdf.rect(20, 20, 570, 750).stroke()],
+    ['a page of a few words', true, 'This page is left blank'],
+    ['a drawing with its notes as text', true, lettered],
+    ['a scan with recognised text', true, recognised],
+    ['a scan', false, scan],
+    ['a scan with a stamp', false, stamped(scan)],
+    ['outlined lettering', false, outlines],
+    ['outlined lettering with a stamp', false, stamped(outlines)],
+    ['glyphs that stand for no letters', false, unicodeText('\ue001\ue002\ue003 \ue004\ue005 1')],
+  ])('%s: readable is %s', async (_, readable, drawing) => {
+    expect(await readOne(drawing)).toMatchObject({ readable });
+  });
+});
+
+describe('bad files', () => {
+  test.each([
+    ['an empty file', 'empty', () => ''],
+    ['a web page', 'corrupt', () => '<html>Sign in to download</html>'],
+    ['a cut-off download', 'corrupt', async () => (await makePdf(['Roof'])).subarray(0, 200)],
+    ['a PDF without pages', 'corrupt', () => makePdf([])],
+    ['a PDF with a password', 'encrypted', () => makePdf(['Roof'], { userPassword: 'secret' })],
+    ['10,001 pages', 'too_many_pages', () => makePdf(Array(10_001).fill(() => {}))],
+  ])('%s is refused as %s', async (_, code, make) => {
+    await expect(read(make())).rejects.toMatchObject({ name: 'PdfError', code });
+  });
+
+  test('a PDF with only an owner password is read', async () => {
+    const options = { ownerPassword: 'secret', permissions: { copying: false }, pdfVersion: '1.7' };
+    expect((await read(makePdf(['Roof'], options))).map(linesOf)).toEqual([['Roof']]);
+  });
+
+  test('whatever the damage, a file is read or refused, and the next one reads', async () => {
+    const sound = await makePdf(['Roof hatch', 'Curtain wall'], { compress: false });
+    const damage = fc.array(fc.tuple(fc.nat(sound.length - 1), fc.nat(255)), { maxLength: 30 });
+    await fc.assert(
+      fc.asyncProperty(damage, async (changes) => {
+        const bytes = Buffer.from(sound);
+        for (const [position, value] of changes) bytes[position] = value;
+        await read(bytes).catch((error) => expect(error).toBeInstanceOf(PdfError));
+        expect((await read(sound)).map(linesOf)).toEqual([['Roof hatch'], ['Curtain wall']]);
+      }),
+    );
+  });
+});
