@@ -1,0 +1,61 @@
+import type { RouteReply } from '@leads/contract/api/route';
+import type { CompanyProfile, ProjectDetail } from '@leads/contract/catalogue/records';
+import { catalogueRoutes } from '@leads/contract/catalogue/routes';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { byCursor, itemsOf } from './paging';
+import { savedOnDevice } from './query-cache';
+import { useApi } from './session';
+
+export type CompanyProject = RouteReply<typeof catalogueRoutes.companyProjects>['items'][number];
+export type ContactDetail = RouteReply<typeof catalogueRoutes.contact>;
+
+export function useProject(id: string): UseQueryResult<ProjectDetail> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['projects', id],
+    queryFn: ({ signal }) => api.call(catalogueRoutes.project, { params: { id }, signal }),
+    ...savedOnDevice,
+  });
+}
+
+export function useCompany(id: string): UseQueryResult<CompanyProfile> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['companies', id],
+    queryFn: ({ signal }) => api.call(catalogueRoutes.company, { params: { id }, signal }),
+    ...savedOnDevice,
+  });
+}
+
+export function useCompanyProjects(
+  id: string,
+  state: 'active' | 'past',
+): UseInfiniteQueryResult<CompanyProject[]> {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: ['companies', id, 'projects', state],
+    queryFn: ({ pageParam, signal }) =>
+      api.call(catalogueRoutes.companyProjects, {
+        params: { id },
+        query: { state, cursor: pageParam ?? undefined },
+        signal,
+      }),
+    ...byCursor,
+    select: itemsOf<CompanyProject>,
+    ...savedOnDevice,
+  });
+}
+
+export function useContact(id: string): UseQueryResult<ContactDetail> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['contacts', id],
+    queryFn: ({ signal }) => api.call(catalogueRoutes.contact, { params: { id }, signal }),
+    ...savedOnDevice,
+  });
+}

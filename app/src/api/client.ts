@@ -1,0 +1,64 @@
+import type { Route, RouteReply } from '@leads/contract/api/route';
+import { cancellable } from './cancellation';
+import { ApiError, hasCode } from './errors';
+import { send, type CallOptions } from './transport';
+
+export interface Api {
+  /** `api.call(searchRoutes.search, { body, signal })`. Rejects with an `ApiError`. */
+  call<R extends Route>(route: R, options: CallOptions<R>): Promise<RouteReply<R>>;
+  /** Gets a new access token, and with it the account as it stands now. */
+  renew(): Promise<string>;
+}
+
+interface ApiOptions {
+  accessToken?: string;
+  fetchAccessToken(): Promise<string>;
+  onFailure(error: ApiError): void;
+  /** Cancels every request, so that none is answered after its user has gone. */
+  closed: AbortSignal;
+}
+
+export function createApi({ accessToken, fetchAccessToken, onFailure, closed }: ApiOptions): Api {
+  let token = accessToken;
+  let renewal: Promise<string> | undefined;
+
+  function renew(): Promise<string> {
+    renewal ??= fetchAccessToken()
+      .then((fresh) => (token = fresh))
+      .finally(() => (renewal = undefined));
+    return renewal;
+  }
+
+  async function sendSignedIn<R extends Route>(
+    route: R,
+    options: CallOptions<R>,
+  ): Promise<RouteReply<R>> {
+    const used = token ?? (await renew());
+    try {
+      return await send(route, options, used);
+    } catch (error) {
+      if (!hasCode(error, 'unauthenticated')) throw error;
+      // A slow refusal can arrive after another request has already renewed the token.
+      return send(route, options, token && token !== used ? token : await renew());
+    }
+  }
+
+  async function reported<T>(work: Promise<T>): Promise<T> {
+    try {
+      return await work;
+    } catch (error) {
+      if (error instanceof ApiError && !closed.aborted) onFailure(error);
+      throw error;
+    }
+  }
+
+  return {
+    call: (route, options) =>
+      reported(
+        cancellable([closed, options.signal], (signal) =>
+          sendSignedIn(route, { ...options, signal }),
+        ),
+      ),
+    renew: () => reported(renew()),
+  };
+}

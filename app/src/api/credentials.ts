@@ -1,0 +1,52 @@
+import { accountRoutes, type Grant } from '@leads/contract/accounts/routes';
+import { vault, type Credential } from '../platform/vault';
+import { ApiError, localError } from './errors';
+import { send } from './transport';
+
+/** The life of this device's refresh token. */
+export interface Credentials {
+  keep(grant: Grant): Promise<void>;
+  refresh(signal: AbortSignal): Promise<Grant>;
+  /** Ends the sign-in on the server. Should that fail, the token stays for a later try. */
+  revoke(signal: AbortSignal): Promise<void>;
+}
+
+export function createCredentials(): Credentials {
+  /** A token that the vault would not take. The one that it holds is then spent. */
+  let unsaved: Credential | undefined;
+
+  async function read(): Promise<Credential | null> {
+    try {
+      return unsaved ?? (await vault.read());
+    } catch {
+      throw localError('vault_locked');
+    }
+  }
+
+  async function keep({ refreshToken }: Grant): Promise<void> {
+    try {
+      await vault.write({ refreshToken });
+      unsaved = undefined;
+    } catch {
+      unsaved = { refreshToken };
+    }
+  }
+
+  return {
+    keep,
+    async refresh(signal) {
+      const body = await read();
+      if (!body) throw new ApiError('unauthenticated', 'Please sign in.');
+      const grant = await send(accountRoutes.refresh, { body, signal });
+      await keep(grant);
+      return grant;
+    },
+    async revoke(signal) {
+      const body = await read();
+      if (!body) return;
+      await send(accountRoutes.signOut, { body, signal });
+      unsaved = undefined;
+      await vault.clear();
+    },
+  };
+}

@@ -1,0 +1,207 @@
+import type { Account } from '@leads/contract/accounts/account';
+import { accountRoutes, type Grant } from '@leads/contract/accounts/routes';
+import type { QueryClient } from '@tanstack/react-query';
+import { accountSlot } from '../platform/account-slot';
+import { vault } from '../platform/vault';
+import { createApi, type Api } from './client';
+import { createCredentials } from './credentials';
+import { hasCode, localError, type ApiError } from './errors';
+import { createQueryClient, restoreQueries, SAVED_FOR_MS } from './query-cache';
+import { recallAccount, rememberAccount } from './remembered-account';
+import { send } from './transport';
+import { wipeSavedContent } from './wipe';
+
+export type SessionState =
+  | { status: 'starting'; user?: undefined }
+  | { status: 'signedOut'; user?: undefined; expired?: boolean }
+  | { status: 'signedIn' | 'lapsed'; user: Account };
+
+/** Every change of user or status brings a new client and cache, and closes the ones before. */
+export interface Session {
+  state: SessionState;
+  api: Api;
+  queryClient: QueryClient;
+}
+
+export interface SessionActions {
+  signIn(form: { email: string; password: string }): Promise<void>;
+  acceptInvitation(form: { token: string; password: string }): Promise<void>;
+  signOut(): Promise<void>;
+}
+
+export interface SessionStore {
+  actions: SessionActions;
+  current(): Session;
+  subscribe(listener: () => void): () => void;
+  /** Shows whoever the device remembers, and then asks the server about them. */
+  launch(): Promise<void>;
+  /** Follows a sign-in or sign-out made in another tab. */
+  recall(): Promise<void>;
+  /** For when the app returns to the foreground or the network comes back. */
+  resume(): Promise<void>;
+  close(): void;
+}
+
+export type Notify = (message: string, retry?: () => void) => void;
+
+function stateOf(user: Account | undefined): SessionState {
+  if (!user) return { status: 'signedOut' };
+  return { status: user.subscriptionStatus === 'active' ? 'signedIn' : 'lapsed', user };
+}
+
+export function createSessionStore(notify: Notify): SessionStore {
+  const credentials = createCredentials();
+  const listeners = new Set<() => void>();
+  let lifetime = new AbortController();
+  let revocation = new AbortController();
+  /** Ahead of `session.state` while a reader's saved content is being restored. */
+  let latest: SessionState = { status: 'starting' };
+  let session = open(latest);
+
+  function publish(next: Session): void {
+    session = next;
+    for (const listener of listeners) listener();
+  }
+
+  function open(state: SessionState, accessToken?: string): Session {
+    const closed = lifetime.signal;
+    const queryClient = createQueryClient();
+    closed.addEventListener('abort', () => queryClient.clear());
+
+    async function fetchAccessToken(): Promise<string> {
+      if (!state.user) throw localError('cancelled');
+      const grant = await credentials.refresh(closed);
+      if (closed.aborted) throw localError('cancelled');
+      // Another tab may have put another user's cookie in place. That closes this session, and
+      // with it every request that waits for this token.
+      await admit(grant.user, grant.accessToken);
+      return grant.accessToken;
+    }
+
+    return {
+      state,
+      queryClient,
+      api: createApi({ accessToken, fetchAccessToken, onFailure, closed }),
+    };
+  }
+
+  function close(): void {
+    lifetime.abort();
+    revocation.abort();
+    lifetime = new AbortController();
+    revocation = new AbortController();
+  }
+
+  async function enter(state: SessionState, accessToken?: string): Promise<void> {
+    const previous = latest;
+    latest = state;
+    if (state.status === previous.status && state.user?.id === previous.user?.id) {
+      if (session.state === previous) publish({ ...session, state });
+      return;
+    }
+
+    close();
+    const closed = lifetime.signal;
+    const next = open(state, accessToken);
+    const readerId = state.status === 'signedIn' ? state.user.id : undefined;
+    if (readerId) {
+      if (previous.status === 'signedIn') publish(open({ status: 'starting' }));
+      await restoreQueries(next.queryClient, readerId, closed);
+      if (closed.aborted) return;
+    }
+    publish({ ...next, state: latest });
+    await wipeSavedContent(readerId);
+  }
+
+  async function admit(user: Account, accessToken?: string): Promise<void> {
+    await Promise.all([rememberAccount(user), enter(stateOf(user), accessToken)]);
+  }
+
+  async function leave({ expired }: { expired: boolean }): Promise<void> {
+    await Promise.allSettled([accountSlot.clear(), enter({ status: 'signedOut', expired })]);
+    void revoke();
+  }
+
+  async function revoke(): Promise<void> {
+    if (latest.user) return;
+    await credentials.revoke(revocation.signal).catch(() => undefined);
+  }
+
+  async function signInWith(request: () => Promise<Grant>): Promise<void> {
+    // A late answer to the last user's sign-out would clear the new cookie.
+    revocation.abort();
+    const grant = await request();
+    // Whoever was signed in must not refresh with the new token, nor overwrite it.
+    await enter({ status: 'signedOut' });
+    revocation.abort();
+    await credentials.keep(grant);
+    await admit(grant.user, grant.accessToken);
+  }
+
+  function onFailure({ code, message }: ApiError): void {
+    const { user } = latest;
+    if (code === 'unauthenticated') void leave({ expired: true });
+    if (code === 'subscription_lapsed' && user) {
+      void admit({ ...user, subscriptionStatus: 'lapsed' });
+    }
+    if (code === 'forbidden') notify(message);
+    if (code === 'timeout') notify(message, retry);
+  }
+
+  function retry(): void {
+    void session.queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+    void checkAccount();
+  }
+
+  async function checkAccount(): Promise<void> {
+    if (!latest.user) return revoke();
+    try {
+      await session.api.renew();
+    } catch (error) {
+      if (hasCode(error, 'unreachable', 'vault_locked')) notify(error.message, retry);
+    }
+  }
+
+  async function contentHasExpired(): Promise<boolean> {
+    const remembered = await recallAccount();
+    return !!remembered && Date.now() - remembered.checkedAt > SAVED_FOR_MS;
+  }
+
+  async function recall(): Promise<void> {
+    await enter(stateOf((await recallAccount())?.user));
+  }
+
+  const { refreshTokenIn } = vault;
+  return {
+    actions: {
+      signIn: (form) =>
+        signInWith(() => send(accountRoutes.signIn, { body: { ...form, refreshTokenIn } })),
+      acceptInvitation: (form) =>
+        signInWith(() =>
+          send(accountRoutes.acceptInvitation, { body: { ...form, refreshTokenIn } }),
+        ),
+      signOut: () => leave({ expired: false }),
+    },
+    current: () => session,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    async launch() {
+      if (await contentHasExpired()) await wipeSavedContent();
+      await recall();
+      await checkAccount();
+    },
+    recall,
+    async resume() {
+      const { status } = session.state;
+      if (status === 'starting') return;
+      // A reader's subscription is checked by the refetches that follow.
+      if (status !== 'signedIn') return checkAccount();
+      if (await contentHasExpired()) {
+        await Promise.all([wipeSavedContent(), session.queryClient.resetQueries()]);
+      }
+    },
+    close,
+  };
+}

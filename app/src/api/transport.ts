@@ -1,0 +1,79 @@
+import { errorReply } from '@leads/contract/api/errors';
+import { routePath, type Route, type RouteInput, type RouteReply } from '@leads/contract/api/route';
+import { ofetch } from 'ofetch';
+import { serverAddress } from '../platform/server-address';
+import { cancellable } from './cancellation';
+import { ApiError, hasCode, localError } from './errors';
+
+const TIMEOUT_MS = 10_000;
+const BACKOFF_MS = [500, 1500];
+const GATEWAY_STATUSES = [502, 503, 504];
+
+export type CallOptions<R extends Route> = RouteInput<R> & { signal?: AbortSignal };
+
+interface Request {
+  params?: Record<string, unknown>;
+  query?: Record<string, unknown>;
+  body?: Record<string, unknown>;
+  signal?: AbortSignal;
+}
+
+/** Makes one request, and repeats it while the server is slow or out of reach. */
+export async function send<R extends Route>(
+  route: R,
+  options: CallOptions<R>,
+  accessToken?: string,
+): Promise<RouteReply<R>> {
+  const request = options as Request;
+  const run = (): Promise<RouteReply<R>> =>
+    attempt(route, request, accessToken) as Promise<RouteReply<R>>;
+
+  for (const backoff of BACKOFF_MS) {
+    try {
+      return await run();
+    } catch (error) {
+      if (!hasCode(error, 'timeout', 'unreachable')) throw error;
+    }
+    // Jitter keeps every client from returning at once after an outage.
+    const pause = backoff * (0.75 + Math.random() / 2);
+    await cancellable([request.signal], () => new Promise((wake) => setTimeout(wake, pause)));
+  }
+  return run();
+}
+
+// ofetch's own timeout is off once it has a signal, and its retries reuse the aborted one.
+async function attempt(route: Route, request: Request, accessToken?: string): Promise<unknown> {
+  const deadline = new AbortController();
+  const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
+  const response = await cancellable([request.signal, deadline.signal], (signal) =>
+    ofetch.raw<unknown>(routePath(route, request.params), {
+      baseURL: serverAddress(),
+      method: route.method,
+      query: request.query,
+      body: request.body,
+      headers: accessToken ? { authorization: `Bearer ${accessToken}` } : {},
+      signal,
+      retry: false,
+      ignoreResponseError: true,
+    }),
+  )
+    // ofetch's error is dropped, since it holds the address and the request.
+    .catch(() => {
+      if (request.signal?.aborted) throw localError('cancelled');
+      throw localError(deadline.signal.aborted ? 'timeout' : 'unreachable');
+    })
+    .finally(() => clearTimeout(timer));
+
+  if (!response.ok) throw failure(response.status, response._data);
+  // A hotel's Wi-Fi answers everything with its own sign-in page.
+  if (route.reply && typeof response._data !== 'object') throw localError('unreachable');
+  return response._data;
+}
+
+function failure(status: number, body: unknown): ApiError {
+  if (GATEWAY_STATUSES.includes(status)) return localError('unreachable');
+  const { data } = errorReply.safeParse(body);
+  if (data) return new ApiError(data.code, data.message);
+  if (status === 403) return new ApiError('forbidden', 'The server refused that request.');
+  return localError('unexpected');
+}

@@ -1,0 +1,12 @@
+import { wipeSavedQueries } from './query-cache';
+
+/** Whatever keeps a user's content on the device lists here how to remove it. */
+const wipers: ((exceptUserId?: string) => Promise<void>)[] = [wipeSavedQueries];
+
+/**
+ * Removes the saved content of everyone but the user who may read now. It runs at every launch as
+ * well as at every change of user, so a wipe that failed or was cut short gets finished.
+ */
+export async function wipeSavedContent(exceptUserId?: string): Promise<void> {
+  await Promise.allSettled(wipers.map((wipe) => wipe(exceptUserId)));
+}

@@ -1,0 +1,15 @@
+import NetInfo from '@react-native-community/netinfo';
+import { serverAddress } from './server-address';
+
+export function watchConnectivity(onChange: (online: boolean) => void): () => void {
+  // Left alone, NetInfo probes a third party, and calls a network that has only our server offline.
+  NetInfo.configure({
+    reachabilityUrl: `${serverAddress()}/healthz`,
+    reachabilityMethod: 'GET',
+    reachabilityTest: async ({ status }) => status === 200,
+    useNativeReachability: false,
+  });
+  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+    onChange(isConnected !== false && isInternetReachable !== false),
+  );
+}
