@@ -17,7 +17,7 @@ export const web: Step = {
   output: 'dist/web/index.html',
   async build() {
     run('npx expo export --platform web --output-dir ../dist/web', { cwd: 'app' });
-    for (const file of await glob('dist/web/**/*.{js,css,html,json,ttf}')) {
+    for (const file of await glob('dist/web/**/*.{js,css,html,json,svg}')) {
       writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
     }
   },

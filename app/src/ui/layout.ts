@@ -1,0 +1,11 @@
+import { useWindowDimensions } from 'react-native';
+import { size, space } from './theme';
+
+export function useIsDesktop(): boolean {
+  return useWindowDimensions().width >= size.desktop;
+}
+
+/** The margin at each side of a screen's content. */
+export function useGutter(): number {
+  return useIsDesktop() ? space.xl : space.lg;
+}

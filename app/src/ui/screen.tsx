@@ -1,0 +1,93 @@
+import { useRouter, type Href } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { useDocumentTitle } from './document-title';
+import { useGutter, useIsDesktop } from './layout';
+import { Text } from './text';
+import { size, space, themedStyles } from './theme';
+
+interface ScreenProps {
+  title: string;
+  /** For the browser's tab, where `title` says too little. */
+  documentTitle?: string;
+  /** Shows Back, which leads here when the screen was opened by a link and has no history. */
+  parent?: Href;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** A header, and below it the children, which do their own scrolling (see `Page`). */
+export function Screen({
+  title,
+  documentTitle = title,
+  parent,
+  actions,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
+  const gutter = useGutter();
+  const isDesktop = useIsDesktop();
+  useDocumentTitle(documentTitle);
+  return (
+    <View
+      role="main"
+      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      <View
+        style={[
+          styles.header,
+          { paddingHorizontal: gutter },
+          parent ? styles.ruled : { paddingTop: isDesktop ? space.lg : space.sm },
+        ]}
+      >
+        {parent && <BackButton parent={parent} />}
+        <Text
+          variant={parent ? 'name' : 'display'}
+          level={1}
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+function BackButton({ parent }: { parent: Href }): ReactElement {
+  const router = useRouter();
+  const goBack = (): void => (router.canGoBack() ? router.back() : router.replace(parent));
+  return <IconButton label="Back" icon={ArrowLeft} onPress={goBack} style={useStyles().back} />;
+}
+
+/** A scrolling column with margins, no wider than is comfortable to read. */
+export function Page({ children }: PropsWithChildren): ReactElement {
+  const margins = {
+    paddingHorizontal: useGutter(),
+    paddingBottom: useSafeAreaInsets().bottom + space.xxxl,
+  };
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={[useStyles().page, margins]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  ruled: { borderBottomWidth: 1, borderColor: colors.rule },
+  back: { marginLeft: -space.md },
+  title: { flex: 1 },
+  page: { width: '100%', maxWidth: size.page },
+}));
