@@ -1,9 +1,10 @@
 import { server } from './build/server';
 import { buildIfStale } from './build/step';
+import { viewer } from './build/viewer';
 import { web } from './build/web';
 
 /** In order: a step may use the output of those before it. */
-const steps = [server, web];
+const steps = [server, viewer, web];
 
 const last = process.argv[2];
 for (const step of steps) {

@@ -1,0 +1,2 @@
+import './stream-iterator';
+import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
