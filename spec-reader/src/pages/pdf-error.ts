@@ -4,6 +4,7 @@ const reasons = {
   empty: 'The file is empty',
   corrupt: 'The file is damaged, or is not a PDF',
   encrypted: 'The PDF needs a password to open',
+  too_complex: 'A page is too complex or too damaged to read',
   too_many_pages: `The PDF has more than ${limits.pdfPages.toLocaleString('en-US')} pages`,
 };
 

@@ -14,12 +14,28 @@ export interface Pdfium {
 }
 
 const SCRATCH_BYTES = 32;
+const MAX_MEMORY_BYTES = 1024 ** 3;
+const WASM_PAGE_BYTES = 65_536;
+
+/** A small file can unpack to gigabytes, and a thread's own limits leave WebAssembly out. */
+function capGrowth(memory: WebAssembly.Memory): void {
+  const grow = memory.grow.bind(memory);
+  memory.grow = (pages) => {
+    const bytes = memory.buffer.byteLength + pages * WASM_PAGE_BYTES;
+    if (bytes > MAX_MEMORY_BYTES) throw new RangeError('PDFium is out of memory');
+    return grow(pages);
+  };
+}
 
 export async function loadPdfium(): Promise<Pdfium> {
   const wasm = readFileSync(createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm'));
   // Without its binary, the package fetches one from a CDN.
-  const { pdfium: runtime } = await init({ wasmBinary: new Uint8Array(wasm).buffer });
-  const call = runtime.wasmExports as unknown as Unwrapped;
+  const { pdfium: runtime } = await init({
+    wasmBinary: new Uint8Array(wasm).buffer,
+    printErr: () => undefined,
+  });
+  const call = runtime.wasmExports as unknown as Unwrapped & { memory: WebAssembly.Memory };
+  capGrowth(call.memory);
   call.PDFiumExt_Init();
   return { call, runtime, scratch: runtime.wasmExports.malloc(SCRATCH_BYTES) };
 }

@@ -27,7 +27,7 @@ function readPage(pdfium: Pdfium, document: number, number: number): Page {
   return { number, width: view.width, height: view.height, lines, readable };
 }
 
-function* pagesOf(pdfium: Pdfium, path: string): Generator<Page> {
+function* pagesOf(pdfium: Pdfium, path: string, from: number): Generator<Page> {
   const { call } = pdfium;
   const file = openPdfFile(pdfium, path);
   let document = 0;
@@ -36,17 +36,17 @@ function* pagesOf(pdfium: Pdfium, path: string): Generator<Page> {
     const pageCount = call.FPDF_GetPageCount(document);
     if (pageCount > limits.pdfPages) throw new PdfError('too_many_pages');
     let anyPageOpened = false;
-    for (let number = 1; number <= pageCount; number++) {
+    for (let number = from; number <= pageCount; number++) {
       const page = readPage(pdfium, document, number);
       anyPageOpened ||= page.width > 0;
       yield page;
-      if (number % PAGES_PER_OPENING === 0) {
+      if ((number - from + 1) % PAGES_PER_OPENING === 0) {
         const spent = document;
         document = file.load();
         call.FPDF_CloseDocument(spent);
       }
     }
-    if (!anyPageOpened) throw new PdfError('corrupt');
+    if (from === 1 && !anyPageOpened) throw new PdfError('corrupt');
   } finally {
     call.FPDF_CloseDocument(document);
     file.close();
@@ -54,17 +54,17 @@ function* pagesOf(pdfium: Pdfium, path: string): Generator<Page> {
 }
 
 /**
- * Every page of a PDF in order, one at a time. It blocks its thread while it reads a page.
+ * The pages of a PDF in order, one at a time. It blocks its thread while it reads a page.
  * @throws PdfError when the file is empty, damaged, locked or too long.
  */
-export async function* readPages(path: string): AsyncGenerator<Page> {
+export async function* readPages(path: string, from = 1): AsyncGenerator<Page> {
   const pdfium = await (sharedPdfium ??= loadPdfium());
   try {
-    yield* pagesOf(pdfium, path);
+    yield* pagesOf(pdfium, path, from);
   } catch (error) {
     if (!(error instanceof WebAssembly.RuntimeError)) throw error;
     // After a crash PDFium's memory cannot be trusted with the next file.
     sharedPdfium = undefined;
-    throw new PdfError('corrupt', { cause: error });
+    throw new PdfError('too_complex', { cause: error });
   }
 }
