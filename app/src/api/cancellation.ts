@@ -7,7 +7,7 @@ export async function cancellable<T>(
 ): Promise<T> {
   if (signals.some((signal) => signal?.aborted)) throw localError('cancelled');
 
-  // Hermes has no AbortSignal.any.
+  // AbortSignal.any would shut out Safari before 17.4.
   const own = new AbortController();
   const abort = (): void => own.abort();
   for (const signal of signals) signal?.addEventListener('abort', abort);

@@ -11,9 +11,11 @@ import { recallAccount, rememberAccount } from './remembered-account';
 import { send } from './transport';
 import { wipeSavedContent } from './wipe';
 
+type Ending = 'byChoice' | 'expired';
+
 export type SessionState =
   | { status: 'starting'; user?: undefined }
-  | { status: 'signedOut'; user?: undefined; expired?: boolean }
+  | { status: 'signedOut'; user?: undefined; ended?: Ending }
   | { status: 'signedIn' | 'lapsed'; user: Account };
 
 /** Every change of user or status brings a new client and cache, and closes the ones before. */
@@ -27,6 +29,8 @@ export interface SessionActions {
   signIn(form: { email: string; password: string }): Promise<void>;
   acceptInvitation(form: { token: string; password: string }): Promise<void>;
   signOut(): Promise<void>;
+  /** Reads the subscription again. */
+  checkAccount(): Promise<void>;
 }
 
 export interface SessionStore {
@@ -42,10 +46,9 @@ export interface SessionStore {
   close(): void;
 }
 
-export type Notify = (message: string, retry?: () => void) => void;
+export type Notify = (message: string, action?: { label: string; onPress(): void }) => void;
 
-function stateOf(user: Account | undefined): SessionState {
-  if (!user) return { status: 'signedOut' };
+function stateOf(user: Account): SessionState {
   return { status: user.subscriptionStatus === 'active' ? 'signedIn' : 'lapsed', user };
 }
 
@@ -117,8 +120,8 @@ export function createSessionStore(notify: Notify): SessionStore {
     await Promise.all([rememberAccount(user), enter(stateOf(user), accessToken)]);
   }
 
-  async function leave({ expired }: { expired: boolean }): Promise<void> {
-    await Promise.allSettled([accountSlot.clear(), enter({ status: 'signedOut', expired })]);
+  async function leave(ended: Ending): Promise<void> {
+    await Promise.allSettled([accountSlot.clear(), enter({ status: 'signedOut', ended })]);
     void revoke();
   }
 
@@ -132,7 +135,7 @@ export function createSessionStore(notify: Notify): SessionStore {
     revocation.abort();
     const grant = await request();
     // Whoever was signed in must not refresh with the new token, nor overwrite it.
-    await enter({ status: 'signedOut' });
+    if (latest.user) await enter({ status: 'signedOut' });
     revocation.abort();
     await credentials.keep(grant);
     await admit(grant.user, grant.accessToken);
@@ -140,12 +143,16 @@ export function createSessionStore(notify: Notify): SessionStore {
 
   function onFailure({ code, message }: ApiError): void {
     const { user } = latest;
-    if (code === 'unauthenticated') void leave({ expired: true });
+    if (code === 'unauthenticated') void leave('expired');
     if (code === 'subscription_lapsed' && user) {
       void admit({ ...user, subscriptionStatus: 'lapsed' });
     }
     if (code === 'forbidden') notify(message);
-    if (code === 'timeout') notify(message, retry);
+    if (code === 'timeout') offerRetry(message);
+  }
+
+  function offerRetry(message: string): void {
+    notify(message, { label: 'Retry', onPress: retry });
   }
 
   function retry(): void {
@@ -158,7 +165,7 @@ export function createSessionStore(notify: Notify): SessionStore {
     try {
       await session.api.renew();
     } catch (error) {
-      if (hasCode(error, 'unreachable', 'vault_locked')) notify(error.message, retry);
+      if (hasCode(error, 'unreachable', 'vault_locked')) offerRetry(error.message);
     }
   }
 
@@ -168,7 +175,10 @@ export function createSessionStore(notify: Notify): SessionStore {
   }
 
   async function recall(): Promise<void> {
-    await enter(stateOf((await recallAccount())?.user));
+    const remembered = await recallAccount();
+    if (remembered) return enter(stateOf(remembered.user));
+    if (latest.status === 'starting') return enter({ status: 'signedOut' });
+    if (latest.user) return enter({ status: 'signedOut', ended: 'byChoice' });
   }
 
   const { refreshTokenIn } = vault;
@@ -180,7 +190,8 @@ export function createSessionStore(notify: Notify): SessionStore {
         signInWith(() =>
           send(accountRoutes.acceptInvitation, { body: { ...form, refreshTokenIn } }),
         ),
-      signOut: () => leave({ expired: false }),
+      signOut: () => leave('byChoice'),
+      checkAccount,
     },
     current: () => session,
     subscribe(listener) {

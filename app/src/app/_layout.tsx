@@ -1,11 +1,15 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { SessionProvider } from '../api/session';
 import { LookProvider } from '../ui/look-provider';
+import { showToast } from '../ui/toast';
 
 export default function RootLayout(): ReactElement {
   return (
     <LookProvider>
-      <Stack screenOptions={{ headerShown: false }} />
+      <SessionProvider notify={showToast}>
+        <Stack screenOptions={{ headerShown: false }} />
+      </SessionProvider>
     </LookProvider>
   );
 }

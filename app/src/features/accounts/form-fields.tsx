@@ -1,0 +1,54 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState, type ReactElement } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { IconButton } from '../../ui/button';
+import { TextField, type InputProps } from '../../ui/text-field';
+
+interface Props<Values extends FieldValues> extends InputProps {
+  control: Control<Values>;
+  name: FieldPath<Values>;
+}
+
+export function CredentialField<Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: Props<Values>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <TextField
+      id={name}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={error?.message}
+      autoCapitalize="none"
+      autoCorrect={false}
+      spellCheck={false}
+      {...props}
+    />
+  );
+}
+
+export function PasswordField<Values extends FieldValues>(props: Props<Values>): ReactElement {
+  const [isShown, setIsShown] = useState(false);
+  return (
+    <CredentialField
+      secureTextEntry={!isShown}
+      enterKeyHint="go"
+      trailing={
+        <IconButton
+          label={isShown ? 'Hide password' : 'Show password'}
+          icon={isShown ? EyeOff : Eye}
+          onPress={() => setIsShown(!isShown)}
+        />
+      }
+      {...props}
+    />
+  );
+}
