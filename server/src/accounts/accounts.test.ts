@@ -1,0 +1,154 @@
+import { accountOperatorRoutes } from '@leads/contract/accounts/operator-routes';
+import { accountRoutes } from '@leads/contract/accounts/routes';
+import { decodeJwt } from 'jose';
+import { describe, expect, test } from 'vitest';
+import { createApiClient } from '../cli/api-client';
+import { PASSWORD, useServer } from '../testing/server';
+
+const server = useServer();
+
+const signIn = (email, password = PASSWORD) =>
+  server.stranger.call(accountRoutes.signIn, { body: { email, password } });
+const refresh = (refreshToken) =>
+  server.stranger.call(accountRoutes.refresh, { body: { refreshToken } });
+const me = (accessToken) => createApiClient(server.url, accessToken).call(accountRoutes.me, {});
+const addTeam = (seats) =>
+  server.operator.call(accountOperatorRoutes.addTeam, { body: { name: 'Team', seats } });
+const addUser = (body) => server.operator.call(accountOperatorRoutes.addUser, { body });
+const codeOf = (call) =>
+  call.then(
+    () => 'ok',
+    ({ code }) => code,
+  );
+
+describe('signing in', () => {
+  test('the token names the user, the team and the subscription', async () => {
+    const user = await server.signUp();
+    const { accessToken } = await signIn(` ${user.email.toUpperCase()} `);
+    expect(decodeJwt(accessToken)).toMatchObject({
+      sub: user.id,
+      teamId: user.teamId,
+      subscriptionStatus: 'active',
+    });
+  });
+
+  test('a wrong password and an unknown address get the same answer', async () => {
+    const { email } = await server.signUp();
+    const answer = { code: 'wrong_credentials', message: 'Wrong e-mail or password' };
+    await expect(signIn(email, 'wrong')).rejects.toMatchObject(answer);
+    await expect(signIn('nobody@example.com')).rejects.toMatchObject(answer);
+  });
+
+  test('ten failures, even in parallel, stop that account for fifteen minutes', async () => {
+    const [user, other] = [await server.signUp(), await server.signUp()];
+    const codes = await Promise.all(
+      Array.from({ length: 14 }, () => codeOf(signIn(user.email, 'wrong'))),
+    );
+    expect(codes.filter((code) => code === 'wrong_credentials')).toHaveLength(10);
+    expect(await codeOf(signIn(user.email))).toBe('too_many_attempts');
+    expect(await codeOf(signIn(other.email))).toBe('ok');
+
+    server.clock.advance({ minutes: 15 });
+    expect(await codeOf(signIn(user.email))).toBe('ok');
+  });
+
+  test('an access token expires after fifteen minutes', async () => {
+    const { grant } = await server.signUp();
+    server.clock.advance({ minutes: 14 });
+    expect(await codeOf(me(grant.accessToken))).toBe('ok');
+    server.clock.advance({ minutes: 2 });
+    expect(await codeOf(me(grant.accessToken))).toBe('unauthenticated');
+  });
+
+  test('a browser gets its refresh token only in an HttpOnly cookie', async () => {
+    const { email } = await server.signUp();
+    const post = (path, body, cookie = '') =>
+      fetch(`${server.url}/api/v1/auth/${path}`, {
+        method: 'POST',
+        headers: { 'content-type': 'application/json', cookie },
+        body: JSON.stringify(body),
+      });
+
+    const signedIn = await post('sign-in', { email, password: PASSWORD, refreshTokenIn: 'cookie' });
+    const cookie = signedIn.headers.get('set-cookie');
+    expect(cookie).toMatch(/HttpOnly.*SameSite=Strict/);
+    expect(await signedIn.json()).not.toHaveProperty('refreshToken');
+
+    const refreshed = await post('refresh', {}, cookie.split(';')[0]);
+    expect(Object.keys(await refreshed.json())).toEqual([
+      'accessToken',
+      'expiresInSeconds',
+      'user',
+    ]);
+    expect(refreshed.headers.get('set-cookie')).not.toBe(cookie);
+  });
+});
+
+describe('refresh tokens', () => {
+  test('twenty refreshes at once get one successor, and none is stored in clear', async () => {
+    const { grant } = await server.signUp();
+    const grants = await Promise.all(Array.from({ length: 20 }, () => refresh(grant.refreshToken)));
+    const [successor, ...others] = new Set(grants.map(({ refreshToken }) => refreshToken));
+    expect(others).toEqual([]);
+    expect(successor).not.toBe(grant.refreshToken);
+    expect(await codeOf(refresh(successor))).toBe('ok');
+
+    const stored = await server.db.selectFrom('refreshTokens').selectAll().execute();
+    expect(JSON.stringify(stored)).not.toContain(successor);
+  });
+
+  test("a replay after a minute ends that device's sign-in and no other", async () => {
+    const user = await server.signUp();
+    const otherDevice = await signIn(user.email);
+    const next = await refresh(user.grant.refreshToken);
+    server.clock.advance({ seconds: 61 });
+
+    expect(await codeOf(refresh(user.grant.refreshToken))).toBe('unauthenticated');
+    expect(await codeOf(refresh(next.refreshToken))).toBe('unauthenticated');
+    expect(await codeOf(me(next.accessToken))).toBe('unauthenticated');
+    expect(await codeOf(refresh(otherDevice.refreshToken))).toBe('ok');
+  });
+
+  test('an unused token expires after sixty days', async () => {
+    const { grant } = await server.signUp();
+    server.clock.advance({ days: 61 });
+    expect(await codeOf(refresh(grant.refreshToken))).toBe('unauthenticated');
+  });
+
+  test('signing out ends both tokens at once', async () => {
+    const { accessToken, refreshToken } = (await server.signUp()).grant;
+    await server.stranger.call(accountRoutes.signOut, { body: { refreshToken } });
+    expect(await codeOf(me(accessToken))).toBe('unauthenticated');
+    expect(await codeOf(refresh(refreshToken))).toBe('unauthenticated');
+  });
+});
+
+describe('teams', () => {
+  test('parallel additions never exceed the seats', async () => {
+    const { id: teamId } = await addTeam(2);
+    const codes = await Promise.all(
+      [1, 2, 3, 4, 5].map((n) => codeOf(addUser({ email: `seat${n}@example.com`, teamId }))),
+    );
+    expect(codes.sort()).toEqual([...Array(3).fill('limit_reached'), 'ok', 'ok']);
+  });
+
+  test('an address with an account cannot be added again, in its team or another', async () => {
+    const { email, teamId } = await server.signUp();
+    expect(await codeOf(addUser({ email, teamId }))).toBe('conflict');
+    expect(await codeOf(addUser({ email, teamId: (await addTeam()).id }))).toBe('conflict');
+  });
+
+  test('only the newest invitation link works, and only once', async () => {
+    const user = { email: 'invited@example.com', teamId: (await addTeam(1)).id };
+    const accept = ({ invitationUrl }) =>
+      server.stranger.call(accountRoutes.acceptInvitation, {
+        body: { token: new URL(invitationUrl).searchParams.get('token'), password: PASSWORD },
+      });
+    const [first, second] = [await addUser(user), await addUser(user)];
+
+    expect(await codeOf(accept(first))).toBe('not_found');
+    expect((await accept(second)).user.email).toBe(user.email);
+    expect(await codeOf(accept(second))).toBe('not_found');
+    expect(await codeOf(signIn(user.email))).toBe('ok');
+  });
+});

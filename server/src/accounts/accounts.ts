@@ -1,0 +1,18 @@
+import type { Account } from '@leads/contract/accounts/account';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Db, Tables } from '../database/schema';
+
+export function selectAccounts(db: Db): SelectQueryBuilder<Tables, 'users' | 'teams', Account> {
+  return db
+    .selectFrom('users')
+    .innerJoin('teams', 'teams.id', 'users.teamId')
+    .select(['users.id', 'email', 'displayName', 'teamId', 'isAdmin', 'units'])
+    .select(['teams.name as teamName', 'subscriptionStatus']);
+}
+
+export function findSessionAccount(db: Db, sessionId: string): Promise<Account | undefined> {
+  return selectAccounts(db)
+    .innerJoin('sessions', 'sessions.userId', 'users.id')
+    .where('sessions.id', '=', sessionId)
+    .executeTakeFirst();
+}

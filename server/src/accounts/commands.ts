@@ -1,0 +1,80 @@
+import { text } from 'node:stream/consumers';
+import { subscriptionStatus, type SubscriptionStatus } from '@leads/contract/accounts/account';
+import { accountOperatorRoutes as routes } from '@leads/contract/accounts/operator-routes';
+import { Argument, type Command } from 'commander';
+import { withOperator } from '../cli/operator';
+import { jsonOption, printResult, type OutputOptions } from '../cli/output';
+
+interface UserOptions extends OutputOptions {
+  team: string;
+  name?: string;
+  admin?: boolean;
+  passwordStdin?: boolean;
+}
+
+export function addTeamCommands(program: Command): void {
+  const team = program.command('team').description('manage teams and their subscriptions');
+
+  team
+    .command('add')
+    .description('add a team with an active subscription')
+    .argument('<name>')
+    .option('--seats <count>', 'how many users it may have (default: no limit)', Number)
+    .addOption(jsonOption())
+    .action(async (name: string, options: OutputOptions & { seats?: number }) => {
+      const body = { name, seats: options.seats };
+      const added = await withOperator(({ call }) => call(routes.addTeam, { body }));
+      printResult(options, added, [`Added the team ${name}, with id ${added.id}`]);
+    });
+
+  team
+    .command('list')
+    .description('list the teams')
+    .addOption(jsonOption())
+    .action(async (options: OutputOptions) => {
+      const teams = await withOperator(({ call }) => call(routes.listTeams, {}));
+      const lines = teams.items.map(
+        ({ id, name, subscriptionStatus, members, seats }) =>
+          `${id}  ${subscriptionStatus}  ${members} of ${seats ?? 'unlimited'} seats  ${name}`,
+      );
+      printResult(options, teams, lines.length > 0 ? lines : ['There are no teams yet']);
+    });
+
+  team
+    .command('subscription')
+    .description("renew or lapse a team's subscription")
+    .argument('<team-id>')
+    .addArgument(new Argument('<status>').choices(subscriptionStatus.options))
+    .addOption(jsonOption())
+    .action(async (id: string, status: SubscriptionStatus, options: OutputOptions) => {
+      const input = { params: { id }, body: { status } };
+      await withOperator(({ call }) => call(routes.setSubscription, input));
+      printResult(options, { id, status }, [`The subscription is now ${status}`]);
+    });
+}
+
+export function addUserCommands(program: Command): void {
+  program
+    .command('user')
+    .description('manage users')
+    .command('add')
+    .description('add a user; without a password, print an invitation link')
+    .argument('<email>')
+    .requiredOption('--team <team-id>', 'the team to join')
+    .option('--name <name>', 'the name that teammates see')
+    .option('--admin', 'make them an admin of the team')
+    .option('--password-stdin', 'read the password from standard input')
+    .addOption(jsonOption())
+    .action(async (email: string, options: UserOptions) => {
+      const password = options.passwordStdin
+        ? (await text(process.stdin)).replace(/\r?\n$/, '')
+        : undefined;
+      const { team: teamId, name: displayName, admin: isAdmin } = options;
+      const body = { email, teamId, displayName, isAdmin, password };
+      const added = await withOperator(({ call }) => call(routes.addUser, { body }));
+      printResult(options, added, [
+        `Added ${email}, with id ${added.id}`,
+        ...(added.invitationUrl ? [`They choose a password at ${added.invitationUrl}`] : []),
+      ]);
+    });
+}

@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import type { Grant } from '@leads/contract/accounts/routes';
+import { addDays } from 'date-fns/addDays';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Context } from '../context';
+import type { Db, Tables } from '../database/schema';
+import { randomToken, sha256, sign } from '../secrets';
+import { ACCESS_TOKEN_SECONDS, issueAccessToken, signInNeeded } from './access-tokens';
+import { findSessionAccount } from './accounts';
+
+export const REFRESH_TOKEN_DAYS = 60;
+
+/** A used token that comes back this soon is a retry or a second tab, and later a stolen copy. */
+const REPEAT_GRACE_MS = 60_000;
+
+export type FullGrant = Required<Grant>;
+
+async function storeToken(db: Db, sessionId: string, token: string, now: Date): Promise<void> {
+  await db
+    .insertInto('refreshTokens')
+    .values({ hash: sha256(token), sessionId, expiresAt: addDays(now, REFRESH_TOKEN_DAYS) })
+    .execute();
+}
+
+async function grant(
+  context: Context,
+  sessionId: string,
+  refreshToken: string,
+): Promise<FullGrant> {
+  const account = await findSessionAccount(context.db, sessionId);
+  if (!account) throw signInNeeded();
+  const accessToken = await issueAccessToken(context, { sessionId, account });
+  return { accessToken, expiresInSeconds: ACCESS_TOKEN_SECONDS, refreshToken, user: account };
+}
+
+export async function startSession(context: Context, userId: string): Promise<FullGrant> {
+  const now = context.clock.now();
+  const sessionId = randomUUID();
+  const token = randomToken();
+  await context.transaction(async ({ db }) => {
+    await db.insertInto('sessions').values({ id: sessionId, userId, createdAt: now }).execute();
+    await storeToken(db, sessionId, token, now);
+  });
+  return grant(context, sessionId, token);
+}
+
+export async function refreshSession(context: Context, token: string): Promise<FullGrant> {
+  const now = context.clock.now();
+  const hash = sha256(token);
+  // Derived, not drawn, so that a repeat gets the same successor though only hashes are stored.
+  const successor = sign(context.secrets.refreshTokens, token);
+
+  const sessionId = await context.transaction(async ({ db }) => {
+    // The session is locked first, as deleting one does, or the two could deadlock.
+    await db
+      .selectFrom('sessions')
+      .select('id')
+      .where('id', 'in', sessionOf(db, token))
+      .forUpdate()
+      .execute();
+    const stored = await db
+      .selectFrom('refreshTokens')
+      .select(['sessionId', 'usedAt'])
+      .where('hash', '=', hash)
+      .where('expiresAt', '>', now.toISOString())
+      .executeTakeFirst();
+    if (!stored) return undefined;
+
+    if (stored.usedAt === null) {
+      await db.updateTable('refreshTokens').set({ usedAt: now }).where('hash', '=', hash).execute();
+      await storeToken(db, stored.sessionId, successor, now);
+    } else if (now.getTime() - Date.parse(stored.usedAt) > REPEAT_GRACE_MS) {
+      await endSession(db, token);
+      return undefined;
+    }
+    return stored.sessionId;
+  });
+  if (!sessionId) throw signInNeeded();
+  return grant(context, sessionId, successor);
+}
+
+export async function endSession(db: Db, token: string): Promise<void> {
+  await db.deleteFrom('sessions').where('id', 'in', sessionOf(db, token)).execute();
+}
+
+function sessionOf(
+  db: Db,
+  token: string,
+): SelectQueryBuilder<Tables, 'refreshTokens', { sessionId: string }> {
+  return db.selectFrom('refreshTokens').select('sessionId').where('hash', '=', sha256(token));
+}

@@ -1,0 +1,29 @@
+import type { SubscriptionStatus, Units } from '@leads/contract/accounts/account';
+import type { Generated } from 'kysely';
+import type { Instant } from '../database/columns';
+
+export interface AccountTables {
+  teams: {
+    id: string;
+    name: string;
+    subscriptionStatus: SubscriptionStatus;
+    seats: number | null;
+    createdAt: Instant;
+  };
+  users: {
+    id: string;
+    teamId: string;
+    email: string;
+    displayName: string;
+    passwordHash: string | null;
+    isAdmin: boolean;
+    units: Generated<Units>;
+    quietStart: string | null;
+    quietEnd: string | null;
+    createdAt: Instant;
+  };
+  sessions: { id: string; userId: string; createdAt: Instant };
+  refreshTokens: { hash: string; sessionId: string; expiresAt: Instant; usedAt: Instant | null };
+  invitations: { tokenHash: string; userId: string; expiresAt: Instant };
+  signInAttempts: { key: string; count: number; firstAt: Instant };
+}

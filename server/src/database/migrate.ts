@@ -1,0 +1,27 @@
+import { Migrator, sql, type Migration } from 'kysely';
+import { accounts } from './migrations/010-accounts';
+import { catalogue } from './migrations/020-catalogue';
+import { documents } from './migrations/030-documents';
+import { activity } from './migrations/050-activity';
+import type { Db } from './schema';
+
+/** A released script never changes. Its key is its place in the order. */
+const scripts: Record<string, string> = {
+  '010-accounts': accounts,
+  '020-catalogue': catalogue,
+  '030-documents': documents,
+  '050-activity': activity,
+};
+
+const migrations = Object.fromEntries(
+  Object.entries(scripts).map(([name, script]): [string, Migration] => [
+    name,
+    { up: async (db) => void (await sql.raw(script).execute(db)) },
+  ]),
+);
+
+export async function migrate(db: Db): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,33 @@
+import { join } from 'node:path';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import type { Logger } from 'pino';
+import type { Settings } from '../settings';
+import { openEmbeddedPool } from './embedded-pool';
+import { migrate } from './migrate';
+import { createNativePool } from './native-pool';
+import type { Pool } from './pool';
+import type { Db } from './schema';
+
+export interface Database {
+  db: Db;
+  pool: Pool;
+  isEmbedded: boolean;
+}
+
+export async function openDatabase(settings: Settings, log: Logger): Promise<Database> {
+  const pool = settings.databaseUrl
+    ? createNativePool(settings.databaseUrl, log)
+    : await openEmbeddedPool(join(settings.dataDir, 'database'));
+  const db: Db = new Kysely({
+    // Kysely's type also names cursors, which we never ask for.
+    dialect: new PostgresDialect({ pool: pool as unknown as PostgresPool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  try {
+    await migrate(db);
+  } catch (error) {
+    await pool.end();
+    throw error;
+  }
+  return { db, pool, isEmbedded: !settings.databaseUrl };
+}

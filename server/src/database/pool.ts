@@ -1,0 +1,28 @@
+/** The part of `pg`'s pool that Kysely and the job queue use, and that both databases offer. */
+export interface Pool {
+  connect(): Promise<Connection>;
+  end(): Promise<void>;
+}
+
+export interface Connection {
+  /** Without parameters, `text` may hold several statements. */
+  query(text: string, parameters?: unknown[]): Promise<QueryResult>;
+  release(): void;
+}
+
+export interface QueryResult {
+  command?: string;
+  rowCount?: number | null;
+  rows: unknown[];
+}
+
+const INT8 = 20;
+const DATE = 1082;
+const TIMESTAMPTZ = 1184;
+
+/** Counts are numbers, and a calendar date never passes through a time zone. */
+export const typeParsers: Record<number, (text: string) => unknown> = {
+  [INT8]: Number,
+  [DATE]: String,
+  [TIMESTAMPTZ]: (text) => new Date(text).toISOString(),
+};

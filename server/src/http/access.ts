@@ -1,0 +1,37 @@
+import { NO_SUBSCRIPTION_MESSAGE, type Account } from '@leads/contract/accounts/account';
+import type { Access } from '@leads/contract/api/route';
+import type { FastifyInstance } from 'fastify';
+import { authenticate } from '../accounts/access-tokens';
+import type { Context } from '../context';
+import { Refusal } from '../refusal';
+import { isSameSecret } from '../secrets';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+  interface FastifyRequest {
+    user?: Account;
+  }
+}
+
+/** Closes every route to all but subscribers, unless it says otherwise. */
+export function guardRoutes(app: FastifyInstance, context: Context): void {
+  app.decorateRequest('user');
+  app.addHook('onRequest', async (request) => {
+    const { access = 'subscriber' } = request.routeOptions.config;
+    if (access === 'public' || request.is404) return;
+
+    const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+    if (access === 'operator') {
+      if (isSameSecret(token, context.secrets.operatorKey)) return;
+      throw new Refusal('unauthenticated', 'The operator key is missing or wrong');
+    }
+
+    const { account } = await authenticate(context, token);
+    if (access === 'subscriber' && account.subscriptionStatus !== 'active') {
+      throw new Refusal('subscription_lapsed', NO_SUBSCRIPTION_MESSAGE);
+    }
+    request.user = account;
+  });
+}

@@ -1,0 +1,77 @@
+import cookie from '@fastify/cookie';
+import swagger from '@fastify/swagger';
+import { API_PREFIX } from '@leads/contract/api/route';
+import { limits } from '@leads/contract/limits';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import type { Context } from '../context';
+import { Refusal } from '../refusal';
+import { guardRoutes } from './access';
+import { replyWithError } from './errors';
+import { features } from './features';
+import { createHandle } from './handle';
+import { addSecurityHeaders, serveWebApp } from './web-app';
+
+const unlisted = { config: { access: 'public' as const }, schema: { hide: true } };
+
+async function describeApi(app: FastifyInstance): Promise<void> {
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Construction Project Leads', version: '1' },
+      components: {
+        securitySchemes: {
+          user: { type: 'http', scheme: 'bearer', description: 'An access token' },
+          operator: { type: 'http', scheme: 'bearer', description: 'The operator key' },
+        },
+      },
+    },
+  });
+  app.get(`${API_PREFIX}/openapi.json`, unlisted, () => app.swagger());
+}
+
+/** Addresses can hold search text and signatures, so only the route's template is logged. */
+function logRequests(app: FastifyInstance): void {
+  app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
+    log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) });
+  });
+}
+
+export async function buildApp(context: Context): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: context.log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: limits.requestBodyBytes,
+    routerOptions: { maxParamLength: 2000 },
+    frameworkErrors: replyWithError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler((request, reply) =>
+    replyWithError(new Refusal('not_found', 'No such route'), request, reply),
+  );
+  // An upload's handler streams the body itself.
+  app.addContentTypeParser('application/octet-stream', (_request, _body, done) => done(null));
+
+  await addSecurityHeaders(app);
+  await app.register(cookie);
+  await describeApi(app);
+  guardRoutes(app, context);
+  logRequests(app);
+
+  app.get('/healthz', unlisted, async () => {
+    await sql`select 1`.execute(context.db);
+    return { status: 'ready' };
+  });
+  const handle = createHandle(app);
+  for (const serve of features) serve(handle, context);
+  await serveWebApp(app);
+  return app;
+}

@@ -1,0 +1,53 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Logger } from 'pino';
+import { systemClock, type Clock, type Context } from './context';
+import { openDatabase } from './database/open';
+import { createFolderStore } from './files/folder-store';
+import { openJobQueue, type Duty } from './jobs/queue';
+import { jobs } from './jobs/registry';
+import { loadSecrets } from './secrets';
+import type { Settings } from './settings';
+
+export interface InstallationOptions {
+  settings: Settings;
+  log: Logger;
+  duty: Duty;
+  clock?: Clock;
+}
+
+export interface Installation {
+  context: Context;
+  close(): Promise<void>;
+}
+
+/** Opens the database and the file store, migrates, and starts working on jobs. */
+export async function openInstallation(options: InstallationOptions): Promise<Installation> {
+  const { settings, log, duty, clock = systemClock } = options;
+  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+  const database = await openDatabase(settings, log);
+  try {
+    const secrets = await loadSecrets(database.db);
+    const queue = await openJobQueue({ database, jobs, duty, log });
+    const context: Context = {
+      db: database.db,
+      files: createFolderStore(join(settings.dataDir, 'files')),
+      secrets: { ...secrets, operatorKey: settings.operatorKey ?? secrets.operatorKey },
+      transaction: queue.transaction,
+      clock,
+      settings,
+      log,
+    };
+    await queue.startWorking(context);
+    return {
+      context,
+      async close() {
+        await queue.stop();
+        await database.db.destroy();
+      },
+    };
+  } catch (error) {
+    await database.db.destroy();
+    throw error;
+  }
+}

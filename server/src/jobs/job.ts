@@ -1,0 +1,18 @@
+import type { Context } from '../context';
+
+/** Background work. It may run more than once, even twice at the same time, to the same effect. */
+export interface Job<Payload extends object = object> {
+  name: string;
+  /** A command that runs without a server does this job itself, if it enqueued it. */
+  runsInCommands?: boolean;
+  /** How many one process works on at a time. One by default. */
+  concurrency?: number;
+  /** After this long it is taken for dead and given to another worker. 15 minutes by default. */
+  expireInSeconds?: number;
+  /** Also enqueued, with an empty payload, on this schedule. */
+  cron?: string;
+  /** `stopping` aborts at shutdown: throw then, and the job runs again at the next start. */
+  run(context: Context, payload: Payload, stopping: AbortSignal): Promise<void>;
+  /** Called when the last attempt has failed, so that nothing waits for ever. */
+  giveUp?(context: Context, payload: Payload, error: unknown): Promise<void>;
+}

@@ -1,0 +1,4 @@
+import { analyzeJob } from '../database/analyze';
+import type { Job } from './job';
+
+export const jobs: Job[] = [analyzeJob];

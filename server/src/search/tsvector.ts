@@ -1,0 +1,37 @@
+import type { Phrase, PhraseWord } from '@leads/contract/text/phrase';
+import { termsOf, type Token } from '@leads/contract/text/tokens';
+
+// Vectors and queries are written as literals, so no Postgres parser or stemmer ever sees our text.
+// Terms hold only letters and digits, so quoting them needs no escapes.
+
+/** Postgres keeps no position beyond these, so phrases fail there. */
+export const MAX_POSITION = 16_383;
+export const MAX_OCCURRENCES = 255;
+
+/** No phrase matches across two runs. */
+export function toTsvector(...runs: Token[][]): string {
+  const positions = new Map<string, number[]>();
+  let position = 0;
+  for (const run of runs) {
+    for (const token of run) {
+      position += 1;
+      for (const term of termsOf(token)) {
+        const known = positions.get(term);
+        if (known) known.push(position);
+        else positions.set(term, [position]);
+      }
+    }
+    position += 1;
+  }
+  return Array.from(positions, ([term, places]) => `'${term}':${places.join(',')}`).join(' ');
+}
+
+function wordQuery({ stem, prefix }: PhraseWord): string {
+  if (prefix === undefined) return `'${stem}'`;
+  return stem === prefix ? `'${prefix}':*` : `('${stem}' | '${prefix}':*)`;
+}
+
+/** The phrase must have a reading. */
+export function toTsquery({ readings }: Phrase): string {
+  return `(${readings.map((words) => words.map(wordQuery).join(' <-> ')).join(' | ')})`;
+}

@@ -1,0 +1,17 @@
+import { defineConfig } from 'vitest/config';
+
+const realData = 'src/real-data/**/*.test.ts';
+
+export default defineConfig({
+  test: {
+    // The checks on real files run alone, and only when REAL_DATA names their folder.
+    ...(process.env.REAL_DATA
+      ? { include: [realData] }
+      : { include: ['src/**/*.test.ts'], exclude: [realData] }),
+    globalSetup: 'src/testing/global-setup.ts',
+    setupFiles: '../contract/src/testing/seed.ts',
+    testTimeout: 90_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000 } },
+  },
+});
