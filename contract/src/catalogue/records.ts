@@ -54,7 +54,9 @@ export type Contact = z.infer<typeof contact>;
 
 export const participant = z.object({
   role,
-  company: companySummary.pick({ id: true, name: true, town: true, region: true }),
+  company: companySummary
+    .pick({ id: true, name: true, town: true, region: true })
+    .extend({ phone: z.string().nullable() }),
   contact: contact.nullable(),
   interestedSince: calendarDate.nullable(),
 });

@@ -42,7 +42,10 @@ export const searchFilters = filterFields
   });
 export type SearchFilters = z.infer<typeof searchFilters>;
 
-/** Nearest, newest, soonest or largest first. Projects without the date or value come last. */
+/**
+ * Nearest, newest, next to bid (then those past, latest first), or largest within each currency.
+ * Projects without the position, date or value come last.
+ */
 export const searchSort = z.enum(['distance', 'updated', 'bidDate', 'value']);
 export type SearchSort = z.infer<typeof searchSort>;
 

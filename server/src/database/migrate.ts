@@ -1,6 +1,7 @@
 import { Migrator, sql, type Migration } from 'kysely';
 import { accounts } from './migrations/010-accounts';
 import { catalogue } from './migrations/020-catalogue';
+import { search } from './migrations/025-search';
 import { documents } from './migrations/030-documents';
 import { activity } from './migrations/050-activity';
 import type { Db } from './schema';
@@ -9,6 +10,7 @@ import type { Db } from './schema';
 const scripts: Record<string, string> = {
   '010-accounts': accounts,
   '020-catalogue': catalogue,
+  '025-search': search,
   '030-documents': documents,
   '050-activity': activity,
 };

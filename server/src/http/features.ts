@@ -1,11 +1,15 @@
 import { serveAccountOperations } from '../accounts/operator-routes';
 import { serveAccounts } from '../accounts/routes';
+import { serveCatalogue } from '../catalogue/routes';
 import type { Context } from '../context';
 import { serveFiles } from '../files/routes';
+import { serveSearch } from '../search/routes';
 import type { Handle } from './handle';
 
 export const features: ((handle: Handle, context: Context) => void)[] = [
   serveAccounts,
   serveAccountOperations,
   serveFiles,
+  serveCatalogue,
+  serveSearch,
 ];

@@ -1,0 +1,39 @@
+import type { CompanySummary, ProjectSummary } from '@leads/contract/catalogue/records';
+import { activeStages } from '@leads/contract/catalogue/vocabulary';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Db, Tables } from '../database/schema';
+
+const whereabouts = ['address', 'town', 'region', 'lat', 'lon', 'precision'] as const;
+
+export function selectProjects(db: Db): SelectQueryBuilder<Tables, 'projects', ProjectSummary> {
+  return db
+    .selectFrom('projects')
+    .select([sql.lit('project' as const).as('kind'), 'projects.id', 'title', 'stage'])
+    .select(['valueMin', 'valueMax', 'currency', 'buildingType', ...whereabouts])
+    .select(['bidDate', 'bidTime', 'documentCount', 'projects.updatedAt']);
+}
+
+export function selectCompanies(db: Db): SelectQueryBuilder<Tables, 'companies', CompanySummary> {
+  const activeProjectCount = sql<number>`(
+    select count(distinct projects.id)
+    from participations join projects on projects.id = project_id
+    where company_id = companies.id and stage = any(${activeStages}))`;
+  return db
+    .selectFrom('companies')
+    .select([sql.lit('company' as const).as('kind'), 'companies.id', 'name', 'type'])
+    .select([...whereabouts, activeProjectCount.as('activeProjectCount'), 'companies.updatedAt']);
+}
+
+/** The summaries of the given records, by id. Unknown ids are left out. */
+export async function findSummaries(
+  db: Db,
+  kind: 'project' | 'company',
+  ids: string[],
+): Promise<Map<string, ProjectSummary | CompanySummary>> {
+  if (ids.length === 0) return new Map();
+  const isWanted = sql<boolean>`id = any(${ids})`;
+  const rows = await (kind === 'project'
+    ? selectProjects(db).where(isWanted).execute()
+    : selectCompanies(db).where(isWanted).execute());
+  return new Map(rows.map((row) => [row.id, row]));
+}

@@ -1,0 +1,18 @@
+export const search = `
+create index on projects using gin (search);
+create index on projects (updated_at, id);
+create index on projects (stage, updated_at, id);
+create index on projects (region, updated_at);
+create index on projects (building_type, updated_at);
+create index on projects (bid_date, id) where bid_date is not null;
+create index on projects (currency, coalesce(value_max, value_min), id);
+create index on projects (lat, lon);
+
+create index on companies using gin (search);
+create index on companies (updated_at, id);
+create index on companies (region);
+create index on companies (lat, lon);
+
+-- With the default sample, the planner takes every rare word for a fairly common one.
+alter table projects alter search set statistics 500;
+`;

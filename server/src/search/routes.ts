@@ -1,0 +1,38 @@
+import { searchRoutes } from '@leads/contract/search/routes';
+import { sql } from 'kysely';
+import type { Context } from '../context';
+import type { Db } from '../database/schema';
+import type { Handle } from '../http/handle';
+import { search } from './search';
+
+/** Hops along an index from each value to the next. `select distinct` would read every row. */
+async function distinctValues(db: Db, tableName: string, columnName: string): Promise<string[]> {
+  const [table, column] = [sql.table(tableName), sql.ref(columnName)];
+  const { rows } = await sql<{ value: string }>`
+    with recursive hops (value) as (
+      select min(${column}) from ${table}
+      union all
+      select (select min(${column}) from ${table} where ${column} > value)
+      from hops where value is not null
+    )
+    select value from hops where value is not null`.execute(db);
+  return rows.map(({ value }) => value);
+}
+
+export function serveSearch(handle: Handle, context: Context): void {
+  handle(searchRoutes.search, ({ body }) => search(context, body));
+
+  handle(searchRoutes.options, async () => {
+    const [buildingTypes, currencies, projectRegions, companyRegions] = await Promise.all([
+      distinctValues(context.db, 'projects', 'building_type'),
+      distinctValues(context.db, 'projects', 'currency'),
+      distinctValues(context.db, 'projects', 'region'),
+      distinctValues(context.db, 'companies', 'region'),
+    ]);
+    return {
+      buildingTypes: buildingTypes.sort((a, b) => a.localeCompare(b, 'en')),
+      currencies,
+      regions: [...new Set([...projectRegions, ...companyRegions])].sort(),
+    };
+  });
+}

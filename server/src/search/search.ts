@@ -1,0 +1,116 @@
+import { id, instant } from '@leads/contract/api/fields';
+import { distanceMeters, type Point } from '@leads/contract/geography/distance';
+import { limits } from '@leads/contract/limits';
+import type { SearchRequest } from '@leads/contract/search/request';
+import type { SearchItem, SearchReply } from '@leads/contract/search/routes';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { findSummaries } from '../catalogue/summaries';
+import type { Context } from '../context';
+import { badCursor, decodeCursor, toPage } from '../database/cursor';
+import type { Db } from '../database/schema';
+import { Refusal } from '../refusal';
+import { allOf, filterCondition, keywordCondition, oneOf, titleCondition } from './conditions';
+import type { Condition } from './conditions';
+import { orderOf, type Stretch } from './orders';
+import { scanStretch, type Scan, type ScannedRow } from './scan';
+
+/** `asOf` keeps "today" and "the last 7 days" the same on every page. */
+const searchCursor = z.object({ asOf: instant, stretch: z.int(), after: z.array(z.unknown()) });
+type SearchCursor = z.infer<typeof searchCursor>;
+
+type Matching = Omit<Scan, 'stretch' | 'after' | 'limit'>;
+
+function checkCursor({ stretch, after }: SearchCursor, order: Stretch[]): void {
+  const keys = order[stretch]?.keys;
+  const shapes = [...(keys ?? []).map(({ shape }) => shape), id];
+  const fits = shapes.every((shape, index) => shape.safeParse(after[index]).success);
+  if (!keys || !fits || after.length !== shapes.length) throw badCursor();
+}
+
+async function scanOrder(
+  db: Db,
+  matching: Matching,
+  { order, cursor, limit }: { order: Stretch[]; cursor?: SearchCursor; limit: number },
+): Promise<(ScannedRow & { stretch: number })[]> {
+  const rows = [];
+  for (const [index, stretch] of order.entries()) {
+    if (index < (cursor?.stretch ?? 0) || rows.length === limit) continue;
+    const after = index === cursor?.stretch ? cursor.after : undefined;
+    const found = await scanStretch(db, {
+      ...matching,
+      stretch,
+      after,
+      limit: limit - rows.length,
+    });
+    rows.push(...found.map((row) => ({ ...row, stretch: index })));
+  }
+  return rows;
+}
+
+async function countPastCap(db: Db, { table, filters, keyword }: Matching): Promise<number> {
+  const { rows } = await sql<{ count: number }>`
+    select count(*) from (
+      select from ${sql.table(table)} where ${allOf(filters, keyword)} limit ${limits.exactTotal + 1}
+    ) as matches`.execute(db);
+  return rows[0]?.count ?? 0;
+}
+
+function withDistance(summary: Omit<SearchItem, 'distanceMeters'>, centre?: Point): SearchItem {
+  const { lat, lon } = summary;
+  const isPlaced = centre && lat !== null && lon !== null;
+  return {
+    ...summary,
+    distanceMeters: isPlaced ? distanceMeters(centre, { lat, lon }) : null,
+  } as SearchItem;
+}
+
+async function searchWhere(
+  { db, clock }: Context,
+  request: SearchRequest,
+  keyword: Condition | undefined,
+): Promise<Omit<SearchReply, 'titleOnly'>> {
+  const { kind, filters, limit, withTotal } = request;
+  const cursor = request.cursor ? decodeCursor(request.cursor, searchCursor) : undefined;
+  const asOf = cursor ? new Date(cursor.asOf) : clock.now();
+  const order = orderOf(request, asOf);
+  if (cursor) checkCursor(cursor, order);
+
+  const matching: Matching = {
+    table: kind === 'project' ? 'projects' : 'companies',
+    filters: filterCondition(kind, filters, asOf),
+    stage: kind === 'project' ? oneOf('stage', filters.stage) : undefined,
+    radiusMeters: filters.radiusMeters,
+    keyword,
+  };
+  const rows = await scanOrder(db, matching, { order, cursor, limit: limit + 1 });
+  const page = toPage(rows, limit, ({ stretch, position }) => ({ asOf, stretch, after: position }));
+  const ids = page.items.map((row) => row.id);
+
+  const isWholeResult = !cursor && !page.nextCursor;
+  const [summaries, count] = await Promise.all([
+    findSummaries(db, kind, ids),
+    withTotal && !isWholeResult ? countPastCap(db, matching) : ids.length,
+  ]);
+  return {
+    items: ids
+      .flatMap((id) => summaries.get(id) ?? [])
+      .map((row) => withDistance(row, filters.near)),
+    nextCursor: page.nextCursor,
+    total: withTotal ? Math.min(count, limits.exactTotal) : null,
+    totalIsCapped: count > limits.exactTotal,
+  };
+}
+
+export async function search(context: Context, request: SearchRequest): Promise<SearchReply> {
+  const keyword = keywordCondition(request.query);
+  try {
+    return { ...(await searchWhere(context, request, keyword)), titleOnly: false };
+  } catch (err) {
+    if (!keyword || err instanceof Refusal) throw err;
+    // Only the code: the message can quote what was searched for.
+    context.log.warn({ code: (err as { code?: string }).code }, 'Full-text search failed');
+    const byTitle = titleCondition(request.kind, request.query);
+    return { ...(await searchWhere(context, request, byTitle)), titleOnly: true };
+  }
+}
