@@ -11,7 +11,11 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findBrowser() },
+    launchOptions: {
+      executablePath: findBrowser(),
+      // An emulated pixel ratio does not reach a frame in another process, such as the viewer's.
+      args: ['--disable-site-isolation-trials'],
+    },
     screenshot: 'only-on-failure',
     locale: 'en-US',
   },

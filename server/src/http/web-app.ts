@@ -25,6 +25,10 @@ export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
 
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 
+const VIEWER_PAGE = /^assets\/.*\/viewer\.\w+\.html$/;
+/** The viewer page names its own script by hash, in a policy of its own that adds to this one. */
+const VIEWER_POLICY = "sandbox allow-scripts; frame-ancestors 'self'";
+
 /** Serves the web export. Any other address outside the API is a screen of the single page. */
 export async function serveWebApp(app: FastifyInstance): Promise<void> {
   const root = distPath('web');
@@ -40,6 +44,7 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
   const options = { config: { access: 'public' as const }, schema: { hide: true } };
   app.get<{ Params: { '*': string } }>('/*', options, (request, reply) => {
     const path = request.params['*'];
+    if (VIEWER_PAGE.test(path)) reply.header('content-security-policy', VIEWER_POLICY);
     if (files.has(path) && HASHED_NAME.test(path)) {
       return reply.sendFile(path, { maxAge: '1y', immutable: true });
     }
