@@ -1,11 +1,12 @@
 import { Command } from 'commander';
 import { version } from '../../../package.json';
 import { addTeamCommands, addUserCommands } from '../accounts/commands';
+import { addAttachCommand } from '../documents/commands';
 import { Refusal } from '../refusal';
 import { printable } from './output';
 import { addServeCommand } from './serve-command';
 
-const commands = [addServeCommand, addTeamCommands, addUserCommands];
+const commands = [addServeCommand, addAttachCommand, addTeamCommands, addUserCommands];
 
 const program = new Command('leads')
   .description('Run Construction Project Leads and load its catalogue')

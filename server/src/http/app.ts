@@ -10,6 +10,7 @@ import {
 } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import type { Context } from '../context';
+import { shareFilesAcrossOrigins } from '../documents/cross-origin';
 import { Refusal } from '../refusal';
 import { guardRoutes } from './access';
 import { replyWithError } from './errors';
@@ -61,6 +62,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   app.addContentTypeParser('application/octet-stream', (_request, _body, done) => done(null));
 
   await addSecurityHeaders(app);
+  await shareFilesAcrossOrigins(app);
   await app.register(cookie);
   await describeApi(app);
   guardRoutes(app, context);

@@ -1,4 +1,5 @@
 import { analyzeJob } from '../database/analyze';
+import { indexDocumentJob } from '../documents/index-job';
 import type { Job } from './job';
 
-export const jobs: Job[] = [analyzeJob];
+export const jobs: Job[] = [analyzeJob, indexDocumentJob];

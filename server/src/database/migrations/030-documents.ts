@@ -9,6 +9,7 @@ create table documents (
   issued_at date not null,
   hash text not null,
   size_bytes bigint not null,
+  revision integer not null default 1,
   page_count integer,
   state text not null check (state in ('queued', 'ready', 'partly_readable', 'failed')),
   failure text,
@@ -16,4 +17,24 @@ create table documents (
   created_at timestamptz(3) not null
 );
 create index on documents (project_id);
+
+create table document_pages (
+  document_id identifier not null references documents on delete cascade,
+  page integer not null,
+  text text not null,
+  boxes bytea not null,
+  primary key (document_id, page)
+);
+
+create table document_passages (
+  project_id identifier not null,
+  document_id identifier not null references documents on delete cascade,
+  page integer not null,
+  part integer not null,
+  search tsvector not null,
+  primary key (document_id, page, part)
+);
+-- The index has no positions, so a phrase is checked against each row: keep vectors in the row.
+alter table document_passages alter search set storage main, set (toast_tuple_target = 8160);
+create index on document_passages using gin (project_id, search);
 `;

@@ -1,0 +1,121 @@
+import { basename, join } from 'node:path';
+import type { DocumentType, ProjectDocument } from '@leads/contract/documents/document';
+import {
+  documentOperatorRoutes as routes,
+  type Attachment,
+} from '@leads/contract/documents/operator-routes';
+import type { Operator } from '../cli/operator';
+import { printable } from '../cli/output';
+import { Refusal } from '../refusal';
+import { inferTitle, inferType } from './file-names';
+import { scanFolder } from './folder';
+import { uploadPdf } from './upload-pdf';
+import { waitForIndexing } from './wait-for-indexing';
+
+export interface Details {
+  type?: DocumentType;
+  issued?: string;
+  title?: string;
+}
+
+interface Pdf {
+  projectId: string;
+  file: string;
+  type: DocumentType;
+}
+
+interface Rejection {
+  file: string;
+  message: string;
+}
+
+export interface AttachReport {
+  documents: (ProjectDocument & Attachment & { file: string })[];
+  /** Files that were refused, or stored but not indexed. */
+  rejected: Rejection[];
+  unmatchedFolders: string[];
+}
+
+async function projectExists({ call }: Operator, id: string): Promise<boolean> {
+  try {
+    await call(routes.list, { params: { id } });
+    return true;
+  } catch (error) {
+    if (error instanceof Refusal && ['not_found', 'invalid'].includes(error.code)) return false;
+    throw error;
+  }
+}
+
+async function attachAll(
+  operator: Operator,
+  pdfs: Pdf[],
+  details: Details,
+): Promise<Omit<AttachReport, 'unmatchedFolders'>> {
+  const attached: (Attachment & { file: string })[] = [];
+  const rejected: Rejection[] = [];
+  for (const [index, { projectId, file, type }] of pdfs.entries()) {
+    console.error(printable(`[${index + 1}/${pdfs.length}] ${file}`));
+    try {
+      const { hash } = await uploadPdf(operator, file);
+      const title = details.title ?? inferTitle(file);
+      const body = { hash, title, type: details.type ?? type, issuedAt: details.issued };
+      attached.push({
+        file,
+        ...(await operator.call(routes.attach, { params: { id: projectId }, body })),
+      });
+    } catch (error) {
+      // A server that is down would fail every other file too.
+      if (!(error instanceof Refusal) || error.code === 'internal') throw error;
+      rejected.push({ file, message: error.message });
+    }
+  }
+
+  const settled = await waitForIndexing(
+    operator,
+    attached.map(({ id }) => id),
+  );
+  const byId = new Map(settled.map((document) => [document.id, document]));
+  const documents = attached.flatMap((attachment) => {
+    const document = byId.get(attachment.id);
+    return document ? { ...document, ...attachment } : [];
+  });
+  for (const { file, failure } of documents) if (failure) rejected.push({ file, message: failure });
+  return { documents: documents.filter(({ indexed }) => indexed), rejected };
+}
+
+export async function attachFiles(
+  operator: Operator,
+  projectId: string,
+  files: string[],
+  details: Details,
+): Promise<AttachReport> {
+  if (!(await projectExists(operator, projectId))) {
+    throw new Refusal('not_found', `No project has the id ${projectId}`);
+  }
+  const pdfs = files.map((file) => ({ projectId, file, type: inferType(basename(file)) }));
+  return { ...(await attachAll(operator, pdfs, details)), unmatchedFolders: [] };
+}
+
+export async function attachFolder(
+  operator: Operator,
+  root: string,
+  details: Details,
+): Promise<AttachReport> {
+  const { folders, strays } = await scanFolder(root);
+  const pdfs: Pdf[] = [];
+  const unmatchedFolders: string[] = [];
+  for (const { projectId, path, pdfs: names } of folders) {
+    if (!(await projectExists(operator, projectId))) unmatchedFolders.push(projectId);
+    else
+      pdfs.push(
+        ...names.map((name) => ({ projectId, file: join(path, name), type: inferType(name) })),
+      );
+  }
+  const { documents, rejected } = await attachAll(operator, pdfs, details);
+  const message = "Not in a subfolder named by a project's id";
+  return {
+    documents,
+    rejected: [...strays.map((file) => ({ file, message })), ...rejected],
+    unmatchedFolders,
+  };
+}

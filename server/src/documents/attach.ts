@@ -1,0 +1,142 @@
+import { randomUUID } from 'node:crypto';
+import { calendarDateOf } from '@leads/contract/dates/calendar';
+import type { DocumentType } from '@leads/contract/documents/document';
+import type { Attachment } from '@leads/contract/documents/operator-routes';
+import type { StoredFile } from '@leads/contract/files/operator-routes';
+import type { Selectable } from 'kysely';
+import type { Transaction } from '../context';
+import type { Tables } from '../database/schema';
+import { found } from '../refusal';
+import { recordUpdates } from '../updates/record';
+import { deletePages, indexDocumentJob } from './index-job';
+import { refuseOversizedPdf } from './size-limit';
+
+export interface NewDocument extends StoredFile {
+  /** A document that has this id already is brought up to date. */
+  id?: string;
+  projectId: string;
+  type: DocumentType;
+  title: string;
+  /** When left out, the day on which the file is first attached. */
+  issuedAt?: string;
+}
+
+interface AttachOptions {
+  now: Date;
+  /** Records no Update. */
+  silent?: boolean;
+}
+
+type DocumentRow = Selectable<Tables['documents']>;
+
+const unread = { state: 'queued' as const, pageCount: null, failure: null, unreadablePages: [] };
+
+async function findKnown(
+  { db }: Transaction,
+  { id, projectId, hash }: NewDocument,
+): Promise<DocumentRow | undefined> {
+  const documents = db.selectFrom('documents').selectAll().forNoKeyUpdate();
+  const named =
+    id === undefined ? undefined : await documents.where('id', '=', id).executeTakeFirst();
+  return named ?? documents.where((eb) => eb.and({ projectId, hash })).executeTakeFirst();
+}
+
+async function touchProject({ db }: Transaction, id: string, now: Date, added = 0): Promise<void> {
+  await db
+    .updateTable('projects')
+    .set((eb) => ({ documentCount: eb('documentCount', '+', added), updatedAt: now }))
+    .where('id', '=', id)
+    .execute();
+}
+
+/** A queued document gets another job too, since a command works only the jobs that it enqueues. */
+async function resumeIndexing(
+  tx: Transaction,
+  { id, revision, state }: DocumentRow,
+): Promise<void> {
+  if (state === 'failed') {
+    revision += 1;
+    await tx.db
+      .updateTable('documents')
+      .set({ ...unread, revision })
+      .where('id', '=', id)
+      .execute();
+  }
+  if (state === 'failed' || state === 'queued')
+    await tx.enqueue(indexDocumentJob, { id, revision });
+}
+
+async function keepFile(
+  tx: Transaction,
+  known: DocumentRow,
+  document: NewDocument,
+  now: Date,
+): Promise<Attachment> {
+  const { id } = known;
+  const { type, title, issuedAt = known.issuedAt } = document;
+  await resumeIndexing(tx, known);
+  const isSame = type === known.type && title === known.title && issuedAt === known.issuedAt;
+  if (isSame || document.id !== id) return { id, outcome: 'unchanged' };
+  await tx.db
+    .updateTable('documents')
+    .set({ type, title, issuedAt })
+    .where('id', '=', id)
+    .execute();
+  await touchProject(tx, known.projectId, now);
+  return { id, outcome: 'updated' };
+}
+
+/**
+ * Adds a stored PDF to a project and queues its indexing. A file that the project has already is
+ * not added twice, though its indexing is tried again if it never succeeded.
+ * @throws Refusal before writing anything, so the transaction can go on.
+ */
+export async function attachDocument(
+  tx: Transaction,
+  document: NewDocument,
+  { now, silent = false }: AttachOptions,
+): Promise<Attachment> {
+  const { projectId, type, title, hash, sizeBytes, issuedAt = calendarDateOf(now) } = document;
+  refuseOversizedPdf(sizeBytes);
+  // The lock makes two attachments of one file take turns.
+  const project = tx.db
+    .selectFrom('projects')
+    .select('id')
+    .where('id', '=', projectId)
+    .forNoKeyUpdate();
+  found(await project.executeTakeFirst(), 'project');
+
+  const known = await findKnown(tx, document);
+  if (known?.hash === hash && known.projectId === projectId)
+    return keepFile(tx, known, document, now);
+
+  const id = document.id ?? randomUUID();
+  const revision = (known?.revision ?? 0) + 1;
+  const row = { ...unread, projectId, type, title, issuedAt, hash, sizeBytes, revision };
+  if (known) {
+    await tx.db.updateTable('documents').set(row).where('id', '=', id).execute();
+    await deletePages(tx, id);
+    await touchProject(tx, known.projectId, now, -1);
+  } else {
+    await tx.db
+      .insertInto('documents')
+      .values({ ...row, id, createdAt: now })
+      .execute();
+  }
+  await touchProject(tx, projectId, now, 1);
+  await tx.enqueue(indexDocumentJob, { id, revision });
+  if (!silent) {
+    const summary = `${known?.projectId === projectId ? 'Revised' : 'New'} document: ${title}`;
+    await recordUpdates(tx, [
+      {
+        targetType: 'project',
+        targetId: projectId,
+        projectId,
+        kind: 'new_document',
+        summary,
+        createdAt: now,
+      },
+    ]);
+  }
+  return { id, outcome: known ? 'updated' : 'created' };
+}
