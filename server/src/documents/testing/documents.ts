@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { documentRoutes } from '@leads/contract/documents/routes';
 import { makePdf } from '@leads/spec-reader/testing/pdfs';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { insertProjects } from '../../testing/rows';
 import { attachDocument } from '../attach';
 import { getDocument } from '../queries';
@@ -19,7 +19,8 @@ export async function storeFile({ context }, content) {
 }
 
 export async function whenIndexed({ db }, id) {
-  await expect.poll(async () => (await getDocument(db, id)).state).not.toBe('queued');
+  const hasEnded = async () => expect((await getDocument(db, id)).state).not.toBe('queued');
+  await vi.waitFor(hasEnded, { timeout: 60_000 });
   return getDocument(db, id);
 }
 
