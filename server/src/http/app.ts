@@ -61,6 +61,9 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   // An upload's handler streams the body itself.
   app.addContentTypeParser('application/octet-stream', (_request, _body, done) => done(null));
 
+  // Otherwise a download that ends during shutdown keeps its connection, and the server, a minute.
+  app.addHook('preClose', async () => void (app.server.keepAliveTimeout = 1));
+
   await addSecurityHeaders(app);
   await shareFilesAcrossOrigins(app);
   await app.register(cookie);
