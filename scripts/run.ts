@@ -3,13 +3,19 @@ import { spawnSync } from 'node:child_process';
 /** Keeps Expo's tools from calling home. */
 const offline = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', DO_NOT_TRACK: '1' };
 
-/** Runs a command line, and exits as it did if it fails. Standard output is left to `npm pack`. */
-export function run(command: string, { cwd = '.', env = {} } = {}): void {
+interface RunOptions {
+  cwd?: string;
+  /** A build must leave standard output to `npm pack`, which prints its result there. */
+  output?: 'inherit' | NodeJS.WriteStream;
+}
+
+/** Runs a command line, and exits as it did if it fails. */
+export function run(command: string, { cwd, output = process.stderr }: RunOptions = {}): void {
   const { status } = spawnSync(command, {
     cwd,
     shell: true,
-    stdio: ['ignore', process.stderr, process.stderr],
-    env: { ...process.env, ...offline, ...env },
+    stdio: ['ignore', output, 'inherit'],
+    env: { ...process.env, ...offline },
   });
   if (status !== 0) {
     console.error(`Failed: ${command}`);

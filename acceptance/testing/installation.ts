@@ -36,7 +36,7 @@ function clientOf(url, bearer) {
 }
 
 /** Runs the built `leads serve` on an empty store, and seeds it as an operator would. */
-export async function startInstallation(settings = {}) {
+export async function startInstallation(settings = {}, command = LEADS) {
   const folder = await mkdtemp(join(tmpdir(), 'leads-acceptance-'));
   const operatorKey = randomUUID();
   const env = {
@@ -47,7 +47,7 @@ export async function startInstallation(settings = {}) {
     PORT: '0',
     ...settings,
   };
-  const server = spawn(process.execPath, [LEADS, 'serve'], {
+  const server = spawn(process.execPath, [command, 'serve'], {
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
@@ -61,7 +61,7 @@ export async function startInstallation(settings = {}) {
 
   /** Runs a command, and resolves to what it prints with `--json`. */
   async function leads(...args) {
-    const run = promisify(execFile)(process.execPath, [LEADS, ...args, '--json'], { env });
+    const run = promisify(execFile)(process.execPath, [command, ...args, '--json'], { env });
     return JSON.parse((await run).stdout);
   }
 

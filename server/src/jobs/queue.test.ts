@@ -1,0 +1,84 @@
+import { sql } from 'kysely';
+import { expect, inject, onTestFinished, test } from 'vitest';
+import { openDatabase } from '../database/open';
+import { createLog } from '../log';
+import { readSettings } from '../settings';
+import { copyStore } from '../testing/stores';
+import { openJobQueue } from './queue';
+
+const log = createLog('silent');
+
+async function setUp() {
+  const store = await copyStore(inject('template'));
+  const database = await openDatabase(readSettings(store.env), log);
+  const queues = [];
+  onTestFinished(async () => {
+    for (const queue of queues) await queue.stop();
+    await database.db.destroy();
+    await store.remove();
+  });
+  return async (duty, ...jobs) => {
+    const queue = await openJobQueue({ database, jobs, duty, log });
+    queues.push(queue);
+    await queue.startWorking({ log });
+    return queue;
+  };
+}
+
+function recorder(name, fields = {}) {
+  const done = [];
+  return { name, done, run: async (_, { n }) => void done.push(n), ...fields };
+}
+
+test("a rollback takes its own job with it, and nobody else's", async () => {
+  const job = recorder('record');
+  const { transaction } = await (await setUp())('server', job);
+
+  const failing = transaction(async ({ db, enqueue }) => {
+    await enqueue(job, { n: 1 });
+    await sql`select 1 / 0`.execute(db);
+  });
+  const succeeding = transaction(({ enqueue }) => enqueue(job, { n: 2 }));
+  await expect(failing).rejects.toThrow('division by zero');
+  await succeeding;
+  await transaction(({ enqueue }) => enqueue(job, { n: 3 }));
+
+  await expect.poll(() => job.done).toEqual([2, 3]);
+});
+
+test('a command works only its own intake jobs, and leaves the rest to a server', async () => {
+  const open = await setUp();
+  const [intake, sending] = [recorder('intake', { runsInCommands: true }), recorder('sending')];
+  const command = await open('command', intake, sending);
+  await command.transaction(async ({ enqueue }) => {
+    await enqueue(sending, { n: 1 });
+    await enqueue(intake, { n: 2 });
+  });
+  await expect.poll(() => intake.done).toEqual([2]);
+  await command.stop();
+  expect(sending.done).toEqual([]);
+
+  await open('server', intake, sending);
+  await expect.poll(() => sending.done).toEqual([1]);
+  expect(intake.done).toEqual([2]);
+});
+
+test('a job that a shutdown interrupts runs again at the next start', async () => {
+  const open = await setUp();
+  let hasStarted = false;
+  const endless = recorder('long', {
+    run: (_context, _payload, stopping) =>
+      new Promise((_, reject) => {
+        hasStarted = true;
+        stopping.addEventListener('abort', () => reject(stopping.reason));
+      }),
+  });
+  const first = await open('server', endless);
+  await first.transaction(({ enqueue }) => enqueue(endless, { n: 1 }));
+  await expect.poll(() => hasStarted).toBe(true);
+  await first.stop();
+
+  const job = recorder('long');
+  await open('server', job);
+  await expect.poll(() => job.done).toEqual([1]);
+});
