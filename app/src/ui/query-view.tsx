@@ -1,10 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
+import { errorMessage, hasCode } from '../api/errors';
+import { EmptyState } from './empty-state';
 import { ErrorState } from './error-state';
 import { Skeleton } from './skeleton';
 
 interface Props<T> {
-  query: Pick<UseQueryResult<T>, 'data' | 'error' | 'isPaused' | 'isFetching'> & {
+  query: Pick<UseQueryResult<T>, 'data' | 'error' | 'isFetching'> & {
     refetch: () => Promise<unknown>;
   };
   skeleton?: ReactElement;
@@ -15,12 +17,12 @@ interface Props<T> {
 export function QueryView<T>({ query, skeleton = <Skeleton />, children }: Props<T>): ReactNode {
   const retry = (): void => void query.refetch();
   if (query.data !== undefined) return children(query.data);
-  if (query.isPaused) {
-    const message = 'This will load when you are connected again.';
-    return <ErrorState title="You are offline" message={message} onRetry={retry} />;
+  if (hasCode(query.error, 'not_found')) {
+    const message = 'It may have been withdrawn, or the link may be incomplete.';
+    return <EmptyState title="Not found" message={message} />;
   }
   if (query.error && !query.isFetching) {
-    return <ErrorState message={query.error.message} onRetry={retry} />;
+    return <ErrorState message={errorMessage(query.error)} onRetry={retry} />;
   }
   return skeleton;
 }

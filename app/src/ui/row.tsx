@@ -5,15 +5,15 @@ import { Icon } from './icon';
 import { size, space, themedStyles } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
 
-interface Props extends Omit<TouchableProps, 'style'> {
+export interface RowProps extends Omit<TouchableProps, 'style'> {
   selected?: boolean;
   leading?: ReactNode;
   /** A chevron by default, on a link. */
   trailing?: ReactNode;
 }
 
-/** Lines of text over a hairline. With `href` it is a link, and with `onPress` a button. */
-export function Row({ selected, leading, trailing, children, ...props }: Props): ReactElement {
+/** Lines of text over a hairline. With `href` or `url` it is a link, and with `onPress` a button. */
+export function Row({ selected, leading, trailing, children, ...props }: RowProps): ReactElement {
   const styles = useStyles();
   const chevron = props.href && <Icon glyph={ChevronRight} size={16} color="quietInk" />;
   const content = (
@@ -23,7 +23,7 @@ export function Row({ selected, leading, trailing, children, ...props }: Props):
       {trailing === undefined ? chevron : trailing}
     </View>
   );
-  if (!props.href && !props.onPress) return content;
+  if (!props.href && !props.url && !props.onPress) return content;
   return (
     <Touchable
       {...props}

@@ -41,7 +41,9 @@ export function Screen({
         style={[
           styles.header,
           { paddingHorizontal: gutter },
-          parent ? styles.ruled : { paddingTop: isDesktop ? space.lg : space.sm },
+          parent
+            ? styles.ruled
+            : { paddingTop: isDesktop ? space.lg : space.sm, paddingBottom: space.xs },
         ]}
       >
         {parent && <BackButton parent={parent} />}
@@ -66,9 +68,10 @@ function BackButton({ parent }: { parent: Href }): ReactElement {
   return <IconButton label="Back" icon={ArrowLeft} onPress={goBack} style={useStyles().back} />;
 }
 
-/** A scrolling column with margins, no wider than is comfortable to read. */
-export function Page({ children }: PropsWithChildren): ReactElement {
+/** A scrolling column with margins, no wider than is comfortable to read. `wide` fits `Columns`. */
+export function Page({ wide, children }: PropsWithChildren<{ wide?: boolean }>): ReactElement {
   const margins = {
+    maxWidth: wide ? size.widePage : size.page,
     paddingHorizontal: useGutter(),
     paddingBottom: useSafeAreaInsets().bottom + space.xxxl,
   };
@@ -76,7 +79,7 @@ export function Page({ children }: PropsWithChildren): ReactElement {
     <ScrollView
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
-      contentContainerStyle={[useStyles().page, margins]}
+      contentContainerStyle={margins}
     >
       {children}
     </ScrollView>
@@ -89,5 +92,4 @@ const useStyles = themedStyles((colors) => ({
   ruled: { borderBottomWidth: 1, borderColor: colors.rule },
   back: { marginLeft: -space.md },
   title: { flex: 1 },
-  page: { width: '100%', maxWidth: size.page },
 }));

@@ -14,7 +14,7 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
 
 /** The box alone. Its label is spoken but not shown. */
 export function Input({ label, error, leading, trailing, ...props }: InputProps): ReactElement {
-  const styles = useStyles();
+  const styles = useFieldStyles();
   const colors = useColors();
   const { lineHeight, ...type } = useTypeStyle('body');
   const [isFocused, setIsFocused] = useState(false);
@@ -49,7 +49,7 @@ interface FieldProps {
 
 /** A label above a control, and its error below. */
 export function Field({ label, error, children }: FieldProps): ReactElement {
-  const styles = useStyles();
+  const styles = useFieldStyles();
   return (
     <View style={styles.field}>
       <Text variant="detail" bold aria-hidden>
@@ -73,7 +73,7 @@ export function TextField(props: InputProps): ReactElement {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+export const useFieldStyles = themedStyles((colors) => ({
   field: { gap: space.xs },
   box: {
     flexDirection: 'row',

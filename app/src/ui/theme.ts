@@ -41,7 +41,7 @@ const dark: Colors = {
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
 export const radius = { control: 3, sheet: 8 } as const;
-export const size = { target: 44, sidebar: 216, desktop: 900, page: 880 } as const;
+export const size = { target: 44, sidebar: 216, desktop: 900, page: 880, widePage: 1280 } as const;
 export const floatingShadow = '0 8px 32px rgba(0, 0, 0, 0.24)';
 
 export type Face = 'sans' | 'sansBold' | 'serif';

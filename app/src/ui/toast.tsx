@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { useIsDesktop } from './layout';
 import { Text } from './text';
 import { floatingShadow, radius, size, space, themedStyles } from './theme';
-import { Touchable } from './touchable';
 
 interface Action {
   label: string;
@@ -30,9 +29,9 @@ function Message({
         {text1}
       </Text>
       {action && (
-        <Touchable
-          style={styles.action}
-          activeStyle={styles.dimmed}
+        <Pressable
+          role="button"
+          style={({ pressed }) => [styles.action, pressed && styles.dimmed]}
           onPress={() => {
             hide();
             action.onPress();
@@ -41,7 +40,7 @@ function Message({
           <Text variant="label" color="ground" style={styles.underlined}>
             {action.label}
           </Text>
-        </Touchable>
+        </Pressable>
       )}
     </View>
   );

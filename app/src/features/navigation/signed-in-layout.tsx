@@ -1,13 +1,25 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsDesktop } from '../../ui/layout';
+import { Sidebar } from './sidebar';
+import { TabLinksProvider } from './tab-links';
 
+/** Detail screens are pushed over the tabs: over the tab bar too, but beside the sidebar. */
 export function SignedInLayout(): ReactElement {
   return (
-    <View style={styles.layout}>
-      <Stack screenOptions={{ headerShown: false }} />
-    </View>
+    <TabLinksProvider>
+      <View style={styles.layout}>
+        {useIsDesktop() && <Sidebar />}
+        <View style={styles.screens}>
+          <Stack screenOptions={{ headerShown: false }} />
+        </View>
+      </View>
+    </TabLinksProvider>
   );
 }
 
-const styles = StyleSheet.create({ layout: { flex: 1 } });
+const styles = StyleSheet.create({
+  layout: { flex: 1, flexDirection: 'row' },
+  screens: { flex: 1 },
+});

@@ -2,6 +2,11 @@ import type { Units } from '@leads/contract/accounts/account';
 import { metersPer } from '@leads/contract/geography/distance';
 import { formatCount } from './count';
 
+interface Town {
+  town: string | null;
+  region: string | null;
+}
+
 /** "3.2 mi", "41 km". */
 export function formatDistance(meters: number, units: Units): string {
   const distance = meters / metersPer[units];
@@ -10,6 +15,22 @@ export function formatDistance(meters: number, units: Units): string {
 }
 
 /** "Kenai, AK", or as much of it as is known. */
-export function formatTown(place: { town: string | null; region: string | null }): string {
+export function formatTown(place: Town): string {
   return [place.town, place.region].filter(Boolean).join(', ');
+}
+
+/** The address, with its town where it does not end in one. */
+export function formatAddress(place: Town & { address: string }): string {
+  const address = place.address.trim();
+  const { town, region } = place;
+  const lower = address.toLowerCase();
+  const endsInRegion =
+    !!region &&
+    address
+      .split(/[\s,]+/)
+      .slice(-3)
+      .includes(region);
+  const namesTown = !!town && `, ${lower}`.includes(`, ${town.toLowerCase()}`);
+  if (endsInRegion || namesTown) return address;
+  return [address, formatTown(place)].filter(Boolean).join(', ');
 }

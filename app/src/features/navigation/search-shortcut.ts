@@ -1,0 +1,2 @@
+/** Only the web has the `/` key. */
+export const useSearchShortcut: (openSearch: () => void) => void = () => undefined;

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { space, themedStyles } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useTabLinks } from './tab-links';
+
+export function TabBar(): ReactElement {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom;
+  return (
+    <View role="navigation" aria-label="Main" style={[styles.bar, { paddingBottom }]}>
+      {useTabLinks().map(({ name, label, icon, href, isCurrent }) => {
+        const color = isCurrent ? 'accent' : 'quietInk';
+        return (
+          <Touchable
+            key={name}
+            href={href}
+            aria-current={isCurrent ? 'page' : undefined}
+            accessibilityState={{ selected: isCurrent }}
+            style={styles.tab}
+          >
+            <Icon glyph={icon} size={22} color={color} />
+            <Text variant="detail" bold={isCurrent} color={color} maxFontSizeMultiplier={1.4}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.ground,
+  },
+  tab: { flex: 1, alignItems: 'center', paddingTop: space.sm, paddingBottom: space.xs },
+}));

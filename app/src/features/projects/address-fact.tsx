@@ -1,0 +1,17 @@
+import type { CompanySummary, ProjectSummary } from '@leads/contract/catalogue/records';
+import type { Precision } from '@leads/contract/geography/distance';
+import type { ReactElement } from 'react';
+import { Fact } from '../../ui/facts';
+import { formatAddress } from '../../ui/format/place';
+
+const notes: Record<Precision, string | undefined> = {
+  exact: undefined,
+  street: 'Approximate location, by street',
+  postal: 'Approximate location, by ZIP code',
+  town: 'Approximate location, by town',
+};
+
+export function AddressFact({ of }: { of: ProjectSummary | CompanySummary }): ReactElement {
+  const note = of.precision ? notes[of.precision] : undefined;
+  return <Fact label="Address" value={formatAddress(of)} note={note} wide />;
+}

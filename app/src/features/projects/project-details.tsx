@@ -1,0 +1,112 @@
+import { formatValueRange } from '@leads/contract/catalogue/money';
+import type { ProjectDetail } from '@leads/contract/catalogue/records';
+import { formatClockTime, formatDate } from '@leads/contract/dates/calendar';
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useProject } from '../../api/catalogue';
+import { Button } from '../../ui/button';
+import { Columns } from '../../ui/columns';
+import { Fact, Facts } from '../../ui/facts';
+import { formatCount } from '../../ui/format/count';
+import { capitalised, joinFacts } from '../../ui/format/line';
+import { formatTown } from '../../ui/format/place';
+import { formatRelativeInstant } from '../../ui/format/time';
+import { Masthead } from '../../ui/masthead';
+import { QueryView } from '../../ui/query-view';
+import { Page } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+import { AddressFact } from './address-fact';
+import { bidStatus } from './bid-status';
+import { Participants } from './participants';
+import { StageMark } from './stage-mark';
+
+/** The body of the project's own screen, and of the pane beside a list. */
+export function ProjectDetails({ id }: { id: string }): ReactElement {
+  return (
+    <Page key={id} wide>
+      <QueryView query={useProject(id)}>{(project) => <Details project={project} />}</QueryView>
+    </Page>
+  );
+}
+
+function Details({ project }: { project: ProjectDetail }): ReactElement {
+  const { id, bidDate, bidTime, documentCount, description, source } = project;
+  const bid = bidStatus(project);
+  return (
+    <>
+      <Masthead
+        name={project.title}
+        actions={
+          documentCount > 0 && (
+            <Button
+              label={`Documents (${formatCount(documentCount)})`}
+              icon={FileText}
+              variant="filled"
+              href={{ pathname: '/projects/[id]/documents', params: { id } }}
+            />
+          )
+        }
+      >
+        <View style={styles.standing}>
+          <StageMark stage={project.stage} />
+          <Text variant="detail" color="quietInk" style={styles.shrink}>
+            {joinFacts(formatTown(project), documentCount === 0 && 'No documents yet')}
+          </Text>
+        </View>
+      </Masthead>
+      <Columns
+        first={
+          <>
+            <Section title="Facts">
+              <Facts>
+                <Fact label="Value" value={formatValueRange(project)} figure />
+                <Fact
+                  label="Bid date"
+                  value={bidDate && formatDate(bidDate)}
+                  note={joinFacts(
+                    bid?.isCountdown && bid.text,
+                    bidTime && formatClockTime(bidTime),
+                  )}
+                  noteColor={bid?.color}
+                  figure
+                />
+                <Fact label="Building type" value={project.buildingType} />
+                <Fact
+                  label="Last change"
+                  value={capitalised(formatRelativeInstant(project.updatedAt))}
+                />
+                <AddressFact of={project} />
+              </Facts>
+            </Section>
+            {!!description && (
+              <Section title="Description">
+                <Text selectable style={styles.description}>
+                  {description}
+                </Text>
+              </Section>
+            )}
+          </>
+        }
+        second={<Participants participants={project.participants} />}
+      />
+      {source && (
+        <Text variant="detail" color="quietInk" style={styles.source}>
+          {joinFacts(
+            `Source: ${source.name}`,
+            `Last listed ${formatRelativeInstant(source.lastListedAt)}`,
+          )}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  standing: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  shrink: { flexShrink: 1 },
+  description: { maxWidth: 680, paddingTop: space.md },
+  source: { marginTop: space.xl },
+});

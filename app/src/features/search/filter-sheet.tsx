@@ -1,0 +1,120 @@
+import { companyType, stage, stageLabels, tradeLabels } from '@leads/contract/catalogue/vocabulary';
+import { metersPer, radiusChoices } from '@leads/contract/geography/distance';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSearch, useSearchOptions } from '../../api/search';
+import { useUser } from '../../api/session';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { useSettled } from '../../ui/settled';
+import { Sheet } from '../../ui/sheet';
+import { Choices } from './choices';
+import { readDraft, toDraft, type FilterDraft } from './filter-draft';
+import { RangeFilters } from './range-filters';
+import { toSearch, type SearchState } from './search-state';
+import { formatTotal } from './total';
+
+interface Props {
+  state: SearchState;
+  /** With the search as it then stands. */
+  onClose: (state: SearchState) => void;
+}
+
+export function FilterSheet({ state, onClose }: Props): ReactElement {
+  const { units } = useUser();
+  const options = useSearchOptions();
+  const { buildingTypes = [], regions = [], currencies = [] } = options.data ?? {};
+  const [typed, setTyped] = useState(() => toDraft(state));
+  const change = (changed: Partial<FilterDraft>): void => setTyped({ ...typed, ...changed });
+
+  const usualCurrency = currencies.includes('USD') ? 'USD' : (currencies[0] ?? 'USD');
+  const draft = {
+    ...typed,
+    currency: typed.currency ?? usualCurrency,
+    radiusMeters: typed.radiusMeters ?? radiusChoices[units][2] * metersPer[units],
+  };
+  const { filters, errors } = readDraft(draft, draft.place ? state.filters.near : undefined);
+  const next = filters && { ...state, filters };
+
+  const fingerprint = JSON.stringify(next ?? null);
+  const hasPaused = useSettled(fingerprint) === fingerprint;
+  const preview = useSearch(toSearch(next ?? state), { enabled: !!next && hasPaused });
+  const found = next && !preview.isPlaceholderData && preview.data;
+
+  function obstacle(): string {
+    if (errors.min ?? errors.max) return 'Check the value';
+    return (errors.bidFrom ?? errors.bidTo) ? 'Check the bid dates' : 'Choose fewer filters';
+  }
+
+  return (
+    <Sheet
+      title="Filters"
+      onClose={() => onClose(next ?? state)}
+      footer={
+        <>
+          <Button
+            label="Clear all"
+            variant="plain"
+            onPress={() => setTyped(toDraft({ filters: {} }))}
+          />
+          <Button
+            label={next ? `Show ${found ? formatTotal(state.kind, found) : 'results'}` : obstacle()}
+            variant="filled"
+            disabled={!next}
+            onPress={() => onClose(next ?? state)}
+            style={styles.apply}
+          />
+        </>
+      }
+    >
+      {state.kind === 'project' ? (
+        <>
+          <Choices
+            title="Stage"
+            options={stage.options}
+            labelOf={(option) => stageLabels[option]}
+            chosen={draft.stage}
+            onChange={(chosen) => change({ stage: chosen })}
+          />
+          <RangeFilters
+            draft={draft}
+            errors={hasPaused ? errors : {}}
+            currencies={currencies}
+            onChange={change}
+          />
+        </>
+      ) : (
+        <Choices
+          title="Company type"
+          options={companyType.options}
+          labelOf={(option) => tradeLabels[option]}
+          chosen={draft.companyType}
+          onChange={(chosen) => change({ companyType: chosen })}
+        />
+      )}
+      <Choices
+        title="Building type"
+        options={buildingTypes}
+        labelOf={(option) => option}
+        chosen={draft.buildingType}
+        onChange={(buildingType) => change({ buildingType })}
+      />
+      <Choices
+        title="State or province"
+        options={regions}
+        labelOf={(option) => option}
+        chosen={draft.region}
+        onChange={(region) => change({ region })}
+      />
+      {options.isError && !options.data && (
+        <Notice
+          tone="danger"
+          message="Building types and regions did not load."
+          action={<Button label="Retry" variant="plain" onPress={() => void options.refetch()} />}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ apply: { minWidth: 200 } });

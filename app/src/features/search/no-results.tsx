@@ -1,0 +1,48 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { activeFilters, nouns, type SearchState } from './search-state';
+
+interface Props {
+  state: SearchState;
+  onChange: (state: SearchState) => void;
+}
+
+export function NoResults({ state, onChange }: Props): ReactElement {
+  const [, many] = nouns[state.kind];
+  if (Object.values(activeFilters(state)).some(Boolean)) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={`No ${many} match`}
+        message="Remove a filter or two to see more."
+        action={
+          <Button label="Clear filters" onPress={() => onChange({ ...state, filters: {} })} />
+        }
+      />
+    );
+  }
+  if (state.query.trim()) {
+    const kind = state.kind === 'project' ? 'company' : 'project';
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={`No ${many} match`}
+        message="Every word must match. Check the spelling, or try fewer words."
+        action={
+          <Button
+            label={`Look in ${nouns[kind][1]}`}
+            onPress={() => onChange({ ...state, kind })}
+          />
+        }
+      />
+    );
+  }
+  return (
+    <EmptyState
+      title={`No ${many} yet`}
+      message="They appear here as soon as your provider loads them."
+    />
+  );
+}

@@ -1,0 +1,147 @@
+import type { SearchItem } from '@leads/contract/search/routes';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSearch } from '../../api/search';
+import { useUser } from '../../api/session';
+import { Button } from '../../ui/button';
+import { formatDistance } from '../../ui/format/place';
+import { insteadOfLink } from '../../ui/instead-of-link';
+import { useGutter } from '../../ui/layout';
+import { LongList, type LongListRef } from '../../ui/long-list';
+import { Notice } from '../../ui/notice';
+import { QueryView } from '../../ui/query-view';
+import { useShortcuts } from '../../ui/shortcuts';
+import { Skeleton } from '../../ui/skeleton';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+import { CompanyRow } from '../companies/company-row';
+import { ProjectRow } from '../projects/project-row';
+import { columnsFor } from './columns';
+import { NoResults } from './no-results';
+import { TableHead, TableRow } from './result-table';
+import { activeSort, toSearch, type SearchState } from './search-state';
+import { formatTotal } from './total';
+
+const TITLE_ONLY = 'Full search is unavailable just now, so only titles and names were searched.';
+
+interface Props {
+  state: SearchState;
+  onChange: (state: SearchState) => void;
+  /** On the desktop: the room for a table, and the result shown beside it. */
+  table?: { width: number; openId: string | undefined; onOpen: (id: string) => void };
+}
+
+export function Results({ state, onChange, table }: Props): ReactElement {
+  const { units } = useUser();
+  const gutter = useGutter();
+  const margins = { paddingHorizontal: gutter };
+  const search = toSearch(state);
+  const query = useSearch(search);
+  const { data, isPlaceholderData: isOutdated } = query;
+  const columns = table ? columnsFor(state, table.width - 2 * gutter) : [];
+
+  const list = useRef<LongListRef<SearchItem>>(null);
+  const fingerprint = JSON.stringify(search);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [fingerprint]);
+
+  function step(by: number): void {
+    const items = data?.items ?? [];
+    const index = items.findIndex(({ id }) => id === table?.openId) + by;
+    const item = items[index];
+    if (!item) return;
+    table?.onOpen(item.id);
+    list.current?.scrollToItem({ item, viewPosition: 0.5, animated: false });
+  }
+  useShortcuts(table ? { j: () => step(1), k: () => step(-1) } : {});
+
+  function loadMore(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage && !isOutdated) void query.fetchNextPage();
+  }
+
+  function renderItem({ item }: { item: SearchItem }): ReactElement {
+    const row = table && {
+      selected: item.id === table.openId,
+      onPress: insteadOfLink(() => table.onOpen(item.id)),
+    };
+    const meters = item.distanceMeters;
+    const note = meters === null ? undefined : formatDistance(meters, units);
+    return (
+      <View style={margins}>
+        {columns.length > 0 ? (
+          <TableRow item={item} columns={columns} distance={note} {...row} />
+        ) : item.kind === 'project' ? (
+          <ProjectRow project={item} note={note} {...row} />
+        ) : (
+          <CompanyRow company={item} note={note} {...row} />
+        )}
+      </View>
+    );
+  }
+
+  if (!data || (data.items.length === 0 && isOutdated)) {
+    return (
+      <View style={margins}>
+        <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
+      </View>
+    );
+  }
+
+  const total = (
+    <Text variant="heading" color="quietInk" role="status">
+      {isOutdated ? 'Searching…' : formatTotal(state.kind, data)}
+    </Text>
+  );
+  const retry = <Button label="Retry" variant="plain" onPress={loadMore} />;
+  const footer = query.isFetchNextPageError ? (
+    <Notice tone="danger" message="More results did not load." action={retry} />
+  ) : (
+    query.hasNextPage && <Skeleton rows={2} />
+  );
+  return (
+    <View style={styles.results}>
+      {data.titleOnly && (
+        <View style={[styles.notice, margins]}>
+          <Notice tone="warning" message={TITLE_ONLY} />
+        </View>
+      )}
+      {data.items.length === 0 ? (
+        <NoResults state={state} onChange={onChange} />
+      ) : (
+        <>
+          {columns.length > 0 && (
+            <View style={margins}>
+              <TableHead
+                title={total}
+                columns={columns}
+                sort={activeSort(state)}
+                onSort={(sort) => onChange({ ...state, sort })}
+              />
+            </View>
+          )}
+          <LongList
+            ref={list}
+            role="region"
+            aria-label="Results"
+            data={data.items}
+            keyExtractor={({ id }) => id}
+            renderItem={renderItem}
+            ListHeaderComponent={
+              columns.length === 0 ? <View style={[styles.notice, margins]}>{total}</View> : null
+            }
+            ListFooterComponent={<View style={[styles.footer, margins]}>{footer}</View>}
+            onEndReached={loadMore}
+            onEndReachedThreshold={2}
+            keyboardDismissMode={table ? 'none' : 'on-drag'}
+            keyboardShouldPersistTaps="handled"
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  results: { flex: 1 },
+  notice: { paddingTop: space.md },
+  footer: { paddingBottom: space.xl },
+});

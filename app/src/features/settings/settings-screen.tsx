@@ -1,0 +1,35 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSession, useUser } from '../../api/session';
+import { Button } from '../../ui/button';
+import { Fact, Facts } from '../../ui/facts';
+import { Page, Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { space } from '../../ui/theme';
+
+export function SettingsScreen(): ReactElement {
+  const user = useUser();
+  const { signOut } = useSession();
+  return (
+    <Screen title="Settings">
+      <Page>
+        <Section title="Account">
+          <Facts>
+            <Fact label="Name" value={user.displayName} />
+            <Fact label="Team" value={user.teamName} note={user.isAdmin ? 'Admin' : undefined} />
+            <Fact label="E-mail" value={user.email} wide />
+          </Facts>
+        </Section>
+        <Button
+          label="Sign out"
+          icon={LogOut}
+          onPress={() => void signOut()}
+          style={styles.signOut}
+        />
+      </Page>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ signOut: { alignSelf: 'flex-start', marginTop: space.xl } });
