@@ -4,7 +4,9 @@ import { fitScale, GUTTER, isZoomChosen } from './zoom';
 
 /** A page that fits only below this scale is a drawing sheet, whose words are then specks. */
 const SHEET_SCALE = 0.35;
+const SPECK_PIXELS = 5;
 const LEGIBLE_PIXELS = 15;
+const USUAL_LETTER_PIXELS = 18;
 
 let latestMove = 0;
 
@@ -38,11 +40,14 @@ export function goToPage(wanted: number): Promise<void> {
 
 function legibleScale(page: number, { left, top, right, bottom }: Rectangle): number {
   const usual = usualScale(page);
-  if (usual >= SHEET_SCALE) return usual;
   const { width, height, scale } = pageView(page);
-  // The shorter side is the height of the letters, whichever way they run.
-  const letters = Math.min((right - left) * width, (bottom - top) * height) / scale;
-  return clamp(LEGIBLE_PIXELS / letters, usual, 3);
+  const across = ((right - left) * width) / scale;
+  const down = ((bottom - top) * height) / scale;
+  // The shorter side is the height of the letters, unless the box is of a whole block of CAD notes.
+  const letters = Math.min(across, down, USUAL_LETTER_PIXELS);
+  if (usual >= SHEET_SCALE && letters * usual >= SPECK_PIXELS) return usual;
+  const allInView = (scroller.clientWidth - 4 * GUTTER) / across;
+  return clamp(Math.min(LEGIBLE_PIXELS / letters, allInView), usual, 3);
 }
 
 /** Centres a hit, as nearly as can be without scrolling its page's neighbours into view. */
