@@ -22,11 +22,11 @@ export function SignInScreen(): ReactElement | null {
   if (session.status === 'starting') return null;
   if (session.status !== 'signedOut') return <Redirect href={destination(next)} />;
   return (
-    <Entrance title="Sign in" lead="Use the account that came with your team's subscription.">
+    <Entrance title="Sign in" lead="Use the account from your team's subscription.">
       {session.ended === 'expired' && <Notice message="Your sign-in has ended. Sign in again." />}
       <SignInForm />
       <Text variant="detail" color="quietInk">
-        No account yet, or forgotten your password? Ask your team's admin.
+        Need an account or a new password? Ask your admin.
       </Text>
     </Entrance>
   );

@@ -1,0 +1,79 @@
+import { waitFor } from '@testing-library/react-native';
+import { setClockAhead } from '../testing/clock';
+import { storedText } from '../testing/storage';
+import { createQueryClient, restoreQueries, SAVED_FOR_MS, savedOnDevice } from './query-cache';
+
+let lifetime: AbortController;
+
+async function relaunch(userId = 'ann') {
+  lifetime?.abort();
+  lifetime = new AbortController();
+  const client = createQueryClient();
+  await restoreQueries(client, userId, lifetime.signal);
+  return client;
+}
+
+const load = (client, id, data) =>
+  client.fetchQuery({ queryKey: ['projects', id], queryFn: () => data, ...savedOnDevice });
+
+const saved = (text) =>
+  waitFor(async () => expect(await storedText()).toContain(text), { timeout: 20_000 });
+
+afterEach(() => {
+  lifetime.abort();
+  jest.restoreAllMocks();
+});
+
+test('only queries that ask for it are saved, and only for their user', async () => {
+  const client = await relaunch();
+  await client.fetchQuery({ queryKey: ['search', 'curtain wall'], queryFn: () => 'results' });
+  await load(client, 'p1', 'Library');
+  await saved('Library');
+
+  expect(await storedText()).not.toContain('curtain wall');
+  expect((await relaunch('bob')).getQueryData(['projects', 'p1'])).toBeUndefined();
+  expect((await relaunch('ann')).getQueryData(['projects', 'p1'])).toBe('Library');
+});
+
+test('an answer stays saved through a failed refetch, and through a launch that never reads it', async () => {
+  const client = await relaunch();
+  await load(client, 'p1', 'Library');
+  await client.invalidateQueries();
+  await expect(load(client, 'p1', Promise.reject(new Error('offline')))).rejects.toThrow();
+  await load(client, 'p2', 'School');
+  await saved('School');
+  await load(await relaunch(), 'p3', 'Clinic');
+  await saved('Clinic');
+
+  expect((await relaunch()).getQueryState(['projects', 'p1'])).toMatchObject({
+    data: 'Library',
+    status: 'success',
+  });
+});
+
+test('each answer expires fourteen days after it was fetched', async () => {
+  const client = await relaunch();
+  await load(client, 'old', 'Library');
+  setClockAhead(SAVED_FOR_MS - 60_000);
+  await load(client, 'new', 'School');
+  await saved('School');
+
+  setClockAhead(SAVED_FOR_MS + 60_000);
+  const later = await relaunch();
+
+  expect(later.getQueryData(['projects', 'old'])).toBeUndefined();
+  expect(later.getQueryData(['projects', 'new'])).toBe('School');
+});
+
+test('the oldest answers give way to keep the cache small enough for Android', async () => {
+  const client = await relaunch();
+  client.setQueryDefaults(['projects'], savedOnDevice);
+  for (let age = 30; age >= 0; age--) {
+    const updatedAt = Date.now() - age * 1000;
+    client.setQueryData(['projects', age], `aged ${age}.`.padEnd(100_000), { updatedAt });
+  }
+  await saved('aged 0.');
+
+  expect(await storedText()).not.toContain('aged 30.');
+  expect((await storedText()).length).toBeLessThan(2_000_000);
+});

@@ -1,0 +1,44 @@
+import NetInfo from '@react-native-community/netinfo';
+import { configure, fireEventAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { store } from 'expo-router/build/global-state/router-store';
+import { getMockContext } from 'expo-router/testing-library';
+import { join } from 'node:path';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// NetInfo would go on probing a server that has stopped.
+afterEach(() => NetInfo.configure({ reachabilityShouldRun: () => false }));
+
+/** Starts the whole app at `url`. To relaunch, call `unmountAsync` on the result and launch again. */
+export function launchApp(url = '/') {
+  // Not renderRouter, which stops the clock that a real server needs running.
+  process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+  return renderAsync(<ExpoRoot context={getMockContext(join(__dirname, '../app'))} location={url} />);
+}
+
+const currentPath = () => store.getRouteInfo().pathname;
+
+export const expectPath = (path: string) => waitFor(() => expect(currentPath()).toBe(path));
+
+export async function type(label: string, text: string) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function tap(name: string | RegExp, role = 'button') {
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
+}
+
+export async function submitSignIn({ email, password }) {
+  await type('E-mail', email);
+  await type('Password', password);
+  await tap('Sign in');
+}
+
+/** Launches the app and signs in through the form, on the way to `url`. */
+export async function launchSignedIn(user, url = '/') {
+  const app = await launchApp(url);
+  await submitSignIn(user);
+  await waitFor(() => expect(currentPath()).not.toBe('/sign-in'));
+  return app;
+}

@@ -1,0 +1,38 @@
+import { timeoutManager } from '@tanstack/react-query';
+import { AppState, NativeModules } from 'react-native';
+import { addAppStateListener } from './app-state';
+import { keychain } from './keychain';
+import { nativeNetInfo, network, phoneFetch, SERVER_NAME } from './network';
+import { uninstall } from './storage';
+
+jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
+  __esModule: true,
+  default: jest.requireActual('./keychain').nativeKeychain,
+}));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+Object.assign(NativeModules.RNCNetInfo, nativeNetInfo);
+AppState.addEventListener = addAppStateListener;
+globalThis.fetch = phoneFetch;
+process.env.EXPO_PUBLIC_API_URL = SERVER_NAME;
+
+// A cached query's timer runs for days, and would keep Jest from ending.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+// Every test starts on a new phone.
+beforeEach(async () => {
+  Object.assign(keychain, { values: new Map(), isLocked: false });
+  Object.assign(network, { isConnected: true, requests: [], intercept: undefined });
+  await uninstall();
+});
