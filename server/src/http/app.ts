@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import cookie from '@fastify/cookie';
 import swagger from '@fastify/swagger';
 import { API_PREFIX } from '@leads/contract/api/route';
@@ -44,6 +45,20 @@ function logRequests(app: FastifyInstance): void {
   });
 }
 
+/** Shutdown waits for requests under way, but not for connections that are merely open. */
+function closePromptly(app: FastifyInstance): void {
+  const sockets = new Set<Socket>();
+  app.server.on('connection', (socket) => {
+    sockets.add(socket.once('close', () => sockets.delete(socket)));
+  });
+  app.addHook('preClose', async () => {
+    // Otherwise a download that ends during shutdown keeps its connection a minute.
+    app.server.keepAliveTimeout = 1;
+    // Clients connect ahead of need, and Node does not count an unused connection as idle.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+  });
+}
+
 export async function buildApp(context: Context): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: context.log as FastifyBaseLogger,
@@ -61,9 +76,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   // An upload's handler streams the body itself.
   app.addContentTypeParser('application/octet-stream', (_request, _body, done) => done(null));
 
-  // Otherwise a download that ends during shutdown keeps its connection, and the server, a minute.
-  app.addHook('preClose', async () => void (app.server.keepAliveTimeout = 1));
-
+  closePromptly(app);
   await addSecurityHeaders(app);
   await shareFilesAcrossOrigins(app);
   await app.register(cookie);
