@@ -16,7 +16,9 @@ function project(displayName, platform, testMatch) {
     roots: ['<rootDir>/src'],
     testMatch: [testMatch],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
-    transformIgnorePatterns: [`/node_modules/(?!${publishedUntransformed.join('|')}).*(?<!\\.mjs)$`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${publishedUntransformed.join('|')}).*(?<!\\.mjs)$`,
+    ],
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
   };
 }

@@ -22,7 +22,8 @@ afterEach(() => jest.useRealTimers());
 
 test('an attempt is dropped after ten seconds, and the next has a signal of its own', async () => {
   const signals = [];
-  network.intercept = async ({ init }) => (signals.push(init.signal) < 2 ? hang() : json(200, params));
+  network.intercept = async ({ init }) =>
+    signals.push(init.signal) < 2 ? hang() : json(200, params);
   const pending = request(new AbortController().signal);
 
   await jest.advanceTimersByTimeAsync(9_999);

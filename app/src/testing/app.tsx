@@ -1,11 +1,21 @@
 import NetInfo from '@react-native-community/netinfo';
-import { configure, fireEventAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
+import {
+  configure,
+  fireEventAsync,
+  renderAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { store } from 'expo-router/build/global-state/router-store';
 import { getMockContext } from 'expo-router/testing-library';
 import { join } from 'node:path';
+import { CrashWatch } from './crash-watch';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// A real server answers when it will, not inside act().
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
 // NetInfo would go on probing a server that has stopped.
 afterEach(() => NetInfo.configure({ reachabilityShouldRun: () => false }));
@@ -14,7 +24,10 @@ afterEach(() => NetInfo.configure({ reachabilityShouldRun: () => false }));
 export function launchApp(url = '/') {
   // Not renderRouter, which stops the clock that a real server needs running.
   process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
-  return renderAsync(<ExpoRoot context={getMockContext(join(__dirname, '../app'))} location={url} />);
+  return renderAsync(
+    <ExpoRoot context={getMockContext(join(__dirname, '../app'))} location={url} />,
+    { wrapper: CrashWatch },
+  );
 }
 
 const currentPath = () => store.getRouteInfo().pathname;

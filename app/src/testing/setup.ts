@@ -17,6 +17,14 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// Their libraries throw on import without them.
+Object.assign(NativeModules, {
+  RNCDatePicker: {},
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+  RNCWebViewModule: {},
+});
 Object.assign(NativeModules.RNCNetInfo, nativeNetInfo);
 AppState.addEventListener = addAppStateListener;
 globalThis.fetch = phoneFetch;

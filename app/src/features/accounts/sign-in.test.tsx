@@ -20,14 +20,15 @@ test('empty fields are explained without asking the server', async () => {
 
 test('a wrong password is reported in the form, and the right one then opens the link', async () => {
   const user = await server.addUser();
-  await launchApp('/settings');
+  await launchApp('/search?q=doors');
 
   await submitSignIn({ ...user, password: 'not the password' });
   expect(await screen.findByText('Wrong e-mail or password')).toBeOnTheScreen();
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(user.email);
 
   await submitSignIn(user);
-  await expectPath('/settings');
+  await expectPath('/search');
+  expect(await screen.findByDisplayValue('doors')).toBeOnTheScreen();
 });
 
 test('a relaunch signs in from the keychain, the only place that holds the token', async () => {
@@ -39,7 +40,9 @@ test('a relaunch signs in from the keychain, the only place that holds the token
   await launchApp('/settings');
 
   expect(await screen.findByText(user.email)).toBeOnTheScreen();
-  await waitFor(() => expect([...keychain.values.values()]).toEqual([expect.not.stringContaining(first)]));
+  await waitFor(() =>
+    expect([...keychain.values.values()]).toEqual([expect.not.stringContaining(first)]),
+  );
   expect(network.requests).toContain('/healthz');
 });
 
