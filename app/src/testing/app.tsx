@@ -1,4 +1,3 @@
-import NetInfo from '@react-native-community/netinfo';
 import {
   configure,
   fireEventAsync,
@@ -16,9 +15,6 @@ configure({ asyncUtilTimeout: 20_000 });
 
 // A real server answers when it will, not inside act().
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
-
-// NetInfo would go on probing a server that has stopped.
-afterEach(() => NetInfo.configure({ reachabilityShouldRun: () => false }));
 
 /** Starts the whole app at `url`. To relaunch, call `unmountAsync` on the result and launch again. */
 export function launchApp(url = '/') {

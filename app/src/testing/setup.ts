@@ -1,4 +1,3 @@
-import { timeoutManager } from '@tanstack/react-query';
 import { AppState, NativeModules } from 'react-native';
 import { addAppStateListener } from './app-state';
 import { keychain } from './keychain';
@@ -30,13 +29,15 @@ AppState.addEventListener = addAppStateListener;
 globalThis.fetch = phoneFetch;
 process.env.EXPO_PUBLIC_API_URL = SERVER_NAME;
 
-// A cached query's timer runs for days, and would keep Jest from ending.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearInterval: (timer) => clearInterval(timer),
-});
+// Cached queries and NetInfo's probes set timers that outlive the app, and would hold Jest open.
+const longTimers = [];
+const nodeSetTimeout = setTimeout;
+globalThis.setTimeout = (callback, delay, ...rest) => {
+  const timer = nodeSetTimeout(callback, delay, ...rest);
+  if (delay >= 5000) longTimers.push(timer.unref());
+  return timer;
+};
+afterAll(() => longTimers.forEach((timer) => clearTimeout(timer)));
 
 // Every test starts on a new phone.
 beforeEach(async () => {
