@@ -14,4 +14,10 @@ export const limits = {
   failedSignIns: 10,
   failedSignInMinutes: 15,
   passwordMinCharacters: 10,
+  follows: 500,
+  alerts: 25,
+  savedSearches: 200,
+  recentSearches: 20,
+  shareMessageCharacters: 500,
+  noteCharacters: 2000,
 } as const;

@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { ListeningPool } from './database/pool';
 import type { Db } from './database/schema';
 import type { FileStore } from './files/file-store';
 import type { Job } from './jobs/job';
@@ -19,6 +20,7 @@ export interface Context {
   secrets: Secrets;
   settings: Settings;
   log: Logger;
+  listen: ListeningPool['listen'];
   /**
    * The embedded database has one connection, so `work` must use only the `Transaction` it is
    * given, and must not wait on files, the network or PDFs.
@@ -29,5 +31,9 @@ export interface Context {
 export interface Transaction {
   db: Db;
   /** The job exists only if the transaction commits. */
-  enqueue<Payload extends object>(job: Job<Payload>, payload: Payload): Promise<void>;
+  enqueue<Payload extends object>(
+    job: Job<Payload>,
+    payload: Payload,
+    options?: { inSeconds: number },
+  ): Promise<void>;
 }

@@ -34,6 +34,7 @@ export async function openInstallation(options: InstallationOptions): Promise<In
       files: createFolderStore(join(settings.dataDir, 'files')),
       secrets: { ...secrets, operatorKey: settings.operatorKey ?? secrets.operatorKey },
       transaction: queue.transaction,
+      listen: database.pool.listen,
       clock,
       settings,
       log,

@@ -10,6 +10,11 @@ export function selectAccounts(db: Db): SelectQueryBuilder<Tables, 'users' | 'te
     .select(['teams.name as teamName', 'subscriptionStatus']);
 }
 
+/** Makes a user's concurrent requests take turns, so that a count made next stays true. */
+export async function lockUser(db: Db, userId: string): Promise<void> {
+  await db.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+}
+
 export function findSessionAccount(db: Db, sessionId: string): Promise<Account | undefined> {
   return selectAccounts(db)
     .innerJoin('sessions', 'sessions.userId', 'users.id')

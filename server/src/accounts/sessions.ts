@@ -5,6 +5,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Context } from '../context';
 import type { Db, Tables } from '../database/schema';
 import { randomToken, sha256, sign } from '../secrets';
+import { publish } from '../sync/publish';
 import { ACCESS_TOKEN_SECONDS, issueAccessToken, signInNeeded } from './access-tokens';
 import { findSessionAccount } from './accounts';
 
@@ -80,7 +81,16 @@ export async function refreshSession(context: Context, token: string): Promise<F
 }
 
 export async function endSession(db: Db, token: string): Promise<void> {
-  await db.deleteFrom('sessions').where('id', 'in', sessionOf(db, token)).execute();
+  const ended = await db
+    .deleteFrom('sessions')
+    .where('id', 'in', sessionOf(db, token))
+    .returning('userId')
+    .execute();
+  await publish(
+    db,
+    'account',
+    ended.map(({ userId }) => userId),
+  );
 }
 
 function sessionOf(

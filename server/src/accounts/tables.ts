@@ -1,4 +1,5 @@
 import type { SubscriptionStatus, Units } from '@leads/contract/accounts/account';
+import type { NotificationType } from '@leads/contract/notifications/message';
 import type { Generated } from 'kysely';
 import type { Instant } from '../database/columns';
 
@@ -20,6 +21,8 @@ export interface AccountTables {
     units: Generated<Units>;
     quietStart: string | null;
     quietEnd: string | null;
+    timeZone: Generated<string>;
+    mutedTypes: Generated<NotificationType[]>;
     createdAt: Instant;
   };
   sessions: { id: string; userId: string; createdAt: Instant };

@@ -3,6 +3,7 @@ import type { SubscriptionStatus } from '@leads/contract/accounts/account';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
 import { found, Refusal } from '../refusal';
+import { publish } from '../sync/publish';
 import { invite } from './invitations';
 import { hashPassword } from './password-sign-in';
 
@@ -30,6 +31,12 @@ export async function setSubscription(
     .returning('id')
     .executeTakeFirst();
   found(team, 'team');
+  const members = await db.selectFrom('users').select('id').where('teamId', '=', teamId).execute();
+  await publish(
+    db,
+    'account',
+    members.map(({ id }) => id),
+  );
 }
 
 export interface NewUser {

@@ -4,6 +4,7 @@ import { catalogue } from './migrations/020-catalogue';
 import { search } from './migrations/025-search';
 import { documents } from './migrations/030-documents';
 import { activity } from './migrations/050-activity';
+import { notifications } from './migrations/060-notifications';
 import type { Db } from './schema';
 
 /** A released script never changes. Its key is its place in the order. */
@@ -13,6 +14,7 @@ const scripts: Record<string, string> = {
   '025-search': search,
   '030-documents': documents,
   '050-activity': activity,
+  '060-notifications': notifications,
 };
 
 const migrations = Object.fromEntries(

@@ -5,12 +5,12 @@ import type { Settings } from '../settings';
 import { openEmbeddedPool } from './embedded-pool';
 import { migrate } from './migrate';
 import { createNativePool } from './native-pool';
-import type { Pool } from './pool';
+import type { ListeningPool } from './pool';
 import type { Db } from './schema';
 
 export interface Database {
   db: Db;
-  pool: Pool;
+  pool: ListeningPool;
   isEmbedded: boolean;
 }
 

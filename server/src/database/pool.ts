@@ -4,6 +4,17 @@ export interface Pool {
   end(): Promise<void>;
 }
 
+export interface Listener {
+  onPayload(payload: string): void;
+  /** The connection was lost for a while, and with it whatever was sent meanwhile. */
+  onGap(): void;
+}
+
+export interface ListeningPool extends Pool {
+  /** Hears NOTIFY on a channel until the pool ends. Resolves once it is listening. */
+  listen(channel: string, listener: Listener): Promise<void>;
+}
+
 export interface Connection {
   /** Without parameters, `text` may hold several statements. */
   query(text: string, parameters?: unknown[]): Promise<QueryResult>;

@@ -3,10 +3,23 @@ import type { AccountTables } from '../accounts/tables';
 import type { CatalogueTables } from '../catalogue/tables';
 import type { DocumentTables } from '../documents/tables';
 import type { FollowTables } from '../follows/tables';
+import type { NoteTables } from '../notes/tables';
+import type { NotificationTables } from '../notifications/tables';
+import type { SavedSearchTables } from '../saved-searches/tables';
+import type { ShareTables } from '../shares/tables';
 import type { UpdateTables } from '../updates/tables';
 
 export interface Tables
-  extends AccountTables, CatalogueTables, DocumentTables, FollowTables, UpdateTables {
+  extends
+    AccountTables,
+    CatalogueTables,
+    DocumentTables,
+    FollowTables,
+    NoteTables,
+    NotificationTables,
+    SavedSearchTables,
+    ShareTables,
+    UpdateTables {
   secrets: { name: string; value: string };
 }
 

@@ -1,7 +1,7 @@
-import { NO_SUBSCRIPTION_MESSAGE, type Account } from '@leads/contract/accounts/account';
+import { NO_SUBSCRIPTION_MESSAGE } from '@leads/contract/accounts/account';
 import type { Access } from '@leads/contract/api/route';
 import type { FastifyInstance } from 'fastify';
-import { authenticate } from '../accounts/access-tokens';
+import { authenticate, type SignedIn } from '../accounts/access-tokens';
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
 import { isSameSecret } from '../secrets';
@@ -11,13 +11,13 @@ declare module 'fastify' {
     access?: Access;
   }
   interface FastifyRequest {
-    user?: Account;
+    signedIn?: SignedIn;
   }
 }
 
 /** Closes every route to all but subscribers, unless it says otherwise. */
 export function guardRoutes(app: FastifyInstance, context: Context): void {
-  app.decorateRequest('user');
+  app.decorateRequest('signedIn');
   app.addHook('onRequest', async (request) => {
     const { access = 'subscriber' } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
@@ -28,10 +28,9 @@ export function guardRoutes(app: FastifyInstance, context: Context): void {
       throw new Refusal('unauthenticated', 'The operator key is missing or wrong');
     }
 
-    const { account } = await authenticate(context, token);
-    if (access === 'subscriber' && account.subscriptionStatus !== 'active') {
+    request.signedIn = await authenticate(context, token);
+    if (access === 'subscriber' && request.signedIn.account.subscriptionStatus !== 'active') {
       throw new Refusal('subscription_lapsed', NO_SUBSCRIPTION_MESSAGE);
     }
-    request.user = account;
   });
 }

@@ -13,6 +13,7 @@ import { sql } from 'kysely';
 import type { Context } from '../context';
 import { shareFilesAcrossOrigins } from '../documents/cross-origin';
 import { Refusal } from '../refusal';
+import { serveSync } from '../sync/socket';
 import { guardRoutes } from './access';
 import { replyWithError } from './errors';
 import { features } from './features';
@@ -90,6 +91,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   });
   const handle = createHandle(app);
   for (const serve of features) serve(handle, context);
+  await serveSync(app, context);
   await serveWebApp(app);
   return app;
 }

@@ -5,7 +5,15 @@ import type { Context } from '../context';
 import { serveDocumentOperations } from '../documents/operator-routes';
 import { serveDocuments } from '../documents/routes';
 import { serveFiles } from '../files/routes';
+import { serveFollows } from '../follows/routes';
+import { serveNotes } from '../notes/routes';
+import { serveNotifications } from '../notifications/routes';
+import { serveSavedSearches } from '../saved-searches/routes';
 import { serveSearch } from '../search/routes';
+import { serveUserSettings } from '../settings/routes';
+import { serveShares } from '../shares/routes';
+import { serveTeam } from '../team/routes';
+import { serveUpdates } from '../updates/routes';
 import type { Handle } from './handle';
 
 export const features: ((handle: Handle, context: Context) => void)[] = [
@@ -16,4 +24,12 @@ export const features: ((handle: Handle, context: Context) => void)[] = [
   serveFiles,
   serveCatalogue,
   serveSearch,
+  serveFollows,
+  serveUpdates,
+  serveNotes,
+  serveShares,
+  serveTeam,
+  serveSavedSearches,
+  serveNotifications,
+  serveUserSettings,
 ];

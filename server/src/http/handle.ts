@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 type Caller<R extends Route> = R extends { access: 'public' | 'operator' }
   ? unknown
-  : { user: Account };
+  : { user: Account; sessionId: string };
 
 export type HandlerInput<R extends Route> = ParsedInput<R> &
   Caller<R> & { request: FastifyRequest; reply: FastifyReply };
@@ -52,9 +52,10 @@ export function createHandle(app: FastifyInstance): Handle {
       config: { access: route.access },
       schema: schemaOf(route),
       async handler(request, reply) {
-        const { params, query, body, user } = request;
+        const { params, query, body, signedIn } = request;
+        const caller = { user: signedIn?.account, sessionId: signedIn?.sessionId };
         reply.header('cache-control', 'no-store');
-        const input = { params, query, body, user, request, reply };
+        const input = { params, query, body, ...caller, request, reply };
         const output = await handler(input as HandlerInput<typeof route>);
         return route.reply || route.download ? output : reply.code(204).send();
       },

@@ -66,9 +66,10 @@ export async function openJobQueue({ database, jobs, duty, log }: QueueOptions):
     async transaction(work) {
       const enqueued: Enqueued[] = [];
       const result = await database.db.transaction().execute((db) => {
-        const enqueue: Transaction['enqueue'] = async (job, payload) => {
+        const enqueue: Transaction['enqueue'] = async (job, payload, options) => {
           const id = await boss.send(job.name, payload, {
             db: throughTransaction(db),
+            startAfter: options?.inSeconds,
             retryLimit: 4,
             retryDelay: 1,
             retryBackoff: true,

@@ -1,6 +1,7 @@
 import type { Insertable } from 'kysely';
 import type { Transaction } from '../context';
 import type { Tables } from '../database/schema';
+import { notifyFollowers } from '../notifications/outbox';
 
 export type NewUpdate = Insertable<Tables['updates']>;
 
@@ -8,11 +9,16 @@ export type NewUpdate = Insertable<Tables['updates']>;
 const ROWS_PER_INSERT = 2000;
 
 /** Every Update is written here, in the transaction of the change that it describes. */
-export async function recordUpdates({ db }: Transaction, updates: NewUpdate[]): Promise<void> {
+export async function recordUpdates(tx: Transaction, updates: NewUpdate[]): Promise<void> {
   for (let from = 0; from < updates.length; from += ROWS_PER_INSERT) {
-    await db
+    const inserted = await tx.db
       .insertInto('updates')
       .values(updates.slice(from, from + ROWS_PER_INSERT))
+      .returning('id')
       .execute();
+    await notifyFollowers(
+      tx,
+      inserted.map(({ id }) => id),
+    );
   }
 }

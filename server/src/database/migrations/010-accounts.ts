@@ -25,6 +25,8 @@ create table users (
   units text not null default 'mi' check (units in ('mi', 'km')),
   quiet_start text,
   quiet_end text,
+  time_zone text not null default 'UTC',
+  muted_types text[] not null default '{}',
   created_at timestamptz(3) not null
 );
 create index on users (team_id);

@@ -1,0 +1,65 @@
+import type { Target } from '@leads/contract/catalogue/target';
+import { followRoutes } from '@leads/contract/follows/routes';
+import { limits } from '@leads/contract/limits';
+import { lockUser } from '../accounts/accounts';
+import { requireTarget, withTargets } from '../catalogue/targets';
+import type { Context } from '../context';
+import type { Db } from '../database/schema';
+import type { Handle } from '../http/handle';
+import { Refusal } from '../refusal';
+import { publish } from '../sync/publish';
+
+async function publishFollows(db: Db, userId: string): Promise<void> {
+  await publish(db, 'follows', [userId]);
+  await publish(db, 'feed', [userId]);
+}
+
+export function follow(context: Context, userId: string, target: Target): Promise<void> {
+  return context.transaction(async ({ db }) => {
+    await requireTarget(db, target);
+    await lockUser(db, userId);
+    await db
+      .insertInto('follows')
+      .values({ userId, ...target, createdAt: context.clock.now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+
+    const { count } = await db
+      .selectFrom('follows')
+      .select(({ fn }) => fn.countAll<number>().as('count'))
+      .where('userId', '=', userId)
+      .executeTakeFirstOrThrow();
+    if (count > limits.follows) {
+      throw new Refusal(
+        'limit_reached',
+        `You can follow at most ${limits.follows} projects and companies. Unfollow one first.`,
+      );
+    }
+    await publishFollows(db, userId);
+  });
+}
+
+export function serveFollows(handle: Handle, context: Context): void {
+  handle(followRoutes.list, async ({ user }) => {
+    const rows = await context.db
+      .selectFrom('follows')
+      .select(['targetType', 'targetId', 'createdAt'])
+      .where('userId', '=', user.id)
+      .orderBy('createdAt', 'desc')
+      .orderBy('targetId')
+      .execute();
+    return { items: await withTargets(context.db, rows) };
+  });
+
+  handle(followRoutes.follow, ({ user, params }) => follow(context, user.id, params));
+
+  handle(followRoutes.unfollow, ({ user, params }) =>
+    context.transaction(async ({ db }) => {
+      await db
+        .deleteFrom('follows')
+        .where((row) => row.and({ userId: user.id, ...params }))
+        .execute();
+      await publishFollows(db, user.id);
+    }),
+  );
+}

@@ -1,0 +1,46 @@
+import { sql } from 'kysely';
+import { targetName } from '../catalogue/targets';
+import type { Db } from '../database/schema';
+import type { AlertEvent, ShareEvent, UpdateEvent } from './compose';
+
+export interface Events {
+  shares: ShareEvent[];
+  news: (AlertEvent | (UpdateEvent & { updateId: number }))[];
+}
+
+/** What these outbox rows are about, as it stands now: a share may have been edited or read. */
+export async function describeEvents(db: Db, outboxIds: number[]): Promise<Events> {
+  const rows = db.selectFrom('outbox').where(sql<boolean>`outbox.id = any(${outboxIds})`);
+  const [shares, alerts, updates] = await Promise.all([
+    rows
+      .innerJoin('shares', 'shares.id', 'shareId')
+      .innerJoin('users', 'users.id', 'fromUserId')
+      .select([sql.lit('share' as const).as('type'), 'shares.id as shareId', 'message'])
+      .select(['targetType', 'targetId', targetName('shares').as('targetName')])
+      .select('displayName as sender')
+      .where('readAt', 'is', null)
+      .orderBy('outbox.id')
+      .execute(),
+    rows
+      .innerJoin('savedSearches as searches', (join) =>
+        join.onRef('searches.userId', '=', 'outbox.userId').onRef('searches.id', '=', 'searchId'),
+      )
+      .select([sql.lit('search_alert' as const).as('type'), 'searches.id as searchId'])
+      .select(['definition', 'name', sql<number>`count(*)`.as('count')])
+      .groupBy(['searches.userId', 'searches.id'])
+      .orderBy('name')
+      .execute(),
+    rows
+      .innerJoin('updates', 'updates.id', 'updateId')
+      .select(['kind as type', 'updates.id as updateId', 'summary'])
+      .select(['targetType', 'targetId', targetName('updates').as('targetName')])
+      .orderBy('updates.id')
+      .execute(),
+  ]);
+  const labelled = alerts.map(({ definition: { kind, query }, name, ...alert }) => ({
+    ...alert,
+    kind,
+    label: query.trim() || name,
+  }));
+  return { shares, news: [...labelled, ...updates] };
+}

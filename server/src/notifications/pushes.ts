@@ -1,0 +1,147 @@
+import { setTimeout } from 'node:timers/promises';
+import type { Notification } from '@leads/contract/notifications/message';
+import { pushService, type PushService } from '@leads/contract/notifications/routes';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subHours } from 'date-fns/subHours';
+import { sql } from 'kysely';
+import type { Context } from '../context';
+import type { Db } from '../database/schema';
+import { publish } from '../sync/publish';
+import type { PushOutcome } from './push-sender';
+import type { PushSenders } from './senders';
+
+// Expo takes 100 messages a request and 600 a second, and keeps receipts for a day.
+const MESSAGES_PER_REQUEST = 100;
+const REQUEST_SPACING_MS = 200;
+const RECEIPTS_PER_REQUEST = 1000;
+const RECEIPT_MINUTES = 15;
+const MAX_ATTEMPTS = 8;
+
+/** News older than this is on Today, and no longer worth a push. */
+const STALE_AFTER_HOURS = 24;
+
+interface Claimed extends Notification {
+  id: number;
+  to: string;
+  userId: string;
+  attempts: number;
+  ticket: string | null;
+}
+
+/** Puts `due_at` off while they are in hand, so a process that dies leaves them to another. */
+async function claim(
+  { db, clock }: Context,
+  wanted: { service: PushService; state: 'pending' | 'unconfirmed'; limit: number },
+): Promise<Claimed[]> {
+  const now = clock.now();
+  const { rows } = await sql<Claimed>`
+    with claimed as (
+      update pushes set due_at = ${addMinutes(now, RECEIPT_MINUTES)}
+      where id in (
+        select id from pushes join push_tokens using (token)
+        where state = ${wanted.state} and service = ${wanted.service} and due_at <= ${now}
+        order by id limit ${wanted.limit} for update of pushes skip locked
+      )
+      returning *
+    )
+    select claimed.id, token as to, attempts, ticket, user_id, title, body, data
+    from claimed join notification_log on notification_log.id = notification_id
+    order by claimed.id`.execute(db);
+  return rows;
+}
+
+async function record(db: Db, push: Claimed, outcome: PushOutcome, now: Date): Promise<unknown> {
+  const update = db.updateTable('pushes').where('id', '=', push.id);
+  switch (outcome.status) {
+    case 'delivered':
+      return db.deleteFrom('pushes').where('id', '=', push.id).execute();
+    case 'not_registered':
+      return db.deleteFrom('pushTokens').where('token', '=', push.to).execute();
+    case 'uncollected':
+      await update.set({ state: 'uncollected' }).execute();
+      return publish(db, 'pushes', [push.userId]);
+    case 'unconfirmed':
+      return update.set({ state: 'unconfirmed', ticket: outcome.ticket }).execute();
+    case 'retry':
+    case 'failed': {
+      const attempts = push.attempts + 1;
+      const state = outcome.status === 'retry' && attempts < MAX_ATTEMPTS ? 'pending' : 'failed';
+      const dueAt = addMinutes(now, 2 ** push.attempts);
+      return update.set({ state, attempts, dueAt, failure: outcome.reason }).execute();
+    }
+  }
+}
+
+function recordAll(
+  context: Context,
+  pushes: Claimed[],
+  outcomes: (PushOutcome | undefined)[],
+): Promise<void> {
+  return context.transaction(async ({ db }) => {
+    for (const [index, push] of pushes.entries()) {
+      const outcome = outcomes[index];
+      if (outcome) await record(db, push, outcome, context.clock.now());
+    }
+  });
+}
+
+/** A refusal other than "slow down" will not change by asking again. */
+function outcomeOfError({ statusCode }: { statusCode?: number }): PushOutcome {
+  const isFinal =
+    statusCode !== undefined && statusCode >= 400 && statusCode < 500 && statusCode !== 429;
+  return {
+    status: isFinal ? 'failed' : 'retry',
+    reason: statusCode ? `HTTP ${statusCode}` : 'No answer',
+  };
+}
+
+export async function sendPushes(
+  context: Context,
+  senders: PushSenders,
+  stopping: AbortSignal,
+): Promise<void> {
+  for (const service of pushService.options) {
+    const sender = senders[service];
+    while (sender) {
+      stopping.throwIfAborted();
+      const pushes = await claim(context, {
+        service,
+        state: 'pending',
+        limit: MESSAGES_PER_REQUEST,
+      });
+      if (pushes.length === 0) break;
+      const outcomes = await sender
+        .send(pushes.map(({ to, title, body, data }) => ({ to, title, body, data })))
+        .catch((error: { statusCode?: number }) => pushes.map(() => outcomeOfError(error)));
+      await recordAll(context, pushes, outcomes);
+      if (service === 'expo') await setTimeout(REQUEST_SPACING_MS);
+    }
+  }
+}
+
+export async function checkReceipts(context: Context, senders: PushSenders): Promise<void> {
+  const stale = subHours(context.clock.now(), STALE_AFTER_HOURS);
+  await sql`
+    delete from pushes using notification_log
+    where notification_log.id = notification_id
+      and state in ('uncollected', 'unconfirmed') and sent_at < ${stale}`.execute(context.db);
+
+  for (const service of pushService.options) {
+    const sender = senders[service];
+    while (sender?.receipts) {
+      const pushes = await claim(context, {
+        service,
+        state: 'unconfirmed',
+        limit: RECEIPTS_PER_REQUEST,
+      });
+      if (pushes.length === 0) break;
+      const tickets = pushes.map(({ ticket }) => ticket ?? '');
+      const receipts = await sender.receipts(tickets);
+      await recordAll(
+        context,
+        pushes,
+        tickets.map((ticket) => receipts[ticket]),
+      );
+    }
+  }
+}

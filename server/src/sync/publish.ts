@@ -1,0 +1,22 @@
+import type { Topic } from '@leads/contract/sync/messages';
+import { sql } from 'kysely';
+import type { Db } from '../database/schema';
+
+export const CHANNEL = 'changes';
+
+export interface Change {
+  topic: Topic;
+  userIds: string[];
+}
+
+/** A NOTIFY payload stops at 7,999 bytes. */
+const USERS_PER_PAYLOAD = 150;
+
+/** Tells these users' devices, on whichever server, to refetch. In a transaction, at its commit. */
+export async function publish(db: Db, topic: Topic, userIds: string[]): Promise<void> {
+  const distinct = [...new Set(userIds)];
+  for (let from = 0; from < distinct.length; from += USERS_PER_PAYLOAD) {
+    const change: Change = { topic, userIds: distinct.slice(from, from + USERS_PER_PAYLOAD) };
+    await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(change)})`.execute(db);
+  }
+}

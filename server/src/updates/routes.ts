@@ -1,0 +1,48 @@
+import { instant } from '@leads/contract/api/fields';
+import { updateRoutes, type Update, type UpdatePage } from '@leads/contract/updates/routes';
+import { sql, type RawBuilder } from 'kysely';
+import { z } from 'zod';
+import { targetName } from '../catalogue/targets';
+import type { Context } from '../context';
+import { decodeCursor, toPage } from '../database/cursor';
+import type { Db } from '../database/schema';
+import type { Handle } from '../http/handle';
+
+const PAGE_SIZE = 50;
+const position = z.tuple([instant, z.int()]);
+
+/** Takes each target's newest from its own index range, so a long history costs nothing. */
+async function listUpdates(
+  db: Db,
+  targets: RawBuilder<unknown>,
+  cursor: string | undefined,
+): Promise<UpdatePage> {
+  const isOlder = cursor
+    ? sql`(created_at, id) < (${sql.join(decodeCursor(cursor, position))})`
+    : sql`true`;
+  const newest = sql`order by created_at desc, id desc limit ${PAGE_SIZE + 1}`;
+  const { rows } = await sql<Update>`
+    select page.id::text, target_type, target_id, project_id, kind, summary, created_at,
+      ${targetName('page')} as target_name
+    from (
+      select own.* from (${targets}) as targets (target_type, target_id), lateral (
+        select * from updates
+        where target_type = targets.target_type and target_id = targets.target_id and ${isOlder}
+        ${newest}
+      ) as own
+      ${newest}
+    ) as page
+    order by created_at desc, page.id desc`.execute(db);
+  return toPage(rows, PAGE_SIZE, ({ createdAt, id }) => [createdAt, Number(id)]);
+}
+
+export function serveUpdates(handle: Handle, { db }: Context): void {
+  handle(updateRoutes.feed, ({ user, query }) => {
+    const followed = sql`select target_type, target_id from follows where user_id = ${user.id}`;
+    return listUpdates(db, followed, query.cursor);
+  });
+
+  handle(updateRoutes.projectHistory, ({ params, query }) =>
+    listUpdates(db, sql`select 'project'::text, ${params.id}::identifier`, query.cursor),
+  );
+}
