@@ -1,10 +1,11 @@
+import { gazetteer } from './build/gazetteer';
 import { server } from './build/server';
 import { buildIfStale } from './build/step';
 import { viewer } from './build/viewer';
 import { web } from './build/web';
 
 /** In order: a step may use the output of those before it. */
-const steps = [server, viewer, web];
+const steps = [gazetteer, server, viewer, web];
 
 const last = process.argv[2];
 for (const step of steps) {
