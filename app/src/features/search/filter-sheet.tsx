@@ -10,6 +10,9 @@ import { useSettled } from '../../ui/settled';
 import { Sheet } from '../../ui/sheet';
 import { Choices } from './choices';
 import { readDraft, toDraft, type FilterDraft } from './filter-draft';
+import { regionName } from './filter-summary';
+import { PlaceFilter } from './place-filter';
+import { usePlaceLookup } from './place-lookup';
 import { RangeFilters } from './range-filters';
 import { toSearch, type SearchState } from './search-state';
 import { formatTotal } from './total';
@@ -33,8 +36,13 @@ export function FilterSheet({ state, onClose }: Props): ReactElement {
     currency: typed.currency ?? usualCurrency,
     radiusMeters: typed.radiusMeters ?? radiusChoices[units][2] * metersPer[units],
   };
-  const { filters, errors } = readDraft(draft, draft.place ? state.filters.near : undefined);
-  const next = filters && { ...state, filters };
+  const place = draft.place.trim();
+  const isSamePlace = place === state.placeName;
+  const lookup = usePlaceLookup(isSamePlace ? '' : place);
+  const centre = isSamePlace ? state.filters.near : (lookup.data ?? undefined);
+  const placeName = isSamePlace ? place : lookup.data?.placeName;
+  const { filters, errors } = readDraft(draft, centre);
+  const next = filters && (!place || centre) ? { ...state, filters, placeName } : undefined;
 
   const fingerprint = JSON.stringify(next ?? null);
   const hasPaused = useSettled(fingerprint) === fingerprint;
@@ -42,6 +50,8 @@ export function FilterSheet({ state, onClose }: Props): ReactElement {
   const found = next && !preview.isPlaceholderData && preview.data;
 
   function obstacle(): string {
+    if (lookup.isLoading) return 'Finding the place';
+    if (place && !centre) return 'Check the location';
     if (errors.min ?? errors.max) return 'Check the value';
     return (errors.bidFrom ?? errors.bidTo) ? 'Check the bid dates' : 'Choose fewer filters';
   }
@@ -67,6 +77,13 @@ export function FilterSheet({ state, onClose }: Props): ReactElement {
         </>
       }
     >
+      <PlaceFilter
+        text={draft.place}
+        matchedName={placeName}
+        lookup={lookup}
+        radiusMeters={draft.radiusMeters}
+        onChange={change}
+      />
       {state.kind === 'project' ? (
         <>
           <Choices
@@ -101,8 +118,8 @@ export function FilterSheet({ state, onClose }: Props): ReactElement {
       />
       <Choices
         title="State or province"
-        options={regions}
-        labelOf={(option) => option}
+        options={[...regions].sort((a, b) => regionName(a).localeCompare(regionName(b)))}
+        labelOf={regionName}
         chosen={draft.region}
         onChange={(region) => change({ region })}
       />

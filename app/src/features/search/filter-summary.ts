@@ -3,6 +3,7 @@ import { formatValueRange } from '@leads/contract/catalogue/money';
 import { stageLabels, tradeLabels } from '@leads/contract/catalogue/vocabulary';
 import { formatDate } from '@leads/contract/dates/calendar';
 import type { SearchFilters } from '@leads/contract/search/request';
+import { regionNames } from '@leads/places/regions';
 import { plural } from '../../ui/format/count';
 import { formatDistance } from '../../ui/format/place';
 import { today } from '../../ui/format/time';
@@ -12,6 +13,10 @@ export interface FilterSummary {
   label: string;
   /** The same search, without this filter. */
   without: SearchState;
+}
+
+export function regionName(code: string): string {
+  return regionNames[code] ?? code;
 }
 
 function bidLabel({ bidFrom, bidTo }: SearchFilters): string | undefined {
@@ -53,7 +58,7 @@ export function summariseFilters(state: SearchState, units: Units): FilterSummar
     ...each('stage', (stage) => stageLabels[stage]),
     ...each('companyType', (type) => tradeLabels[type]),
     ...each('buildingType', (type) => type),
-    ...each('region', (code) => code),
+    ...each('region', regionName),
     ...one(valueLabel(filters), { value: undefined }),
     ...one(bidLabel(filters), { bidFrom: undefined, bidTo: undefined }),
     ...one(days && `Updated within ${plural(days, 'day')}`, { updatedWithinDays: undefined }),

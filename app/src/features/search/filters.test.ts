@@ -35,7 +35,7 @@ test('each active filter is put into words', () => {
     'Within 25 km of Victoria, BC',
     'Bidding',
     'On hold',
-    'BC',
+    'British Columbia',
     'C$4.2M+ or no value',
     'Bids by 23 Mar 2099',
     'Updated within 7 days',
