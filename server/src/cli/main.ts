@@ -2,11 +2,18 @@ import { Command } from 'commander';
 import { version } from '../../../package.json';
 import { addTeamCommands, addUserCommands } from '../accounts/commands';
 import { addAttachCommand } from '../documents/commands';
+import { addImportCommand } from '../intake/commands';
 import { Refusal } from '../refusal';
 import { printable } from './output';
 import { addServeCommand } from './serve-command';
 
-const commands = [addServeCommand, addAttachCommand, addTeamCommands, addUserCommands];
+const commands = [
+  addServeCommand,
+  addImportCommand,
+  addAttachCommand,
+  addTeamCommands,
+  addUserCommands,
+];
 
 const program = new Command('leads')
   .description('Run Construction Project Leads and load its catalogue')

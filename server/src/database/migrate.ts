@@ -3,6 +3,7 @@ import { accounts } from './migrations/010-accounts';
 import { catalogue } from './migrations/020-catalogue';
 import { search } from './migrations/025-search';
 import { documents } from './migrations/030-documents';
+import { intake } from './migrations/040-intake';
 import { activity } from './migrations/050-activity';
 import { notifications } from './migrations/060-notifications';
 import type { Db } from './schema';
@@ -13,6 +14,7 @@ const scripts: Record<string, string> = {
   '020-catalogue': catalogue,
   '025-search': search,
   '030-documents': documents,
+  '040-intake': intake,
   '050-activity': activity,
   '060-notifications': notifications,
 };

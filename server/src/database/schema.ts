@@ -3,6 +3,7 @@ import type { AccountTables } from '../accounts/tables';
 import type { CatalogueTables } from '../catalogue/tables';
 import type { DocumentTables } from '../documents/tables';
 import type { FollowTables } from '../follows/tables';
+import type { IntakeTables } from '../intake/tables';
 import type { NoteTables } from '../notes/tables';
 import type { NotificationTables } from '../notifications/tables';
 import type { SavedSearchTables } from '../saved-searches/tables';
@@ -15,6 +16,7 @@ export interface Tables
     CatalogueTables,
     DocumentTables,
     FollowTables,
+    IntakeTables,
     NoteTables,
     NotificationTables,
     SavedSearchTables,

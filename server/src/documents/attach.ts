@@ -23,6 +23,7 @@ export interface NewDocument extends StoredFile {
 
 interface AttachOptions {
   now: Date;
+  importId?: string;
   /** Records no Update. */
   silent?: boolean;
 }
@@ -94,7 +95,7 @@ async function keepFile(
 export async function attachDocument(
   tx: Transaction,
   document: NewDocument,
-  { now, silent = false }: AttachOptions,
+  { now, importId, silent = false }: AttachOptions,
 ): Promise<Attachment> {
   const { projectId, type, title, hash, sizeBytes, issuedAt = calendarDateOf(now) } = document;
   refuseOversizedPdf(sizeBytes);
@@ -134,6 +135,7 @@ export async function attachDocument(
         projectId,
         kind: 'new_document',
         summary,
+        importId,
         createdAt: now,
       },
     ]);

@@ -11,6 +11,7 @@ export interface UpdateTables {
     projectId: string;
     kind: UpdateKind;
     summary: string;
+    importId: string | null;
     createdAt: Instant;
   };
 }
