@@ -98,6 +98,8 @@ test('any ZIP code is found in its own state', async () => {
 
 test('a street alone is not mistaken for a town, a state or a ZIP code', async () => {
   await fc.assert(
-    fc.asyncProperty(misleadingStreet, async (street) => expect(await geocode(street)).toBeNull()),
+    fc.asyncProperty(misleadingStreet, async (street) => {
+      expect(await geocode(street)).toBeNull();
+    }),
   );
 });

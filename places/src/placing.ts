@@ -2,7 +2,7 @@ import { distanceMeters, type Point, type Precision } from '@leads/contract/geog
 import { parseAddress, type Address } from './address';
 import { agree, townOfZip } from './agreement';
 import { findCounty, findZip, type Locality, type Zip } from './gazetteer';
-import { countyKey } from './names';
+import { countyKey, townKey } from './names';
 import { isProvince, regionCode } from './regions';
 import { streetKey } from './streets';
 import { FAR_FROM_TOWN_METERS, matchTown, type Clues } from './town-matching';
@@ -100,7 +100,9 @@ function estimate(address: Address, clues: Clues, warn: Warn): Estimate {
   const { town } = match;
   const { zip, county } = clues;
   const name = match.isExact ? town.name : address.town;
-  if (zip && agree(zip, town)) return atZip(zip, name);
+  // The gazetteer may know only another town of the post office's name.
+  const isOwnPostOffice = zip?.region === town.region && townKey(zip.name) === townKey(town.name);
+  if (zip && (isOwnPostOffice || agree(zip, town))) return atZip(zip, name);
   if (zip) {
     const conflict = `ZIP ${zip.code} is in ${label(zip)}, not ${label(town)}`;
     if (zip.county === county && town.county !== county) {

@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { version } from '../../../package.json';
 import { addTeamCommands, addUserCommands } from '../accounts/commands';
+import { addDemoCommand } from '../demo/commands';
 import { addAttachCommand } from '../documents/commands';
 import { addImportCommand } from '../intake/commands';
 import { Refusal } from '../refusal';
@@ -8,6 +9,7 @@ import { printable } from './output';
 import { addServeCommand } from './serve-command';
 
 const commands = [
+  addDemoCommand,
   addServeCommand,
   addImportCommand,
   addAttachCommand,

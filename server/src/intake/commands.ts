@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import { dirname, resolve } from 'node:path';
+import { dirname, resolve, sep } from 'node:path';
 import { intakeOperatorRoutes } from '@leads/contract/intake/operator-routes';
 import type { ImportReport, Problem, Uploads } from '@leads/contract/intake/operator-routes';
 import type { Command } from 'commander';
@@ -15,10 +15,16 @@ import { shapes } from './records';
 
 async function uploadDocuments(operator: Operator, path: string): Promise<Uploads> {
   const { documents = [] } = await readBundle(createReadStream(path));
+  const folder = resolve(dirname(path));
   const uploads: Uploads = {};
   for (const document of documents) {
     if (!shapes.documents.required().isValidSync(document, { strict: true })) continue;
-    const pdf = resolve(dirname(path), document.fileUrl);
+    const pdf = resolve(folder, document.fileUrl);
+    // Otherwise a list from elsewhere could publish any file on the operator's machine.
+    if (!pdf.startsWith(folder + sep)) {
+      uploads[document.fileUrl] = { failure: "It must lie in the imported file's folder" };
+      continue;
+    }
     uploads[document.fileUrl] = await uploadPdf(operator, pdf).catch((error: unknown) => {
       if (error instanceof Refusal) return { failure: error.message };
       throw error;

@@ -28,7 +28,10 @@ test('bad records are reported by row and column while good ones load', async ()
       null,
     ],
     participations: [{ projectId: 'good', companyId: 'nobody', role: 'owner' }],
-    documents: [{ projectId: 'good', type: 'plan', title: 'Plans', fileUrl: 'missing.pdf' }],
+    documents: [
+      { projectId: 'good', type: 'plan', title: 'Plans', fileUrl: 'missing.pdf' },
+      { projectId: 'good', type: 'plan', title: 'Plans', fileUrl: '../other.pdf' },
+    ],
   });
   expect(report).toMatchObject({
     status: 1,
@@ -39,6 +42,11 @@ test('bad records are reported by row and column while good ones load', async ()
       { table: 'projects', row: 4 },
       { table: 'participations', row: 1, message: 'No such company: nobody' },
       { table: 'documents', row: 1, message: 'missing.pdf: No such file' },
+      {
+        table: 'documents',
+        row: 2,
+        message: "../other.pdf: It must lie in the imported file's folder",
+      },
     ],
   });
 });
