@@ -26,7 +26,7 @@ const nameWords = spellings(`st saint, ft fort, mt mount, 1 first, 2 second, 3 t
   5 fifth, 6 sixth, 7 seventh, 8 eighth, 9 ninth, 10 tenth`);
 
 const UNIT =
-  /(?:\b(?:suite|ste|unit|apt|floor|fl|room|rm|bldg|building)\b\.?\s*(?:no\b[.:]?)?\s*#?|#)\s*(?:[a-z]?-?\d\w*|[a-z]\b)|\b\d+(?:st|nd|rd|th) floor\b/i;
+  /(?:\b(?:suite|ste|unit|apt|floor|fl|room|rm|bldg|building)\b\.?\s{0,3}(?:no\b[.:]?)?\s{0,3}#?|#)\s{0,3}(?:[a-z]?-?\d\w*|[a-z]\b)|\b\d+(?:st|nd|rd|th) floor\b/i;
 const HOUSE_NUMBER = /^\d+[a-z]?(?:\s*[-–]\s*\d+[a-z]?)*(?:\s+1\/2)?(?:\s+|$)/i;
 const NOT_ONE_STREET = /\bbox\s+\d|\s(?:and|at)\s|[&@]/i;
 const ORDINAL = /^(\d+)(?:st|nd|rd|th)$/;
