@@ -28,10 +28,8 @@ export const mentionStanding = z.enum(['basis_of_design', 'listed', 'approved', 
 export type MentionStanding = z.infer<typeof mentionStanding>;
 
 export const mention = z.object({
-  /** The section that it stands in. Null outside any, as in an addendum's own text. */
+  /** The section that it stands in or, in an addendum's own text, the one that it concerns. */
   section: sectionNumber.nullable(),
-  /** The section that an addendum says it is changing. Null wherever `section` is not. */
-  concernsSection: sectionNumber.nullable(),
   page,
   /** As printed, misspellings included. */
   manufacturer: z.string(),
