@@ -6,6 +6,8 @@ import { send, type CallOptions } from './transport';
 export interface Api {
   /** `api.call(searchRoutes.search, { body, signal })`. Rejects with an `ApiError`. */
   call<R extends Route>(route: R, options: CallOptions<R>): Promise<RouteReply<R>>;
+  /** The token in use, which may have expired. */
+  accessToken(): Promise<string>;
   /** Gets a new access token, and with it the account as it stands now. */
   renew(): Promise<string>;
 }
@@ -59,6 +61,7 @@ export function createApi({ accessToken, fetchAccessToken, onFailure, closed }: 
           sendSignedIn(route, { ...options, signal }),
         ),
       ),
+    accessToken: async () => token ?? reported(renew()),
     renew: () => reported(renew()),
   };
 }

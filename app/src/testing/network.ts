@@ -35,6 +35,28 @@ export async function phoneFetch(input, init) {
   return network.intercept ? network.intercept({ path: url.pathname, init, pass }) : pass();
 }
 
+// Loaded outside the sandbox, where `ws` would resolve to its stub for browsers.
+const NodeSocket = runInThisContext('process').getBuiltinModule('module').createRequire(__filename)(
+  'ws',
+);
+const sockets = new Set<{ terminate(): void }>();
+
+export class PhoneSocket extends NodeSocket {
+  constructor(address: string) {
+    const url = new URL(address);
+    if (url.host !== new URL(SERVER_NAME).host) throw new Error(`Unexpected socket to ${url.host}`);
+    super(network.serverUrl + url.pathname);
+    sockets.add(this);
+    // As on a phone, a failure is told by `close` alone.
+    this.on('error', () => undefined).on('close', () => sockets.delete(this));
+    if (!network.isConnected) this.terminate();
+  }
+}
+
+export function dropSockets() {
+  for (const socket of sockets) socket.terminate();
+}
+
 const connection = () => ({
   type: network.isConnected ? 'cellular' : 'none',
   isConnected: network.isConnected,
@@ -51,5 +73,6 @@ export const nativeNetInfo = {
 
 export function setAirplaneMode(isOn: boolean) {
   network.isConnected = !isOn;
+  if (isOn) dropSockets();
   DeviceEventEmitter.emit('netInfo.networkStatusDidChange', connection());
 }

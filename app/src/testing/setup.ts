@@ -1,7 +1,7 @@
 import { AppState, NativeModules } from 'react-native';
 import { addAppStateListener } from './app-state';
 import { keychain } from './keychain';
-import { nativeNetInfo, network, phoneFetch, SERVER_NAME } from './network';
+import { nativeNetInfo, network, phoneFetch, PhoneSocket, SERVER_NAME } from './network';
 import { uninstall } from './storage';
 
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
@@ -27,6 +27,7 @@ Object.assign(NativeModules, {
 Object.assign(NativeModules.RNCNetInfo, nativeNetInfo);
 AppState.addEventListener = addAppStateListener;
 globalThis.fetch = phoneFetch;
+globalThis.WebSocket = PhoneSocket;
 process.env.EXPO_PUBLIC_API_URL = SERVER_NAME;
 
 // Cached queries and NetInfo's probes set timers that outlive the app, and would hold Jest open.

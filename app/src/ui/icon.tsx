@@ -10,12 +10,14 @@ interface Props {
   glyph: Glyph;
   size?: number;
   color?: Color;
+  filled?: boolean;
 }
 
-export function Icon({ glyph: Drawing, size = 20, color = 'ink' }: Props): ReactElement {
+export function Icon({ glyph: Drawing, size = 20, color = 'ink', filled }: Props): ReactElement {
+  const ink = useColors()[color];
   return (
     <View aria-hidden>
-      <Drawing size={size} color={useColors()[color]} strokeWidth={1.75} />
+      <Drawing size={size} color={ink} fill={filled ? ink : 'none'} strokeWidth={1.75} />
     </View>
   );
 }

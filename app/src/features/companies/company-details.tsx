@@ -19,6 +19,7 @@ import { Text } from '../../ui/text';
 import { ContactLine } from '../contacts/contact-line';
 import { phoneUrl, websiteUrl } from '../contacts/urls';
 import { AddressFact } from '../projects/address-fact';
+import { TargetActions } from '../projects/target-actions';
 import { CompanyProjects } from './company-projects';
 import { Strategy } from './strategy';
 
@@ -52,6 +53,7 @@ function Details({ company }: { company: CompanyProfile }): ReactElement {
       >
         <Text color="quietInk">{joinFacts(tradeLabels[company.type], formatTown(company))}</Text>
       </Masthead>
+      <TargetActions subject={company} />
       <Columns
         first={
           <>

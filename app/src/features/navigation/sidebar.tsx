@@ -8,6 +8,7 @@ import { Text } from '../../ui/text';
 import { radius, size, space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useSearchShortcut } from './search-shortcut';
+import { TabBadge } from './tab-badge';
 import { useOpenTab, useTabLinks } from './tab-links';
 
 export function Sidebar(): ReactElement {
@@ -25,7 +26,7 @@ export function Sidebar(): ReactElement {
       <Text variant="name" style={styles.brand}>
         Project Leads
       </Text>
-      {useTabLinks().map(({ name, label, icon, href, isCurrent }) => (
+      {useTabLinks().map(({ name, label, icon, href, isCurrent, useBadge }) => (
         <Touchable
           key={name}
           href={href}
@@ -38,6 +39,7 @@ export function Sidebar(): ReactElement {
           <Text variant="label" color={isCurrent ? 'accent' : 'ink'}>
             {label}
           </Text>
+          {useBadge && <TabBadge useCount={useBadge} style={styles.badge} />}
         </Touchable>
       ))}
       <View style={styles.user}>
@@ -70,6 +72,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.md,
     borderRadius: radius.control,
   },
+  badge: { marginLeft: 'auto' },
   current: { backgroundColor: colors.ground },
   user: { marginTop: 'auto', paddingHorizontal: space.md, paddingVertical: space.lg },
 }));

@@ -5,6 +5,7 @@ import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { TabBadge } from './tab-badge';
 import { useTabLinks } from './tab-links';
 
 export function TabBar(): ReactElement {
@@ -12,7 +13,7 @@ export function TabBar(): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom;
   return (
     <View role="navigation" aria-label="Main" style={[styles.bar, { paddingBottom }]}>
-      {useTabLinks().map(({ name, label, icon, href, isCurrent }) => {
+      {useTabLinks().map(({ name, label, icon, href, isCurrent, useBadge }) => {
         const color = isCurrent ? 'accent' : 'quietInk';
         return (
           <Touchable
@@ -26,6 +27,7 @@ export function TabBar(): ReactElement {
             <Text variant="detail" bold={isCurrent} color={color} maxFontSizeMultiplier={1.4}>
               {label}
             </Text>
+            {useBadge && <TabBadge useCount={useBadge} style={styles.badge} />}
           </Touchable>
         );
       })}
@@ -40,5 +42,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.rule,
     backgroundColor: colors.ground,
   },
+  badge: { position: 'absolute', top: 2, left: '50%', marginLeft: space.xs },
   tab: { flex: 1, alignItems: 'center', paddingTop: space.sm, paddingBottom: space.xs },
 }));

@@ -7,6 +7,8 @@ export interface Tab {
   name: string;
   label: string;
   icon: Glyph;
+  /** A hook that counts what is unread there. */
+  useBadge?: () => number;
 }
 
 /** The tab bar and the sidebar, in order. */

@@ -22,6 +22,7 @@ import { AddressFact } from './address-fact';
 import { bidStatus } from './bid-status';
 import { Participants } from './participants';
 import { StageMark } from './stage-mark';
+import { TargetActions } from './target-actions';
 
 /** The body of the project's own screen, and of the pane beside a list. */
 export function ProjectDetails({ id }: { id: string }): ReactElement {
@@ -57,6 +58,7 @@ function Details({ project }: { project: ProjectDetail }): ReactElement {
           </Text>
         </View>
       </Masthead>
+      <TargetActions subject={project} />
       <Columns
         first={
           <>

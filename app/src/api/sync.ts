@@ -1,0 +1,47 @@
+import { topic, type Topic } from '@leads/contract/sync/messages';
+import {
+  focusManager,
+  onlineManager,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useApi } from './session';
+import { openSocket } from './socket';
+
+/** An update in the feed means that its project or company has changed too. */
+const alsoChanged: Partial<Record<Topic, string[]>> = {
+  feed: ['follows', 'projects', 'companies'],
+};
+
+/** However many changes arrive together, they cost one request, or two if one was under way. */
+async function refetch(queryClient: QueryClient, resource: string): Promise<void> {
+  const filter = { queryKey: [resource] };
+  const invalidate = (): Promise<void> =>
+    queryClient.invalidateQueries(filter, { cancelRefetch: false });
+  // A request under way may have been answered before the change.
+  if (queryClient.isFetching(filter) > 0) await invalidate();
+  await invalidate();
+}
+
+/** Refetches every query whose key starts with a topic's name whenever that topic changes. */
+export function useSync(): void {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    const socket = openSocket(api, (message) => {
+      if (message.type === 'heartbeat') return;
+      const resources =
+        message.type === 'ready'
+          ? topic.options
+          : [message.topic, ...(alsoChanged[message.topic] ?? [])];
+      for (const resource of resources) void refetch(queryClient, resource);
+      if (message.type === 'changed' && message.topic === 'account') {
+        api.renew().catch(() => undefined);
+      }
+    });
+    const wakeIf = (isBack: boolean): void => void (isBack && socket.wake());
+    const stops = [focusManager.subscribe(wakeIf), onlineManager.subscribe(wakeIf), socket.close];
+    return () => stops.forEach((stop) => stop());
+  }, [api, queryClient]);
+}

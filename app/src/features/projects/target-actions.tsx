@@ -1,0 +1,17 @@
+import type { CompanyProfile, ProjectDetail } from '@leads/contract/catalogue/records';
+import type { ReactElement } from 'react';
+import { ActionBar } from '../../ui/action-bar';
+import { FollowAction } from '../follows/follow-action';
+
+/** What can be done with a project or a company. Each child draws one `Action`. */
+export function TargetActions({
+  subject,
+}: {
+  subject: ProjectDetail | CompanyProfile;
+}): ReactElement {
+  return (
+    <ActionBar>
+      <FollowAction target={subject} />
+    </ActionBar>
+  );
+}
