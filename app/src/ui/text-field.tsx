@@ -34,7 +34,7 @@ export function Input({ label, error, leading, trailing, ...props }: InputProps)
           setIsFocused(false);
           props.onBlur?.(event);
         }}
-        style={[type, styles.input]}
+        style={[type, styles.input, props.multiline && [styles.lines, { lineHeight }]]}
       />
       {trailing}
     </View>
@@ -94,4 +94,5 @@ export const useFieldStyles = themedStyles((colors) => ({
     color: colors.ink,
     outlineWidth: 0,
   },
+  lines: { minHeight: 112, maxHeight: 240, paddingVertical: space.sm, textAlignVertical: 'top' },
 }));

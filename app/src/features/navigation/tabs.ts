@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
 import type { Glyph } from '../../ui/icon';
 
 export interface Tab {
@@ -14,5 +15,6 @@ export interface Tab {
 /** The tab bar and the sidebar, in order. */
 export const tabs: Tab[] = [
   { name: 'search', label: 'Search', icon: Search },
+  { name: 'team', label: 'Team', icon: Users },
   { name: 'settings', label: 'Settings', icon: Settings },
 ];
