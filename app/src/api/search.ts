@@ -27,12 +27,12 @@ function joinPages(data: InfiniteData<SearchReply>): SearchResults {
 
 /** While a search loads, the last results of the same kind stand in (`isPlaceholderData`). */
 export function useSearch(
-  search: Search,
+  search: Search | undefined,
   { enabled = true } = {},
 ): UseInfiniteQueryResult<SearchResults> {
   const api = useApi();
   return useInfiniteQuery({
-    queryKey: ['search', search.kind, search],
+    queryKey: ['search', search?.kind, search],
     queryFn: ({ pageParam, signal }) =>
       api.call(searchRoutes.search, {
         body: { ...search, cursor: pageParam ?? undefined, withTotal: !pageParam },
@@ -40,8 +40,8 @@ export function useSearch(
       }),
     ...byCursor,
     select: joinPages,
-    placeholderData: (last, query) => (query?.queryKey[1] === search.kind ? last : undefined),
-    enabled,
+    placeholderData: (last, query) => (query?.queryKey[1] === search?.kind ? last : undefined),
+    enabled: enabled && !!search,
   });
 }
 

@@ -12,7 +12,7 @@ import { formatRelativeInstant, today } from '../../ui/format/time';
 import { Text } from '../../ui/text';
 import { bidStatus } from '../projects/bid-status';
 import { StageMark } from '../projects/stage-mark';
-import type { SearchState } from './search-state';
+import { hasCentre, type SearchState } from './search-state';
 
 export interface Column {
   title: string;
@@ -103,7 +103,7 @@ export function columnsFor(state: SearchState, tableWidth: number): Column[] {
     state.kind === 'project'
       ? [[stage, value, bidDate], [documents]]
       : [[trade, activeProjects], []];
-  const all = [...essential, ...(state.filters.near ? [distance] : []), ...optional, updated];
+  const all = [...essential, ...(hasCentre(state) ? [distance] : []), ...optional, updated];
   const byImportance = [...essential, ...all.filter(({ sort }) => sort), ...optional];
   let room = tableWidth - NAME_WIDTH;
   const fitting = [...new Set(byImportance)].filter(({ width }) => (room -= width) >= 0);

@@ -7,6 +7,7 @@ import type { SearchState } from './search-state';
 /** The filters while they are being typed, when they need not be valid. */
 export interface FilterDraft extends Omit<SearchFilters, 'value' | 'near'> {
   place: string;
+  nearMe?: true;
   min: string;
   max: string;
   currency?: string;
@@ -20,11 +21,13 @@ const NOT_AN_AMOUNT = 'Enter an amount such as 500K or 4.2M';
 export function toDraft({
   filters,
   placeName,
-}: Pick<SearchState, 'filters' | 'placeName'>): FilterDraft {
+  nearMe,
+}: Pick<SearchState, 'filters' | 'placeName' | 'nearMe'>): FilterDraft {
   const { value, near, ...rest } = filters;
   return {
     ...rest,
     place: (near && placeName) ?? '',
+    nearMe,
     min: value?.min === undefined ? '' : formatCount(value.min),
     max: value?.max === undefined ? '' : formatCount(value.max),
     currency: value?.currency,
@@ -37,7 +40,7 @@ export function readDraft(
   draft: FilterDraft & { currency: string; radiusMeters: number },
   centre: Point | undefined,
 ): { filters?: SearchFilters; errors: DraftErrors } {
-  const { place, min, max, currency, includeUnknown, radiusMeters, ...rest } = draft;
+  const { place, nearMe, min, max, currency, includeUnknown, radiusMeters, ...rest } = draft;
   const bounds = { min: parseAmount(min), max: parseAmount(max) };
   const hasValue = bounds.min !== undefined || bounds.max !== undefined;
   const { data, error } = searchFilters.safeParse({
@@ -54,5 +57,5 @@ export function readDraft(
       errors[field] ??= code === 'custom' ? message : 'Enter a whole date';
     }
   }
-  return { filters: data, errors };
+  return { filters: data && nearMe ? { ...data, radiusMeters } : data, errors };
 }

@@ -11,10 +11,11 @@ import { Sheet } from '../../ui/sheet';
 import { Choices } from './choices';
 import { readDraft, toDraft, type FilterDraft } from './filter-draft';
 import { regionName } from './filter-summary';
+import { useLocatedSearch } from './near-me';
 import { PlaceFilter } from './place-filter';
 import { usePlaceLookup } from './place-lookup';
 import { RangeFilters } from './range-filters';
-import { toSearch, type SearchState } from './search-state';
+import type { SearchState } from './search-state';
 import { formatTotal } from './total';
 
 interface Props {
@@ -42,16 +43,20 @@ export function FilterSheet({ state, onClose }: Props): ReactElement {
   const centre = isSamePlace ? state.filters.near : (lookup.data ?? undefined);
   const placeName = isSamePlace ? place : lookup.data?.placeName;
   const { filters, errors } = readDraft(draft, centre);
-  const next = filters && (!place || centre) ? { ...state, filters, placeName } : undefined;
+  const { nearMe } = draft;
+  const chosen =
+    filters && (!place || centre) ? { ...state, filters, placeName, nearMe } : undefined;
+  const { search, device } = useLocatedSearch(chosen ?? { ...state, nearMe });
+  const next = device.problem ? undefined : chosen;
 
   const fingerprint = JSON.stringify(next ?? null);
   const hasPaused = useSettled(fingerprint) === fingerprint;
-  const preview = useSearch(toSearch(next ?? state), { enabled: !!next && hasPaused });
+  const preview = useSearch(search, { enabled: !!next && hasPaused });
   const found = next && !preview.isPlaceholderData && preview.data;
 
   function obstacle(): string {
     if (lookup.isLoading) return 'Finding the place';
-    if (place && !centre) return 'Check the location';
+    if (device.problem || (place && !centre)) return 'Check the location';
     if (errors.min ?? errors.max) return 'Check the value';
     return (errors.bidFrom ?? errors.bidTo) ? 'Check the bid dates' : 'Choose fewer filters';
   }
@@ -81,6 +86,8 @@ export function FilterSheet({ state, onClose }: Props): ReactElement {
         text={draft.place}
         matchedName={placeName}
         lookup={lookup}
+        nearMe={!!nearMe}
+        deviceProblem={device.problem}
         radiusMeters={draft.radiusMeters}
         onChange={change}
       />

@@ -53,8 +53,14 @@ export function summariseFilters(state: SearchState, units: Units): FilterSummar
   }
 
   const reach = radiusMeters ? `Within ${formatDistance(radiusMeters, units)} of` : 'Near';
+  const place = state.nearMe ? 'me' : near && state.placeName;
+  const anywhere = {
+    ...state,
+    nearMe: undefined,
+    filters: { ...state.filters, near: undefined, radiusMeters: undefined },
+  };
   return [
-    ...one(near && `${reach} ${state.placeName}`, { near: undefined, radiusMeters: undefined }),
+    ...(place ? [{ label: `${reach} ${place}`, without: anywhere }] : []),
     ...each('stage', (stage) => stageLabels[stage]),
     ...each('companyType', (type) => tradeLabels[type]),
     ...each('buildingType', (type) => type),

@@ -11,14 +11,17 @@ interface Props {
 
 export function NoResults({ state, onChange }: Props): ReactElement {
   const [, many] = nouns[state.kind];
-  if (Object.values(activeFilters(state)).some(Boolean)) {
+  if (state.nearMe || Object.values(activeFilters(state)).some(Boolean)) {
     return (
       <EmptyState
         icon={SearchX}
         title={`No ${many} match`}
         message="Remove a filter or two to see more."
         action={
-          <Button label="Clear filters" onPress={() => onChange({ ...state, filters: {} })} />
+          <Button
+            label="Clear filters"
+            onPress={() => onChange({ ...state, filters: {}, nearMe: undefined })}
+          />
         }
       />
     );

@@ -1,25 +1,25 @@
-import { metersPer, radiusChoices } from '@leads/contract/geography/distance';
 import type { GeocodedPlace } from '@leads/places/geocoder';
 import type { UseQueryResult } from '@tanstack/react-query';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useUser } from '../../api/session';
-import { Button } from '../../ui/button';
+import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '../../ui/chip';
 import { Icon } from '../../ui/icon';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
 import { useSettled } from '../../ui/settled';
-import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { space } from '../../ui/theme';
+import { PlaceMatch } from '../map/place-match';
+import { RadiusChips } from '../map/radius-chips';
 import type { FilterDraft } from './filter-draft';
 
 interface Props {
   text: string;
   matchedName: string | undefined;
   lookup: UseQueryResult<GeocodedPlace | null>;
+  nearMe: boolean;
+  deviceProblem: string | undefined;
   radiusMeters: number;
   onChange: (change: Partial<FilterDraft>) => void;
 }
@@ -28,73 +28,42 @@ export function PlaceFilter({
   text,
   matchedName,
   lookup,
+  nearMe,
+  deviceProblem,
   radiusMeters,
   onChange,
 }: Props): ReactElement {
-  const { units } = useUser();
   const hasPaused = useSettled(text) === text;
-  const namesakes = lookup.data?.alternatives ?? [];
   return (
     <Section title="Location">
       <View style={styles.body}>
         <TextField
           label="Town or ZIP code"
-          placeholder="Anywhere"
+          placeholder={nearMe ? 'Your location' : 'Anywhere'}
           autoCorrect={false}
           autoComplete="off"
           maxLength={200}
           leading={<Icon glyph={MapPin} size={18} color="quietInk" />}
           value={text}
-          onChangeText={(place) => onChange({ place })}
+          onChangeText={(place) => onChange({ place, nearMe: undefined })}
           error={hasPaused && lookup.data === null ? 'Address not found' : undefined}
         />
-        {lookup.isError && (
-          <Notice
-            tone="danger"
-            message="The list of places did not load."
-            action={<Button label="Retry" variant="plain" onPress={() => void lookup.refetch()} />}
+        <ChipGroup label="Centre">
+          <Chip
+            label="Near me"
+            selected={nearMe}
+            onPress={() => onChange({ nearMe: !nearMe || undefined, place: '' })}
           />
+        </ChipGroup>
+        {!!deviceProblem && (
+          <Notice tone="danger" message={`${deviceProblem} Enter a town instead.`} />
         )}
-        {!!matchedName && (
-          <Text variant="detail" role="status">
-            Matched{' '}
-            <Text variant="detail" bold>
-              {matchedName}
-            </Text>
-          </Text>
-        )}
-        {namesakes.length > 0 && (
-          <ScrollView
-            horizontal
-            keyboardShouldPersistTaps="handled"
-            role="group"
-            aria-label="Other towns of that name"
-            contentContainerStyle={styles.namesakes}
-          >
-            <Text variant="detail" color="quietInk">
-              Or
-            </Text>
-            {namesakes.map(({ placeName }) => (
-              <Button
-                key={placeName}
-                label={placeName}
-                variant="plain"
-                onPress={() => onChange({ place: placeName })}
-              />
-            ))}
-          </ScrollView>
-        )}
-        {text.trim() !== '' && (
-          <ChipGroup label="Radius">
-            {radiusChoices[units].map((radius) => (
-              <Chip
-                key={radius}
-                label={`${radius} ${units}`}
-                selected={Math.abs(radius * metersPer[units] - radiusMeters) < 1}
-                onPress={() => onChange({ radiusMeters: radius * metersPer[units] })}
-              />
-            ))}
-          </ChipGroup>
+        <PlaceMatch name={matchedName} lookup={lookup} onChoose={(place) => onChange({ place })} />
+        {(nearMe || text.trim() !== '') && (
+          <RadiusChips
+            meters={radiusMeters}
+            onChange={(meters) => onChange({ radiusMeters: meters })}
+          />
         )}
       </View>
     </Section>
@@ -103,5 +72,4 @@ export function PlaceFilter({
 
 const styles = StyleSheet.create({
   body: { gap: space.sm, paddingTop: space.md },
-  namesakes: { alignItems: 'center' },
 });

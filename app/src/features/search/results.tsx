@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSearch } from '../../api/search';
 import { useUser } from '../../api/session';
 import { Button } from '../../ui/button';
+import { ErrorState } from '../../ui/error-state';
 import { formatDistance } from '../../ui/format/place';
 import { insteadOfLink } from '../../ui/instead-of-link';
 import { useGutter } from '../../ui/layout';
@@ -17,9 +18,10 @@ import { space } from '../../ui/theme';
 import { CompanyRow } from '../companies/company-row';
 import { ProjectRow } from '../projects/project-row';
 import { columnsFor } from './columns';
+import { useLocatedSearch } from './near-me';
 import { NoResults } from './no-results';
 import { TableHead, TableRow } from './result-table';
-import { activeSort, toSearch, type SearchState } from './search-state';
+import { activeSort, type SearchState } from './search-state';
 import { formatTotal } from './total';
 
 const TITLE_ONLY = 'Full search is unavailable just now, so only titles and names were searched.';
@@ -35,7 +37,7 @@ export function Results({ state, onChange, table }: Props): ReactElement {
   const { units } = useUser();
   const gutter = useGutter();
   const margins = { paddingHorizontal: gutter };
-  const search = toSearch(state);
+  const { search, device } = useLocatedSearch(state);
   const query = useSearch(search);
   const { data, isPlaceholderData: isOutdated } = query;
   const columns = table ? columnsFor(state, table.width - 2 * gutter) : [];
@@ -78,6 +80,10 @@ export function Results({ state, onChange, table }: Props): ReactElement {
     );
   }
 
+  if (device.problem) {
+    const message = `${device.problem} Choose a town under Filters instead.`;
+    return <ErrorState title="Where are you?" message={message} onRetry={device.retry} />;
+  }
   if (!data || (data.items.length === 0 && isOutdated)) {
     return (
       <View style={margins}>

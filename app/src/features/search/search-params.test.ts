@@ -13,6 +13,7 @@ const anyState = fc.record({
   query: fc.string(),
   placeName: fc.string({ minLength: 1 }),
   sort: maybe(fc.constantFrom('distance', 'updated', 'bidDate', 'value')),
+  view: maybe(fc.constant('map')),
   filters: fc.record({
     stage: listOf(fc.constantFrom(...stage.options)),
     companyType: listOf(fc.constantFrom(...companyType.options)),
@@ -66,6 +67,16 @@ test('a wrong part of a URL is dropped and the rest is kept', () => {
 test('a centre that was not typed stays out of the URL', () => {
   const filters = { near: { lat: 32.78, lon: -96.8 }, radiusMeters: 5000 };
   expect(JSON.stringify(toParams({ kind: 'project', query: '', filters }))).toBe('{}');
+});
+
+test('a search near the device names no position until it is sent', () => {
+  const state = parseParams({ near: 'me', radius: '5000' });
+  expect(toParams(state)).toEqual({ near: 'me', radius: '5000' });
+  expect(toSearch(state)).toBeUndefined();
+  expect(toSearch(state, { lat: 1, lon: 2 })).toMatchObject({
+    filters: { near: { lat: 1, lon: 2 }, radiusMeters: 5000 },
+    sort: 'distance',
+  });
 });
 
 test("a company search leaves out the projects' filters and order", () => {

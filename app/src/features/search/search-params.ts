@@ -1,4 +1,5 @@
 import {
+  filterFields,
   searchFilters,
   searchRequest,
   searchSort,
@@ -25,7 +26,7 @@ function toNumber(text: string | undefined): number | undefined {
 export function toParams(state: SearchState): Record<string, string | undefined> {
   const { value, ...filters } = state.filters;
   // A centre without a typed name would be the device's position, which never goes in a URL.
-  const near = state.placeName ? filters.near : undefined;
+  const near = state.placeName && !state.nearMe ? filters.near : undefined;
   return {
     kind: state.kind === 'company' ? 'company' : undefined,
     q: state.query || undefined,
@@ -41,9 +42,10 @@ export function toParams(state: SearchState): Record<string, string | undefined>
     bidTo: filters.bidTo,
     updated: filters.updatedWithinDays?.toString(),
     place: near && state.placeName,
-    near: near && `${near.lat},${near.lon}`,
-    radius: near && filters.radiusMeters?.toString(),
+    near: state.nearMe ? 'me' : near && `${near.lat},${near.lon}`,
+    radius: (state.nearMe ?? near) && filters.radiusMeters?.toString(),
     sort: state.sort,
+    view: state.view,
   };
 }
 
@@ -75,11 +77,16 @@ export function parseParams(params: Params): SearchState {
   for (const [key, part] of parts) {
     if (part) filters = searchFilters.safeParse({ ...filters, [key]: part }).data ?? filters;
   }
+  const nearMe = get('near') === 'me' || undefined;
+  if (nearMe)
+    filters.radiusMeters = filterFields.shape.radiusMeters.safeParse(toNumber(get('radius'))).data;
   return {
     kind: get('kind') === 'company' ? 'company' : 'project',
     query: searchRequest.shape.query.safeParse(get('q')).data ?? '',
     filters,
     placeName: filters.near && get('place'),
+    nearMe,
     sort: searchSort.safeParse(get('sort')).data,
+    view: get('view') === 'map' ? 'map' : undefined,
   };
 }

@@ -1,4 +1,5 @@
 import type { TargetType } from '@leads/contract/catalogue/vocabulary';
+import type { Point } from '@leads/contract/geography/distance';
 import type { SearchFilters, SearchSort } from '@leads/contract/search/request';
 import type { Search } from '../../api/search';
 
@@ -9,7 +10,10 @@ export interface SearchState {
   filters: SearchFilters;
   /** The typed place that `filters.near` came from. */
   placeName?: string;
+  /** Centred on the device, whose position is not part of the state: `filters.near` is unset. */
+  nearMe?: true;
   sort?: SearchSort;
+  view?: 'map';
 }
 
 export const nouns = {
@@ -33,10 +37,15 @@ export function activeFilters({ kind, filters }: SearchState): SearchFilters {
     : { companyType, buildingType, region, near, radiusMeters };
 }
 
+export function hasCentre({ filters, nearMe }: SearchState): boolean {
+  return !!(nearMe ?? filters.near);
+}
+
 /** The orders that make sense for a search, its default first. */
-export function sortChoices({ kind, filters }: SearchState): SearchSort[] {
-  const choices: SearchSort[] = kind === 'project' ? ['updated', 'bidDate', 'value'] : ['updated'];
-  return filters.near ? ['distance', ...choices] : choices;
+export function sortChoices(state: SearchState): SearchSort[] {
+  const choices: SearchSort[] =
+    state.kind === 'project' ? ['updated', 'bidDate', 'value'] : ['updated'];
+  return hasCentre(state) ? ['distance', ...choices] : choices;
 }
 
 export function activeSort(state: SearchState): SearchSort {
@@ -44,7 +53,10 @@ export function activeSort(state: SearchState): SearchSort {
   return choices.find((choice) => choice === state.sort) ?? choices[0] ?? 'updated';
 }
 
-export function toSearch(state: SearchState): Search {
-  const { kind, query } = state;
-  return { kind, query: query.trim(), filters: activeFilters(state), sort: activeSort(state) };
+/** A search near the device cannot be made without `here`. */
+export function toSearch(state: SearchState, here?: Point): Search | undefined {
+  const { kind, query, nearMe } = state;
+  if (nearMe && !here) return undefined;
+  const filters = { ...activeFilters(state), ...(nearMe && { near: here }) };
+  return { kind, query: query.trim(), filters, sort: activeSort(state) };
 }
