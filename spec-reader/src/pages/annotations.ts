@@ -1,9 +1,11 @@
-import type { Word } from './page';
+import type { Box, Word } from './page';
 import { withString, type Pdfium } from './pdfium';
-import { lastRectangle, type View } from './view';
+import { lastRectangle, union, type Rectangle, type View } from './view';
 
 const FREE_TEXT = 3;
+const LINE = 4;
 const SQUARE = 5;
+const STRIKE_OUT = 12;
 /** AutoCAD draws its own fonts as strokes, and keeps their text in annotations by this author. */
 const CAD_LETTERING = 'AutoCAD SHX Text';
 
@@ -33,15 +35,47 @@ function wordsOf(pdfium: Pdfium, annotation: number, view: View): Word[] {
   return words.flatMap((text) => view.place(text, rectangle) ?? []);
 }
 
-/** A line for each typed markup or CAD note. Its words share its box: the file gives no finer. */
-export function readAnnotations(pdfium: Pdfium, page: number, view: View): Word[][] {
-  const { call } = pdfium;
-  const lines: Word[][] = [];
+function visitAnnotations({ call }: Pdfium, page: number, visit: (each: number) => void): void {
   for (let index = 0, count = call.FPDFPage_GetAnnotCount(page); index < count; index++) {
     const annotation = call.FPDFPage_GetAnnot(page, index);
-    const words = showsItsText(pdfium, annotation) ? wordsOf(pdfium, annotation, view) : [];
-    if (words.length > 0) lines.push(words);
+    visit(annotation);
     call.FPDFPage_CloseAnnot(annotation);
   }
+}
+
+/** A line for each typed markup or CAD note. Its words share its box: the file gives no finer. */
+export function readAnnotations(pdfium: Pdfium, page: number, view: View): Word[][] {
+  const lines: Word[][] = [];
+  visitAnnotations(pdfium, page, (annotation) => {
+    const words = showsItsText(pdfium, annotation) ? wordsOf(pdfium, annotation, view) : [];
+    if (words.length > 0) lines.push(words);
+  });
   return lines;
+}
+
+/** One for each line of text that it marks. */
+function markedRectangles(pdfium: Pdfium, annotation: number): Rectangle[] {
+  const { call, scratch } = pdfium;
+  return Array.from({ length: call.FPDFAnnot_CountAttachmentPoints(annotation) }, (_, index) => {
+    call.FPDFAnnot_GetAttachmentPoints(annotation, index, scratch);
+    return union(lastRectangle(pdfium), lastRectangle(pdfium, 4));
+  });
+}
+
+export function readStrikeAnnotations(
+  pdfium: Pdfium,
+  page: number,
+  view: View,
+): { strikeOuts: Box[]; drawnLines: Box[] } {
+  const { call, scratch } = pdfium;
+  const strikeOuts: Rectangle[] = [];
+  const drawnLines: Rectangle[] = [];
+  visitAnnotations(pdfium, page, (annotation) => {
+    const subtype = call.FPDFAnnot_GetSubtype(annotation);
+    if (subtype === STRIKE_OUT) strikeOuts.push(...markedRectangles(pdfium, annotation));
+    if (subtype === LINE && call.FPDFAnnot_GetLine(annotation, scratch, scratch + 8))
+      drawnLines.push(lastRectangle(pdfium));
+  });
+  const place = (rectangle: Rectangle): Box | [] => view.place('', rectangle) ?? [];
+  return { strikeOuts: strikeOuts.flatMap(place), drawnLines: drawnLines.flatMap(place) };
 }

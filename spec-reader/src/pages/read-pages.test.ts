@@ -94,6 +94,29 @@ describe('boxes', () => {
   });
 });
 
+describe('struck-out text', () => {
+  // In 12-point Helvetica from x = 100, "March" ends at 133, "23" at 150 and "28" at 163.
+  const marked = (mark) => (pdf) => mark(pdf.text('March 2328', 100, 200));
+  const line = (from, to, y) => (pdf) => pdf.moveTo(from, y).lineTo(to, y).stroke();
+
+  test.each([
+    ['a line through some characters', 'March 28', line(137, 150, 205)],
+    ['a thin bar', '2328', (pdf) => pdf.rect(100, 205, 33, 0.6).fill()],
+    ['a strike-out annotation', '2328', (pdf) => pdf.strike(100, 198, 33, 13)],
+    ['a line annotation', '2328', (pdf) => pdf.lineAnnotation(99, 205, 134, 205)],
+    ['an underline', 'March 2328', line(100, 163, 210)],
+    ['a rule across the page', 'March 2328', line(50, 550, 205)],
+    ['a highlight', 'March 2328', (pdf) => pdf.rect(100, 199, 63, 12).fill()],
+  ])('%s leaves %j', async (_, left, mark) => {
+    expect(linesOf(await readOne(marked(mark)))).toEqual([left]);
+  });
+
+  test('linework on a drawing sheet strikes nothing', async () => {
+    const [sheet] = await read(makePdf([marked(line(100, 163, 205))], { size: [2592, 1728] }));
+    expect(linesOf(sheet)).toEqual(['March 2328']);
+  });
+});
+
 describe('readability', () => {
   const stamped = (drawing) => (pdf) => {
     drawing(pdf);

@@ -1,5 +1,6 @@
 import type { Word } from './page';
 import type { Pdfium } from './pdfium';
+import { findStrikes, isStruck, type Strike } from './strikes';
 import { lastRectangle, union, type Rectangle, type View } from './view';
 
 export interface TextLayer {
@@ -16,9 +17,13 @@ const LINE_END_HYPHENS = [0x02, 0xfffe];
 const BLANK = /\s/;
 const MEANINGLESS = /[\p{Cc}\p{Co}\p{Cn}\ufffd]/u;
 
-export function readTextLayer(pdfium: Pdfium, page: number, view: View): TextLayer {
+function readCharacters(
+  pdfium: Pdfium,
+  textPage: number,
+  view: View,
+  strikes: Strike[],
+): TextLayer {
   const { call, scratch } = pdfium;
-  const textPage = call.FPDFText_LoadPage(page);
   const count = call.FPDFText_CountChars(textPage);
   const lines: Word[][] = [];
   let line: Word[] = [];
@@ -35,6 +40,8 @@ export function readTextLayer(pdfium: Pdfium, page: number, view: View): TextLay
   }
 
   function add(character: string, index: number): void {
+    const box = strikes.length > 0 && view.place(character, rectangleOf(index));
+    if (box && isStruck(box, strikes)) return;
     if (!text) first = index;
     last = index;
     text += character;
@@ -72,6 +79,15 @@ export function readTextLayer(pdfium: Pdfium, page: number, view: View): TextLay
     }
   }
   endLine();
-  call.FPDFText_ClosePage(textPage);
   return { lines, garbledShare: (dropped + unmapped) / Math.max(dropped + kept, 1) };
+}
+
+/** Struck-out text is left out by the character, since a correction often runs on from it. */
+export function readTextLayer(pdfium: Pdfium, page: number, view: View): TextLayer {
+  const textPage = pdfium.call.FPDFText_LoadPage(page);
+  const whole = readCharacters(pdfium, textPage, view, []);
+  const strikes = findStrikes(pdfium, page, view, whole.lines);
+  const standing = strikes.length > 0 ? readCharacters(pdfium, textPage, view, strikes) : whole;
+  pdfium.call.FPDFText_ClosePage(textPage);
+  return standing;
 }

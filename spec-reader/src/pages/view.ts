@@ -17,12 +17,12 @@ export interface View {
   place(text: string, rectangle: Rectangle): Word | undefined;
 }
 
-/** The rectangle that the last call left in `scratch`. */
-export function lastRectangle(pdfium: Pdfium): Rectangle {
-  const x1 = floatAt(pdfium, 0);
-  const y1 = floatAt(pdfium, 1);
-  const x2 = floatAt(pdfium, 2);
-  const y2 = floatAt(pdfium, 3);
+/** The rectangle that the last call left in `scratch`, from its float number `at`. */
+export function lastRectangle(pdfium: Pdfium, at = 0): Rectangle {
+  const x1 = floatAt(pdfium, at);
+  const y1 = floatAt(pdfium, at + 1);
+  const x2 = floatAt(pdfium, at + 2);
+  const y2 = floatAt(pdfium, at + 3);
   return {
     minX: Math.min(x1, x2),
     minY: Math.min(y1, y2),

@@ -1,0 +1,48 @@
+import { floatAt, type Pdfium } from './pdfium';
+import type { Rectangle } from './view';
+
+export const objectTypes = { text: 1, path: 2, image: 3, form: 5 };
+
+export type Matrix = [a: number, b: number, c: number, d: number, e: number, f: number];
+
+/** `toPage` carries the object out of the forms that hold it. */
+type Visitor = (object: number, type: number, toPage: Matrix) => void;
+
+/** The object's own matrix, followed by `toPage`. */
+export function matrixOf(pdfium: Pdfium, object: number, toPage: Matrix): Matrix {
+  pdfium.call.FPDFPageObj_GetMatrix(object, pdfium.scratch);
+  const [a, b, c, d, e, f] = toPage;
+  const at = (index: number): number => floatAt(pdfium, index);
+  const x = (row: number): number => at(row) * a + at(row + 1) * c;
+  const y = (row: number): number => at(row) * b + at(row + 1) * d;
+  return [x(0), y(0), x(2), y(2), x(4) + e, y(4) + f];
+}
+
+export function transform({ minX, minY, maxX, maxY }: Rectangle, matrix: Matrix): Rectangle {
+  const [a, b, c, d, e, f] = matrix;
+  return {
+    minX: Math.min(a * minX, a * maxX) + Math.min(c * minY, c * maxY) + e,
+    maxX: Math.max(a * minX, a * maxX) + Math.max(c * minY, c * maxY) + e,
+    minY: Math.min(b * minX, b * maxX) + Math.min(d * minY, d * maxY) + f,
+    maxY: Math.max(b * minX, b * maxX) + Math.max(d * minY, d * maxY) + f,
+  };
+}
+
+/** Everything that a page draws, inside forms too. */
+export function visitObjects(pdfium: Pdfium, page: number, visit: Visitor): void {
+  const { call } = pdfium;
+
+  function enter(object: number, toPage: Matrix): void {
+    const type = call.FPDFPageObj_GetType(object);
+    if (type !== objectTypes.form) return visit(object, type, toPage);
+    const inner = matrixOf(pdfium, object, toPage);
+    for (let index = 0, count = call.FPDFFormObj_CountObjects(object); index < count; index++) {
+      enter(call.FPDFFormObj_GetObject(object, index), inner);
+    }
+  }
+
+  const identity: Matrix = [1, 0, 0, 1, 0, 0];
+  for (let index = 0, count = call.FPDFPage_CountObjects(page); index < count; index++) {
+    enter(call.FPDFPage_GetObject(page, index), identity);
+  }
+}
