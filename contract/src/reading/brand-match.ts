@@ -1,0 +1,127 @@
+import { distance } from 'fastest-levenshtein';
+import type { Span } from '../text/phrase';
+import { fold } from '../text/tokens';
+
+export interface BrandNames {
+  name: string;
+  aliases: string[];
+}
+
+export interface BrandMatcher {
+  /** Whether a manufacturer's name, as a document prints it, is this brand. */
+  isNamedBy(printed: string): boolean;
+  /** Where running text names it, in order. */
+  findIn(text: string): Span[];
+}
+
+interface Word extends Span {
+  folded: string;
+}
+
+const set = (words: string): Set<string> => new Set(words.split(/,\s+/));
+
+/** Left off the end of a name: legal forms, and words that only say what kind of firm it is. */
+const suffixes = set(`co, company, companies, corp, corporation, gmbh, inc, incorporated, limited,
+  llc, llp, lp, ltd, plc, brands, enterprises, group, industries, international, manufacturing,
+  mfg, products, systems, usa`);
+const joiningWords = set('and, the');
+/** Too many firms start with one of these for it to stand for any of them. */
+const commonFirstWords = set(`air, allied, american, architectural, central, commercial,
+  construction, continental, custom, general, industrial, international, metal, national, north,
+  pacific, precision, south, southern, standard, steel, united, universal, us, western`);
+const placeNames = set(`new england, new hampshire, new haven, new jersey, new mexico,
+  new orleans, new york, north york`);
+
+const WORD = /[\p{L}\p{N}]+(?:['’](?!s\b)\p{L}+)*/giu;
+const STREET_OR_POSTAL_CODE =
+  /^(?: (?:street|avenue|ave|boulevard|blvd|county)\b|, [a-z]{2},? \d{5}\b)/i;
+/** What comes before a second name in one: "Schlage/Falcon", "Cafco by Isolatek", "W. R. Grace". */
+const BEFORE_A_NAME = /(?:^|[/,;:(&]|\s[-–]|\b(?:an?|and|by|of|or|the)\s|\b\p{L}[. ])\s*$/iu;
+
+/** Spaces may differ ("CertainTeed", "Certain Teed"), so up to this many words are run together. */
+const SPARE_WORDS = 2;
+const MIN_LETTERS = { forAVowel: 5, forOneSlip: 8, forTwoSlips: 12 };
+
+function wordsOf(text: string): Word[] {
+  return Array.from(text.matchAll(WORD), ({ 0: word, index: start }) => ({
+    folded: /^\w+$/.test(word) ? word.toLowerCase() : fold(word),
+    start,
+    end: start + word.length,
+  })).filter(({ folded }) => !joiningWords.has(folded));
+}
+
+function coreOf(name: string): string[] {
+  const words = wordsOf(name.replace(/\bL\.L\.C\b|\bU\.S\.A\b/gi, '')).map(({ folded }) => folded);
+  const core = words.slice(0, words.findLastIndex((word) => !suffixes.has(word)) + 1);
+  const isDistinctive = core.length > 1 || (core[0] && !commonFirstWords.has(core[0]));
+  return isDistinctive ? core : words.slice(0, 2);
+}
+
+const consonantsOf = (word: string): string => word.replace(/[aeiouy]|(.)(?=\1)/g, '');
+
+/** Rivals differ at an end (Bilco and Balco, Rockwood and Rockwool), and misspellings seldom do. */
+function isSpelling(printed: string, wanted: string): boolean {
+  if (printed === wanted) return true;
+  if (!printed.startsWith(wanted.slice(0, 2)) || wanted.length < MIN_LETTERS.forAVowel)
+    return false;
+  const isLong = wanted.length >= MIN_LETTERS.forOneSlip;
+  if (isLong && printed.replace(/s$/, '') === wanted.replace(/s$/, '')) return true;
+  if (printed.at(-1) !== wanted.at(-1)) return false;
+  const slips = distance(printed, wanted);
+  if (!isLong) return slips === 1 && consonantsOf(printed) === consonantsOf(wanted);
+  return slips <= (wanted.length >= MIN_LETTERS.forTwoSlips ? 2 : 1);
+}
+
+function spanFrom(words: Word[], from: number, core: string[]): Span | undefined {
+  const first = words[from];
+  const wanted = core.join('');
+  if (!first || first.folded[0] !== wanted[0]) return undefined;
+  let printed = '';
+  for (const { folded, end } of words.slice(from, from + core.length + SPARE_WORDS)) {
+    printed += folded;
+    if (isSpelling(printed, wanted)) return { start: first.start, end };
+  }
+  return undefined;
+}
+
+export function brandMatcher({ name, aliases }: BrandNames): BrandMatcher {
+  const cores = [name, ...aliases].map(coreOf).filter((core) => core.length > 0);
+
+  function occurrences(text: string): Span[] {
+    const words = wordsOf(text);
+    const spans: Span[] = [];
+    words.forEach(({ folded, start }, from) => {
+      if (start < (spans.at(-1)?.end ?? 0)) return;
+      for (const core of cores) {
+        const span = spanFrom(words, from, core);
+        if (span && !placeNames.has(`${words[from - 1]?.folded} ${folded}`))
+          return void spans.push(span);
+      }
+    });
+    return spans;
+  }
+
+  /** "Carlisle" is printed for Carlisle SynTec. */
+  function isShortFor(printed: string[], core: string[]): boolean {
+    const [first = '', second] = printed;
+    if (!second && (first.length < 3 || commonFirstWords.has(first))) return false;
+    return isSpelling(printed.join(''), core.slice(0, printed.length).join(''));
+  }
+
+  return {
+    isNamedBy(printed) {
+      const printedCore = coreOf(printed);
+      return (
+        occurrences(printed).some(({ start }) => BEFORE_A_NAME.test(printed.slice(0, start))) ||
+        cores.some((core) => isShortFor(printedCore, core))
+      );
+    },
+    // Many brands are ordinary words (Best, Carrier), which only a capital makes a name.
+    findIn: (text) =>
+      occurrences(text).filter(
+        ({ start, end }) =>
+          /\P{Ll}/u.test(text.slice(start, end).replace(/[^\p{L}\p{N}]/gu, '')) &&
+          !STREET_OR_POSTAL_CODE.test(text.slice(end, end + 20)),
+      ),
+  };
+}
