@@ -32,6 +32,8 @@ export const projectDocument = z.object({
   failure: z.string().nullable(),
   /** Pages without usable text, such as scans, which search cannot see. */
   unreadablePages: z.array(z.number()),
+  /** OCR has yet to try them. */
+  awaitsOcr: z.boolean(),
 });
 export type ProjectDocument = z.infer<typeof projectDocument>;
 

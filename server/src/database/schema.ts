@@ -6,6 +6,7 @@ import type { FollowTables } from '../follows/tables';
 import type { IntakeTables } from '../intake/tables';
 import type { NoteTables } from '../notes/tables';
 import type { NotificationTables } from '../notifications/tables';
+import type { ReadingTables } from '../reading/tables';
 import type { SavedSearchTables } from '../saved-searches/tables';
 import type { ShareTables } from '../shares/tables';
 import type { UpdateTables } from '../updates/tables';
@@ -19,6 +20,7 @@ export interface Tables
     IntakeTables,
     NoteTables,
     NotificationTables,
+    ReadingTables,
     SavedSearchTables,
     ShareTables,
     UpdateTables {

@@ -3,13 +3,15 @@ import { calendarDateOf } from '@leads/contract/dates/calendar';
 import type { DocumentType } from '@leads/contract/documents/document';
 import type { Attachment } from '@leads/contract/documents/operator-routes';
 import type { StoredFile } from '@leads/contract/files/operator-routes';
-import type { Selectable } from 'kysely';
 import type { Transaction } from '../context';
-import type { Tables } from '../database/schema';
+import { storeReading } from '../reading/store-reading';
 import { found } from '../refusal';
 import { recordUpdates } from '../updates/record';
-import { deletePages, indexDocumentJob } from './index-job';
+import { recountDocuments } from './count';
+import { indexDocumentJob } from './index-job';
 import { refuseOversizedPdf } from './size-limit';
+import { deletePages } from './store-pages';
+import { lockProject, type DocumentRow } from './turn';
 
 export interface NewDocument extends StoredFile {
   /** A document that has this id already is brought up to date. */
@@ -24,13 +26,18 @@ export interface NewDocument extends StoredFile {
 interface AttachOptions {
   now: Date;
   importId?: string;
-  /** Records no Update. */
+  /** Records no Update, and tells nobody what the document says. */
   silent?: boolean;
 }
 
-type DocumentRow = Selectable<Tables['documents']>;
-
-const unread = { state: 'queued' as const, pageCount: null, failure: null, unreadablePages: [] };
+const unread = {
+  state: 'queued' as const,
+  pageCount: null,
+  failure: null,
+  unreadablePages: [],
+  awaitsOcr: false,
+  reindexing: false,
+};
 
 async function findKnown(
   { db }: Transaction,
@@ -42,18 +49,16 @@ async function findKnown(
   return named ?? documents.where((eb) => eb.and({ projectId, hash })).executeTakeFirst();
 }
 
-async function touchProject({ db }: Transaction, id: string, now: Date, added = 0): Promise<void> {
-  await db
-    .updateTable('projects')
-    .set((eb) => ({ documentCount: eb('documentCount', '+', added), updatedAt: now }))
-    .where('id', '=', id)
-    .execute();
+async function touchProject({ db }: Transaction, id: string, now: Date): Promise<void> {
+  await db.updateTable('projects').set({ updatedAt: now }).where('id', '=', id).execute();
+  await recountDocuments(db, id);
 }
 
 /** A queued document gets another job too, since a command works only the jobs that it enqueues. */
 async function resumeIndexing(
   tx: Transaction,
-  { id, revision, state }: DocumentRow,
+  { id, projectId, revision, state }: DocumentRow,
+  silent: boolean,
 ): Promise<void> {
   if (state === 'failed') {
     revision += 1;
@@ -62,20 +67,21 @@ async function resumeIndexing(
       .set({ ...unread, revision })
       .where('id', '=', id)
       .execute();
+    await recountDocuments(tx.db, projectId);
   }
   if (state === 'failed' || state === 'queued')
-    await tx.enqueue(indexDocumentJob, { id, revision });
+    await tx.enqueue(indexDocumentJob, { id, revision, silent });
 }
 
 async function keepFile(
   tx: Transaction,
   known: DocumentRow,
   document: NewDocument,
-  now: Date,
+  { now, silent = false }: AttachOptions,
 ): Promise<Attachment> {
   const { id } = known;
   const { type, title, issuedAt = known.issuedAt } = document;
-  await resumeIndexing(tx, known);
+  await resumeIndexing(tx, known, silent);
   const isSame = type === known.type && title === known.title && issuedAt === known.issuedAt;
   if (isSame || document.id !== id) return { id, outcome: 'unchanged' };
   await tx.db
@@ -100,32 +106,33 @@ export async function attachDocument(
   const { projectId, type, title, hash, sizeBytes, issuedAt = calendarDateOf(now) } = document;
   refuseOversizedPdf(sizeBytes);
   // The lock makes two attachments of one file take turns.
-  const project = tx.db
-    .selectFrom('projects')
-    .select('id')
-    .where('id', '=', projectId)
-    .forNoKeyUpdate();
-  found(await project.executeTakeFirst(), 'project');
+  found(await lockProject(tx.db, projectId), 'project');
 
   const known = await findKnown(tx, document);
   if (known?.hash === hash && known.projectId === projectId)
-    return keepFile(tx, known, document, now);
+    return keepFile(tx, known, document, { now, silent });
 
   const id = document.id ?? randomUUID();
   const revision = (known?.revision ?? 0) + 1;
   const row = { ...unread, projectId, type, title, issuedAt, hash, sizeBytes, revision };
   if (known) {
     await tx.db.updateTable('documents').set(row).where('id', '=', id).execute();
-    await deletePages(tx, id);
-    await touchProject(tx, known.projectId, now, -1);
+    await deletePages(tx.db, id);
+    await touchProject(tx, known.projectId, now);
+    await storeReading(tx, {
+      projectId: known.projectId,
+      documentId: id,
+      reading: null,
+      silent: true,
+    });
   } else {
     await tx.db
       .insertInto('documents')
       .values({ ...row, id, createdAt: now })
       .execute();
   }
-  await touchProject(tx, projectId, now, 1);
-  await tx.enqueue(indexDocumentJob, { id, revision });
+  await touchProject(tx, projectId, now);
+  await tx.enqueue(indexDocumentJob, { id, revision, silent });
   if (!silent) {
     const summary = `${known?.projectId === projectId ? 'Revised' : 'New'} document: ${title}`;
     await recordUpdates(tx, [

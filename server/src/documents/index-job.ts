@@ -1,113 +1,65 @@
-import type { Updateable } from 'kysely';
-import type { Context, Transaction } from '../context';
-import type { Db, Tables } from '../database/schema';
+import { PdfError } from '@leads/spec-reader/pages/pdf-error';
 import type { Job } from '../jobs/job';
-import type { IndexedPage } from './read-batch.worker';
-import { READER_THREADS, readBatchInThread } from './reader-pool';
+import { spreadOverThreads } from '../reading/spread';
+import { inReaderThread, READER_THREADS } from '../reading/threads';
+import { recountDocuments } from './count';
+import { ocrJob } from './ocr-job';
+import { settle } from './settle';
+import { deletePages, storePages } from './store-pages';
+import { takeTurn, type DocumentRow, type IsDue, type Target, type Turn } from './turn';
 
-interface Target {
-  id: string;
-  revision: number;
-}
-
-/** Undefined once the document is replaced, or another run of the job has finished it. */
-function lockIfQueued(
-  db: Db,
-  { id, revision }: Target,
-): Promise<{ projectId: string; hash: string } | undefined> {
-  return db
-    .selectFrom('documents')
-    .select(['projectId', 'hash'])
-    .where((eb) => eb.and({ id, revision, state: 'queued' }))
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-}
-
-export async function deletePages({ db }: Transaction, documentId: string): Promise<void> {
-  await db.deleteFrom('documentPassages').where('documentId', '=', documentId).execute();
-  await db.deleteFrom('documentPages').where('documentId', '=', documentId).execute();
-}
-
-/** False when the pages are no longer wanted. */
-function store(context: Context, target: Target, pages: IndexedPage[]): Promise<boolean> {
-  return context.transaction(async ({ db }) => {
-    const document = await lockIfQueued(db, target);
-    if (!document) return false;
-    const { projectId } = document;
-    const documentId = target.id;
-    const rows = pages.map(({ page, text, boxes }) => ({ documentId, page, text, boxes }));
-    const passages = pages.flatMap(({ page, passages }) =>
-      passages.map((search, part) => ({ projectId, documentId, page, part, search })),
-    );
-    for (const [table, values] of [
-      ['documentPages', rows],
-      ['documentPassages', passages],
-    ] as const) {
-      if (values.length === 0) continue;
-      await db
-        .insertInto(table)
-        .values(values)
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-    }
-    return true;
+async function index(turn: Turn, { id, hash }: DocumentRow): Promise<void> {
+  const { context, target, stopping, write } = turn;
+  await context.files.withLocalPath(hash, (path) =>
+    spreadOverThreads(
+      path,
+      (range) => inReaderThread('readForIndex', range, stopping),
+      (pages) => write(({ db }, document) => storePages(db, document, pages, 'text')),
+    ),
+  );
+  await settle(turn, async (tx, { awaitsOcr }, needsOcr) => {
+    if (needsOcr && !awaitsOcr) await tx.enqueue(ocrJob, target);
+    await tx.db
+      .updateTable('documents')
+      .set({ reindexing: false, awaitsOcr: awaitsOcr || needsOcr })
+      .where('id', '=', id)
+      .execute();
   });
 }
 
-function finish(
-  context: Context,
-  target: Target,
-  result: Updateable<Tables['documents']>,
-): Promise<void> {
-  return context.transaction(async (tx) => {
-    if (!(await lockIfQueued(tx.db, target))) return;
-    if (result.state === 'failed') await deletePages(tx, target.id);
-    await tx.db.updateTable('documents').set(result).where('id', '=', target.id).execute();
+/** A document that was searchable stays so. */
+function fail({ write }: Turn, failure: string): Promise<void> {
+  return write(async ({ db }, { id, projectId, state }) => {
+    const document = db.updateTable('documents').where('id', '=', id);
+    if (state !== 'queued')
+      return void (await document.set({ failure, reindexing: false }).execute());
+    await document.set({ failure, state: 'failed' }).execute();
+    await deletePages(db, id);
+    await recountDocuments(db, projectId);
   });
 }
 
-async function indexFile(
-  context: Context,
-  target: Target,
-  path: string,
-  stopping: AbortSignal,
-): Promise<void> {
-  const unreadablePages: number[] = [];
-  let pageCount = 0;
-  let batch = await readBatchInThread({ path, from: 1 }, stopping);
-  while ('pages' in batch) {
-    const { pages, isLast } = batch;
-    pageCount += pages.length;
-    unreadablePages.push(...pages.filter(({ readable }) => !readable).map(({ page }) => page));
-    const [isWanted, next] = await Promise.all([
-      store(context, target, pages),
-      isLast ? undefined : readBatchInThread({ path, from: pageCount + 1 }, stopping),
-    ]);
-    if (!isWanted) return;
-    if (!next) {
-      const state = unreadablePages.length > 0 ? 'partly_readable' : 'ready';
-      return finish(context, target, { state, pageCount, unreadablePages });
-    }
-    batch = next;
-  }
-  return finish(context, target, { state: 'failed', failure: batch.failure });
+function indexingJob(name: string, isDue: IsDue): Job<Target> {
+  return {
+    name,
+    runsInCommands: true,
+    concurrency: Math.max(READER_THREADS, 2),
+    expireInSeconds: 60 * 60,
+    run: (context, target, stopping) =>
+      takeTurn({ context, target, stopping }, isDue, (turn, document) =>
+        index(turn, document).catch((error: unknown) => {
+          if (error instanceof PdfError) return fail(turn, error.message);
+          throw error;
+        }),
+      ),
+    giveUp: (context, target) =>
+      takeTurn({ context, target }, isDue, (turn) =>
+        fail(turn, 'The server could not index the file. Its log says why.'),
+      ),
+  };
 }
 
-export const indexDocumentJob: Job<Target> = {
-  name: 'index-document',
-  runsInCommands: true,
-  concurrency: READER_THREADS,
-  expireInSeconds: 60 * 60,
-  async run(context, target, stopping) {
-    const document = await lockIfQueued(context.db, target);
-    if (!document) return;
-    await context.files.withLocalPath(document.hash, (path) =>
-      indexFile(context, target, path, stopping),
-    );
-  },
-  giveUp: (context, target) =>
-    finish(context, target, {
-      state: 'failed',
-      failure: 'The server could not index the file. Its log says why.',
-    }),
-};
+export const indexDocumentJob = indexingJob('index-document', ({ state }) => state === 'queued');
+
+/** A queue of its own, so that a new document does not wait behind the whole catalogue. */
+export const reindexDocumentJob = indexingJob('reindex-document', ({ reindexing }) => reindexing);

@@ -8,7 +8,7 @@ function selectDocuments(db: Db) {
   return db
     .selectFrom('documents')
     .select(['documents.id', 'projectId', 'type', 'documents.title', 'issuedAt', 'pageCount'])
-    .select(['hash', 'sizeBytes', 'state', 'failure', 'unreadablePages'])
+    .select(['hash', 'sizeBytes', 'state', 'failure', 'unreadablePages', 'awaitsOcr'])
     .select((eb) =>
       eb('state', 'in', ['ready', 'partly_readable']).$castTo<boolean>().as('indexed'),
     );

@@ -1,6 +1,7 @@
 import type { DocumentState, DocumentType } from '@leads/contract/documents/document';
 import type { Generated } from 'kysely';
 import type { CalendarDate, Instant, Tsvector } from '../database/columns';
+import type { StoredPage } from './indexed-page';
 
 export interface DocumentTables {
   documents: {
@@ -17,9 +18,15 @@ export interface DocumentTables {
     state: DocumentState;
     failure: string | null;
     unreadablePages: Generated<number[]>;
+    /** An OCR job is queued or running. */
+    awaitsOcr: Generated<boolean>;
+    reindexing: Generated<boolean>;
+    /** Of the reader that made its stored reading. Null while it has none. */
+    readerVersion: number | null;
+    addendumNumber: number | null;
     createdAt: Instant;
   };
-  documentPages: { documentId: string; page: number; text: string; boxes: Uint8Array };
+  documentPages: StoredPage & { documentId: string; source: 'text' | 'ocr'; awaitsOcr: boolean };
   /** What search looks through. Most pages are one passage. */
   documentPassages: {
     projectId: string;

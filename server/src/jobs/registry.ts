@@ -1,6 +1,7 @@
 import { analyzeJob } from '../database/analyze';
-import { indexDocumentJob } from '../documents/index-job';
+import { indexDocumentJob, reindexDocumentJob } from '../documents/index-job';
+import { ocrJob } from '../documents/ocr-job';
 import { notifyJob } from '../notifications/notify-job';
 import type { Job } from './job';
 
-export const jobs: Job[] = [analyzeJob, indexDocumentJob, notifyJob];
+export const jobs: Job[] = [analyzeJob, indexDocumentJob, reindexDocumentJob, ocrJob, notifyJob];

@@ -5,6 +5,8 @@ const reasons = {
   corrupt: 'The file is damaged, or is not a PDF',
   encrypted: 'The PDF needs a password to open',
   too_complex: 'A page is too complex or too damaged to read',
+  too_slow: 'A page took too long to read',
+  too_large: `A PDF may be at most ${limits.pdfBytes / 1024 ** 3} GB`,
   too_many_pages: `The PDF has more than ${limits.pdfPages.toLocaleString('en-US')} pages`,
 };
 

@@ -1,22 +1,15 @@
-import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import fc from 'fast-check';
 import { makePdf, outlines, scan, unicodeText } from '../testing/pdfs';
+import { withFile } from '../testing/scans';
 import { PdfError } from './pdf-error';
 import { readPages } from './read-pages';
 
-const folder = mkdtempSync(join(tmpdir(), 'read-pages-'));
-afterAll(() => rmSync(folder, { recursive: true }));
-
-async function read(bytes) {
-  const path = join(folder, randomUUID());
-  writeFileSync(path, await bytes);
-  const pages = [];
-  for await (const page of readPages(path)) pages.push(page);
-  return pages;
-}
+const read = (bytes) =>
+  withFile(bytes, async (path) => {
+    const pages = [];
+    for await (const page of readPages(path)) pages.push(page);
+    return pages;
+  });
 
 const readOne = async (drawing) => (await read(makePdf([drawing])))[0];
 const linesOf = (page) => page.lines.map((line) => line.map((word) => word.text).join(' '));

@@ -2,7 +2,7 @@ import { readStrikeAnnotations } from './annotations';
 import { objectTypes, transform, visitObjects } from './objects';
 import type { Box, Word } from './page';
 import type { Pdfium } from './pdfium';
-import { lastRectangle, type View } from './view';
+import { isDrawingSheet, lastRectangle, type View } from './view';
 
 /** A level line across the page as it is shown. */
 export interface Strike {
@@ -11,8 +11,7 @@ export interface Strike {
   y: number;
 }
 
-/** In points. Legal paper is the longest that prose comes on; a longer page is a drawing sheet. */
-const MAX_PAGE_SIDE = 1010;
+/** In points. */
 const MAX_THICKNESS = 3.5;
 /** A line drawn by hand is never quite level. */
 const MAX_SLOPE = 0.01;
@@ -57,8 +56,7 @@ function liesOnWords(strike: Strike, words: Word[]): boolean {
 
 export function findStrikes(pdfium: Pdfium, page: number, view: View, lines: Word[][]): Strike[] {
   const { strikeOuts, drawnLines } = readStrikeAnnotations(pdfium, page, view);
-  const isSheet = Math.max(view.width, view.height) > MAX_PAGE_SIDE;
-  const drawn = isSheet
+  const drawn = isDrawingSheet(view)
     ? []
     : [...drawnLines, ...paths(pdfium, page, view)].filter(isThin).map(alongMiddle);
   const words = drawn.length > 0 ? lines.flat() : [];

@@ -5,10 +5,11 @@ import { lastRectangle, union, type Rectangle, type View } from './view';
 
 export interface TextLayer {
   lines: Word[][];
-  /** Of all its characters, the share whose fonts do not say which letter they are. */
-  garbledShare: number;
+  /** Too many of its characters are in fonts that do not say which letter they are. */
+  isGarbled: boolean;
 }
 
+const MAX_GARBLED_SHARE = 0.3;
 const NEWLINE = 0x0a;
 const SPACE = 0x20;
 const DELETE = 0x7f;
@@ -79,7 +80,7 @@ function readCharacters(
     }
   }
   endLine();
-  return { lines, garbledShare: (dropped + unmapped) / Math.max(dropped + kept, 1) };
+  return { lines, isGarbled: dropped + unmapped > MAX_GARBLED_SHARE * (dropped + kept) };
 }
 
 /** Struck-out text is left out by the character, since a correction often runs on from it. */

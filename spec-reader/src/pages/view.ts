@@ -17,6 +17,13 @@ export interface View {
   place(text: string, rectangle: Rectangle): Word | undefined;
 }
 
+/** In points. Legal paper is the longest that prose comes on. */
+const MAX_PROSE_PAGE_SIDE = 1010;
+
+export function isDrawingSheet({ width, height }: View): boolean {
+  return Math.max(width, height) > MAX_PROSE_PAGE_SIDE;
+}
+
 /** The rectangle that the last call left in `scratch`, from its float number `at`. */
 export function lastRectangle(pdfium: Pdfium, at = 0): Rectangle {
   const x1 = floatAt(pdfium, at);

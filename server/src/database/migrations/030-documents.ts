@@ -14,6 +14,10 @@ create table documents (
   state text not null check (state in ('queued', 'ready', 'partly_readable', 'failed')),
   failure text,
   unreadable_pages integer[] not null default '{}',
+  awaits_ocr boolean not null default false,
+  reindexing boolean not null default false,
+  reader_version integer,
+  addendum_number integer,
   created_at timestamptz(3) not null
 );
 create index on documents (project_id);
@@ -21,8 +25,13 @@ create index on documents (project_id);
 create table document_pages (
   document_id identifier not null references documents on delete cascade,
   page integer not null,
+  width double precision not null,
+  height double precision not null,
   text text not null,
   boxes bytea not null,
+  readable boolean not null,
+  source text not null check (source in ('text', 'ocr')),
+  awaits_ocr boolean not null,
   primary key (document_id, page)
 );
 
@@ -37,4 +46,61 @@ create table document_passages (
 -- The index has no positions, so a phrase is checked against each row: keep vectors in the row.
 alter table document_passages alter search set storage main, set (toast_tuple_target = 8160);
 create index on document_passages using gin (project_id, search);
+
+create table document_sections (
+  project_id identifier not null,
+  document_id identifier not null references documents on delete cascade,
+  position integer not null,
+  number text not null,
+  title text not null,
+  first_page integer not null,
+  last_page integer not null,
+  first_line integer not null,
+  last_line integer not null,
+  whole boolean not null,
+  substitutions text not null,
+  primary key (document_id, position)
+);
+create index on document_sections (project_id);
+
+create table document_mentions (
+  project_id identifier not null,
+  document_id identifier not null references documents on delete cascade,
+  position integer not null,
+  section text,
+  page integer not null,
+  manufacturer text not null,
+  product text,
+  article text,
+  standing text not null,
+  quote text not null,
+  primary key (document_id, position)
+);
+create index on document_mentions (project_id);
+
+create table document_deadlines (
+  project_id identifier not null,
+  document_id identifier not null references documents on delete cascade,
+  position integer not null,
+  page integer not null,
+  section text,
+  days integer,
+  unit text not null,
+  anchor text not null,
+  date date,
+  quote text not null,
+  primary key (document_id, position)
+);
+create index on document_deadlines (project_id);
+
+create table document_bid_dates (
+  project_id identifier not null,
+  document_id identifier not null references documents on delete cascade,
+  position integer not null,
+  page integer not null,
+  date date not null,
+  quote text not null,
+  primary key (document_id, position)
+);
+create index on document_bid_dates (project_id);
 `;

@@ -1,0 +1,56 @@
+import { sql } from 'kysely';
+import type { Db } from '../database/schema';
+import type { IndexedPage } from './indexed-page';
+import type { DocumentRow } from './turn';
+
+export async function deletePages(db: Db, documentId: string): Promise<void> {
+  await db.deleteFrom('documentPassages').where('documentId', '=', documentId).execute();
+  await db.deleteFrom('documentPages').where('documentId', '=', documentId).execute();
+}
+
+/** Replaces pages in place, so that search has no gap. What OCR found outlasts a reindex. */
+export async function storePages(
+  db: Db,
+  { id: documentId, projectId }: DocumentRow,
+  pages: IndexedPage[],
+  source: 'text' | 'ocr',
+): Promise<void> {
+  const rows = pages.map(({ passages, ...page }) => ({
+    ...page,
+    documentId,
+    source,
+    awaitsOcr: source === 'text' && !page.readable,
+  }));
+  const written = await db
+    .insertInto('documentPages')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['documentId', 'page'])
+        .doUpdateSet(({ ref }) => ({
+          width: ref('excluded.width'),
+          height: ref('excluded.height'),
+          text: ref('excluded.text'),
+          boxes: ref('excluded.boxes'),
+          readable: ref('excluded.readable'),
+          source: ref('excluded.source'),
+          awaitsOcr: ref('excluded.awaitsOcr'),
+        }))
+        .where(sql<boolean>`not (excluded.awaits_ocr and document_pages.source = 'ocr')`),
+    )
+    .returning('page')
+    .execute();
+  const numbers = written.map(({ page }) => page);
+  if (numbers.length === 0) return;
+  await db
+    .deleteFrom('documentPassages')
+    .where('documentId', '=', documentId)
+    .where('page', 'in', numbers)
+    .execute();
+  const passages = pages
+    .filter(({ page }) => numbers.includes(page))
+    .flatMap(({ page, passages }) =>
+      passages.map((search, part) => ({ projectId, documentId, page, part, search })),
+    );
+  if (passages.length > 0) await db.insertInto('documentPassages').values(passages).execute();
+}

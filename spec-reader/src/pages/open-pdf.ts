@@ -1,0 +1,77 @@
+import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
+import { limits } from '@leads/contract/limits';
+import { PdfError } from './pdf-error';
+import { loadPdfium, type Pdfium } from './pdfium';
+
+const PASSWORD_ERROR = 4;
+const SECURITY_ERROR = 5;
+
+export interface OpenPdf {
+  pdfium: Pdfium;
+  document: number;
+  pageCount: number;
+}
+
+let sharedPdfium: Promise<Pdfium> | undefined;
+
+/** PDFium asks for the blocks that it needs, so the file is never in memory whole. */
+function lendFile({ runtime }: Pdfium, descriptor: number): { access: number; release(): void } {
+  const { size } = fstatSync(descriptor);
+  if (size === 0) throw new PdfError('empty');
+  if (size > limits.pdfBytes) throw new PdfError('too_large');
+  const readBlock = runtime.addFunction(
+    (_: number, position: number, buffer: number, length: number) =>
+      Number(readSync(descriptor, runtime.HEAPU8, buffer >>> 0, length, position >>> 0) === length),
+    'iiiii',
+  );
+  const access = runtime.wasmExports.malloc(12);
+  runtime.HEAPU32.set([size, readBlock, 0], access / 4);
+  return {
+    access,
+    release() {
+      runtime.removeFunction(readBlock);
+      runtime.wasmExports.free(access);
+    },
+  };
+}
+
+async function useDocument<T>(
+  pdfium: Pdfium,
+  descriptor: number,
+  use: (pdf: OpenPdf) => T,
+): Promise<Awaited<T>> {
+  const { call } = pdfium;
+  const file = lendFile(pdfium, descriptor);
+  const document = call.FPDF_LoadCustomDocument(file.access, 0);
+  try {
+    const isLocked =
+      !document && [PASSWORD_ERROR, SECURITY_ERROR].includes(call.FPDF_GetLastError());
+    const pageCount = call.FPDF_GetPageCount(document);
+    if (pageCount < 1) throw new PdfError(isLocked ? 'encrypted' : 'corrupt');
+    if (pageCount > limits.pdfPages) throw new PdfError('too_many_pages');
+    return await use({ pdfium, document, pageCount });
+  } finally {
+    call.FPDF_CloseDocument(document);
+    file.release();
+  }
+}
+
+/**
+ * Lends `use` the open file. PDFium keeps every object that it has parsed until `use` ends.
+ * @throws PdfError when the file is empty, damaged, locked or too long.
+ */
+export async function withPdf<T>(path: string, use: (pdf: OpenPdf) => T): Promise<Awaited<T>> {
+  const pdfium = await (sharedPdfium ??= loadPdfium());
+  const descriptor = openSync(path, 'r');
+  try {
+    return await useDocument(pdfium, descriptor, use);
+  } catch (error) {
+    // A RangeError is the stack overflowing, on objects that hold one another.
+    if (!(error instanceof WebAssembly.RuntimeError || error instanceof RangeError)) throw error;
+    // After a crash PDFium's memory cannot be trusted with the next file.
+    sharedPdfium = undefined;
+    throw new PdfError('too_complex', { cause: error });
+  } finally {
+    closeSync(descriptor);
+  }
+}
