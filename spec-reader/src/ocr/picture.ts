@@ -18,7 +18,8 @@ export interface Picture {
 
 const GREY = 1;
 const WHITE = 0xffffffff;
-const DARK = 160;
+/** Light enough to count faint pencil, since a page wrongly taken for blank is never read. */
+const DARK = 220;
 /** A scanner's dust, and less ink than one line of type. */
 const MAX_BLANK_INK_SHARE = 0.0002;
 
