@@ -122,20 +122,25 @@ test('reading goes on in place after the link expires, and after the network dro
   // The server's clock cannot be moved, so it is shown the old link with an end in the past.
   const expired = new URL((await firstRead).url());
   expired.searchParams.set('expires', '1');
-  await page.route(FILE, (route) => route.continue({ url: expired.href }));
-  await page.route('**/documents/*/link', async (route) => {
-    await page.unroute(FILE);
-    await route.continue();
+  // Reading ahead can meet the refusal before the jump does, so the watch begins first.
+  let link = 'expired';
+  const renewal = page.waitForResponse('**/documents/*/link');
+  await page.route('**/documents/*/link', (route) => {
+    link = 'good';
+    return route.continue();
+  });
+  await page.route(FILE, (route) => {
+    if (link === 'unreachable') return route.abort();
+    return route.continue(link === 'expired' ? { url: expired.href } : {});
   });
   const zoomed = await viewer.sheetWidth(5);
-  const renewal = page.waitForResponse('**/documents/*/link');
   await viewer.goTo(30);
   await renewal;
   await expect(viewer.sheet(30).getByText('sheet 30 of the set')).toBeAttached();
   await viewer.expectPage(30);
   expect(await viewer.sheetWidth(30)).toBe(zoomed);
 
-  await page.route(FILE, (route) => route.abort());
+  link = 'unreachable';
   await viewer.goTo(50);
   await expect(page.getByText('Pages are not loading')).toBeVisible();
   await viewer.press('Retry');
