@@ -7,6 +7,8 @@ export const limits = {
   streamedListBytes: 2 * GB,
   bufferedListBytes: 100 * MB,
   unpackedWorkbookBytes: GB,
+  listRowBytes: MB,
+  reportedProblems: 100_000,
   requestBodyBytes: MB,
   queryCharacters: 500,
   documentQueryMinCharacters: 2,

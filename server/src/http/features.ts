@@ -6,7 +6,7 @@ import { serveDocumentOperations } from '../documents/operator-routes';
 import { serveDocuments } from '../documents/routes';
 import { serveFiles } from '../files/routes';
 import { serveFollows } from '../follows/routes';
-import { serveIntake } from '../intake/operator-routes';
+import { serveIntake } from '../intake/routes';
 import { serveNotes } from '../notes/routes';
 import { serveNotifications } from '../notifications/routes';
 import { serveSavedSearches } from '../saved-searches/routes';

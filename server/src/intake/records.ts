@@ -1,84 +1,144 @@
-import { calendarDate, clockTime, text as storableText } from '@leads/contract/api/fields';
-import { companyType, currency, role, stage } from '@leads/contract/catalogue/vocabulary';
+import { calendarDate, clockTime, instant, text as storable } from '@leads/contract/api/fields';
+import * as vocabulary from '@leads/contract/catalogue/vocabulary';
 import { documentType } from '@leads/contract/documents/document';
-import { array, number, object, string, type InferType, type StringSchema } from 'yup';
+import { array, number, object, string, ValidationError } from 'yup';
+import type { AnyObjectSchema, InferType, NumberSchema, StringSchema } from 'yup';
 import type { ZodType } from 'zod';
+import { BadRecord, quote } from './bad-record';
+
+const MISSING = 'A value is needed';
 
 function following(rule: ZodType, message: string): StringSchema {
-  return string().test('rule', message, (value) => value == null || rule.safeParse(value).success);
+  return string()
+    .typeError('Must be text')
+    .test('rule', message, (value) => value == null || rule.safeParse(value).success);
+}
+
+function oneOf<Word extends string>({
+  options,
+}: {
+  options: Word[];
+}): StringSchema<Word | undefined> {
+  return string().oneOf(
+    options,
+    ({ value }) => `${quote(value)} is not one of ${options.join(', ')}`,
+  );
+}
+
+function between(min: number, max: number): NumberSchema<number | null | undefined> {
+  const message = `Must be a number from ${min} to ${max.toLocaleString('en-US')}`;
+  return number()
+    .typeError(message)
+    .test('range', message, (value) => value == null || (value >= min && value <= max))
+    .nullable();
 }
 
 const text = (max: number): StringSchema =>
-  following(storableText(max), `must be printable text of at most ${max} characters`);
-const id = text(200).required();
-const date = following(calendarDate, 'must be a real date, like 2027-03-23');
-const amount = number().min(0).max(Number.MAX_SAFE_INTEGER).nullable();
-const currencyCode = following(currency, 'must be a code such as USD');
-const names = array(text(200).required()).nullable();
+  following(storable(max), `Must be printable text of at most ${max} characters`);
+const needed = (max: number): StringSchema<string> => text(max).required(MISSING);
+const id = needed(200);
+const date = following(calendarDate, 'Must be a real date, like 2027-03-23');
+const amount = between(0, 1e15);
+const currency = following(vocabulary.currency, 'Must be a code such as USD');
+const names = array(needed(200)).typeError('Must be a list of names').max(200).nullable();
+const role = oneOf(vocabulary.role).required(MISSING);
 
 const whereabouts = {
   address: text(500).nullable(),
   town: text(200).nullable(),
   region: text(100).nullable(),
-  lat: number().min(-90).max(90).nullable(),
-  lon: number().min(-180).max(180).nullable(),
+  postalCode: text(100).nullable(),
+  county: text(200).nullable(),
+  lat: between(-90, 90),
+  lon: between(-180, 180),
+};
+const firm = {
+  name: needed(300),
+  ...whereabouts,
+  website: text(500).nullable(),
+  phone: text(100).nullable(),
 };
 
-/** Checked strictly: yup's own casting would turn "1 2" into 12. */
+/** In the order that they load, since later ones refer to earlier ones. */
 export const shapes = {
   companies: object({
     id,
-    name: text(300).required(),
-    type: string().oneOf(companyType.options),
-    ...whereabouts,
-    website: text(500).nullable(),
-    phone: text(100).nullable(),
+    ...firm,
+    type: oneOf(vocabulary.companyType),
     preferredBuildingTypes: names,
     specifiedProducts: names,
     avgProjectValue: amount,
-    avgProjectCurrency: currencyCode.nullable(),
+    avgProjectCurrency: currency.nullable(),
   }),
   contacts: object({
     id,
     companyId: id,
-    name: text(200).required(),
+    name: needed(200),
     title: text(200).nullable(),
     phone: text(100).nullable(),
     email: text(254).nullable(),
   }),
   projects: object({
     id,
-    title: text(500).required(),
-    stage: string().oneOf(stage.options).required(),
+    title: needed(500),
+    stage: oneOf(vocabulary.stage).required(MISSING),
     valueMin: amount,
     valueMax: amount.test(
-      'range',
-      'must not be below valueMin',
+      'order',
+      'Must not be below valueMin',
       (max, { parent }) => max == null || max >= ((parent as { valueMin?: number }).valueMin ?? 0),
     ),
-    currency: currencyCode,
+    currency,
     buildingType: text(200).nullable(),
     ...whereabouts,
     bidDate: date.nullable(),
-    bidTime: following(clockTime, 'must be a time like 14:00').nullable(),
+    bidTime: following(clockTime, 'Must be a time like 14:00').nullable(),
     description: text(20_000).nullable(),
   }),
   participations: object({
     projectId: id,
     companyId: id,
     contactId: text(200).nullable(),
-    role: string().oneOf(role.options).required(),
+    role,
     interestedSince: date.nullable(),
   }),
   documents: object({
-    id: text(200).min(1),
+    id: text(200).min(1, MISSING),
     projectId: id,
-    type: string().oneOf(documentType.options).required(),
-    title: text(300).required(),
+    type: oneOf(documentType).required(MISSING),
+    title: needed(300),
     issuedAt: date,
-    fileUrl: text(2000).required(),
+    fileUrl: needed(2000),
+  }),
+  updates: object({
+    targetType: oneOf(vocabulary.targetType).required(MISSING),
+    targetId: id,
+    projectId: text(200),
+    kind: oneOf(vocabulary.updateKind).required(MISSING),
+    summary: needed(1000),
+    createdAt: following(instant, 'Must be a time like 2027-03-23T14:00:00Z'),
   }),
 };
 
+/** A firm that a list names in a project's row. */
+export const firmShape = object({ role, ...firm });
+
 export type TableName = keyof typeof shapes;
+export const tableNames = Object.keys(shapes) as TableName[];
 export type RecordOf<Table extends TableName> = InferType<(typeof shapes)[Table]>;
+export type FirmRecord = InferType<typeof firmShape>;
+
+/** Strict, since yup's own casting would turn "1 2" into 12. */
+export function validate<Shape extends AnyObjectSchema>(
+  shape: Shape,
+  given: unknown,
+): InferType<Shape> {
+  if (typeof given !== 'object' || given === null || Array.isArray(given)) {
+    throw new BadRecord('A record must be an object');
+  }
+  try {
+    return shape.validateSync(given, { strict: true, disableStackTrace: true });
+  } catch (error) {
+    throw ValidationError.isError(error) ? new BadRecord(error.message, error.path) : error;
+  }
+}

@@ -1,0 +1,119 @@
+import type { Conventions } from '@leads/contract/intake/operator-routes';
+import { BadRecord, quote } from '../bad-record';
+import { columnKey, type Cell } from '../reading/header';
+import { parseDate, parseTime } from './dates';
+import type { Rule } from './mapping';
+import { parseAmount, parseDegrees, type DecimalMark } from './numbers';
+
+export interface Layout {
+  /** Each column's place in a row, by its `columnKey`. */
+  positions: Map<string, number>;
+  dateOrder: Conventions['dateOrder'];
+  decimalMark: DecimalMark;
+}
+
+/** A field's values in one row: none if its cell is blank, several if its rule splits the cell. */
+export type FieldReader = (cells: Cell[]) => Cell[];
+
+const INVISIBLE = /[\u200b\ufeff]/g;
+const ODD_SPACE = /[^\S ]| {2}|[^\x20-\x7e]/;
+
+/** The same text however it was saved. Only a description keeps its lines. */
+function tidy(text: string, keepsLines: boolean): string {
+  if (!ODD_SPACE.test(text)) return text.trim();
+  const plain = text.normalize('NFC').replace(INVISIBLE, '');
+  return plain.replace(/\s+/g, (space) => (keepsLines && /[\r\n]/.test(space) ? '\n' : ' ')).trim();
+}
+
+const valueKey = (cell: Cell): string => tidy(String(cell), false).toLowerCase();
+
+function parserOf(field: string, { unit = 1 }: Rule, layout: Layout): (cell: Cell) => Cell {
+  switch (field) {
+    case 'value':
+    case 'valueMin':
+    case 'valueMax':
+      return (cell) => Math.round(parseAmount(cell, layout.decimalMark) * unit * 100) / 100;
+    case 'lat':
+    case 'lon':
+      return parseDegrees;
+    case 'bidDate':
+      return (cell) => parseDate(String(cell), layout.dateOrder);
+    case 'bidTime':
+      return (cell) => parseTime(String(cell));
+    case 'stage':
+      return (cell) => valueKey(cell).replace(/[ -]/, '_').replace('canceled', 'cancelled');
+    case 'currency':
+      return (cell) => String(cell).toUpperCase();
+    default:
+      return String;
+  }
+}
+
+/** The cells that a rule names, joined and split as it says. */
+function sourceOf(field: string, rule: Rule, { positions }: Layout): FieldReader {
+  const { column = [], join = ' ', constant, split = [] } = rule;
+  if (constant !== undefined) return () => [constant];
+  const places = column.flatMap((name) => positions.get(columnKey(name)) ?? []);
+  const keepsLines = field === 'description';
+  return (cells) => {
+    let parts = places.map((place) => cells[place] ?? '');
+    for (const separator of split) {
+      parts = parts.flatMap<Cell>((part) =>
+        typeof part === 'string' ? part.split(separator) : part,
+      );
+    }
+    parts = parts
+      .map((part) => (typeof part === 'string' ? tidy(part, keepsLines) : part))
+      .filter((part) => part !== '');
+    return places.length > 1 && parts.length > 1 ? [parts.join(join)] : parts;
+  };
+}
+
+/** Gives the cell itself, as `unlisted`, where the rule's table lacks it. */
+function compileRule(
+  field: string,
+  rule: Rule,
+  layout: Layout,
+): (cells: Cell[]) => Cell[] | { unlisted: Cell } {
+  const source = sourceOf(field, rule, layout);
+  const parse = parserOf(field, rule, layout);
+  const unknown = new Set(rule.unknown?.map(valueKey));
+  const table = new Map(
+    Object.entries(rule.values ?? {}).map(([from, to]) => [valueKey(from), to]),
+  );
+  const isKnown = (cell: Cell): boolean => unknown.size === 0 || !unknown.has(valueKey(cell));
+  return (cells) => {
+    const values = [];
+    for (const cell of source(cells).filter(isKnown)) {
+      const value = rule.values ? table.get(valueKey(cell)) : cell;
+      if (value === undefined) return { unlisted: cell };
+      if (value !== '') values.push(parse(value));
+    }
+    // "$0" and "0.00" are as unknown as "0".
+    return values.filter(isKnown);
+  };
+}
+
+export const columnOf = (rule: Rule | undefined): string | undefined => rule?.column?.join(' + ');
+
+export function compileField(field: string, rules: Rule[], layout: Layout): FieldReader {
+  const readers = rules.map((rule) => ({
+    read: compileRule(field, rule, layout),
+    column: columnOf(rule),
+  }));
+  return (cells) => {
+    let doubt: { unlisted: Cell; column?: string } | undefined;
+    for (const { read, column } of readers) {
+      try {
+        const values = read(cells);
+        if (!Array.isArray(values)) doubt = { ...values, column };
+        else if (values.length > 0) return values;
+      } catch (error) {
+        throw error instanceof BadRecord ? new BadRecord(error.message, column) : error;
+      }
+    }
+    if (!doubt) return [];
+    const message = `${quote(doubt.unlisted)} is not among the mapping's values for ${field}`;
+    throw new BadRecord(message, doubt.column);
+  };
+}

@@ -1,0 +1,91 @@
+import { fold } from '@leads/contract/text/tokens';
+import type { AnyObjectSchema, InferType } from 'yup';
+import { BadRecord } from '../bad-record';
+import { digest } from '../digest';
+import { columnKey, type Cell } from '../reading/header';
+import { firmShape, shapes, validate, type FirmRecord, type RecordOf } from '../records';
+import { columnOf, compileField, type Layout } from './fields';
+import type { Mapping, Rule } from './mapping';
+
+export interface MappedRow {
+  record: RecordOf<'projects'>;
+  firms: FirmRecord[];
+}
+
+type Fields = Partial<Record<string, Rule[]>>;
+type Values = Partial<Record<string, Cell>>;
+
+/** Reads the first value of each field that the row has. */
+function compileFields(fields: Fields, layout: Layout): (cells: Cell[]) => Values {
+  const isPresent = ({ column }: Rule): boolean =>
+    column?.some((name) => layout.positions.has(columnKey(name))) ?? true;
+  const readers = Object.entries(fields).flatMap(([field, rules = []]) =>
+    rules.some(isPresent) ? { field, read: compileField(field, rules, layout) } : [],
+  );
+  return (cells) => {
+    const values: Values = {};
+    for (const { field, read } of readers) {
+      const [value] = read(cells);
+      if (value !== undefined) values[field] = value;
+    }
+    return values;
+  };
+}
+
+/** Reports a fault under the file's own column, not under our field. */
+function validateAs<Shape extends AnyObjectSchema>(
+  shape: Shape,
+  values: Values,
+  fields: Fields,
+): InferType<Shape> {
+  try {
+    return validate(shape, values);
+  } catch (error) {
+    if (!(error instanceof BadRecord && error.column)) throw error;
+    const rules = fields[error.column] ?? (error.column.startsWith('value') ? fields.value : []);
+    throw new BadRecord(error.message, columnOf(rules?.at(-1)) ?? error.column);
+  }
+}
+
+function compileKey(key: string[], layout: Layout): (cells: Cell[]) => string {
+  const readers = key.map((column) => compileField('key', [{ column: [column] }], layout));
+  return (cells) => {
+    const parts = readers.map((read) => fold(read(cells).join()));
+    if (!parts.some(Boolean)) throw new BadRecord('Every key column is blank', key.join(' + '));
+    return digest(parts.join('|'));
+  };
+}
+
+function compileFirms(
+  { role, name, ...details }: Mapping['firms'][number],
+  layout: Layout,
+): (cells: Cell[]) => FirmRecord[] {
+  const readNames = compileField('name', name, layout);
+  const readDetails = compileFields(details, layout);
+  const fields = { name, ...details };
+  // Where a cell names several firms, the row's address and phone are those of the first.
+  return (cells) =>
+    readNames(cells).map((name, index) =>
+      validateAs(firmShape, { role, name, ...(index === 0 && readDetails(cells)) }, fields),
+    );
+}
+
+/** @returns A function that throws `BadRecord` for a row that it cannot read. */
+export function compileMapping(mapping: Mapping, layout: Layout): (cells: Cell[]) => MappedRow {
+  const readProject = compileFields(mapping.project, layout);
+  const readKey = mapping.key && compileKey(mapping.key, layout);
+  const firmReaders = mapping.firms.map((firm) => compileFirms(firm, layout));
+  return (cells) => {
+    const values = readProject(cells);
+    const id = readKey ? readKey(cells) : values.id;
+    if (id !== undefined) values.id = `${mapping.idPrefix}${id}`;
+    if (values.value !== undefined) {
+      values.valueMin ??= values.value;
+      values.valueMax ??= values.value;
+    }
+    return {
+      record: validateAs(shapes.projects, values, mapping.project),
+      firms: firmReaders.flatMap((read) => read(cells)),
+    };
+  };
+}

@@ -1,0 +1,55 @@
+import { pipeline } from 'node:stream';
+import { limits } from '@leads/contract/limits';
+import { CsvError, parse, type Options } from 'csv-parse';
+import { parse as parseSample } from 'csv-parse/sync';
+import { Refusal } from '../../refusal';
+import { chooseReading, matchHeader, ROWS_ABOVE_HEADER, type Table } from './header';
+import { readText, type TextFile } from './text';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+
+const lenient: Options = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  // For inches, as in: 12" pipe
+  relax_quotes: true,
+  max_record_size: limits.listRowBytes,
+};
+
+async function* readRows(
+  file: TextFile,
+  delimiter: string,
+  headerRow: number,
+): AsyncGenerator<string[]> {
+  const parser = parse({ ...lenient, delimiter, from: headerRow + 1 });
+  try {
+    // The loop throws whatever the callback is given.
+    yield* pipeline(readText(file), parser, () => undefined);
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    const cause =
+      error.code === 'CSV_MAX_RECORD_SIZE'
+        ? `is longer than ${limits.listRowBytes / 2 ** 20} MB, or has a quotation mark that is never closed`
+        : 'has a quotation mark that is never closed';
+    throw new Refusal('invalid', `Row ${parser.info.records + 1} ${cause}`);
+  }
+}
+
+async function readStart({ path, encoding }: TextFile): Promise<string> {
+  for await (const chunk of readText({ path, encoding })) return chunk;
+  return '';
+}
+
+/** The separator is the one under which the wanted columns appear. */
+export async function readCsv(file: TextFile, columns: string[]): Promise<Table> {
+  const start = await readStart(file);
+  const sample = { ...lenient, to: ROWS_ABOVE_HEADER, skip_records_with_error: true };
+  const { delimiter, header, headerRow } = chooseReading(
+    DELIMITERS.map((delimiter) => ({
+      delimiter,
+      ...matchHeader(parseSample(start, { ...sample, delimiter }), columns),
+    })),
+  );
+  const rows = readRows(file, delimiter, headerRow);
+  return { header, headerRow, rows, mayHaveDecimalCommas: delimiter === ';' };
+}

@@ -1,0 +1,162 @@
+import { stat } from 'node:fs/promises';
+import type { ImportRequest } from '@leads/contract/intake/operator-routes';
+import { Refusal } from '../../refusal';
+import { BadRecord, quote } from '../bad-record';
+import type { Layout } from '../mapping/fields';
+import { columnsOf, parseMapping, plainMapping, type Mapping } from '../mapping/mapping';
+import { compileMapping } from '../mapping/rows';
+import { shapes, tableNames, validate } from '../records';
+import type { FirmRecord, RecordOf, TableName } from '../records';
+import { readCsv } from './csv';
+import { columnKey, type Cell, type Table } from './header';
+import { parseLine, readBundle, readLines } from './json';
+import { readSheet, toCell } from './workbook';
+
+export interface Reading {
+  record: RecordOf<TableName>;
+  firms?: FirmRecord[];
+  /** The record as written, to tell a repeated one from another with the same id. */
+  written: string;
+}
+
+/** One record of a file, not yet read, so that resuming can skip it cheaply. */
+export interface Entry {
+  table: TableName;
+  row: number;
+  progress: number;
+  /** About the file as a whole, and so on its first entry only. */
+  warning?: string;
+  /** @throws BadRecord */
+  read(): Reading;
+}
+
+type RecordReader = (table: TableName, given: unknown) => Reading;
+
+function layoutOf(header: string[], mapping: Mapping, mayHaveDecimalCommas = false): Layout {
+  const keys = header.map(columnKey);
+  const twice = columnsOf(mapping).all.find(
+    (name) => keys.indexOf(columnKey(name)) !== keys.lastIndexOf(columnKey(name)),
+  );
+  if (twice) throw new Refusal('invalid', `The file has two columns named ${quote(twice)}`);
+  return {
+    positions: new Map(keys.map((key, position) => [key, position])),
+    dateOrder: mapping.dateOrder,
+    decimalMark: mapping.decimalMark ?? (mayHaveDecimalCommas ? 'either' : '.'),
+  };
+}
+
+function refuseBrokenRow(cells: Cell[], width: number): void {
+  if (cells.some((cell) => typeof cell === 'string' && cell[0] === '"' && cell.includes('\n'))) {
+    throw new BadRecord('A quotation mark is not closed, so this row runs on into the next ones');
+  }
+  if (cells.length > width) {
+    throw new BadRecord(
+      `The row has ${cells.length} cells and the header ${width}. A cell that holds the separator needs quotation marks`,
+    );
+  }
+}
+
+/** Without a mapping, a column that is no field is probably a misspelt one. */
+function ignoredColumns(header: string[], mapping: Mapping): string | undefined {
+  if (mapping.project !== plainMapping.project) return undefined;
+  const known = new Set(['', 'updatedAt', ...columnsOf(mapping).all].map(columnKey));
+  const ignored = header.filter((name) => !known.has(columnKey(name)));
+  return ignored.length > 0
+    ? `These columns were ignored: ${ignored.map(quote).join(', ')}`
+    : undefined;
+}
+
+async function* tableEntries(
+  table: Table,
+  mapping: Mapping,
+  progressAt: (row: number) => number,
+): AsyncGenerator<Entry> {
+  const { header, headerRow, rows, mayHaveDecimalCommas } = table;
+  const mapRow = compileMapping(mapping, layoutOf(header, mapping, mayHaveDecimalCommas));
+  let warning = ignoredColumns(header, mapping);
+  let row = headerRow;
+  for await (const cells of rows) {
+    row += 1;
+    if (cells.every((cell) => String(cell).trim() === '')) continue;
+    const read = (): Reading => {
+      refuseBrokenRow(cells, header.length);
+      return { ...mapRow(cells), written: cells.join('\t') };
+    };
+    yield { table: 'projects', row, progress: progressAt(row - headerRow), warning, read };
+    warning = undefined;
+  }
+}
+
+const readOwnShape: RecordReader = (table, given) => ({
+  record: validate(shapes[table], given),
+  written: JSON.stringify(given),
+});
+
+/** An object is a row whose columns are its keys. */
+function mappedObjects(mapping: Mapping): RecordReader {
+  const header = [...new Set(columnsOf(mapping).all.map(columnKey))];
+  const mapRow = compileMapping(mapping, layoutOf(header, mapping));
+  return (table, given) => {
+    if (table !== 'projects') throw new BadRecord('A mapping reads only projects');
+    const values = new Map(
+      Object.entries(given ?? {}).map(([key, value]) => [columnKey(key), value]),
+    );
+    return {
+      ...mapRow(header.map((key) => toCell(values.get(key)))),
+      written: JSON.stringify(given),
+    };
+  };
+}
+
+function mappingOf({ mapping, encoding, dateOrder, decimalMark }: ImportRequest): Mapping {
+  const own = mapping ? parseMapping(mapping) : plainMapping;
+  return {
+    ...own,
+    encoding: encoding ?? own.encoding,
+    dateOrder: dateOrder ?? own.dateOrder,
+    decimalMark: decimalMark ?? own.decimalMark,
+  };
+}
+
+/** @throws Refusal when the file as a whole cannot be read any further. */
+export async function* readEntries(path: string, request: ImportRequest): AsyncGenerator<Entry> {
+  const mapping = mappingOf(request);
+  const { needed } = columnsOf(mapping);
+  const readRecord = request.mapping ? mappedObjects(mapping) : readOwnShape;
+  const { size } = await stat(path);
+  let bytesRead = 0;
+  const file = {
+    path,
+    encoding: mapping.encoding,
+    onBytes: (count: number) => void (bytesRead += count),
+  };
+
+  if (request.format === 'csv') {
+    yield* tableEntries(await readCsv(file, needed), mapping, () => bytesRead / size);
+  } else if (request.format === 'xlsx') {
+    const sheet = await readSheet(path, needed, mapping.sheet);
+    yield* tableEntries(sheet, mapping, (row) => row / sheet.rows.length);
+  } else if (request.format === 'jsonl') {
+    let row = 0;
+    for await (const line of readLines(file)) {
+      row += 1;
+      const read = (): Reading => readRecord('projects', parseLine(line));
+      if (line.trim()) yield { table: 'projects', row, progress: bytesRead / size, read };
+    }
+  } else {
+    const bundle = await readBundle(file);
+    const total = Object.values(bundle).reduce((sum, records) => sum + records.length, 0);
+    let done = 0;
+    for (const table of tableNames) {
+      for (const [index, given] of (bundle[table] ?? []).entries()) {
+        done += 1;
+        yield {
+          table,
+          row: index + 1,
+          progress: done / total,
+          read: () => readRecord(table, given),
+        };
+      }
+    }
+  }
+}
