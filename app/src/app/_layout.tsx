@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { NotebookProvider } from '../api/notes/notebook';
 import { SessionProvider } from '../api/session';
 import { LookProvider } from '../ui/look-provider';
 import { showToast } from '../ui/toast';
@@ -8,7 +9,9 @@ export default function RootLayout(): ReactElement {
   return (
     <LookProvider>
       <SessionProvider notify={showToast}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <NotebookProvider>
+          <Stack screenOptions={{ headerShown: false }} />
+        </NotebookProvider>
       </SessionProvider>
     </LookProvider>
   );

@@ -6,12 +6,14 @@ import { limits } from '../limits';
 
 export const noteBody = text(limits.noteCharacters).regex(/\S/, 'Write something first');
 
+export const MAX_BASED_ON = 100;
+
 const edit = target.extend({
   updatedAt: instant,
   /** Made by the client, so that an edit sent twice takes effect once. */
   editId: id.optional(),
   /** The edits whose text the writer had seen. Over any other, this edit is a conflict. */
-  basedOn: z.array(id).max(100).default([]),
+  basedOn: z.array(id).max(MAX_BASED_ON).default([]),
 });
 
 /** A null body deletes the note. */

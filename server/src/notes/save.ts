@@ -50,7 +50,8 @@ export function saveNote(
         .executeTakeFirst(),
     ]);
     if (repeat) return;
-    if (!current) await requireTarget(db, { targetType, targetId });
+    // A note whose target is gone can still be deleted, or its writer could never be rid of it.
+    if (body !== null && !current?.body) await requireTarget(db, { targetType, targetId });
 
     const { winner, loser } = resolve(current, { editId, body, updatedAt }, basedOn);
     await db

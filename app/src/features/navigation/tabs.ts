@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
+import { useUnreadShareCount } from '../../api/shares';
 import type { Glyph } from '../../ui/icon';
 
 export interface Tab {
@@ -15,6 +16,6 @@ export interface Tab {
 /** The tab bar and the sidebar, in order. */
 export const tabs: Tab[] = [
   { name: 'search', label: 'Search', icon: Search },
-  { name: 'team', label: 'Team', icon: Users },
+  { name: 'team', label: 'Team', icon: Users, useBadge: useUnreadShareCount },
   { name: 'settings', label: 'Settings', icon: Settings },
 ];

@@ -2,6 +2,8 @@ import type { CompanyProfile, ProjectDetail } from '@leads/contract/catalogue/re
 import type { ReactElement } from 'react';
 import { ActionBar } from '../../ui/action-bar';
 import { FollowAction } from '../follows/follow-action';
+import { NotesAction } from '../notes/notes-action';
+import { ShareAction } from '../shares/share-action';
 
 /** What can be done with a project or a company. Each child draws one `Action`. */
 export function TargetActions({
@@ -12,6 +14,8 @@ export function TargetActions({
   return (
     <ActionBar>
       <FollowAction target={subject} />
+      <ShareAction target={subject} />
+      <NotesAction target={subject} />
     </ActionBar>
   );
 }

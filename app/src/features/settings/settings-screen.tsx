@@ -1,16 +1,15 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSession, useUser } from '../../api/session';
-import { Button } from '../../ui/button';
+import { useUser } from '../../api/session';
 import { Fact, Facts } from '../../ui/facts';
 import { Page, Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { space } from '../../ui/theme';
+import { SignOutButton } from '../accounts/sign-out-button';
 
 export function SettingsScreen(): ReactElement {
   const user = useUser();
-  const { signOut } = useSession();
   return (
     <Screen title="Settings">
       <Page>
@@ -21,12 +20,7 @@ export function SettingsScreen(): ReactElement {
             <Fact label="E-mail" value={user.email} wide />
           </Facts>
         </Section>
-        <Button
-          label="Sign out"
-          icon={LogOut}
-          onPress={() => void signOut()}
-          style={styles.signOut}
-        />
+        <SignOutButton icon={LogOut} style={styles.signOut} />
       </Page>
     </Screen>
   );

@@ -1,14 +1,14 @@
 import type { TargetSummary } from '@leads/contract/catalogue/target';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../ui/button';
+import { Action } from '../../ui/action-bar';
 import { ShareSheet } from './share-sheet';
 
-export function ShareButton({ target }: { target: TargetSummary }): ReactElement {
+export function ShareAction({ target }: { target: TargetSummary }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button label="Share" icon={Share2} onPress={() => setIsOpen(true)} />
+      <Action label="Share" icon={Share2} onPress={() => setIsOpen(true)} />
       {isOpen && <ShareSheet target={target} onClose={() => setIsOpen(false)} />}
     </>
   );
