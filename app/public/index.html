@@ -33,7 +33,8 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      /* `:where` weighs nothing, so a field that draws its own ring can turn this one off. */
+      :where(:focus-visible) {
         outline: 2px solid var(--focus);
         outline-offset: -2px;
       }

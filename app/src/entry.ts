@@ -1,0 +1,2 @@
+import './no-eval';
+import 'expo-router/entry';
