@@ -1,7 +1,7 @@
 import type { Route, RouteReply } from '@leads/contract/api/route';
 import { cancellable } from './cancellation';
-import { ApiError, hasCode } from './errors';
-import { send, type CallOptions } from './transport';
+import { ApiError, hasCode, localError } from './errors';
+import { send, TIMEOUT_MS, type CallOptions } from './transport';
 
 export interface Api {
   /** `api.call(searchRoutes.search, { body, signal })`. Rejects with an `ApiError`. */
@@ -45,12 +45,20 @@ export function createApi({ accessToken, fetchAccessToken, onFailure, closed }: 
     }
   }
 
+  function report(error: unknown): void {
+    if (error instanceof ApiError && !closed.aborted) onFailure(error);
+  }
+
   async function reported<T>(work: Promise<T>): Promise<T> {
+    // The user hears of the first timeout, since the attempts after it take 20 seconds more.
+    const slow = setTimeout(() => report(localError('timeout')), TIMEOUT_MS);
     try {
       return await work;
     } catch (error) {
-      if (error instanceof ApiError && !closed.aborted) onFailure(error);
+      report(error);
       throw error;
+    } finally {
+      clearTimeout(slow);
     }
   }
 

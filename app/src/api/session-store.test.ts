@@ -97,7 +97,7 @@ describe('an expired access token', () => {
 });
 
 describe('toasts', () => {
-  test('a timeout offers Retry after three attempts in all, and Retry loads the data', async () => {
+  test('a timeout offers Retry at once and after the last of three attempts, and Retry loads the data', async () => {
     const user = await signInAndRead();
     const observer = new QueryObserver(store.current().queryClient, {
       queryKey: ['me'],
@@ -106,13 +106,17 @@ describe('toasts', () => {
     network.intercept = () => new Promise(() => undefined);
     jest.useFakeTimers();
     observer.subscribe(() => undefined);
+    await jest.advanceTimersByTimeAsync(10_000);
+    expect(notify).toHaveBeenCalledTimes(1);
     await jest.advanceTimersByTimeAsync(300_000);
     jest.useRealTimers();
 
     expect(network.requests).toEqual([ME, ME, ME]);
-    expect(notify.mock.calls).toEqual([
-      [expect.stringContaining('too long'), expect.objectContaining({ label: 'Retry' })],
-    ]);
+    const toast = [
+      expect.stringContaining('too long'),
+      expect.objectContaining({ label: 'Retry' }),
+    ];
+    expect(notify.mock.calls).toEqual([toast, toast]);
 
     network.intercept = undefined;
     notify.mock.calls[0][1].onPress();

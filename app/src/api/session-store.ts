@@ -156,7 +156,9 @@ export function createSessionStore(notify: Notify): SessionStore {
   }
 
   function retry(): void {
-    void session.queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+    const { queryClient } = session;
+    const shown = { type: 'active' } as const;
+    void queryClient.cancelQueries(shown).then(() => queryClient.refetchQueries(shown));
     void checkAccount();
   }
 

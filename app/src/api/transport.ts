@@ -5,7 +5,7 @@ import { serverAddress } from '../platform/server-address';
 import { cancellable } from './cancellation';
 import { ApiError, hasCode, localError } from './errors';
 
-const TIMEOUT_MS = 10_000;
+export const TIMEOUT_MS = 10_000;
 const BACKOFF_MS = [500, 1500];
 const GATEWAY_STATUSES = [502, 503, 504];
 
