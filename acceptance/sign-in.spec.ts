@@ -89,7 +89,7 @@ test('an invitation sets a password and signs in, once', async ({ page, installa
   await choose('short');
   await expect(page.getByRole('alert')).toContainText('at least 10 characters');
   await choose(invitee.password);
-  await expect(page).toHaveURL('/search');
+  await expect(page).toHaveURL('/');
 
   await page.goto(invitationUrl);
   await choose('another long password');
@@ -145,7 +145,7 @@ test('tabs share one sign-in, and follow a change of user', async ({
   await expectSignInScreen(other);
   await signIn(page, second);
 
-  await expect(other).toHaveURL('/search');
+  await expect(other).toHaveURL('/');
   await other.getByRole('link', { name: 'Settings' }).click();
   await expect(other.getByRole('main').getByText(second.email)).toBeVisible();
 });

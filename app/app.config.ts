@@ -9,7 +9,9 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: 'com.example.projectleads', supportsTablet: true },
   android: { package: 'com.example.projectleads' },
   web: { output: 'single' },
-  plugins: ['expo-router'],
+  plugins: ['expo-router', 'expo-notifications'],
+  // With an Expo project, pushes reach a phone while the app is closed.
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
 };
 
 export default config;

@@ -1,14 +1,9 @@
 import type { TargetSummary } from '@leads/contract/catalogue/target';
 import { followRoutes, type Follow } from '@leads/contract/follows/routes';
-import {
-  useMutation,
-  useMutationState,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { savedOnDevice } from './query-cache';
 import { useApi } from './session';
+import { useUnsent } from './unsent';
 
 const KEY = ['follows'];
 
@@ -31,26 +26,26 @@ function applied(follows: Follow[], { target, isFollowed }: Change): Follow[] {
 /** Everything followed, newest first. */
 export function useFollows(): UseQueryResult<Follow[]> {
   const api = useApi();
+  const unsent = useUnsent<Change>(KEY);
   return useQuery({
     queryKey: KEY,
     queryFn: async ({ signal }) => (await api.call(followRoutes.list, { signal })).items,
+    select: (follows) => unsent.reduce(applied, follows),
     ...savedOnDevice,
   });
 }
 
-/** A change shows while it is being sent, so a failure has nothing to undo. */
-export function useFollowing(
-  target: TargetSummary,
-  onError: (error: Error) => void,
-): [isFollowed: boolean, setFollowed: (isFollowed: boolean) => void] {
+export function useIsFollowed(target: TargetSummary): boolean {
+  const unsent = useUnsent<Change>(KEY);
+  // A tap shows even before the list has loaded.
+  const follows = useFollows().data ?? unsent.reduce(applied, []);
+  return follows.some((follow) => isSame(follow.target, target));
+}
+
+export function useChangeFollow(onError: (error: Error) => void): (change: Change) => void {
   const api = useApi();
   const queryClient = useQueryClient();
-  const follows = useFollows().data ?? [];
-  const unsent = useMutationState({
-    filters: { mutationKey: KEY, status: 'pending' },
-    select: ({ state }) => state.variables as Change,
-  });
-  const { mutate } = useMutation({
+  return useMutation({
     mutationKey: KEY,
     // Quick taps reach the server in the order that they were made.
     scope: { id: 'follows' },
@@ -64,11 +59,5 @@ export function useFollowing(
       for (const queryKey of [KEY, ['feed']]) void queryClient.invalidateQueries({ queryKey });
     },
     onError,
-  });
-
-  const latest = unsent.filter((change) => isSame(change.target, target)).at(-1);
-  return [
-    latest?.isFollowed ?? follows.some((follow) => isSame(follow.target, target)),
-    (isFollowed) => mutate({ target, isFollowed }),
-  ];
+  }).mutate;
 }

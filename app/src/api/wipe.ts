@@ -1,7 +1,12 @@
+import { notifier } from '../platform/notifier';
 import { wipeSavedQueries } from './query-cache';
 
+async function wipeNotifications(exceptUserId?: string): Promise<void> {
+  if (!exceptUserId) await notifier.dismissAll();
+}
+
 /** Whatever keeps a user's content on the device lists here how to remove it. */
-const wipers: ((exceptUserId?: string) => Promise<void>)[] = [wipeSavedQueries];
+const wipers: ((exceptUserId?: string) => Promise<void>)[] = [wipeSavedQueries, wipeNotifications];
 
 /**
  * Removes the saved content of everyone but the user who may read now. It runs at every launch as

@@ -2,6 +2,7 @@ import { AppState, NativeModules } from 'react-native';
 import { addAppStateListener } from './app-state';
 import { keychain } from './keychain';
 import { nativeNetInfo, network, phoneFetch, PhoneSocket, SERVER_NAME } from './network';
+import { resetTray } from './notifications';
 import { uninstall } from './storage';
 
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
@@ -12,6 +13,7 @@ jest.mock('expo-crypto/build/ExpoCrypto', () => ({
   __esModule: true,
   default: { getRandomValues: jest.requireActual('node:crypto').randomFillSync },
 }));
+jest.mock('expo-notifications', () => jest.requireActual('./notifications').expoNotifications);
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -48,5 +50,6 @@ afterAll(() => longTimers.forEach((timer) => clearTimeout(timer)));
 beforeEach(async () => {
   Object.assign(keychain, { values: new Map(), isLocked: false });
   Object.assign(network, { isConnected: true, requests: [], intercept: undefined });
+  resetTray();
   await uninstall();
 });

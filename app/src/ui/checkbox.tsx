@@ -3,6 +3,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from './icon';
+import { onSpace } from './space-key';
 import { Text } from './text';
 import { size, space } from './theme';
 import { Touchable } from './touchable';
@@ -14,21 +15,13 @@ interface Props {
 }
 
 export function Checkbox({ label, checked, onChange }: Props): ReactElement {
-  // On the web, Space presses only buttons.
-  const keys = {
-    onKeyDown(event: KeyboardEvent) {
-      if (event.key !== ' ') return;
-      event.preventDefault();
-      onChange(!checked);
-    },
-  } as object;
   return (
     <Touchable
       role="checkbox"
       aria-checked={checked}
       onPress={() => onChange(!checked)}
       style={styles.checkbox}
-      {...keys}
+      {...onSpace(() => onChange(!checked))}
     >
       <Icon glyph={checked ? SquareCheck : Square} color={checked ? 'ink' : 'edge'} />
       <Text style={styles.label}>{label}</Text>

@@ -1,42 +1,7 @@
-import type { CSSProperties, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { BrowserField } from './browser-field';
 import type { DateFieldProps } from './date-field';
-import { Field, useFieldStyles } from './text-field';
-import { size, space, useColors } from './theme';
-import { useTypeStyle } from './typography';
 
-export function DateField({ label, value, error, onChange }: DateFieldProps): ReactElement {
-  const field = useFieldStyles();
-  const colors = useColors();
-  const { fontFamily, fontSize } = useTypeStyle('body');
-  const look: CSSProperties = {
-    flex: 1,
-    minWidth: 0,
-    height: size.target,
-    padding: `0 ${space.md}px`,
-    border: 0,
-    background: 'none',
-    color: value ? colors.ink : colors.quietInk,
-    fontFamily,
-    fontSize,
-  };
-  return (
-    <View style={styles.half}>
-      <Field label={label} error={error}>
-        <View style={[field.box, !!error && field.invalid]}>
-          <input
-            type="date"
-            max="9999-12-31"
-            aria-label={label}
-            aria-invalid={!!error}
-            value={value}
-            onChange={(event) => onChange(event.target.value)}
-            style={look}
-          />
-        </View>
-      </Field>
-    </View>
-  );
+export function DateField(props: DateFieldProps): ReactElement {
+  return <BrowserField type="date" max="9999-12-31" {...props} />;
 }
-
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 150 } });

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { size, space } from './theme';
 
 export function useIsDesktop(): boolean {
@@ -8,4 +8,9 @@ export function useIsDesktop(): boolean {
 /** The margin at each side of a screen's content. */
 export function useGutter(): number {
   return useIsDesktop() ? space.xl : space.lg;
+}
+
+/** For the rows of a list, which has no `Page` around it. */
+export function useMargins(): ViewStyle {
+  return { maxWidth: size.page, paddingHorizontal: useGutter() };
 }

@@ -1,26 +1,19 @@
 import type { TargetSummary } from '@leads/contract/catalogue/target';
-import { router } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { errorMessage, hasCode } from '../../api/errors';
-import { useFollowing } from '../../api/follows';
+import { useChangeFollow, useIsFollowed } from '../../api/follows';
 import { Action } from '../../ui/action-bar';
-import { showToast } from '../../ui/toast';
-
-function explain(error: Error): void {
-  if (hasCode(error, 'cancelled')) return;
-  const manage = { label: 'Manage', onPress: () => router.push('/following') };
-  showToast(errorMessage(error), hasCode(error, 'limit_reached') ? manage : undefined);
-}
+import { explainFailure } from './failure';
 
 export function FollowAction({ target }: { target: TargetSummary }): ReactElement {
-  const [isFollowed, setFollowed] = useFollowing(target, explain);
+  const isFollowed = useIsFollowed(target);
+  const change = useChangeFollow(explainFailure);
   return (
     <Action
       label={isFollowed ? 'Following' : 'Follow'}
       icon={Star}
       isOn={isFollowed}
-      onPress={() => setFollowed(!isFollowed)}
+      onPress={() => change({ target, isFollowed: !isFollowed })}
     />
   );
 }

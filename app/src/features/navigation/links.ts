@@ -1,8 +1,12 @@
-import type { TargetType } from '@leads/contract/catalogue/vocabulary';
 import type { Href } from 'expo-router';
 
-const paths = { project: '/projects/[id]', company: '/companies/[id]', contact: '/contacts/[id]' };
+const paths = {
+  project: '/projects/[id]',
+  company: '/companies/[id]',
+  contact: '/contacts/[id]',
+  search: '/searches/[id]',
+};
 
-export function linkTo(kind: TargetType | 'contact', id: string): Href {
+export function linkTo(kind: keyof typeof paths, id: string): Href {
   return { pathname: paths[kind], params: { id } };
 }

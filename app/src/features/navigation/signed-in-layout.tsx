@@ -1,14 +1,18 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSettingsUpkeep } from '../../api/settings';
 import { useSync } from '../../api/sync';
 import { useIsDesktop } from '../../ui/layout';
+import { useNotifications } from '../notifications/use-notifications';
 import { Sidebar } from './sidebar';
 import { TabLinksProvider } from './tab-links';
 
 /** Detail screens are pushed over the tabs: over the tab bar too, but beside the sidebar. */
 export function SignedInLayout(): ReactElement {
   useSync();
+  useSettingsUpkeep();
+  useNotifications();
   return (
     <TabLinksProvider>
       <View style={styles.layout}>

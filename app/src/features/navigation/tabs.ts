@@ -1,3 +1,4 @@
+import Newspaper from 'lucide-react-native/icons/newspaper';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
@@ -15,6 +16,7 @@ export interface Tab {
 
 /** The tab bar and the sidebar, in order. */
 export const tabs: Tab[] = [
+  { name: 'index', label: 'Today', icon: Newspaper },
   { name: 'search', label: 'Search', icon: Search },
   { name: 'team', label: 'Team', icon: Users, useBadge: useUnreadShareCount },
   { name: 'settings', label: 'Settings', icon: Settings },

@@ -4,13 +4,15 @@ import { timeToBid, type TimeToBid } from '../../ui/format/time';
 import type { Color } from '../../ui/theme';
 
 /** A cancelled or paused project keeps its date, but nobody should hurry for it. */
-const headingToBid: Stage[] = ['planning', 'design', 'bidding'];
+export function isHeadingToBid(stage: Stage): boolean {
+  return stage === 'planning' || stage === 'design' || stage === 'bidding';
+}
 
 export function bidStatus({
   stage,
   bidDate,
 }: Pick<ProjectSummary, 'stage' | 'bidDate'>): (TimeToBid & { color: Color }) | undefined {
-  if (!bidDate || !headingToBid.includes(stage)) return undefined;
+  if (!bidDate || !isHeadingToBid(stage)) return undefined;
   const time = timeToBid(bidDate);
   return { ...time, color: time.isUrgent ? 'warning' : 'quietInk' };
 }

@@ -18,6 +18,7 @@ import { Page } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { ProjectHistory } from '../updates/project-history';
 import { AddressFact } from './address-fact';
 import { bidStatus } from './bid-status';
 import { Participants } from './participants';
@@ -90,6 +91,7 @@ function Details({ project }: { project: ProjectDetail }): ReactElement {
                 </Text>
               </Section>
             )}
+            <ProjectHistory id={id} />
           </>
         }
         second={<Participants participants={project.participants} />}

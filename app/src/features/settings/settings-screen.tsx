@@ -7,12 +7,14 @@ import { Page, Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { space } from '../../ui/theme';
 import { SignOutButton } from '../accounts/sign-out-button';
+import { Preferences } from './preferences';
 
 export function SettingsScreen(): ReactElement {
   const user = useUser();
   return (
     <Screen title="Settings">
       <Page>
+        <Preferences />
         <Section title="Account">
           <Facts>
             <Fact label="Name" value={user.displayName} />

@@ -1,6 +1,1 @@
-import { Redirect } from 'expo-router';
-import type { ReactElement } from 'react';
-
-export default function Home(): ReactElement {
-  return <Redirect href="/search" />;
-}
+export { TodayScreen as default } from '../../../features/today/today-screen';
