@@ -1,36 +1,49 @@
-import type { Reading, Section } from '@leads/contract/reading/reading';
+import type { Mention, Reading } from '@leads/contract/reading/reading';
+import { addendumNumberOf } from './addenda/addendum-number';
+import { rulingsIn } from './addenda/rulings';
+import { bodyPages } from './lines/body';
 import type { TextPage } from './lines/text-page';
+import { mentionsIn } from './manufacturers/mentions';
+import { outlineOf } from './outline/outline';
+import { stretchesOf } from './sections/stretches';
+import { bidDatesIn } from './substitutions/bid-dates';
+import { deadlinesIn } from './substitutions/deadlines';
+import { policyOf } from './substitutions/policy';
 
 /** Raise it with any change to what the reader finds, so that stored readings are made again. */
-export const READER_VERSION = 1;
+export const READER_VERSION = 2;
 
-const HEADING = /^SECTION\s(\d\d\s?\d\d\s?\d\d?(?:\.\d+)?)[\s\p{Pd}]*(\P{Ll}*)$/u;
+function withoutRepeats(mentions: Mention[]): Mention[] {
+  const seen = new Set<string>();
+  return mentions.filter(({ quote, ...mention }) => {
+    const key = JSON.stringify(mention);
+    return !seen.has(key) && seen.add(key);
+  });
+}
 
 /** What a document says, from all of its pages in order. */
-export function readSpecification(pages: TextPage[]): Reading {
-  const sections: Section[] = [];
-  for (const { number: page, lines } of pages) {
-    for (const { text, index } of lines) {
-      const [, printed, title] = HEADING.exec(text) ?? [];
-      const number = printed?.replace(/\s/g, '');
-      const open = sections.at(-1);
-      if (number && number !== open?.number) {
-        sections.push({
-          number,
-          title: title || (lines[index + 1]?.text ?? ''),
-          firstPage: page,
-          lastPage: page,
-          firstLine: index,
-          lastLine: index,
-          whole: false,
-          substitutions: 'unstated',
-        });
-      } else if (open && !open.whole) {
-        open.lastPage = page;
-        open.lastLine = index;
-        open.whole = text.startsWith('END OF SECTION');
-      }
-    }
-  }
-  return { sections, mentions: [], deadlines: [], bidDates: [], addendumNumber: null };
+export function readSpecification(textPages: TextPage[]): Reading {
+  const pages = bodyPages(textPages);
+  const cover = pages.find(({ body }) => body.length > 0);
+  const addendumNumber =
+    addendumNumberOf(cover?.body ?? []) ?? addendumNumberOf(cover?.running ?? []);
+
+  const readings = stretchesOf(pages, addendumNumber !== null).map(({ section, rows }) => {
+    const outline = outlineOf(rows);
+    const number = section?.number ?? null;
+    const isAddendum = !section && (addendumNumber ?? addendumNumberOf(rows)) !== null;
+    return {
+      sections: section ? [{ ...section, substitutions: policyOf(outline) }] : [],
+      mentions: withoutRepeats(isAddendum ? rulingsIn(outline) : mentionsIn(outline, number)),
+      deadlines: deadlinesIn(outline, number),
+      bidDates: !number || number.startsWith('00') ? bidDatesIn(outline) : [],
+    };
+  });
+  return {
+    sections: readings.flatMap(({ sections }) => sections),
+    mentions: readings.flatMap(({ mentions }) => mentions),
+    deadlines: readings.flatMap(({ deadlines }) => deadlines),
+    bidDates: readings.flatMap(({ bidDates }) => bidDates),
+    addendumNumber,
+  };
 }

@@ -1,0 +1,89 @@
+import type { BodyPage } from '../lines/body';
+import type { Row } from '../lines/rows';
+import { pattern } from '../wording/pattern';
+import { END_OF_SECTION, OPENING, SECTION_NUMBER, SECTION_WORD } from '../wording/sections';
+import { packed } from './section-number';
+
+/** A row that looks like the start of a section, with what speaks for it. */
+export interface Heading {
+  number: string;
+  title: string;
+  /** Its place in the page's body. */
+  at: number;
+  /** Part 1 follows it, which settles the matter. */
+  opens: boolean;
+  /** It says SECTION, and stands where a new section would: atop the page or after an end. */
+  isInPlace: boolean;
+  isCentred: boolean;
+}
+
+const HEADING = pattern`^(${SECTION_WORD}\s?)?(${SECTION_NUMBER})(?:\s?[-–—:.]+\s?|\s|$)(.*)`;
+const CONTINUED = /\(?\bcont(?:inued|['’]?d|\.)\)?$/i;
+/** Room for a wrapped title, a date and a note before Part 1. */
+const MAX_ROWS_TO_OPENING = 6;
+/** Room for a project's name or a division's title above the heading. */
+const MAX_ROWS_ABOVE = 4;
+const MIN_CONTENTS_ENTRIES = 4;
+
+/** Closes up "S E C T I O N  0 8 7 1 0 0" and "SECTION 08-71-00". */
+function plain(text: string): string {
+  return text
+    .replace(
+      /^S E C T I O N\s((?:\d\s?){5,6})/,
+      (_, digits: string) => `SECTION ${packed(digits)} `,
+    )
+    .replace(/^(section \d\d)[-.](\d\d)[-.](\d\d)/i, '$1$2$3')
+    .replaceAll('\t', ' ');
+}
+
+function isTitle(text: string): boolean {
+  const isSentence = /\b(?:shall|is|are|refer|see)\b|[a-z]\.$|[,;]$|\.{4}/.test(text);
+  return /^[\p{Lu}\d(]/u.test(text) && !isSentence && !OPENING.test(text);
+}
+
+function titleOf(sameRow: string, below: Row[]): string {
+  const [first = '', second = ''] = [sameRow, ...below.map((row) => plain(row.text))].filter(
+    Boolean,
+  );
+  if (!isTitle(first)) return '';
+  const wraps = /(?:\b(?:and|for|of)|[&-])$/i.test(first) || /^(?:and|&) /i.test(second);
+  return wraps && isTitle(second) ? `${first} ${second}` : first;
+}
+
+/** `following` is the next page's body, where Part 1 may fall. */
+export function headingsOf({ body, width }: BodyPage, following: Row[]): Heading[] {
+  const matches = body.map((row) =>
+    /^[SsDd\d]/.test(row.text) ? HEADING.exec(plain(row.text)) : null,
+  );
+  const isContents = matches.filter(Boolean).length >= MIN_CONTENTS_ENTRIES;
+  return body.flatMap((row, at) => {
+    const [, word = '', printed, rest = ''] = matches[at] ?? [];
+    if (!printed || CONTINUED.test(rest) || (rest && !isTitle(rest))) return [];
+    const below = body
+      .slice(at + 1, at + 1 + MAX_ROWS_TO_OPENING)
+      .concat(following.slice(0, 2))
+      .slice(0, MAX_ROWS_TO_OPENING);
+    const next = below.find(({ text }) => OPENING.test(text) || HEADING.test(plain(text)));
+    const above = body.slice(Math.max(at - MAX_ROWS_ABOVE, 0), at);
+    const isFirst = at <= MAX_ROWS_ABOVE && above.every(({ text }) => !/[a-z][.:]?$|:$/.test(text));
+    const followsEnd = above.some(({ text }) => END_OF_SECTION.test(text));
+    const isCentred = row.left > width / 4 && Math.abs(row.left + row.right - width) < width / 8;
+    const isProminent = isCentred || word === word.toUpperCase();
+    const isInPlace =
+      word !== '' &&
+      isProminent &&
+      (followsEnd || (isFirst && !isContents) || (isCentred && !isContents));
+    const opens =
+      next !== undefined &&
+      OPENING.test(next.text) &&
+      (word !== '' || !/^\d{5}$/.test(printed) || rest !== '');
+    return {
+      number: packed(printed),
+      title: titleOf(rest, below),
+      at,
+      opens,
+      isInPlace,
+      isCentred,
+    };
+  });
+}

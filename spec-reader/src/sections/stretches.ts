@@ -1,0 +1,141 @@
+import type { Section } from '@leads/contract/reading/reading';
+import type { BodyPage } from '../lines/body';
+import type { Row } from '../lines/rows';
+import {
+  BLANK_PAGE,
+  CONTENTS_TITLE,
+  END_OF_SECTION,
+  LAST_PART,
+  OPENING,
+} from '../wording/sections';
+import { headingsOf, type Heading } from './headings';
+import { stampOf, type Stamp } from './stamp';
+
+export type SectionPlace = Omit<Section, 'substitutions'>;
+
+/** A run of a document's rows: one section, or what lies between two. */
+export interface Stretch {
+  section: SectionPlace | null;
+  rows: Row[];
+}
+
+interface Draft {
+  /** Null between sections. */
+  name: { number: string; title: string } | null;
+  rows: Row[];
+  /** That of its latest page to have one. */
+  stamp?: Stamp;
+  hasStart: boolean;
+  hasEnd: boolean;
+  lacksPages: boolean;
+  /** It has begun Part 1 and not Part 3. Without a printed end, any other may be complete. */
+  isMidway: boolean;
+}
+
+const MAX_ROWS_ON_BLANK_PAGE = 4;
+
+function draft(name: Draft['name'], hasStart = false): Draft {
+  return { name, rows: [], hasStart, hasEnd: false, lacksPages: false, isMidway: false };
+}
+
+function isBlank({ body }: BodyPage): boolean {
+  if (body.length > MAX_ROWS_ON_BLANK_PAGE) return false;
+  return body.length === 0 || body.some(({ text }) => BLANK_PAGE.test(text));
+}
+
+/** Whether a page's stamp is the open section's, be that right or wrong. */
+function belongs(stamp: Stamp, open: Draft): boolean {
+  if (stamp.number === open.name?.number) return true;
+  if (stamp.number === open.stamp?.number) return stamp.page !== 1;
+  const isNextPage = stamp.page !== undefined && stamp.page - 1 === open.stamp?.page;
+  return open.name !== null && !open.hasEnd && (isNextPage || (!open.stamp && stamp.page === 2));
+}
+
+function startsSection(
+  heading: Heading,
+  stamp: Stamp | undefined,
+  open: Draft,
+  inAddendum: boolean,
+): boolean {
+  if (heading.number === open.name?.number) return heading.opens && open.hasEnd;
+  if (heading.opens) return true;
+  if (heading.number === stamp?.number) return heading.isInPlace || heading.at === 0;
+  if (stamp && belongs(stamp, open) && !open.hasEnd && (stamp.page ?? 1) > 1) return false;
+  // An addendum heads its own items with the sections that they change.
+  return heading.isInPlace && (heading.isCentred || !inAddendum);
+}
+
+/** The draft that takes the rows above a page's first heading. */
+function draftAtTop(
+  page: BodyPage,
+  stamp: Stamp | undefined,
+  headings: Heading[],
+  open: Draft,
+): Draft {
+  const [first] = headings;
+  if (!stamp || headings.some(({ number }) => number === stamp.number)) {
+    const isOver = open.hasEnd || (!first && open.stamp !== undefined && !open.isMidway);
+    return open.name && isOver ? draft(null) : open;
+  }
+  if (belongs(stamp, open) || (first && stamp.page === 1)) return open;
+  const hasStart = stamp.page === 1 || page.body.slice(0, 3).some(({ text }) => OPENING.test(text));
+  return draft({ number: stamp.number, title: stamp.title }, hasStart);
+}
+
+function placeOf(done: Draft, isFollowed: boolean): SectionPlace | null {
+  const { name, rows, stamp } = done;
+  if (!name || CONTENTS_TITLE.test(name.title)) return null;
+  const [firstPage, lastPage] = [rows[0]?.page ?? 0, rows.at(-1)?.page ?? 0];
+  const on = (page: number): Row[] => rows.filter((row) => row.page === page);
+  const isLastCounted = stamp?.pageCount !== undefined && stamp.page === stamp.pageCount;
+  const hasEnd = done.hasEnd || isLastCounted || (isFollowed && !done.isMidway);
+  return {
+    ...name,
+    firstPage,
+    lastPage,
+    firstLine: on(firstPage).reduce((line, row) => Math.min(line, row.firstLine), Infinity),
+    lastLine: on(lastPage).reduce((line, row) => Math.max(line, row.lastLine), 0),
+    whole: done.hasStart && hasEnd && !done.lacksPages,
+  };
+}
+
+/** Cuts a document into its sections, weighing headings, headers, footers and printed ends. */
+export function stretchesOf(pages: BodyPage[], inAddendum: boolean): Stretch[] {
+  let open = draft(null);
+  const drafts = [open];
+  const begin = (next: Draft): void => {
+    if (next !== open) drafts.push((open = next));
+  };
+
+  for (const [index, page] of pages.entries()) {
+    if (isBlank(page)) continue;
+    const stamp = stampOf(page.running);
+    const headings = headingsOf(page, pages[index + 1]?.body ?? []).filter((heading) =>
+      startsSection(heading, stamp, open, inAddendum),
+    );
+    const starts = new Map(headings.map((heading) => [heading.at, heading]));
+    if (!starts.has(0)) begin(draftAtTop(page, stamp, headings, open));
+    const pagesSince = page.number - (open.rows.at(-1)?.page ?? page.number);
+    if (headings.length === 0 && stamp?.page && open.stamp?.page)
+      open.lacksPages ||= stamp.page - open.stamp.page > pagesSince;
+
+    for (const [at, row] of page.body.entries()) {
+      const heading = starts.get(at);
+      if (heading && (heading.number !== open.name?.number || open.hasEnd)) {
+        const title = heading.title || (stamp?.title ?? '');
+        begin(draft({ number: heading.number, title }, true));
+      }
+      open.rows.push(row);
+      if (LAST_PART.test(row.text)) open.isMidway = false;
+      else if (OPENING.test(row.text)) open.isMidway = true;
+      open.hasEnd ||= END_OF_SECTION.test(row.text);
+    }
+    open.stamp = stamp ?? open.stamp;
+  }
+
+  const filled = drafts.filter(({ rows }) => rows.length > 0);
+  return filled.map((done, at) => ({
+    section: placeOf(done, at < filled.length - 1),
+    rows: done.rows,
+  }));
+}

@@ -1,0 +1,26 @@
+import type { StatedBidDate } from '@leads/contract/reading/reading';
+import type { Item } from '../outline/outline';
+import { quoteAround } from '../outline/sentences';
+import { BIDS_DUE, OTHER_OCCASION } from '../wording/substitutions';
+import { datesIn } from './dates';
+import { statementsIn } from './statements';
+
+const KEYWORD = /\b(?:bids?|proposals?|tenders?|date)\b/i;
+const MAX_DISTANCE = 200;
+/** Between a date and the one that replaces it. Struck-out text may leave nothing but a space. */
+const REPLACED_BY = /^\W*$|\bto\b/i;
+
+/** The days on which bids are said to be due. */
+export function bidDatesIn(outline: Item[]): StatedBidDate[] {
+  return statementsIn(outline, KEYWORD).flatMap((statement) => {
+    const { text } = statement;
+    const cue = BIDS_DUE.exec(text);
+    if (!cue) return [];
+    const [first, second] = datesIn(text).filter(({ start }) => start > cue.index);
+    if (!first || first.start - cue.index - cue[0].length > MAX_DISTANCE) return [];
+    const { date, start } =
+      second && REPLACED_BY.test(text.slice(first.end, second.start)) ? second : first;
+    if (OTHER_OCCASION.test(text.slice(Math.max(cue.index - 60, 0), start))) return [];
+    return { page: statement.pageAt(start), date, quote: quoteAround(text, start) };
+  });
+}

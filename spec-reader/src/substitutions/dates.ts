@@ -1,0 +1,30 @@
+import { calendarDate } from '@leads/contract/api/fields';
+
+export interface PrintedDate {
+  date: string;
+  start: number;
+  end: number;
+}
+
+const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const MONTH = `(?:${MONTHS.join('|')})[a-z]{0,6}`;
+const ORDINAL = '(?: ?(?:st|nd|rd|th))?';
+
+const FORMS = [
+  String.raw`(?<month>${MONTH})\.? (?<day>\d\d?)${ORDINAL} ?,? ?(?<year>\d{4})`,
+  String.raw`(?<day>\d\d?)${ORDINAL} (?:day of |of )?(?<month>${MONTH})\.?,? (?<year>\d{4})`,
+  String.raw`(?<month>\d\d?)[-/](?<day>\d\d?)[-/](?<year>\d{4}|\d\d)`,
+  String.raw`(?<year>\d{4})-(?<month>\d\d)-(?<day>\d\d)`,
+].map((form) => new RegExp(String.raw`(?<![\w/-])${form}\b`, 'gi'));
+
+/** The whole dates in a text, in order. One without its year is left out. */
+export function datesIn(text: string): PrintedDate[] {
+  const dates = FORMS.flatMap((form) => [...text.matchAll(form)]).flatMap((match) => {
+    const { year = '', month = '', day = '' } = match.groups ?? {};
+    const monthNumber = MONTHS.indexOf(month.slice(0, 3).toLowerCase()) + 1 || month;
+    const date = `${year.padStart(4, '20')}-${String(monthNumber).padStart(2, '0')}-${day.padStart(2, '0')}`;
+    const { index: start, 0: printed } = match;
+    return calendarDate.safeParse(date).success ? { date, start, end: start + printed.length } : [];
+  });
+  return dates.sort((a, b) => a.start - b.start);
+}

@@ -1,0 +1,79 @@
+import type { Deadline } from '@leads/contract/reading/reading';
+import { ancestorsOf, type Item } from '../outline/outline';
+import { quoteAround } from '../outline/sentences';
+import { NUMBER, numberFrom } from '../wording/numbers';
+import { pattern } from '../wording/pattern';
+import {
+  ABOUT_ASKING,
+  ABOUT_SOMETHING_ELSE,
+  ABOUT_SUBSTITUTION,
+  ANCHORS,
+  BIDS_DUE,
+  DUE,
+} from '../wording/substitutions';
+import { datesIn } from './dates';
+import { statementsIn, type Statement } from './statements';
+
+type Rule = Pick<Deadline, 'days' | 'unit' | 'anchor' | 'date'> & { offset: number };
+
+const KEYWORD = /\b(?:days?|weeks?|hours|20\d\d)\b|\d\/\d/i;
+const PERIOD = new RegExp(
+  pattern`(${NUMBER})(?:th)?\]?\)?(?: \(\w{1,12}\))?[ -](?:(?:full|consecutive|clear) )?(calendar |working |business |work ?)?(day|week|hour)s?(?:\(s\))?,? `,
+  'gi',
+);
+const DAYS_IN: Record<string, number> = { day: 1, week: 7, hour: 1 / 24 };
+
+function periodsIn(text: string): Rule[] {
+  return [...text.matchAll(PERIOD)].flatMap(
+    ({ 0: whole, 1: count = '', 2: kind = '', 3: span = '', index }) => {
+      const after = text.slice(index + whole.length);
+      const [anchor] = ANCHORS.find(([, wording]) => wording.test(after)) ?? [];
+      const days = Math.ceil(numberFrom(count) * (DAYS_IN[span.toLowerCase()] ?? 1));
+      const unit = /^[wb]/i.test(kind) ? 'working' : 'calendar';
+      return anchor ? { days, unit, anchor, date: null, offset: index } : [];
+    },
+  );
+}
+
+function fixedDatesIn(text: string): Rule[] {
+  return datesIn(text).flatMap(({ date, start }) => {
+    const before = text.slice(Math.max(start - 90, 0), start);
+    const isDue = DUE.test(before) && !BIDS_DUE.test(before) && !/\bdated $/i.test(before);
+    return isDue ? { days: null, unit: 'calendar', anchor: 'fixed', date, offset: start } : [];
+  });
+}
+
+function isForSubstitutions({ text, item, earlier }: Statement, { offset }: Rule): boolean {
+  const before = text.slice(0, offset);
+  const other = [...before.matchAll(new RegExp(ABOUT_SOMETHING_ELSE, 'gi'))].at(-1);
+  if (other) {
+    // "Questions and substitution requests are due …" is a deadline for both.
+    const isJoint =
+      /^\w+(?:,| and| or)/i.test(before.slice(other.index)) ||
+      /(?:and|or|,) $/i.test(before.slice(0, other.index));
+    if (
+      !ABOUT_SUBSTITUTION.test(isJoint ? before : before.slice(other.index)) ||
+      /^(?:will|shall)/i.test(other[0])
+    )
+      return false;
+  }
+  if (ABOUT_SUBSTITUTION.test(text)) return true;
+  const context = [earlier, ...ancestorsOf(item).map((lead) => lead.text)];
+  return ABOUT_ASKING.test(text) && context.some((lead) => ABOUT_SUBSTITUTION.test(lead));
+}
+
+/** When requests for substitution close, as a section or the text between sections has it. */
+export function deadlinesIn(outline: Item[], section: string | null): Deadline[] {
+  return statementsIn(outline, KEYWORD).flatMap((statement) => {
+    const { text } = statement;
+    const periods = periodsIn(text);
+    return (periods.length > 0 ? periods : fixedDatesIn(text))
+      .filter((rule) => isForSubstitutions(statement, rule))
+      .map(({ offset, ...rule }) => ({
+        page: statement.pageAt(offset),
+        section,
+        ...rule,
+        quote: quoteAround(text, offset),
+      }));
+  });
+}

@@ -1,0 +1,169 @@
+import { anyOf, pattern } from './pattern';
+
+const MAKER = anyOf(
+  "manufact\\w{0,6}(?:ers?|ures?)(?![’'])",
+  'm(?:an)?f[rg]r?s?',
+  'makers?',
+  'makes?(?=:|$| and model)',
+  'brands?',
+  'suppliers?',
+  'vendors?',
+  'fabricators?',
+  'producers?',
+);
+const ACCEPTABLE = anyOf(
+  'acceptable',
+  'accepted',
+  'approved',
+  'available',
+  'alternate',
+  'other',
+  'scheduled',
+  'specified',
+  'equivalent',
+  'comparable',
+  'listed',
+  'recommended',
+);
+
+export const BASIS_OF_DESIGN = anyOf(
+  'basis design',
+  'bas[ei]s[- ]of[- ](?:the )?(?:design|specifications?|bid)',
+  'design[- ](?:basis|base|standard|make)',
+  'b\\.?o\\.?d\\.?(?=[:) ])',
+  'standards? of (?:quality|design|comparison|acceptance)',
+  'quality standard(?=:)',
+  '(?:scheduled|specified|base|base bid) (?:manufacturers?|products?)(?= and|:|$)',
+  '(?:specifications?|design|drawings|documents|details|section|products?|systems?|numbers|selections?)\\b[^.;:]{0,50}\\b(?:based (?:up)?on|designed around)',
+  '(?<=\\()based on',
+  'designed around',
+);
+
+/** After one of these, the names that follow are alternatives to the basis of design. */
+export const ALTERNATIVES = anyOf(
+  'or (?:an? |other |[a-z]{3,10}[- ]){0,2}(?:comparable|equal|equivalent|similar|accepted|approved)',
+  '(?:comparable|equal|equivalent|similar) (?:products?|systems?|units?|by|from)',
+  '(?:other|acceptable|approved|alternate) (?:\\w+ )?(?:manufacturers?|products?|substitutes?|equals?)',
+  'one of the following',
+);
+
+/** A heading or a label that announces makers: "Acceptable Manufacturers", "Products:". */
+export const MAKERS_LABEL = pattern`^(?:(?:${ACCEPTABLE} ){0,2}(?:[\w/&-]{1,20},? ){0,4}${MAKER}(?:\(s\))?(?:(?: and | & | ?/ ?|, )(?:products?|models?|types?|series|materials?|systems?))?(?: (?:list|legend|abbreviations?|codes?|used)|(?: for| of| ?[-–,(]) ?[\w ,/&()-]{1,50})?|(?:${ACCEPTABLE} ){1,2}(?:products?|materials?|systems?|equals?|substitutes?|substitutions?|sources?|alternates?|models?)(?: and ${MAKER})?|products?(?:\(s\))?|(?:[\w-]{1,20} ){0,3}${BASIS_OF_DESIGN}[\w ,/&()–-]{0,40})$`;
+
+/** A sentence that ends by announcing makers: "provide products by one of the following:". */
+export const MAKERS_FOLLOW = anyOf(
+  '(?:by|from|of) (?:one|any)(?: one)? of the (?:following|manufacturers)',
+  '(?:products?|manufactured|made|equals?|equivalents?) (?:by|from|of)(?: the following|:)',
+  'following (?:[a-z-]+ ){0,2}(?:manufacturers?|companies|suppliers|vendors|brands|firms)',
+  '(?:manufacturers|products) (?:offering|that may be|which may be)',
+  '(?:acceptable|approved|available) manufacturers? (?:are|is|include|shall be)',
+  'subject to compliance with[\\w ]{0,30}requirements',
+);
+
+/** What follows may be makers, or may be certificates or materials. */
+export const SOMETHING_FOLLOWS = anyOf('the following', 'as follows', 'or (?:approved )?equal');
+
+/** A list under one of these is about the maker, or about other firms. */
+export const NOT_A_LIST_OF_MAKERS = anyOf(
+  'qualifications?',
+  'warrant(?:y|ies)',
+  'submit(?:tals?)?',
+  'certif\\w+',
+  'instructions',
+  'installers?',
+  'applicators?',
+  'references?',
+  'definitions?',
+  'related (?:work|sections|documents|requirements)',
+  'testing agenc\\w+',
+);
+
+/** A heading that does not say what a maker is named for. */
+export const EMPTY_HEADING = pattern`^(?:(?:${ACCEPTABLE} ){0,2}(?:${MAKER}|products?|materials?|manufactured(?: units)?|general|description|colou?r|finish|type|model|substitut\w+|${BASIS_OF_DESIGN})(?: and | & |/| |$)){1,3}$`;
+
+export const MAKER_COLUMN = pattern`^(?:${ACCEPTABLE} )?(?:${MAKER}|substitutes?|${BASIS_OF_DESIGN})\.?(?:\(s\))?(?:(?: and | & | ?/ ?| )(?:products?|models?|name|no\.?))?:?$`;
+
+export const REFUSED = anyOf(
+  '(?:not|no longer)(?: be)?(?: an?)? (?:acceptable|accepted|approved|allowed|permitted|considered)',
+  'unacceptable',
+  'disapproved',
+  'rejected',
+  'denied',
+  'prohibited',
+);
+
+export const PARENT_COMPANY = pattern`^(?:(?:an? )?(?:wholly[- ]owned )?(?:div(?:ision|\.)?|subsidiary|brand|unit|part|member|business|company) of|an? [^;,]{1,40}\b(?:company|co\b|brand|business|group|division|subsidiary)|formerly|now|dba|d/b/a)`;
+
+export const CONTACT_DETAILS =
+  /\(?\b\d{3}\)?[-. ] ?\d{3}[-. ]\d{4}|\bwww\.|https?:|\w\.(?:com|net|ca)\b|\bP\.? ?O\.? Box|\b(?:tel|phone|fax|web|which is located|located at)\b/i;
+
+/** How much a name must look like a maker's for a cue to count. */
+export type Evidence = 'plausible' | 'distinctive';
+
+export interface Cue {
+  /** What ends just before the name, and what starts just after it. */
+  before?: RegExp;
+  after?: RegExp;
+  needs: Evidence;
+  /** Where it is trusted only under Products. */
+  productsOnly?: true;
+}
+
+const EQUAL = pattern`or,? (?:an? |other |[a-z'’/]{3,12}[- ]){0,3}(?:equal|equivalent|substitut|comparable|alternat)`;
+const MODEL =
+  /[®™]?,? ?(?:model|series|cat(?:alog|\.)|fig(?:ure|\.)|part n|no\.|#|(?:style|type) \S*\d)/;
+const STARTS_CLAUSE = pattern`(?:^|[.:;,] |\t|\b(?:provide|be|use|furnish|install|or) )$`;
+const MODEL_NUMBER =
+  /^[®™]?(?:[:;,]| [-–])? (?:[A-Z][\w-]* ){0,3}[A-Z#-]{0,6}\d(?![\d.,/-]* ?(?:psi|percent|%|deg|inch|in\b|mm|mils?\b|lbs?\b|feet|ft|gauge|volts?|["”]))/;
+const QUOTED = /[®™]?[,;:]? ?["“]\w/;
+
+/** How running text names a maker. */
+export const CUES: Cue[] = [
+  {
+    before: pattern`\b(?:manufactured|mfd\.?|mfg\.?|as made|produced|marketed)(?: and \w+)? by:? (?:the |either )?$`,
+    needs: 'plausible',
+  },
+  {
+    before: pattern`\b(?:equal|equivalent|products?|comparable) (?:by|from):? (?:the )?$`,
+    needs: 'plausible',
+  },
+  {
+    before: /(?:["”]|^["“][^"”]*) ?\( ?$/,
+    after: /^[^()]{0,30}\)/,
+    needs: 'plausible',
+    productsOnly: true,
+  },
+  { before: /^\( ?$|: \($/, after: /^\) ["“]/, needs: 'plausible', productsOnly: true },
+  {
+    before: pattern`\b(?:products? of|those of|(?:available|obtained) (?:from|through)) (?:the )?$`,
+    needs: 'distinctive',
+  },
+  {
+    before: pattern`\b(?:made|supplied|furnished|fabricated|distributed|licensed|provided|offered) by (?:the )?$`,
+    needs: 'distinctive',
+    productsOnly: true,
+  },
+  {
+    before: pattern`(?<![a-z]ed|\bby|\bdrawn|\bshown|\bwritten),? (?:by|from) (?:the )?$`,
+    needs: 'distinctive',
+    productsOnly: true,
+  },
+  {
+    before: pattern`\b(?:equal|equivalent|similar|comparable)(?: to|:) (?:the |an? |that of )?$`,
+    needs: 'distinctive',
+  },
+  { after: pattern`^[^.;]{0,70}(?:\.[^ ;][^.;]{0,30})?[.,;]? ?\(?${EQUAL}`, needs: 'distinctive' },
+  { after: pattern`^${MODEL}`, needs: 'distinctive', productsOnly: true },
+  { after: pattern`^${QUOTED}`, needs: 'distinctive', productsOnly: true },
+  { before: STARTS_CLAUSE, after: MODEL_NUMBER, needs: 'distinctive', productsOnly: true },
+  { before: /\d["”] $/, after: /^[®™]? [a-zA-Z]/, needs: 'distinctive', productsOnly: true },
+];
+
+/** Just after a name: "Acme (basis of design)", "Acme is the basis of design". */
+export const BASIS_OF_DESIGN_AFTER = pattern`^[^.()]{0,70}?(?:[(,;:–-] ?|\b(?:is|are|as|establish(?:es)?|sets?) (?:used as )?(?:the |an? )?)${BASIS_OF_DESIGN}(?!:)`;
+
+export const REFUSED_AFTER = pattern`^(?: [\w-]{1,20}){0,3}?(?: (?:is|are|will|shall)| ?[-–:(]) ?${REFUSED}`;
+
+/** What parts one name from the next, after the first one's product: "Acme 12, Zenith 9 or Orbit". */
+export const NEXT_IN_SERIES =
+  /(?:[,;/]|\bor|\band) ?(?:(?:approved )?(?:equal|equivalent) )?(?:by |from )?(?:the )?$/i;

@@ -1,0 +1,128 @@
+import type { Deadline, SubstitutionPolicy } from '@leads/contract/reading/reading';
+import { anyOf, pattern } from './pattern';
+
+/** The first row that a section matches decides: what it says outright beats what it implies. */
+export const POLICIES: [SubstitutionPolicy, RegExp][] = [
+  [
+    'allowed',
+    anyOf(
+      'substitutions?(?: requests?| limitations?| procedures)?: ?(?:see|refer|under|in accordance|per|as |comply|submit|permitted|allowed|section)',
+      'substitutions? (?:will|may|shall) be (?:considered|submitted|allowed|permitted|made)',
+      'substitutions are (?:allowed|permitted|acceptable)',
+      'requests? for (?:approval of )?substit\\w+',
+      'substitution requests?',
+    ),
+  ],
+  [
+    'closed',
+    anyOf(
+      'substitutions?(?: limitations?)?: ?(?:not|none|no)',
+      '^no substitut\\w+(?: (?:will|shall) be| are| is)?(?: allowed| permitted| accepted| considered)?\\.?$',
+      'substitutions (?:are|will|shall) not(?: be)? (?:allowed|permitted|accepted|considered)(?!.{0,80}(?:unless|after|when|if|without))',
+    ),
+  ],
+  [
+    'allowed',
+    anyOf(
+      'or,? (?:an? |other )?(?:[a-z/]+[- ])?(?:approved |accepted |acceptable )(?:equal|equivalent|substitut\\w+|alternat\\w+)',
+      'or (?:an )?equal(?! to)',
+      'or equivalent(?=[.,;)]|$| by| from| product| manufacturer)',
+      '^approved (?:equal|equivalent|substitute)',
+      'comparable products?',
+      '(?:manufacturers|products)\\b[^.]{0,90}\\bnot limited to',
+      'available manufacturers',
+      'other than the approved manufacturer',
+    ),
+  ],
+  [
+    'closed',
+    anyOf(
+      'no substitut\\w+(?!.{0,80}(?:unless|without|after))',
+      'without substitution',
+      'sole[- ]source',
+      'no (?:equals?|alternates?) (?:allowed|accepted|permitted)',
+    ),
+  ],
+];
+
+export const ABOUT_SUBSTITUTION = anyOf(
+  'substit\\w+',
+  'prior approvals?',
+  'pre-?approv\\w+',
+  '(?:or|approved|as|an)[- "“]+equals?',
+  'other than (?:the|those|that) (?:approved|specified|named|listed)',
+  '(?:alternate|alternative|other|unnamed|unlisted|equivalent|equal|comparable) (?:manufacturers?|products?|materials?|equipment|systems?)',
+  '(?:manufacturers?|products?) not (?:\\w+ )?(?:listed|named|specified)',
+  'requests? for approval',
+);
+
+/** Under a Substitutions heading, a sentence need only speak of asking. */
+export const ABOUT_ASKING = anyOf(
+  'requests?',
+  'requested',
+  'submit(?:ted|tals?)?',
+  'received',
+  'considered',
+  'applications?',
+);
+
+/** Another period, when it stands nearer to the number than a word about substitution does. */
+export const ABOUT_SOMETHING_ELSE = anyOf(
+  'questions?',
+  'inquir\\w+',
+  'interpretations?',
+  'clarifications?',
+  'addend(?:um|a)',
+  '(?:will|shall) (?:notify|reply|respond|review|issue|request)',
+);
+
+const BID = /(?:bid(?:s|ding)?|proposals?|tenders?|offers|quotations?|letting|closing)\b/;
+const BEFORE = /(?:prior to|before|in advance of|preceding|ahead of)/;
+const AFTER = /(?:after|of|from|following)/;
+const FILLER = /(?: [a-z/'’"“”-]{1,14}){0,8}? ["“]?/;
+
+/** What follows a period, and what the period is then counted from. */
+export const ANCHORS: [Deadline['anchor'], RegExp][] = [
+  ['before_bid', pattern`^${BEFORE}${FILLER}${BID}`],
+  ['after_start', pattern`^${AFTER}${FILLER}(?:notice[- ]to[- ]proceed|commencement|start of|NTP)`],
+  ['after_award', pattern`^${AFTER}${FILLER}(?:award|agreement|contract|execution|signing)`],
+  [
+    'before_work',
+    pattern`^${BEFORE}${FILLER}(?:install|start|commenc|purchas|order|fabricat|preparation|work|time required|submittal)`,
+  ],
+];
+
+export const DUE = anyOf(
+  'by',
+  'until',
+  'before',
+  'later than',
+  'due',
+  'deadline',
+  'last day',
+  'cut-?off',
+  'after',
+);
+
+/** Words before the date on which bids are due. */
+export const BIDS_DUE = anyOf(
+  '(?<!pre-?|pre )(?:bids?|proposals?|tenders?) (?:due |opening |closing |submission |receipt )?(?:date|deadline)',
+  '(?<!pre-?|pre )(?:bids?|proposals?|tenders?) (?:opening|closing|(?:are |is |will be )?(?:now )?due)',
+  '(?:bids|proposals|tenders)\\b[^.]{0,160}\\b(?:will|shall|must) be (?:received|accepted|opened|submitted)',
+  'receive (?:sealed )?(?:bids|proposals|tenders)',
+  '(?:date|time) for (?:the )?receipt of (?:bids|proposals)',
+  '^(?:due|closing) date',
+);
+
+/** Between those words and a date, these make it the date of something else. */
+export const OTHER_OCCASION = anyOf(
+  'pre-? ?bid',
+  'questions?',
+  'substit\\w+',
+  'dated',
+  'issued?',
+  'site visit',
+  'walk-?through',
+  'conference(?! room)',
+  'completion',
+);
