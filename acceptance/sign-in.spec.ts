@@ -1,4 +1,5 @@
 import { accountOperatorRoutes } from '@leads/contract/accounts/operator-routes';
+import { accountRoutes } from '@leads/contract/accounts/routes';
 import { expect, type Page } from '@playwright/test';
 import { expectAccessible, signIn, test } from './testing/fixtures';
 
@@ -74,8 +75,13 @@ test('a lapsed account gets the message, and no content until it is renewed', as
   await expect(page.getByRole('heading', { name: 'Search' })).toBeVisible();
 });
 
-test('an invitation sets a password and signs in, once', async ({ page, installation }) => {
-  const { teamId, id } = await installation.addUser();
+test('an invitation signs in, once, and ends the sign-in before it', async ({
+  page,
+  context,
+  installation,
+}) => {
+  const user = await installation.addUser();
+  const { teamId, id } = user;
   const invitee = { email: `invited-${id}@example.com`, password: 'a long enough password' };
   const { invitationUrl } = await installation.operator(accountOperatorRoutes.addUser, {
     body: { email: invitee.email, teamId },
@@ -85,15 +91,18 @@ test('an invitation sets a password and signs in, once', async ({ page, installa
     await button(page, 'Save and sign in').click();
   }
 
+  await signIn(page, user);
   await page.goto(invitationUrl);
+  const [{ value: refreshToken }] = await context.cookies();
   await choose('short');
   await expect(page.getByRole('alert')).toContainText('at least 10 characters');
   await choose(invitee.password);
   await expect(page).toHaveURL('/');
+  await expect(user.call(accountRoutes.refresh, { body: { refreshToken } })).rejects.toThrow('401');
 
   await page.goto(invitationUrl);
   await choose('another long password');
-  await expect(page.getByRole('alert')).toContainText(/invitation/i);
+  await expect(page.getByRole('alert')).toContainText('expired or was used');
 });
 
 test('signing out leaves nothing of the user in the browser', async ({

@@ -1,7 +1,13 @@
 import { createHash, createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
 import type { Db } from './database/schema';
 
-const names = ['accessTokens', 'refreshTokens', 'signedUrls', 'operatorKey'] as const;
+const names = [
+  'accessTokens',
+  'refreshTokens',
+  'passwordLinks',
+  'signedUrls',
+  'operatorKey',
+] as const;
 
 export type Secrets = Record<(typeof names)[number], string>;
 

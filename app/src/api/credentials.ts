@@ -1,4 +1,4 @@
-import { accountRoutes, type Grant } from '@leads/contract/accounts/routes';
+import { accountRoutes, type Grant, type SigningInDevice } from '@leads/contract/accounts/routes';
 import { vault, type Credential } from '../platform/vault';
 import { ApiError, localError } from './errors';
 import { send } from './transport';
@@ -6,6 +6,8 @@ import { send } from './transport';
 /** The life of this device's refresh token. */
 export interface Credentials {
   keep(grant: Grant): Promise<void>;
+  /** For a request that signs in, so that the server ends the sign-in that it replaces. */
+  device(): Promise<SigningInDevice>;
   refresh(signal: AbortSignal): Promise<Grant>;
   /** Ends the sign-in on the server. Should that fail, the token stays for a later try. */
   revoke(signal: AbortSignal): Promise<void>;
@@ -34,6 +36,10 @@ export function createCredentials(): Credentials {
 
   return {
     keep,
+    device: async () => ({
+      ...(await read().catch(() => null)),
+      refreshTokenIn: vault.refreshTokenIn,
+    }),
     async refresh(signal) {
       const body = await read();
       if (!body) throw new ApiError('unauthenticated', 'Please sign in.');

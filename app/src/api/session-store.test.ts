@@ -1,3 +1,4 @@
+import { accountOperatorRoutes } from '@leads/contract/accounts/operator-routes';
 import { accountRoutes } from '@leads/contract/accounts/routes';
 import { searchRoutes } from '@leads/contract/search/routes';
 import { QueryObserver } from '@tanstack/react-query';
@@ -196,6 +197,30 @@ test.each([
   await waitFor(async () => expect(await storedText()).not.toContain('Harbour School'));
   expect([status(), cached()]).toEqual(['lapsed', undefined]);
   expect(notify).not.toHaveBeenCalled();
+});
+
+test('an app left running for fourteen days without a check drops its content on return', async () => {
+  await signInAndRead();
+  setClockAhead(SAVED_FOR_MS + 1000);
+
+  await store.resume();
+
+  expect([status(), cached()]).toEqual(['signedIn', undefined]);
+  expect(await storedText()).not.toContain('Harbour School');
+});
+
+test("accepting an invitation while signed in revokes the last user's token", async () => {
+  const user = await signInAndRead();
+  const body = { refreshToken: refreshToken() };
+  const invitee = await server.operator(accountOperatorRoutes.addUser, {
+    body: { email: `invited-${user.email}`, teamId: user.teamId },
+  });
+  const token = new URL(invitee.invitationUrl).searchParams.get('token');
+
+  await store.actions.choosePassword({ token, password: 'a long enough password' });
+
+  expect([(await askWhoIAm()).id, cached()]).toEqual([invitee.id, undefined]);
+  await expect(user.call(accountRoutes.refresh, { body })).rejects.toThrow('401');
 });
 
 test('a keychain that cannot be written does not cost the sign-in', async () => {

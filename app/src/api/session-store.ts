@@ -1,8 +1,8 @@
 import type { Account } from '@leads/contract/accounts/account';
-import { accountRoutes, type Grant } from '@leads/contract/accounts/routes';
+import { accountRoutes, type Grant, type SigningInDevice } from '@leads/contract/accounts/routes';
+import { singleSignOnRoutes } from '@leads/contract/single-sign-on/routes';
 import type { QueryClient } from '@tanstack/react-query';
 import { accountSlot } from '../platform/account-slot';
-import { vault } from '../platform/vault';
 import { createApi, type Api } from './client';
 import { createCredentials } from './credentials';
 import { hasCode, localError, type ApiError } from './errors';
@@ -27,7 +27,8 @@ export interface Session {
 
 export interface SessionActions {
   signIn(form: { email: string; password: string }): Promise<void>;
-  acceptInvitation(form: { token: string; password: string }): Promise<void>;
+  choosePassword(form: { token: string; password: string }): Promise<void>;
+  finishSingleSignOn(form: { code: string; verifier: string }): Promise<void>;
   signOut(): Promise<void>;
   /** Reads the subscription again. */
   checkAccount(): Promise<void>;
@@ -130,10 +131,10 @@ export function createSessionStore(notify: Notify): SessionStore {
     await credentials.revoke(revocation.signal).catch(() => undefined);
   }
 
-  async function signInWith(request: () => Promise<Grant>): Promise<void> {
+  async function signInWith(request: (device: SigningInDevice) => Promise<Grant>): Promise<void> {
     // A late answer to the last user's sign-out would clear the new cookie.
     revocation.abort();
-    const grant = await request();
+    const grant = await request(await credentials.device());
     // Whoever was signed in must not refresh with the new token, nor overwrite it.
     if (latest.user) await enter({ status: 'signedOut' });
     revocation.abort();
@@ -183,15 +184,16 @@ export function createSessionStore(notify: Notify): SessionStore {
     if (latest.user) return enter({ status: 'signedOut', ended: 'byChoice' });
   }
 
-  const { refreshTokenIn } = vault;
   return {
     actions: {
       signIn: (form) =>
-        signInWith(() => send(accountRoutes.signIn, { body: { ...form, refreshTokenIn } })),
-      acceptInvitation: (form) =>
-        signInWith(() =>
-          send(accountRoutes.acceptInvitation, { body: { ...form, refreshTokenIn } }),
+        signInWith((device) => send(accountRoutes.signIn, { body: { ...form, ...device } })),
+      choosePassword: (form) =>
+        signInWith((device) =>
+          send(accountRoutes.choosePassword, { body: { ...form, ...device } }),
         ),
+      finishSingleSignOn: (form) =>
+        signInWith((device) => send(singleSignOnRoutes.finish, { body: { ...form, ...device } })),
       signOut: () => leave('byChoice'),
       checkAccount,
     },

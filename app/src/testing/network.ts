@@ -5,7 +5,7 @@ import { DeviceEventEmitter } from 'react-native';
 export const SERVER_NAME = 'http://server.test';
 
 // jest-expo's fetch is a stub. Node's is still there outside the sandbox.
-const nodeFetch: typeof fetch = runInThisContext('fetch');
+export const nodeFetch: typeof fetch = runInThisContext('fetch');
 
 /** `pass` sends the request on to the server, with any changes given. */
 type Interceptor = (request: {

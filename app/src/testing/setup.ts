@@ -14,6 +14,10 @@ jest.mock('expo-crypto/build/ExpoCrypto', () => ({
   default: { getRandomValues: jest.requireActual('node:crypto').randomFillSync },
 }));
 jest.mock('expo-notifications', () => jest.requireActual('./notifications').expoNotifications);
+jest.mock('expo-web-browser/build/ExpoWebBrowser', () => ({
+  __esModule: true,
+  default: jest.requireActual('./system-browser').nativeBrowser,
+}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -24,6 +24,9 @@ export const account = z.object({
   teamId: id,
   teamName: z.string(),
   isAdmin: z.boolean(),
+  /** False for someone who signs in through their company. */
+  hasPassword: z.boolean(),
+  /** Lapsed for a deactivated member too. */
   subscriptionStatus,
   units,
 });

@@ -4,6 +4,7 @@ import { route } from '../api/route';
 import { email, newPassword, subscriptionStatus } from './account';
 
 const name = text(200).trim().min(1, 'A name is needed');
+const seats = z.int32().positive().optional();
 
 export const accountOperatorRoutes = {
   addTeam: route({
@@ -11,7 +12,7 @@ export const accountOperatorRoutes = {
     path: '/operator/teams',
     summary: 'Add a team with an active subscription. Without `seats` it has no limit.',
     access: 'operator',
-    body: z.object({ name, seats: z.int32().positive().optional() }),
+    body: z.object({ name, seats }),
     reply: z.object({ id }),
   }),
   listTeams: route({
@@ -38,6 +39,22 @@ export const accountOperatorRoutes = {
     access: 'operator',
     params: idParams,
     body: z.object({ status: subscriptionStatus }),
+  }),
+  setSeats: route({
+    method: 'PUT',
+    path: '/operator/teams/{id}/seats',
+    summary: "Change a team's seats, to no fewer than are taken. Without `seats` it has no limit.",
+    access: 'operator',
+    params: idParams,
+    body: z.object({ seats }),
+  }),
+  resetPassword: route({
+    method: 'POST',
+    path: '/operator/password-resets',
+    summary: 'Make a link with which a user chooses a new password',
+    access: 'operator',
+    body: z.object({ email }),
+    reply: z.object({ url: z.string() }),
   }),
   addUser: route({
     method: 'POST',

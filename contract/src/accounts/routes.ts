@@ -1,13 +1,25 @@
 import { z } from 'zod';
-import { text } from '../api/fields';
+import { instant, text } from '../api/fields';
 import { route } from '../api/route';
 import { account, email, newPassword } from './account';
 
-/** Browsers ask for `cookie`, so that no script can read the refresh token. */
-const refreshTokenIn = z.enum(['body', 'cookie']).default('body');
-
 /** Left out when the token is in the cookie. */
 const refreshToken = text(200).optional();
+
+/** Part of every request that signs in. */
+export const signingInDevice = z.object({
+  /** Browsers ask for `cookie`, so that no script can read the refresh token. */
+  refreshTokenIn: z.enum(['body', 'cookie']).default('body'),
+  /** The one that the device holds now, if any. Its sign-in ends as the new one begins. */
+  refreshToken,
+});
+export type SigningInDevice = z.infer<typeof signingInDevice>;
+
+const password = text(200).min(1, 'Enter your password');
+
+/** The use of a reset link that was shown to an admin. */
+export const adminReset = z.object({ adminName: z.string(), at: instant });
+export type AdminReset = z.infer<typeof adminReset>;
 
 export const grant = z.object({
   accessToken: z.string(),
@@ -23,7 +35,7 @@ export const accountRoutes = {
     path: '/auth/sign-in',
     summary: 'Sign in with a password. A lapsed user signs in too, but can read nothing.',
     access: 'public',
-    body: z.object({ email, password: text(200).min(1, 'Enter your password'), refreshTokenIn }),
+    body: signingInDevice.extend({ email, password }),
     reply: grant,
   }),
   refresh: route({
@@ -41,13 +53,35 @@ export const accountRoutes = {
     access: 'public',
     body: z.object({ refreshToken }),
   }),
-  acceptInvitation: route({
+  forgotPassword: route({
     method: 'POST',
-    path: '/auth/accept-invitation',
-    summary: 'Choose a first password with the token from an invitation link, and sign in',
+    path: '/auth/forgot-password',
+    summary: 'Mail a reset link. The answer is the same whether or not there is such an account.',
     access: 'public',
-    body: z.object({ token: text(200), password: newPassword, refreshTokenIn }),
+    body: z.object({ email }),
+    reply: z.object({ sendsMail: z.boolean() }),
+  }),
+  choosePassword: route({
+    method: 'POST',
+    path: '/auth/choose-password',
+    summary: 'Use an invitation or reset link: set a password, end other sign-ins, and sign in',
+    access: 'public',
+    body: signingInDevice.extend({ token: text(200), password: newPassword }),
     reply: grant,
+  }),
+  changePassword: route({
+    method: 'PUT',
+    path: '/me/password',
+    summary: 'Change the password, and end the sign-ins on other devices',
+    access: 'user',
+    body: z.object({ password, newPassword }),
+  }),
+  adminResets: route({
+    method: 'GET',
+    path: '/me/admin-resets',
+    summary: "Recent resets of the user's password through a link that an admin saw",
+    access: 'user',
+    reply: z.object({ items: z.array(adminReset) }),
   }),
   me: route({
     method: 'GET',

@@ -2,24 +2,17 @@ import { accountOperatorRoutes } from '@leads/contract/accounts/operator-routes'
 import { accountRoutes } from '@leads/contract/accounts/routes';
 import { decodeJwt } from 'jose';
 import { describe, expect, test } from 'vitest';
-import { createApiClient } from '../cli/api-client';
+import { readSettings } from '../settings';
 import { PASSWORD, useServer } from '../testing/server';
+import { clearExpiredJob } from './clear-job';
+import { accountCalls, codeOf, NEW_PASSWORD, secondApi } from './testing/calls';
 
 const server = useServer();
 
-const signIn = (email, password = PASSWORD) =>
-  server.stranger.call(accountRoutes.signIn, { body: { email, password } });
-const refresh = (refreshToken) =>
-  server.stranger.call(accountRoutes.refresh, { body: { refreshToken } });
-const me = (accessToken) => createApiClient(server.url, accessToken).call(accountRoutes.me, {});
+const { signIn, refresh, me, openLink } = accountCalls(server);
 const addTeam = (seats) =>
   server.operator.call(accountOperatorRoutes.addTeam, { body: { name: 'Team', seats } });
 const addUser = (body) => server.operator.call(accountOperatorRoutes.addUser, { body });
-const codeOf = (call) =>
-  call.then(
-    () => 'ok',
-    ({ code }) => code,
-  );
 
 describe('signing in', () => {
   test('the token names the user, the team and the subscription', async () => {
@@ -140,15 +133,99 @@ describe('teams', () => {
 
   test('only the newest invitation link works, and only once', async () => {
     const user = { email: 'invited@example.com', teamId: (await addTeam(1)).id };
-    const accept = ({ invitationUrl }) =>
-      server.stranger.call(accountRoutes.acceptInvitation, {
-        body: { token: new URL(invitationUrl).searchParams.get('token'), password: PASSWORD },
-      });
+    const accept = ({ invitationUrl }) => openLink(invitationUrl);
     const [first, second] = [await addUser(user), await addUser(user)];
 
     expect(await codeOf(accept(first))).toBe('not_found');
     expect((await accept(second)).user.email).toBe(user.email);
     expect(await codeOf(accept(second))).toBe('not_found');
-    expect(await codeOf(signIn(user.email))).toBe('ok');
+    expect(await codeOf(signIn(user.email, NEW_PASSWORD))).toBe('ok');
   });
+
+  test('accepting an invitation ends the sign-in that the device had, unless it fails', async () => {
+    const { teamId, grant } = await server.signUp();
+    const { invitationUrl } = await addUser({ email: 'second@example.com', teamId });
+    const device = { refreshToken: grant.refreshToken };
+
+    expect(await codeOf(openLink(`${invitationUrl}x`, device))).toBe('not_found');
+    expect(await codeOf(me(grant.accessToken))).toBe('ok');
+    await openLink(invitationUrl, device);
+    expect(await codeOf(refresh(grant.refreshToken))).toBe('unauthenticated');
+  });
+});
+
+describe('the limit on failed sign-ins', () => {
+  /** Eleven wrong guesses through two servers in turn. Resolves to how many were answered. */
+  async function guess(env, senderOf) {
+    const { email } = await server.signUp();
+    const { trustedProxies } = readSettings(env);
+    const apis = await Promise.all([1, 2].map(() => secondApi(server, { trustedProxies })));
+    const replies = await Promise.all(
+      Array.from({ length: 11 }, (_, n) =>
+        apis[n % 2].inject({
+          method: 'POST',
+          url: '/api/v1/auth/sign-in',
+          body: { email, password: 'wrong' },
+          headers: { 'x-forwarded-for': senderOf(n) },
+        }),
+      ),
+    );
+    await Promise.all(apis.map((api) => api.close()));
+    return replies.filter(({ statusCode }) => statusCode === 401).length;
+  }
+  const proxied = { LEADS_TRUSTED_PROXIES: '127.0.0.0/8, ::1' };
+
+  test.each([
+    ['ignores a forwarded address by default', {}, (n) => `192.0.2.${n}`, 10],
+    ['tells apart the clients of a trusted proxy', proxied, (n) => `192.0.2.${n}`, 11],
+    ['ignores what a client claims to the proxy', proxied, (n) => `192.0.2.${n}, 192.0.2.99`, 10],
+    ['counts an IPv6 network as one', proxied, (n) => `2001:db8::${n + 1}`, 10],
+    ['tells apart IPv4 clients written as IPv6', proxied, (n) => `::ffff:192.0.2.${n}`, 11],
+  ])('is shared between servers, and %s', async (_, env, senderOf, answered) => {
+    expect(await guess(env, senderOf)).toBe(answered);
+  });
+});
+
+describe('passwords', () => {
+  const change = (user, password) =>
+    user.call(accountRoutes.changePassword, { body: { password, newPassword: NEW_PASSWORD } });
+
+  test("a change needs the current one, and ends links and other devices' sign-ins", async () => {
+    const user = await server.signUp();
+    const otherDevice = await signIn(user.email);
+    const { url } = (await server.leads(['user', 'reset', user.email, '--json'])).json();
+    expect(await codeOf(change(user, 'wrong'))).toBe('wrong_credentials');
+
+    await change(user, PASSWORD);
+
+    expect(await codeOf(refresh(user.grant.refreshToken))).toBe('ok');
+    expect(await codeOf(refresh(otherDevice.refreshToken))).toBe('unauthenticated');
+    expect(await codeOf(openLink(url))).toBe('not_found');
+    expect(await codeOf(signIn(user.email))).toBe('wrong_credentials');
+    expect(await codeOf(signIn(user.email, NEW_PASSWORD))).toBe('ok');
+  });
+
+  test('no sign-in with the old one outlives a reset that it raced', async () => {
+    const { id, email } = await server.signUp();
+    const link = await server.operator.call(accountOperatorRoutes.resetPassword, {
+      body: { email },
+    });
+    const reset = openLink(link.url);
+    await Promise.allSettled([reset, ...[1, 2, 3, 4, 5].map(() => signIn(email))]);
+
+    const sessions = server.db.selectFrom('sessions').selectAll().where('userId', '=', id);
+    expect(await sessions.execute()).toHaveLength(1);
+    expect(await codeOf(me((await reset).accessToken))).toBe('ok');
+  });
+});
+
+test('clearing removes expired records and no others', async () => {
+  await codeOf(signIn('typo@example.com'));
+  const { grant } = await server.signUp();
+  server.clock.advance({ days: 1 });
+
+  await clearExpiredJob.run(server.context);
+
+  expect(await server.db.selectFrom('attempts').selectAll().execute()).toEqual([]);
+  expect(await codeOf(refresh(grant.refreshToken))).toBe('ok');
 });

@@ -1,13 +1,17 @@
-import type { Account } from '@leads/contract/accounts/account';
-import type { SelectQueryBuilder } from 'kysely';
+import type { Account, SubscriptionStatus } from '@leads/contract/accounts/account';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../database/schema';
+
+const subscriptionStatus = sql<SubscriptionStatus>`
+  case when is_deactivated then 'lapsed' else subscription_status end`;
 
 export function selectAccounts(db: Db): SelectQueryBuilder<Tables, 'users' | 'teams', Account> {
   return db
     .selectFrom('users')
     .innerJoin('teams', 'teams.id', 'users.teamId')
     .select(['users.id', 'email', 'displayName', 'teamId', 'isAdmin', 'units'])
-    .select(['teams.name as teamName', 'subscriptionStatus']);
+    .select(sql<boolean>`password_hash is not null`.as('hasPassword'))
+    .select(['teams.name as teamName', subscriptionStatus.as('subscriptionStatus')]);
 }
 
 /** Makes a user's concurrent requests take turns, so that a count made next stays true. */

@@ -1,9 +1,10 @@
-import { text } from 'node:stream/consumers';
 import { subscriptionStatus, type SubscriptionStatus } from '@leads/contract/accounts/account';
 import { accountOperatorRoutes as routes } from '@leads/contract/accounts/operator-routes';
 import { Argument, type Command } from 'commander';
 import { withOperator } from '../cli/operator';
 import { jsonOption, printResult, type OutputOptions } from '../cli/output';
+import { readSecret } from '../cli/secret-input';
+import { addSingleSignOnCommands } from '../single-sign-on/commands';
 
 interface UserOptions extends OutputOptions {
   team: string;
@@ -51,12 +52,26 @@ export function addTeamCommands(program: Command): void {
       await withOperator(({ call }) => call(routes.setSubscription, input));
       printResult(options, { id, status }, [`The subscription is now ${status}`]);
     });
+
+  team
+    .command('seats')
+    .description("change a team's seats")
+    .argument('<team-id>')
+    .argument('<count>', 'a number, or "unlimited"')
+    .addOption(jsonOption())
+    .action(async (id: string, count: string, options: OutputOptions) => {
+      const body = { seats: count === 'unlimited' ? undefined : Number(count) };
+      await withOperator(({ call }) => call(routes.setSeats, { params: { id }, body }));
+      printResult(options, { id, ...body }, [`The team now has ${count} seats`]);
+    });
+
+  addSingleSignOnCommands(team);
 }
 
 export function addUserCommands(program: Command): void {
-  program
-    .command('user')
-    .description('manage users')
+  const user = program.command('user').description('manage users');
+
+  user
     .command('add')
     .description('add a user; without a password, print an invitation link')
     .argument('<email>')
@@ -66,9 +81,7 @@ export function addUserCommands(program: Command): void {
     .option('--password-stdin', 'read the password from standard input')
     .addOption(jsonOption())
     .action(async (email: string, options: UserOptions) => {
-      const password = options.passwordStdin
-        ? (await text(process.stdin)).replace(/\r?\n$/, '')
-        : undefined;
+      const password = options.passwordStdin ? await readSecret() : undefined;
       const { team: teamId, name: displayName, admin: isAdmin } = options;
       const body = { email, teamId, displayName, isAdmin, password };
       const added = await withOperator(({ call }) => call(routes.addUser, { body }));
@@ -76,5 +89,17 @@ export function addUserCommands(program: Command): void {
         `Added ${email}, with id ${added.id}`,
         ...(added.invitationUrl ? [`They choose a password at ${added.invitationUrl}`] : []),
       ]);
+    });
+
+  user
+    .command('reset')
+    .description('print a link with which a user chooses a new password')
+    .argument('<email>')
+    .addOption(jsonOption())
+    .action(async (email: string, options: OutputOptions) => {
+      const link = await withOperator(({ call }) =>
+        call(routes.resetPassword, { body: { email } }),
+      );
+      printResult(options, link, [`They choose a new password at ${link.url}`]);
     });
 }

@@ -1,7 +1,8 @@
 import { accountOperatorRoutes as routes } from '@leads/contract/accounts/operator-routes';
 import type { Context } from '../context';
 import type { Handle } from '../http/handle';
-import { addTeam, addUser, setSubscription } from './teams';
+import { publicAddress } from '../http/public-address';
+import { addTeam, addUser, resetUser, setSeats, setSubscription } from './teams';
 
 export function serveAccountOperations(handle: Handle, context: Context): void {
   handle(routes.addTeam, ({ body }) => addTeam(context, body));
@@ -13,7 +14,9 @@ export function serveAccountOperations(handle: Handle, context: Context): void {
   handle(routes.listTeams, async () => ({
     items: await context.db
       .selectFrom('teams')
-      .leftJoin('users', 'users.teamId', 'teams.id')
+      .leftJoin('users', (join) =>
+        join.onRef('teamId', '=', 'teams.id').on('isDeactivated', '=', false),
+      )
       .select(['teams.id', 'name', 'subscriptionStatus', 'seats'])
       .select(({ fn }) => fn.count<number>('users.id').as('members'))
       .groupBy('teams.id')
@@ -21,12 +24,17 @@ export function serveAccountOperations(handle: Handle, context: Context): void {
       .execute(),
   }));
 
+  handle(routes.setSeats, ({ params, body }) => setSeats(context, params.id, body.seats ?? null));
+
   handle(routes.addUser, async ({ body, request }) => {
-    const { id, invitationToken } = await addUser(context, body);
-    const origin = context.settings.publicUrl ?? `${request.protocol}://${request.host}`;
+    const { id, invitationPath } = await addUser(context, body);
     return {
       id,
-      invitationUrl: invitationToken && `${origin}/invitation?token=${invitationToken}`,
+      invitationUrl: invitationPath && publicAddress(context, request) + invitationPath,
     };
   });
+
+  handle(routes.resetPassword, async ({ body, request }) => ({
+    url: publicAddress(context, request) + (await resetUser(context, body.email)),
+  }));
 }

@@ -1,53 +1,38 @@
-import { accountRoutes, type Grant } from '@leads/contract/accounts/routes';
-import { API_PREFIX } from '@leads/contract/api/route';
-import type { FastifyReply } from 'fastify';
+import { accountRoutes as routes } from '@leads/contract/accounts/routes';
 import type { Context } from '../context';
 import type { Handle } from '../http/handle';
-import { acceptInvitation } from './invitations';
-import { checkPassword } from './password-sign-in';
-import { endSession, REFRESH_TOKEN_DAYS, refreshSession, startSession } from './sessions';
-import type { FullGrant } from './sessions';
-
-const COOKIE = 'leads_refresh';
+import { listAdminResets } from './admin-resets';
+import { refreshDevice, signInDevice, signOutDevice } from './grants';
+import { choosePassword, mailResetLink } from './password-links';
+import { changePassword, checkPassword } from './passwords';
 
 export function serveAccounts(handle: Handle, context: Context): void {
-  const cookieOptions = {
-    path: `${API_PREFIX}/auth`,
-    httpOnly: true,
-    sameSite: 'strict',
-    secure: context.settings.publicUrl?.startsWith('https:') || 'auto',
-  } as const;
-
-  function deliver(grant: FullGrant, carrier: 'body' | 'cookie', reply: FastifyReply): Grant {
-    if (carrier === 'body') return grant;
-    const { refreshToken, ...rest } = grant;
-    reply.setCookie(COOKIE, refreshToken, {
-      ...cookieOptions,
-      maxAge: REFRESH_TOKEN_DAYS * 86_400,
-    });
-    return rest;
-  }
-
-  handle(accountRoutes.signIn, async ({ body, request, reply }) => {
-    const userId = await checkPassword(context, { ...body, networkAddress: request.ip });
-    return deliver(await startSession(context, userId), body.refreshTokenIn, reply);
+  handle(routes.signIn, async (exchange) => {
+    const credentials = { ...exchange.body, networkAddress: exchange.request.ip };
+    return signInDevice(context, exchange, await checkPassword(context, credentials));
   });
 
-  handle(accountRoutes.acceptInvitation, async ({ body, reply }) => {
-    const userId = await acceptInvitation(context, body);
-    return deliver(await startSession(context, userId), body.refreshTokenIn, reply);
+  handle(routes.refresh, (exchange) => refreshDevice(context, exchange));
+
+  handle(routes.signOut, (exchange) => signOutDevice(context, exchange));
+
+  handle(routes.forgotPassword, async ({ body, request }) => {
+    const sendsMail = context.settings.mail !== undefined;
+    if (sendsMail) await mailResetLink(context, { ...body, networkAddress: request.ip });
+    return { sendsMail };
   });
 
-  handle(accountRoutes.refresh, async ({ body, request, reply }) => {
-    const token = body.refreshToken ?? request.cookies[COOKIE] ?? '';
-    const carrier = body.refreshToken === undefined ? 'cookie' : 'body';
-    return deliver(await refreshSession(context, token), carrier, reply);
-  });
+  handle(routes.choosePassword, async (exchange) =>
+    signInDevice(context, exchange, await choosePassword(context, exchange.body)),
+  );
 
-  handle(accountRoutes.signOut, async ({ body, request, reply }) => {
-    await endSession(context.db, body.refreshToken ?? request.cookies[COOKIE] ?? '');
-    reply.clearCookie(COOKIE, cookieOptions);
-  });
+  handle(routes.changePassword, ({ user: { email }, sessionId, body, request }) =>
+    changePassword(context, { ...body, email, sessionId, networkAddress: request.ip }),
+  );
 
-  handle(accountRoutes.me, async ({ user }) => user);
+  handle(routes.adminResets, async ({ user }) => ({
+    items: await listAdminResets(context, { 'members.id': user.id }),
+  }));
+
+  handle(routes.me, async ({ user }) => user);
 }

@@ -16,6 +16,9 @@ const REPEAT_GRACE_MS = 60_000;
 
 export type FullGrant = Required<Grant>;
 
+/** Runs in the transaction that acts on it. Resolves to the user's id, or refuses. */
+export type Proof = (db: Db) => Promise<string>;
+
 async function storeToken(db: Db, sessionId: string, token: string, now: Date): Promise<void> {
   await db
     .insertInto('refreshTokens')
@@ -34,11 +37,18 @@ async function grant(
   return { accessToken, expiresInSeconds: ACCESS_TOKEN_SECONDS, refreshToken, user: account };
 }
 
-export async function startSession(context: Context, userId: string): Promise<FullGrant> {
+export async function startSession(
+  context: Context,
+  prove: Proof,
+  replacedToken: string,
+): Promise<FullGrant> {
   const now = context.clock.now();
   const sessionId = randomUUID();
   const token = randomToken();
   await context.transaction(async ({ db }) => {
+    const userId = await prove(db);
+    // Unannounced: told by its socket, the device would sign out just as it is signing in.
+    await db.deleteFrom('sessions').where('id', 'in', sessionOf(db, replacedToken)).execute();
     await db.insertInto('sessions').values({ id: sessionId, userId, createdAt: now }).execute();
     await storeToken(db, sessionId, token, now);
   });
@@ -91,6 +101,15 @@ export async function endSession(db: Db, token: string): Promise<void> {
     'account',
     ended.map(({ userId }) => userId),
   );
+}
+
+export async function endSessionsOf(db: Db, userId: string, exceptId = ''): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', '!=', exceptId)
+    .execute();
+  await publish(db, 'account', [userId]);
 }
 
 function sessionOf(

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { SubscriptionStatus } from '@leads/contract/accounts/account';
+import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
 import { found, Refusal } from '../refusal';
 import { publish } from '../sync/publish';
-import { invite } from './invitations';
-import { hashPassword } from './password-sign-in';
+import { issueLink } from './password-links';
+import { hashPassword, withdrawLinks } from './passwords';
+import { lockTeam, requireEnoughSeats } from './seats';
 
 export async function addTeam(
   { db, clock }: Context,
@@ -39,72 +41,70 @@ export async function setSubscription(
   );
 }
 
+export function setSeats(context: Context, teamId: string, seats: number | null): Promise<void> {
+  return context.transaction(async ({ db }) => {
+    await lockTeam(db, teamId);
+    await db.updateTable('teams').set({ seats }).where('id', '=', teamId).execute();
+    await requireEnoughSeats(db, teamId);
+  });
+}
+
 export interface NewUser {
   email: string;
   teamId: string;
   isAdmin: boolean;
   displayName?: string;
-  password?: string;
 }
 
-/** Locks the team, so that two additions cannot both take its last seat. */
-async function requireFreeSeat(db: Db, { teamId, email }: NewUser): Promise<void> {
-  const { seats } = found(
-    await db
-      .selectFrom('teams')
-      .select('seats')
-      .where('id', '=', teamId)
-      .forUpdate()
-      .executeTakeFirst(),
-    'team',
-  );
-  const { taken } = await db
-    .selectFrom('users')
-    .select(({ fn }) => fn.countAll<number>().as('taken'))
-    .where('teamId', '=', teamId)
-    .where('email', '!=', email)
-    .executeTakeFirstOrThrow();
-  if (seats !== null && taken >= seats) {
-    throw new Refusal('limit_reached', `The team has no free seat: it has ${seats}`);
-  }
+/** Someone who is invited to this team and has not joined is added anew. Resolves to the id. */
+export async function insertUser(
+  { clock }: Context,
+  db: Db,
+  { email, teamId, isAdmin, displayName, passwordHash }: NewUser & { passwordHash?: string },
+): Promise<string> {
+  await lockTeam(db, teamId);
+  const details = {
+    displayName: displayName || email.slice(0, email.indexOf('@')),
+    isAdmin,
+    passwordHash,
+    hasJoined: passwordHash !== undefined,
+    isDeactivated: false,
+  };
+  const { id } = await db
+    .insertInto('users')
+    .values({ id: randomUUID(), email, teamId, ...details, createdAt: clock.now() })
+    .onConflict((conflict) =>
+      conflict
+        .column('email')
+        .doUpdateSet(details)
+        .where('users.teamId', '=', teamId)
+        .where('users.hasJoined', '=', false),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new Refusal('conflict', `${email} already has an account`));
+  await requireEnoughSeats(db, teamId);
+  await withdrawLinks(db, id);
+  return id;
 }
 
-/** Adding someone who has not accepted their invitation yet renews it. */
 export async function addUser(
   context: Context,
-  user: NewUser,
-): Promise<{ id: string; invitationToken?: string }> {
-  const { email, teamId, isAdmin, password } = user;
-  const displayName = user.displayName ?? email.slice(0, email.indexOf('@'));
-  const passwordHash = password === undefined ? null : await hashPassword(password);
-  const now = context.clock.now();
+  { password, ...user }: NewUser & { password?: string },
+): Promise<{ id: string; invitationPath?: string }> {
+  const passwordHash = password === undefined ? undefined : await hashPassword(password);
+  return context.transaction(async (tx) => {
+    const id = await insertUser(context, tx.db, { ...user, passwordHash });
+    if (passwordHash) return { id };
+    const link = { purpose: 'invitation', user: sql<boolean>`id = ${id}` } as const;
+    return { id, invitationPath: await issueLink(context, tx, link) };
+  });
+}
 
-  return context.transaction(async ({ db }) => {
-    await requireFreeSeat(db, user);
-    const added = await db
-      .insertInto('users')
-      .values({
-        id: randomUUID(),
-        email,
-        teamId,
-        displayName,
-        isAdmin,
-        passwordHash,
-        createdAt: now,
-      })
-      .onConflict((conflict) =>
-        conflict
-          .column('email')
-          .doUpdateSet({ displayName, isAdmin, passwordHash })
-          .where('users.teamId', '=', teamId)
-          .where('users.passwordHash', 'is', null),
-      )
-      .returning('id')
-      .executeTakeFirst();
-    if (!added) throw new Refusal('conflict', `${email} already has an account`);
-
-    if (!passwordHash) return { ...added, invitationToken: await invite(db, added.id, now) };
-    await db.deleteFrom('invitations').where('userId', '=', added.id).execute();
-    return added;
+/** Resolves to the link's path. */
+export function resetUser(context: Context, email: string): Promise<string> {
+  return context.transaction(async (tx) => {
+    const user = tx.db.selectFrom('users').select('id').where('email', '=', email);
+    const { id } = found(await user.executeTakeFirst(), 'user');
+    return issueLink(context, tx, { purpose: 'reset', user: sql`id = ${id}` });
   });
 }

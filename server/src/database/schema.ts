@@ -9,6 +9,7 @@ import type { NotificationTables } from '../notifications/tables';
 import type { ReadingTables } from '../reading/tables';
 import type { SavedSearchTables } from '../saved-searches/tables';
 import type { ShareTables } from '../shares/tables';
+import type { SingleSignOnTables } from '../single-sign-on/tables';
 import type { UpdateTables } from '../updates/tables';
 
 export interface Tables
@@ -23,6 +24,7 @@ export interface Tables
     ReadingTables,
     SavedSearchTables,
     ShareTables,
+    SingleSignOnTables,
     UpdateTables {
   secrets: { name: string; value: string };
 }

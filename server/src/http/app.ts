@@ -64,6 +64,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: context.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: context.settings.trustedProxies,
     bodyLimit: limits.requestBodyBytes,
     routerOptions: { maxParamLength: 2000 },
     frameworkErrors: replyWithError,

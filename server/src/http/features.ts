@@ -13,6 +13,8 @@ import { serveSavedSearches } from '../saved-searches/routes';
 import { serveSearch } from '../search/routes';
 import { serveUserSettings } from '../settings/routes';
 import { serveShares } from '../shares/routes';
+import { serveSingleSignOnOperations } from '../single-sign-on/operator-routes';
+import { serveSingleSignOn } from '../single-sign-on/routes';
 import { serveTeam } from '../team/routes';
 import { serveUpdates } from '../updates/routes';
 import type { Handle } from './handle';
@@ -20,6 +22,8 @@ import type { Handle } from './handle';
 export const features: ((handle: Handle, context: Context) => void)[] = [
   serveAccounts,
   serveAccountOperations,
+  serveSingleSignOn,
+  serveSingleSignOnOperations,
   serveDocuments,
   serveDocumentOperations,
   serveFiles,

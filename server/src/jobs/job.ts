@@ -9,6 +9,8 @@ export interface Job<Payload extends object = object> {
   concurrency?: number;
   /** After this long it is taken for dead and given to another worker. 15 minutes by default. */
   expireInSeconds?: number;
+  /** How often it is tried again, after a pause that starts at a second and doubles. 4 by default. */
+  retries?: number;
   /** Also enqueued, with an empty payload, on this schedule. */
   cron?: string;
   /** `stopping` aborts at shutdown: throw then, and the job runs again at the next start. */

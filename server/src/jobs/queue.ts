@@ -70,7 +70,7 @@ export async function openJobQueue({ database, jobs, duty, log }: QueueOptions):
           const id = await boss.send(job.name, payload, {
             db: throughTransaction(db),
             startAfter: options?.inSeconds,
-            retryLimit: 4,
+            retryLimit: job.retries ?? 4,
             retryDelay: 1,
             retryBackoff: true,
             expireInSeconds: job.expireInSeconds ?? 15 * 60,

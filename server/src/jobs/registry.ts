@@ -1,3 +1,5 @@
+import { clearExpiredJob } from '../accounts/clear-job';
+import { linkMailJob } from '../accounts/link-mail';
 import { analyzeJob } from '../database/analyze';
 import { indexDocumentJob, reindexDocumentJob } from '../documents/index-job';
 import { ocrJob } from '../documents/ocr-job';
@@ -7,6 +9,8 @@ import type { Job } from './job';
 
 export const jobs: Job[] = [
   analyzeJob,
+  clearExpiredJob,
+  linkMailJob,
   importJob,
   indexDocumentJob,
   reindexDocumentJob,

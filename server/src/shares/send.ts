@@ -21,7 +21,7 @@ export function sendShare(
     const teammate = await db
       .selectFrom('users')
       .select('id')
-      .where((row) => row.and({ id: share.toUserId, teamId: sender.teamId }))
+      .where((row) => row.and({ id: share.toUserId, teamId: sender.teamId, isDeactivated: false }))
       .executeTakeFirst();
     if (!teammate) throw new Refusal('forbidden', 'You can share only with your own team');
     await requireTarget(db, share);

@@ -1,3 +1,4 @@
+import { limits } from '@leads/contract/limits';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
@@ -48,6 +49,19 @@ export function PasswordField<Values extends FieldValues>(props: Props<Values>):
           onPress={() => setIsShown(!isShown)}
         />
       }
+      {...props}
+    />
+  );
+}
+
+export function NewPasswordField<Values extends FieldValues>(
+  props: Omit<Props<Values>, 'label'>,
+): ReactElement {
+  return (
+    <PasswordField
+      label="New password"
+      autoComplete="new-password"
+      passwordRules={`minlength: ${limits.passwordMinCharacters};`}
       {...props}
     />
   );

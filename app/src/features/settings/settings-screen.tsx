@@ -6,6 +6,7 @@ import { Fact, Facts } from '../../ui/facts';
 import { Page, Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { space } from '../../ui/theme';
+import { PasswordSettings } from '../accounts/password-settings';
 import { SignOutButton } from '../accounts/sign-out-button';
 import { Preferences } from './preferences';
 
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactElement {
             <Fact label="Team" value={user.teamName} note={user.isAdmin ? 'Admin' : undefined} />
             <Fact label="E-mail" value={user.email} wide />
           </Facts>
+          <PasswordSettings />
         </Section>
         <SignOutButton icon={LogOut} style={styles.signOut} />
       </Page>

@@ -1,19 +1,22 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useUser } from '../../api/session';
 import { useShares } from '../../api/shares';
 import { useGutter, useIsDesktop } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
 import { size } from '../../ui/theme';
 import { DetailPane } from '../search/detail-pane';
+import { Members } from '../team-admin/members';
 import { ShareList } from './share-list';
 
 const LIST_WIDTH = 420;
 
-const views = [
+const allViews = [
   { value: 'inbox', label: 'Inbox' },
   { value: 'sent', label: 'Sent' },
+  { value: 'members', label: 'Members' },
 ] as const;
 
 /** The view, and on the desktop the share opened beside it, live in the URL. */
@@ -22,6 +25,8 @@ export function TeamScreen(): ReactElement {
   const route = useNavigation<{ setParams: (params: object) => void }>();
   const isDesktop = useIsDesktop();
   const room = useWindowDimensions().width - size.sidebar;
+  const { isAdmin } = useUser();
+  const views = allViews.filter(({ value }) => isAdmin || value !== 'members');
   const view = views.find(({ value }) => value === params.view)?.value ?? 'inbox';
   const box = view === 'sent' ? 'sent' : 'inbox';
 
@@ -40,12 +45,16 @@ export function TeamScreen(): ReactElement {
             onChange={(next) => route.setParams({ view: next, open: undefined })}
           />
         </View>
-        <ShareList
-          key={box}
-          box={box}
-          query={shares}
-          beside={isDesktop ? { openId: opened?.id, onOpen: open } : undefined}
-        />
+        {view === 'members' ? (
+          <Members />
+        ) : (
+          <ShareList
+            key={box}
+            box={box}
+            query={shares}
+            beside={isDesktop ? { openId: opened?.id, onOpen: open } : undefined}
+          />
+        )}
       </Screen>
       {opened && (
         <DetailPane

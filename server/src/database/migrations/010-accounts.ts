@@ -22,6 +22,8 @@ create table users (
   display_name text not null,
   password_hash text,
   is_admin boolean not null,
+  has_joined boolean not null default true,
+  is_deactivated boolean not null default false,
   units text not null default 'mi' check (units in ('mi', 'km')),
   quiet_start text,
   quiet_end text,
@@ -47,16 +49,62 @@ create table refresh_tokens (
 );
 create index on refresh_tokens (session_id);
 
-create table invitations (
-  token_hash identifier primary key,
-  user_id identifier not null unique references users on delete cascade,
+create table password_links (
+  id identifier primary key,
+  token_hash identifier not null unique,
+  user_id identifier not null references users on delete cascade,
+  purpose text not null check (purpose in ('invitation', 'reset')),
+  shown_to identifier references users on delete cascade,
+  is_mailed boolean not null default false,
+  expires_at timestamptz(3) not null,
+  unique (user_id, purpose)
+);
+
+create table admin_resets (
+  user_id identifier not null references users on delete cascade,
+  admin_id identifier not null references users on delete cascade,
+  at timestamptz(3) not null
+);
+create index on admin_resets (user_id);
+
+-- The key is a hash of what is limited and for whom, such as an e-mail and a network address.
+create table attempts (
+  key identifier primary key,
+  count integer not null,
   expires_at timestamptz(3) not null
 );
 
--- The key is a hash of the e-mail and the network address.
-create table sign_in_attempts (
-  key identifier primary key,
-  count integer not null,
-  first_at timestamptz(3) not null
+create table sso_providers (
+  team_id identifier primary key references teams,
+  issuer text not null,
+  client_id text not null,
+  client_secret text not null,
+  unique (team_id, issuer)
+);
+
+create table sso_domains (
+  domain identifier primary key,
+  team_id identifier not null references sso_providers on delete cascade
+);
+
+create table sso_identities (
+  user_id identifier primary key references users on delete cascade,
+  team_id identifier not null,
+  issuer text not null,
+  subject text not null,
+  unique (team_id, issuer, subject),
+  foreign key (team_id, issuer) references sso_providers (team_id, issuer) on delete cascade
+);
+
+create table sso_flows (
+  verifier_hash identifier primary key,
+  team_id identifier not null references sso_providers on delete cascade,
+  return_to text not null check (return_to in ('web', 'phone')),
+  state identifier unique,
+  nonce text not null,
+  pkce_verifier text not null,
+  code_hash text,
+  user_id identifier references users on delete cascade,
+  expires_at timestamptz(3) not null
 );
 `;

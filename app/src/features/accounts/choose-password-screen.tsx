@@ -9,12 +9,27 @@ import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Entrance } from './entrance';
 import { Form } from './form';
-import { PasswordField } from './form-fields';
+import { NewPasswordField } from './form-fields';
 import { useSubmit } from './use-submit';
 
-const resolver = zodResolver(accountRoutes.acceptInvitation.body.pick({ password: true }));
+const resolver = zodResolver(accountRoutes.choosePassword.body.pick({ password: true }));
 
-export function InvitationScreen(): ReactElement | null {
+export function InvitationScreen(): ReactElement {
+  return (
+    <ChoosePassword title="Choose a password" lead="You have been invited to join your team." />
+  );
+}
+
+export function ResetPasswordScreen(): ReactElement {
+  return (
+    <ChoosePassword
+      title="Choose a new password"
+      lead="This signs you out on your other devices."
+    />
+  );
+}
+
+function ChoosePassword({ title, lead }: { title: string; lead: string }): ReactElement | null {
   const { token } = useLocalSearchParams();
   const { status, user } = useSession();
   if (status === 'starting') return null;
@@ -23,7 +38,7 @@ export function InvitationScreen(): ReactElement | null {
     return (
       <Entrance
         title="This link is incomplete"
-        lead="Open the whole link from your invitation, or ask your team's admin for a new one."
+        lead="Open the whole link that you were sent, or ask your team's admin for a new one."
       >
         <Button label="Go to Sign in" href="/sign-in" />
       </Entrance>
@@ -31,34 +46,27 @@ export function InvitationScreen(): ReactElement | null {
   }
   return (
     <Entrance
-      title="Choose a password"
-      lead={`You have been invited to join your team. Use at least ${limits.passwordMinCharacters} characters.`}
+      title={title}
+      lead={`${lead} Use at least ${limits.passwordMinCharacters} characters.`}
     >
       {user && <Notice message={`Continuing signs ${user.email} out on this device.`} />}
-      <InvitationForm token={token} />
-      {!user && <Button label="Already have a password? Sign in" variant="plain" href="/sign-in" />}
+      <PasswordForm token={token} />
+      {!user && <Button label="Go to Sign in" variant="plain" href="/sign-in" />}
     </Entrance>
   );
 }
 
-function InvitationForm({ token }: { token: string }): ReactElement {
+function PasswordForm({ token }: { token: string }): ReactElement {
   const router = useRouter();
-  const { acceptInvitation } = useSession();
+  const { choosePassword } = useSession();
   const form = useForm({ resolver, defaultValues: { password: '' } });
   const { submit, isBusy, failure } = useSubmit(form, async ({ password }) => {
-    await acceptInvitation({ token, password });
+    await choosePassword({ token, password });
     router.replace('/');
   });
   return (
     <Form onSubmit={submit}>
-      <PasswordField
-        control={form.control}
-        name="password"
-        label="New password"
-        autoComplete="new-password"
-        passwordRules={`minlength: ${limits.passwordMinCharacters};`}
-        onSubmitEditing={submit}
-      />
+      <NewPasswordField control={form.control} name="password" onSubmitEditing={submit} />
       {failure && <Notice tone="danger" message={failure} />}
       <Button label="Save and sign in" variant="filled" busy={isBusy} onPress={submit} />
     </Form>

@@ -1,0 +1,1 @@
+export { SingleSignOnScreen as default } from '../features/accounts/single-sign-on-screen';
