@@ -13,6 +13,7 @@ export const limits = {
   queryCharacters: 500,
   documentQueryMinCharacters: 2,
   exactTotal: 1000,
+  exportRows: 10_000,
   failedSignIns: 10,
   failedSignInMinutes: 15,
   passwordMinCharacters: 10,

@@ -1,8 +1,8 @@
 import { catalogueRoutes } from '@leads/contract/catalogue/routes';
 import type { Context } from '../context';
 import type { Handle } from '../http/handle';
-import { found } from '../refusal';
 import { findCompany, listCompanyProjects } from './companies';
+import { findContact } from './contacts';
 import { findProject } from './projects';
 
 export function serveCatalogue(handle: Handle, { db }: Context): void {
@@ -14,14 +14,5 @@ export function serveCatalogue(handle: Handle, { db }: Context): void {
     listCompanyProjects(db, params.id, query),
   );
 
-  handle(catalogueRoutes.contact, async ({ params }) => {
-    const contact = await db
-      .selectFrom('contacts')
-      .innerJoin('companies', 'companies.id', 'companyId')
-      .selectAll('contacts')
-      .select('companies.name as companyName')
-      .where('contacts.id', '=', params.id)
-      .executeTakeFirst();
-    return found(contact, 'contact');
-  });
+  handle(catalogueRoutes.contact, ({ params }) => findContact(db, params.id));
 }

@@ -10,6 +10,7 @@ import {
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
+import { containing } from '../search/conditions';
 import { toTsquery } from '../search/tsvector';
 import { getDocument, listDocuments } from './queries';
 import { cutSnippet } from './snippet';
@@ -95,7 +96,7 @@ async function searchTitles(
     .selectFrom('documents')
     .select(['id as documentId', 'title as snippet'])
     .where('projectId', '=', projectId)
-    .where('title', 'ilike', `%${query.replace(/[\\%_]/g, '\\$&')}%`)
+    .where('title', 'ilike', containing(query))
     .orderBy('issuedAt')
     .orderBy('id')
     .execute();

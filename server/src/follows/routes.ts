@@ -1,5 +1,5 @@
 import type { Target } from '@leads/contract/catalogue/target';
-import { followRoutes } from '@leads/contract/follows/routes';
+import { followRoutes, type Follow } from '@leads/contract/follows/routes';
 import { limits } from '@leads/contract/limits';
 import { lockUser } from '../accounts/accounts';
 import { requireTarget, withTargets } from '../catalogue/targets';
@@ -39,17 +39,21 @@ export function follow(context: Context, userId: string, target: Target): Promis
   });
 }
 
+export async function listFollows(db: Db, userId: string): Promise<Follow[]> {
+  const rows = await db
+    .selectFrom('follows')
+    .select(['targetType', 'targetId', 'createdAt'])
+    .where('userId', '=', userId)
+    .orderBy('createdAt', 'desc')
+    .orderBy('targetId')
+    .execute();
+  return withTargets(db, rows);
+}
+
 export function serveFollows(handle: Handle, context: Context): void {
-  handle(followRoutes.list, async ({ user }) => {
-    const rows = await context.db
-      .selectFrom('follows')
-      .select(['targetType', 'targetId', 'createdAt'])
-      .where('userId', '=', user.id)
-      .orderBy('createdAt', 'desc')
-      .orderBy('targetId')
-      .execute();
-    return { items: await withTargets(context.db, rows) };
-  });
+  handle(followRoutes.list, async ({ user }) => ({
+    items: await listFollows(context.db, user.id),
+  }));
 
   handle(followRoutes.follow, ({ user, params }) => follow(context, user.id, params));
 

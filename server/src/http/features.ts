@@ -4,6 +4,7 @@ import { serveCatalogue } from '../catalogue/routes';
 import type { Context } from '../context';
 import { serveDocumentOperations } from '../documents/operator-routes';
 import { serveDocuments } from '../documents/routes';
+import { serveExports } from '../exports/routes';
 import { serveFiles } from '../files/routes';
 import { serveFollows } from '../follows/routes';
 import { serveIntake } from '../intake/routes';
@@ -30,6 +31,7 @@ export const features: ((handle: Handle, context: Context) => void)[] = [
   serveIntake,
   serveCatalogue,
   serveSearch,
+  serveExports,
   serveFollows,
   serveUpdates,
   serveNotes,
