@@ -4,23 +4,13 @@ import { searchRoutes } from '@leads/contract/search/routes';
 import { expect, test } from 'vitest';
 import { useServer } from '../testing/server';
 import { buildApp } from './app';
+import { operationsOf } from './testing/requests';
 
 const server = useServer();
 
-async function operations() {
-  const { paths } = await (await fetch(`${server.url}/api/v1/openapi.json`)).json();
-  return Object.entries(paths).flatMap(([path, methods]) =>
-    Object.entries(methods).map(([method, operation]) => ({
-      ...operation,
-      method: method.toUpperCase(),
-      path,
-    })),
-  );
-}
-
 async function reachableWith(bearer) {
   const reached = [];
-  for (const { method, path } of await operations()) {
+  for (const { method, path } of await operationsOf(server)) {
     const headers = { authorization: `Bearer ${bearer}` };
     const { status } = await fetch(server.url + path.replace(/\{\w+\}/g, '1'), { method, headers });
     if (status !== 401 && status !== 403) reached.push(path.replace('/api/v1', ''));
@@ -71,7 +61,7 @@ test('a route that says nothing about access is closed', async () => {
 });
 
 test('the OpenAPI document describes bodies and replies', async () => {
-  const search = (await operations()).find(({ path }) => path === '/api/v1/search');
+  const search = (await operationsOf(server)).find(({ path }) => path === '/api/v1/search');
   const fields = ({ content }) => Object.keys(content['application/json'].schema.properties);
   expect(fields(search.requestBody)).toEqual(expect.arrayContaining(['kind', 'query', 'filters']));
   expect(fields(search.responses[200])).toEqual(expect.arrayContaining(['total', 'items']));

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { noteRoutes } from '@leads/contract/notes/routes';
 import { expect, test } from 'vitest';
-import { newProjectTarget } from '../testing/activity';
+import { newProjectTarget, outcomes } from '../testing/activity';
 import { useServer } from '../testing/server';
 
 const server = useServer();
@@ -84,8 +84,11 @@ test('a deletion holds against an older edit, whose text is still offered back',
 
 test('a note holds 2,000 characters, and a longer one changes nothing', async () => {
   const { write, read } = await newNote();
-  await write('x'.repeat(2000), '09:00');
-  await expect(write('y'.repeat(2001), '10:00')).rejects.toThrow('at most 2,000 characters');
+  const writes = [write('x'.repeat(2000), '09:00'), write('y'.repeat(2001), '10:00')];
+  expect(await outcomes(writes)).toEqual({
+    succeeded: 1,
+    refusals: [expect.stringContaining('at most 2,000 characters')],
+  });
   expect(await read()).toEqual([['x'.repeat(2000)]]);
 });
 

@@ -1,6 +1,8 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { savedSearchRoutes as routes } from '@leads/contract/saved-searches/routes';
 import { expect, test } from 'vitest';
-import { outcomes } from '../testing/activity';
+import { notificationsOf, notify, outcomes } from '../testing/activity';
 import { useServer } from '../testing/server';
 
 const server = useServer();
@@ -68,4 +70,28 @@ test('"near me" can be saved, but not with an alert', async () => {
   await expect(save(user, 'here', search, true)).rejects.toThrow('An alert needs a typed place');
   await save(user, 'here', search);
   expect((await user.call(routes.list)).saved).toMatchObject([{ search, alertsOn: false }]);
+});
+
+test('an alert on a company search tells of new firms that match, once', async () => {
+  const user = await server.signUp();
+  const load = async (...companies) => {
+    const file = join(server.context.settings.dataDir, 'firms.json');
+    await writeFile(file, JSON.stringify({ companies }));
+    await server.leads(['import', file]);
+    await notify(server);
+  };
+  const firm = (id, type) => ({ id, name: `Glazing ${id}`, type, address: 'Plano, TX' });
+  await load(firm('old', 'subcontractor'));
+  const filters = { companyType: ['subcontractor'], region: ['TX'] };
+  await save(user, 'glaziers', definition('glazing', { kind: 'company', filters }), true);
+
+  await load(firm('old', 'subcontractor'), firm('new', 'subcontractor'), firm('other', 'owner'));
+  await notify(server);
+  expect(await notificationsOf(user)).toMatchObject([
+    {
+      body: expect.stringContaining('1 new company'),
+      data: { targetType: 'search', targetId: 'glaziers' },
+    },
+  ]);
+  expect((await user.call(routes.list)).saved).toMatchObject([{ newCount: 1 }]);
 });

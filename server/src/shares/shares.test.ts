@@ -1,7 +1,7 @@
 import { shareRoutes } from '@leads/contract/shares/routes';
 import { teamRoutes } from '@leads/contract/team/routes';
 import { expect, test } from 'vitest';
-import { newProjectTarget, notificationsOf, notify, share } from '../testing/activity';
+import { newProjectTarget, notificationsOf, notify, share, outcomes } from '../testing/activity';
 import { useServer } from '../testing/server';
 
 const server = useServer();
@@ -51,10 +51,11 @@ test('a share cannot go to oneself or another team, or run past 500 characters',
   await expect(share(ana, await server.signUp(), target)).rejects.toThrow(
     'only with your own team',
   );
-  await expect(share(ana, bo, target, { message: 'x'.repeat(501) })).rejects.toThrow(
-    'at most 500 characters',
-  );
-  await share(ana, bo, target, { message: 'x'.repeat(500) });
+  const sends = [500, 501].map((size) => share(ana, bo, target, { message: 'x'.repeat(size) }));
+  expect(await outcomes(sends)).toEqual({
+    succeeded: 1,
+    refusals: [expect.stringContaining('at most 500 characters')],
+  });
   expect((await box(ana, 'sent')).items).toHaveLength(1);
 });
 

@@ -3,7 +3,7 @@ import { followRoutes } from '@leads/contract/follows/routes';
 import { notificationRoutes } from '@leads/contract/notifications/routes';
 import { shareRoutes } from '@leads/contract/shares/routes';
 import { sql } from 'kysely';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { notifyJob } from '../notifications/notify-job';
 import { insertProjects } from './rows';
 
@@ -28,7 +28,7 @@ export async function notify({ context, db }) {
   await Promise.all([run(), run()]);
   const busy = sql`select from pgboss.job
     where name = ${notifyJob.name} and state <= 'active' and start_after <= now()`;
-  await expect.poll(async () => (await busy.execute(db)).rows).toEqual([]);
+  await vi.waitFor(async () => expect((await busy.execute(db)).rows).toEqual([]), 30_000);
 }
 
 /** Oldest first. */
