@@ -6,6 +6,7 @@ import { cancellable } from './cancellation';
 import { ApiError, hasCode, localError } from './errors';
 
 export const TIMEOUT_MS = 10_000;
+const FILE_TIMEOUT_MS = 60_000;
 const BACKOFF_MS = [500, 1500];
 const GATEWAY_STATUSES = [502, 503, 504];
 
@@ -44,9 +45,9 @@ export async function send<R extends Route>(
 // ofetch's own timeout is off once it has a signal, and its retries reuse the aborted one.
 async function attempt(route: Route, request: Request, accessToken?: string): Promise<unknown> {
   const deadline = new AbortController();
-  const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
+  const timer = setTimeout(() => deadline.abort(), route.download ? FILE_TIMEOUT_MS : TIMEOUT_MS);
   const response = await cancellable([request.signal, deadline.signal], (signal) =>
-    ofetch.raw<unknown>(routePath(route, request.params), {
+    ofetch.raw<unknown, 'json' | 'arrayBuffer'>(routePath(route, request.params), {
       baseURL: serverAddress(),
       method: route.method,
       query: request.query,
@@ -54,6 +55,8 @@ async function attempt(route: Route, request: Request, accessToken?: string): Pr
       headers: accessToken ? { authorization: `Bearer ${accessToken}` } : {},
       signal,
       retry: false,
+      // Read as text, a file would lose its byte order mark.
+      responseType: route.download ? 'arrayBuffer' : undefined,
       ignoreResponseError: true,
     }),
   )
@@ -64,9 +67,15 @@ async function attempt(route: Route, request: Request, accessToken?: string): Pr
     })
     .finally(() => clearTimeout(timer));
 
-  if (!response.ok) throw failure(response.status, response._data);
+  const type = response.headers.get('content-type') ?? '';
+  if (!response.ok) {
+    const isUnread = route.download && type.startsWith('application/json');
+    const text = isUnread && new TextDecoder().decode(response._data as ArrayBuffer);
+    throw failure(response.status, text ? JSON.parse(text) : response._data);
+  }
   // A hotel's Wi-Fi answers everything with its own sign-in page.
   if (route.reply && typeof response._data !== 'object') throw localError('unreachable');
+  if (route.download && !type.startsWith(route.download)) throw localError('unreachable');
   return response._data;
 }
 

@@ -1,4 +1,5 @@
 import { notifier } from '../platform/notifier';
+import { wipeSavedFiles } from '../platform/save-file';
 import { wipeSavedQueries } from './query-cache';
 
 async function wipeNotifications(exceptUserId?: string): Promise<void> {
@@ -6,7 +7,11 @@ async function wipeNotifications(exceptUserId?: string): Promise<void> {
 }
 
 /** Whatever keeps a user's content on the device lists here how to remove it. */
-const wipers: ((exceptUserId?: string) => Promise<void>)[] = [wipeSavedQueries, wipeNotifications];
+const wipers: ((exceptUserId?: string) => Promise<void>)[] = [
+  wipeSavedQueries,
+  wipeSavedFiles,
+  wipeNotifications,
+];
 
 /**
  * Removes the saved content of everyone but the user who may read now. It runs at every launch as

@@ -1,11 +1,11 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useCompany } from '../../api/catalogue';
 import { Screen } from '../../ui/screen';
+import { useRouteParams } from '../navigation/route-params';
 import { CompanyDetails } from './company-details';
 
 export function CompanyScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteParams<{ id: string }>();
   return (
     <Screen title="Company" documentTitle={useCompany(id).data?.name} parent="/search">
       <CompanyDetails id={id} />

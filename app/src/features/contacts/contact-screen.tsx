@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
@@ -13,11 +12,13 @@ import { Page, Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
+import { SaveContact } from '../exports/export-buttons';
 import { linkTo } from '../navigation/links';
+import { useRouteParams } from '../navigation/route-params';
 import { emailUrl, phoneUrl } from './urls';
 
 export function ContactScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteParams<{ id: string }>();
   const query = useContact(id);
   const parent = query.data ? linkTo('company', query.data.companyId) : '/search';
   return (
@@ -54,6 +55,7 @@ function Details({ contact }: { contact: ContactDetail }): ReactElement {
               />
             )}
             <Button label="Copy" icon={Copy} onPress={() => void copy(card)} />
+            <SaveContact contact={contact} />
           </>
         }
       >

@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,12 +8,13 @@ import { joinFacts } from '../../ui/format/line';
 import { useIsDesktop } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { themedStyles } from '../../ui/theme';
+import { useRouteParams } from '../navigation/route-params';
 import { DocumentBrowser } from './document-browser';
 
 export function DocumentsScreen(): ReactElement {
   const styles = useStyles();
   const router = useRouter();
-  const { id, q = '' } = useLocalSearchParams<{ id: string; q?: string }>();
+  const { id, q = '' } = useRouteParams<{ id: string; q?: string }>();
   const project = useProject(id);
   return (
     <Screen

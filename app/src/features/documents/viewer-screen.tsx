@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDocument } from '../../api/documents';
@@ -6,6 +6,7 @@ import { joinFacts } from '../../ui/format/line';
 import { useIsDesktop } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { useRouteParams } from '../navigation/route-params';
 import { DocumentBrowser } from './document-browser';
 import { PageSkeleton } from './page-skeleton';
 import { documentsHref, parsePage, type Place } from './place';
@@ -24,11 +25,7 @@ function useAddressOf({ documentId, page, query }: Place): void {
 }
 
 export function ViewerScreen(): ReactElement {
-  const {
-    id,
-    page = '',
-    q = '',
-  } = useLocalSearchParams<{ id: string; page?: string; q?: string }>();
+  const { id, page = '', q = '' } = useRouteParams<{ id: string; page?: string; q?: string }>();
   // Where the reader was sent, and where it has got to since. The address follows the second.
   const [sentTo, setSentTo] = useState<Place>({
     documentId: id,

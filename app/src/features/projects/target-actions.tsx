@@ -1,6 +1,7 @@
 import type { CompanyProfile, ProjectDetail } from '@leads/contract/catalogue/records';
 import type { ReactElement } from 'react';
 import { ActionBar } from '../../ui/action-bar';
+import { CalendarAction } from '../exports/export-buttons';
 import { FollowAction } from '../follows/follow-action';
 import { NotesAction } from '../notes/notes-action';
 import { ShareAction } from '../shares/share-action';
@@ -16,6 +17,7 @@ export function TargetActions({
       <FollowAction target={subject} />
       <ShareAction target={subject} />
       <NotesAction target={subject} />
+      {subject.kind === 'project' && <CalendarAction project={subject} />}
     </ActionBar>
   );
 }

@@ -6,6 +6,7 @@ import { useSearch, useSearchOptions } from '../../api/search';
 import { useUser } from '../../api/session';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
+import { Question } from '../../ui/question';
 import { useSettled } from '../../ui/settled';
 import { Sheet } from '../../ui/sheet';
 import { Choices } from './choices';
@@ -20,8 +21,8 @@ import { formatTotal } from './total';
 
 interface Props {
   state: SearchState;
-  /** With the search as it then stands. */
-  onClose: (state: SearchState) => void;
+  /** With the search as it then stands, or nothing if the changes were discarded. */
+  onClose: (state?: SearchState) => void;
 }
 
 export function FilterSheet({ state, onClose }: Props): ReactElement {
@@ -29,7 +30,11 @@ export function FilterSheet({ state, onClose }: Props): ReactElement {
   const options = useSearchOptions();
   const { buildingTypes = [], regions = [], currencies = [] } = options.data ?? {};
   const [typed, setTyped] = useState(() => toDraft(state));
-  const change = (changed: Partial<FilterDraft>): void => setTyped({ ...typed, ...changed });
+  const [isLeaving, setIsLeaving] = useState(false);
+  function change(changed: Partial<FilterDraft>): void {
+    setTyped({ ...typed, ...changed });
+    setIsLeaving(false);
+  }
 
   const usualCurrency = currencies.includes('USD') ? 'USD' : (currencies[0] ?? 'USD');
   const draft = {
@@ -64,22 +69,34 @@ export function FilterSheet({ state, onClose }: Props): ReactElement {
   return (
     <Sheet
       title="Filters"
-      onClose={() => onClose(next ?? state)}
+      onClose={() => (next ? onClose(next) : setIsLeaving(true))}
       footer={
-        <>
-          <Button
-            label="Clear all"
-            variant="plain"
-            onPress={() => setTyped(toDraft({ filters: {} }))}
+        isLeaving && !next ? (
+          <Question
+            text={`${obstacle()}. Discard your changes?`}
+            no="Keep editing"
+            yes="Discard"
+            onNo={() => setIsLeaving(false)}
+            onYes={() => onClose()}
           />
-          <Button
-            label={next ? `Show ${found ? formatTotal(state.kind, found) : 'results'}` : obstacle()}
-            variant="filled"
-            disabled={!next}
-            onPress={() => onClose(next ?? state)}
-            style={styles.apply}
-          />
-        </>
+        ) : (
+          <>
+            <Button
+              label="Clear all"
+              variant="plain"
+              onPress={() => setTyped(toDraft({ filters: {} }))}
+            />
+            <Button
+              label={
+                next ? `Show ${found ? formatTotal(state.kind, found) : 'results'}` : obstacle()
+              }
+              variant="filled"
+              disabled={!next}
+              onPress={() => onClose(next)}
+              style={styles.apply}
+            />
+          </>
+        )
       }
     >
       <PlaceFilter

@@ -5,11 +5,13 @@ import { useSettled } from '../../ui/settled';
 interface Props {
   label: string;
   query: string;
+  disabled: boolean;
   onQuery: (query: string) => void;
+  onSubmit: (query: string) => void;
 }
 
 /** Searches at each pause in typing, and follows `query` when something else changes it. */
-export function KeywordField({ label, query, onQuery }: Props): ReactElement {
+export function KeywordField({ label, query, disabled, onQuery, onSubmit }: Props): ReactElement {
   const [unsent, setUnsent] = useState<string>();
   const text = unsent ?? query;
   if (unsent === query) setUnsent(undefined);
@@ -25,7 +27,9 @@ export function KeywordField({ label, query, onQuery }: Props): ReactElement {
       label={label}
       value={text}
       onChangeText={setUnsent}
-      onSubmitEditing={() => onQuery(text)}
+      readOnly={disabled}
+      aria-disabled={disabled}
+      onSubmitEditing={() => onSubmit(text)}
     />
   );
 }

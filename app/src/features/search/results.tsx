@@ -1,9 +1,12 @@
 import type { SearchItem } from '@leads/contract/search/routes';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSearch } from '../../api/search';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useIsOnline } from '../../api/online';
+import { useSearch, useSearchOptions } from '../../api/search';
 import { useUser } from '../../api/session';
 import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
 import { ErrorState } from '../../ui/error-state';
 import { formatDistance } from '../../ui/format/place';
 import { insteadOfLink } from '../../ui/instead-of-link';
@@ -17,11 +20,13 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { CompanyRow } from '../companies/company-row';
 import { ProjectRow } from '../projects/project-row';
+import { useRemember } from '../saved-searches/runs';
+import { StartingPoints } from '../saved-searches/search-lists';
 import { columnsFor } from './columns';
 import { useLocatedSearch } from './near-me';
 import { NoResults } from './no-results';
 import { TableHead, TableRow } from './result-table';
-import { activeSort, type SearchState } from './search-state';
+import { activeSort, isBlank, type SearchState } from './search-state';
 import { formatTotal } from './total';
 
 const TITLE_ONLY = 'Full search is unavailable just now, so only titles and names were searched.';
@@ -42,6 +47,10 @@ export function Results({ state, onChange, table }: Props): ReactElement {
   const { data, isPlaceholderData: isOutdated } = query;
   const columns = table ? columnsFor(state, table.width - 2 * gutter) : [];
 
+  const isOnline = useIsOnline();
+  const remember = useRemember();
+  const currencies = useSearchOptions().data?.currencies ?? [];
+
   const list = useRef<LongListRef<SearchItem>>(null);
   const fingerprint = JSON.stringify(search);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [fingerprint]);
@@ -61,9 +70,12 @@ export function Results({ state, onChange, table }: Props): ReactElement {
   }
 
   function renderItem({ item }: { item: SearchItem }): ReactElement {
-    const row = table && {
-      selected: item.id === table.openId,
-      onPress: insteadOfLink(() => table.onOpen(item.id)),
+    const row = {
+      selected: item.id === table?.openId,
+      onPress(event: GestureResponderEvent) {
+        if (isOnline) remember(state);
+        if (table) insteadOfLink(() => table.onOpen(item.id))(event);
+      },
     };
     const meters = item.distanceMeters;
     const note = meters === null ? undefined : formatDistance(meters, units);
@@ -80,6 +92,10 @@ export function Results({ state, onChange, table }: Props): ReactElement {
     );
   }
 
+  if (!isOnline && (!data || isOutdated)) {
+    const message = 'Today, what you follow and the documents you have opened can still be read.';
+    return <EmptyState icon={WifiOff} title="Search needs a connection" message={message} />;
+  }
   if (device.problem) {
     const message = `${device.problem} Choose a town under Filters instead.`;
     return <ErrorState title="Where are you?" message={message} onRetry={device.retry} />;
@@ -97,6 +113,9 @@ export function Results({ state, onChange, table }: Props): ReactElement {
       {isOutdated ? 'Searching…' : formatTotal(state.kind, data)}
     </Text>
   );
+  const startingPoints = isBlank(state) && <StartingPoints />;
+  const mixesCurrencies =
+    activeSort(state) === 'value' && !state.filters.value && currencies.length > 1;
   const retry = <Button label="Retry" variant="plain" onPress={loadMore} />;
   const footer = query.isFetchNextPageError ? (
     <Notice tone="danger" message="More results did not load." action={retry} />
@@ -110,12 +129,20 @@ export function Results({ state, onChange, table }: Props): ReactElement {
           <Notice tone="warning" message={TITLE_ONLY} />
         </View>
       )}
+      {mixesCurrencies && (
+        <View style={[styles.notice, margins]}>
+          <Notice
+            message={`Highest first within each currency: ${[...currencies].reverse().join(', then ')}.`}
+          />
+        </View>
+      )}
       {data.items.length === 0 ? (
         <NoResults state={state} onChange={onChange} />
       ) : (
         <>
           {columns.length > 0 && (
             <View style={margins}>
+              {startingPoints}
               <TableHead
                 title={total}
                 columns={columns}
@@ -132,7 +159,12 @@ export function Results({ state, onChange, table }: Props): ReactElement {
             keyExtractor={({ id }) => id}
             renderItem={renderItem}
             ListHeaderComponent={
-              columns.length === 0 ? <View style={[styles.notice, margins]}>{total}</View> : null
+              columns.length === 0 ? (
+                <View style={margins}>
+                  {startingPoints}
+                  <View style={styles.notice}>{total}</View>
+                </View>
+              ) : null
             }
             ListFooterComponent={<View style={[styles.footer, margins]}>{footer}</View>}
             onEndReached={loadMore}

@@ -1,12 +1,15 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useIsOnline } from '../../api/online';
 import { useUser } from '../../api/session';
 import { Button } from '../../ui/button';
 import { RemovableChip } from '../../ui/chip';
 import { useGutter, useIsDesktop } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 import { Segmented } from '../../ui/segmented';
 import { space, themedStyles } from '../../ui/theme';
+import { useSubmitSearch } from '../saved-searches/runs';
 import { FilterSheet } from './filter-sheet';
 import { summariseFilters } from './filter-summary';
 import { KeywordField } from './keyword-field';
@@ -28,23 +31,37 @@ export function SearchControls({ state, onChange }: Props): ReactElement {
   const gutter = useGutter();
   const isDesktop = useIsDesktop();
   const [isFiltering, setIsFiltering] = useState(false);
+  const isOffline = !useIsOnline();
+  const submitSearch = useSubmitSearch();
+  function submit(next: SearchState): void {
+    onChange(next);
+    if (!isOffline) submitSearch(next);
+  }
   const filters = summariseFilters(state, useUser().units);
   const chips = filters.map(({ label, without }) => (
     <RemovableChip key={label} label={label} onRemove={() => onChange(without)} />
   ));
   return (
     <View>
+      {isOffline && (
+        <View style={[styles.banner, { marginHorizontal: gutter }]}>
+          <Notice tone="warning" message="Offline — showing saved data" />
+        </View>
+      )}
       <View style={[styles.bar, { marginHorizontal: gutter }]}>
         <View style={styles.keyword}>
           <KeywordField
             label={`Search ${nouns[state.kind][1]}`}
             query={state.query}
             onQuery={(query) => onChange({ ...state, query })}
+            onSubmit={(query) => submit({ ...state, query })}
+            disabled={isOffline}
           />
         </View>
         <Button
           label={filters.length > 0 ? `Filters (${filters.length})` : 'Filters'}
           icon={SlidersHorizontal}
+          disabled={isOffline}
           onPress={() => setIsFiltering(true)}
           style={styles.filters}
         />
@@ -76,7 +93,7 @@ export function SearchControls({ state, onChange }: Props): ReactElement {
           state={state}
           onClose={(next) => {
             setIsFiltering(false);
-            onChange(next);
+            if (next) submit(next);
           }}
         />
       )}
@@ -86,6 +103,7 @@ export function SearchControls({ state, onChange }: Props): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.sm },
+  banner: { marginTop: space.sm },
   keyword: { flexGrow: 1, flexBasis: 160 },
   filters: { paddingHorizontal: space.md },
   chips: { flexDirection: 'row', columnGap: space.sm, paddingTop: space.xs },

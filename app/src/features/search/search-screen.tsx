@@ -1,11 +1,13 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsDesktop } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { size } from '../../ui/theme';
+import { useRouteParams } from '../navigation/route-params';
 import { DetailPane } from './detail-pane';
 import { Results } from './results';
+import { SearchActions } from './search-actions';
 import { SearchControls } from './search-controls';
 import { parseParams, toParams } from './search-params';
 import type { SearchState } from './search-state';
@@ -14,7 +16,7 @@ const PANE = { share: 0.38, least: 360, most: 640 };
 
 /** The search, and on the desktop the result chosen from it, live in the URL and nowhere else. */
 export function SearchScreen(): ReactElement {
-  const params = useLocalSearchParams<{ open?: string }>();
+  const params = useRouteParams<{ open?: string }>();
   // The router's own setParams would write to whichever screen is in front by then.
   const route = useNavigation<{ setParams: (params: object) => void }>();
   const state = parseParams(params);
@@ -30,7 +32,11 @@ export function SearchScreen(): ReactElement {
 
   return (
     <View style={styles.split}>
-      <Screen title="Search" documentTitle={state.query ? `${state.query} · Search` : undefined}>
+      <Screen
+        title="Search"
+        actions={<SearchActions state={state} />}
+        documentTitle={state.query ? `${state.query} · Search` : undefined}
+      >
         <SearchControls state={state} onChange={change} />
         <Results state={state} onChange={change} table={isDesktop ? table : undefined} />
       </Screen>

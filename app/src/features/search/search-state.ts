@@ -37,6 +37,12 @@ export function activeFilters({ kind, filters }: SearchState): SearchFilters {
     : { companyType, buildingType, region, near, radiusMeters };
 }
 
+/** Nothing is typed and nothing is filtered. */
+export function isBlank(state: SearchState): boolean {
+  const isFiltered = Object.values(activeFilters(state)).flat().some(Boolean);
+  return !state.query.trim() && !state.nearMe && !isFiltered;
+}
+
 export function hasCentre({ filters, nearMe }: SearchState): boolean {
   return !!(nearMe ?? filters.near);
 }

@@ -1,0 +1,1 @@
+export { SavedSearchScreen as default } from '../../../features/saved-searches/saved-search-screen';

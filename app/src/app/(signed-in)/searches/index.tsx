@@ -1,0 +1,1 @@
+export { SearchesScreen as default } from '../../../features/saved-searches/searches-screen';
