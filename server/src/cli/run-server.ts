@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import type { Context } from '../context';
+import type { Clock, Context } from '../context';
 import { buildApp } from '../http/app';
 import { openInstallation } from '../installation';
 import { createLog } from '../log';
@@ -10,6 +10,7 @@ import { localUrl } from './local-url';
 import { announceAddress } from './server-address';
 
 export interface ServerHooks {
+  clock?: Clock;
   /** Runs after migrating and before listening. */
   prepare?(context: Context): Promise<void>;
   onReady(url: string): void;
@@ -23,7 +24,7 @@ function explainListenError(error: NodeJS.ErrnoException, { port }: Settings): n
 /** Serves the API, the jobs and the web app until the process is told to stop. */
 export async function runServer(settings: Settings, hooks: ServerHooks): Promise<void> {
   const log = createLog(settings.logLevel ?? 'info');
-  const installation = await openInstallation({ settings, log, duty: 'server' });
+  const installation = await openInstallation({ settings, log, duty: 'server', clock: hooks.clock });
   const { context } = installation;
   try {
     await hooks.prepare?.(context);
