@@ -24,7 +24,12 @@ function explainListenError(error: NodeJS.ErrnoException, { port }: Settings): n
 /** Serves the API, the jobs and the web app until the process is told to stop. */
 export async function runServer(settings: Settings, hooks: ServerHooks): Promise<void> {
   const log = createLog(settings.logLevel ?? 'info');
-  const installation = await openInstallation({ settings, log, duty: 'server', clock: hooks.clock });
+  const installation = await openInstallation({
+    settings,
+    log,
+    duty: 'server',
+    clock: hooks.clock,
+  });
   const { context } = installation;
   try {
     await hooks.prepare?.(context);
