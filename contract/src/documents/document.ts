@@ -34,6 +34,9 @@ export const projectDocument = z.object({
   unreadablePages: z.array(z.number()),
   /** OCR has yet to try them. */
   awaitsOcr: z.boolean(),
+  /** It is being read again, and is searched as it was meanwhile. */
+  reindexing: z.boolean(),
+  sectionCount: z.number(),
 });
 export type ProjectDocument = z.infer<typeof projectDocument>;
 

@@ -36,6 +36,18 @@ export const documentOperatorRoutes = {
     }),
     reply: attachment,
   }),
+  reindex: route({
+    method: 'POST',
+    path: '/operator/documents/reindex',
+    summary: 'Queue some documents to be read again. Repeat after the last id until none is left.',
+    access: 'operator',
+    body: z.object({
+      /** Not only those that an older reader read. */
+      all: z.boolean().default(false),
+      after: z.union([id, z.literal('')]).default(''),
+    }),
+    reply: z.object({ ids: z.array(id) }),
+  }),
   status: route({
     method: 'POST',
     path: '/operator/documents/status',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { id, idParams, instant, text } from '../api/fields';
 import { route } from '../api/route';
 import { limits } from '../limits';
+import { section } from '../reading/reading';
 import { pageWords, projectDocument } from './document';
 
 export const documentQuery = text(limits.queryCharacters)
@@ -23,8 +24,15 @@ export const documentHit = z.object({
   /** Where the matches lie in `snippet`. */
   marks: z.array(z.object({ start: z.number(), end: z.number() })),
   matchCount: z.number(),
+  /** The section that the first match stands in. */
+  section: section.pick({ number: true, title: true }).nullable(),
 });
 export type DocumentHit = z.infer<typeof documentHit>;
+
+const outlineSection = section
+  .omit({ lastLine: true, whole: true })
+  .extend({ manufacturers: z.array(z.string()) });
+export type OutlineSection = z.infer<typeof outlineSection>;
 
 export const documentRoutes = {
   list: route({
@@ -61,6 +69,13 @@ export const documentRoutes = {
     summary: 'A document',
     params: idParams,
     reply: projectDocument.extend({ projectTitle: z.string() }),
+  }),
+  outline: route({
+    method: 'GET',
+    path: '/documents/{id}/outline',
+    summary: "A document's sections in order, each with the manufacturers that it names",
+    params: idParams,
+    reply: z.object({ sections: z.array(outlineSection) }),
   }),
   link: route({
     method: 'POST',

@@ -3,7 +3,9 @@ import { version } from '../../../package.json';
 import { addTeamCommands, addUserCommands } from '../accounts/commands';
 import { addDemoCommand } from '../demo/commands';
 import { addAttachCommand } from '../documents/commands';
+import { addReindexCommand } from '../documents/reindex-command';
 import { addImportCommand } from '../intake/commands';
+import { addReadCommand } from '../reading/commands';
 import { Refusal } from '../refusal';
 import { printable } from './output';
 import { addServeCommand } from './serve-command';
@@ -13,6 +15,8 @@ const commands = [
   addServeCommand,
   addImportCommand,
   addAttachCommand,
+  addReadCommand,
+  addReindexCommand,
   addTeamCommands,
   addUserCommands,
 ];

@@ -37,7 +37,8 @@ function describe(document: AttachReport['documents'][number]): string {
   const pages = `${pageCount} ${pageCount === 1 ? 'page' : 'pages'}`;
   const unreadable =
     unreadablePages.length > 0 ? `, ${unreadablePages.length} without readable text` : '';
-  return `Attached ${title} to ${projectId} (${documentTypeLabels[type]}, ${pages}${unreadable}), with id ${id}`;
+  const ocr = document.awaitsOcr ? ', queued for OCR' : '';
+  return `Attached ${title} to ${projectId} (${documentTypeLabels[type]}, ${pages}${unreadable}${ocr}), with id ${id}`;
 }
 
 function print(report: AttachReport, options: OutputOptions): void {

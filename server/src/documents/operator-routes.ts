@@ -4,6 +4,7 @@ import type { Handle } from '../http/handle';
 import { found } from '../refusal';
 import { attachDocument } from './attach';
 import { findDocuments, listDocuments } from './queries';
+import { queueReindexing } from './reindex';
 
 export function serveDocumentOperations(handle: Handle, context: Context): void {
   const { db, files, clock } = context;
@@ -15,6 +16,10 @@ export function serveDocumentOperations(handle: Handle, context: Context): void 
     const document = { ...body, ...file, projectId: params.id };
     return context.transaction((tx) => attachDocument(tx, document, { now: clock.now() }));
   });
+
+  handle(routes.reindex, async ({ body }) => ({
+    ids: await queueReindexing(context, body),
+  }));
 
   handle(routes.status, async ({ body }) => ({ items: await findDocuments(db, body.ids) }));
 }

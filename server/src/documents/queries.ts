@@ -8,7 +8,16 @@ function selectDocuments(db: Db) {
   return db
     .selectFrom('documents')
     .select(['documents.id', 'projectId', 'type', 'documents.title', 'issuedAt', 'pageCount'])
-    .select(['hash', 'sizeBytes', 'state', 'failure', 'unreadablePages', 'awaitsOcr'])
+    .select(['hash', 'sizeBytes', 'state', 'failure', 'unreadablePages', 'awaitsOcr', 'reindexing'])
+    .select((eb) =>
+      eb
+        .selectFrom('documentSections')
+        .select(eb.fn.countAll<number>().as('count'))
+        .whereRef('documentId', '=', 'documents.id')
+        .$asScalar()
+        .$notNull()
+        .as('sectionCount'),
+    )
     .select((eb) =>
       eb('state', 'in', ['ready', 'partly_readable']).$castTo<boolean>().as('indexed'),
     );

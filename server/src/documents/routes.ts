@@ -4,6 +4,7 @@ import type { Handle } from '../http/handle';
 import { found } from '../refusal';
 import { unpackBoxes } from './boxes';
 import { downloadDocument } from './download';
+import { outlineOf } from './outline';
 import { getDocument, listDocuments } from './queries';
 import { findMatchingPages, searchDocuments } from './search';
 import { signLink } from './signed-link';
@@ -16,6 +17,11 @@ export function serveDocuments(handle: Handle, context: Context): void {
   handle(routes.search, ({ params, body }) => searchDocuments(context, params.id, body));
 
   handle(routes.get, ({ params }) => getDocument(db, params.id));
+
+  handle(routes.outline, async ({ params }) => {
+    const { id } = await getDocument(db, params.id);
+    return { sections: await outlineOf(db, id) };
+  });
 
   handle(routes.link, async ({ params }) => signLink(context, await getDocument(db, params.id)));
 

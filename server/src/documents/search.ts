@@ -1,6 +1,7 @@
 import type { ParsedInput, RouteReply } from '@leads/contract/api/route';
 import type { ProjectDocument } from '@leads/contract/documents/document';
 import type { DocumentHit, documentRoutes } from '@leads/contract/documents/routes';
+import { lineAt, sectionAt } from '@leads/contract/reading/sections';
 import {
   endsInPartialWord,
   findPhrase,
@@ -61,6 +62,13 @@ async function findMatches(db: Db, documents: ProjectDocument[], query: string):
 
 async function hitsOn(db: Db, pages: PageKey[], phrase: Phrase): Promise<DocumentHit[]> {
   const hits: DocumentHit[] = [];
+  if (pages.length === 0) return hits;
+  const sections = await db
+    .selectFrom('documentSections')
+    .select(['documentId', 'number', 'title', 'firstPage', 'firstLine', 'lastPage'])
+    .where('documentId', 'in', [...new Set(pages.map(({ documentId }) => documentId))])
+    .orderBy('position')
+    .execute();
   for (let from = 0; from < pages.length; from += PAGES_PER_READ) {
     const keys = pages.slice(from, from + PAGES_PER_READ);
     const { rows } = await sql<PageKey & { text: string }>`
@@ -71,7 +79,10 @@ async function hitsOn(db: Db, pages: PageKey[], phrase: Phrase): Promise<Documen
       order by place`.execute(db);
     for (const { text, ...key } of rows) {
       const matches = findPhrase(text, phrase);
-      hits.push({ ...key, ...cutSnippet(text, matches), matchCount: matches.length });
+      const own = sections.filter(({ documentId }) => documentId === key.documentId);
+      const found = sectionAt(own, key.page, lineAt(text, matches[0]?.start ?? 0));
+      const section = found ? { number: found.number, title: found.title } : null;
+      hits.push({ ...key, ...cutSnippet(text, matches), matchCount: matches.length, section });
     }
   }
   return hits;
@@ -102,7 +113,7 @@ async function searchTitles(
     .execute();
   const hits = rows
     .slice(offset, offset + limit)
-    .map((row) => ({ ...row, page: 1, marks: [], matchCount: 0 }));
+    .map((row) => ({ ...row, page: 1, marks: [], matchCount: 0, section: null }));
   return { hits, total: rows.length, asPrefix: false, titleOnly: true };
 }
 

@@ -31,7 +31,8 @@ export async function waitForIndexing(
       const { items } = await operator.call(documentOperatorRoutes.status, {
         body: { ids: asked },
       });
-      const queued = new Set(items.filter(({ state }) => state === 'queued').map(({ id }) => id));
+      const busy = items.filter(({ state, reindexing }) => state === 'queued' || reindexing);
+      const queued = new Set(busy.map(({ id }) => id));
       for (const document of items) settled.set(document.id, document);
       for (const id of asked) if (!queued.has(id)) waiting.delete(id);
       bar.update(total - waiting.size);

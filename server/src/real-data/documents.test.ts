@@ -33,14 +33,37 @@ test('every real PDF is indexed', () => {
   expect(report.documents.filter(({ indexed }) => indexed)).toHaveLength(pdfs.length);
 });
 
-test('only scans and sheets of outlined lettering are unreadable', () => {
-  const partly = report.documents.filter(({ state }) => state === 'partly_readable');
-  expect(partly.map(({ projectId, unreadablePages }) => [projectId, unreadablePages])).toEqual([
-    [KENAI, [2, 3, 4]],
-    ['museum-addition', [1]],
-    ['museum-addition', [1]],
-    ['ochlocknee', [1, 2]],
+test('only scans and sheets of outlined lettering go to OCR', async () => {
+  const pages = await server.db
+    .selectFrom('documentPages')
+    .innerJoin('documents', 'documents.id', 'documentId')
+    .select(['projectId', 'page'])
+    .where((eb) => eb('source', '=', 'ocr').or('readable', '=', false))
+    .orderBy('projectId')
+    .orderBy('page')
+    .execute();
+  expect(pages.map(({ projectId, page }) => `${projectId} ${page}`)).toEqual([
+    ...[2, 3, 4].map((page) => `${KENAI} ${page}`),
+    'museum-addition 1',
+    'museum-addition 1',
+    'ochlocknee 1',
+    'ochlocknee 2',
   ]);
+});
+
+test('a struck-out bid date is not found, and the one that replaces it is', async () => {
+  const project = 'camilla-gym-demolition';
+  expect((await search(user, project, 'Bid Date: 09/08/2023')).total).toBe(1);
+  expect((await search(user, project, 'Bid Date: 08/30/2023')).total).toBe(0);
+});
+
+test('indexing stores the sections and manufacturers that the command prints', async () => {
+  const { id, file } = kenai('Project Manual');
+  const { sections, mentions } = (await server.leads(['read', file, '--json'])).json();
+  const rowsOf = (table) =>
+    server.db.selectFrom(table).selectAll().where('documentId', '=', id).orderBy('position');
+  expect(await rowsOf('documentSections').execute()).toMatchObject(sections);
+  expect(await rowsOf('documentMentions').execute()).toMatchObject(mentions);
 });
 
 test("Kenai's files get their types from their names", () => {

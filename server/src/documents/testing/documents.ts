@@ -24,6 +24,12 @@ export async function whenIndexed({ db }, id) {
   return getDocument(db, id);
 }
 
+export async function whenRecognised({ db }, id) {
+  const hasEnded = async () => expect((await getDocument(db, id)).awaitsOcr).toBe(false);
+  await vi.waitFor(hasEnded, { timeout: 300_000 });
+  return getDocument(db, id);
+}
+
 /** Attaches a document, and waits for its indexing to end. */
 export async function addDocument(server, projectId, content, { silent = false, ...fields } = {}) {
   const file = await storeFile(server, content);

@@ -1,0 +1,112 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { makePdf, scan } from '@leads/spec-reader/testing/pdfs';
+import { scanOf } from '@leads/spec-reader/testing/scans';
+import fc from 'fast-check';
+import { afterAll, expect, test } from 'vitest';
+import { runLeads } from '../testing/command';
+import { painting, roofing } from './testing/manual';
+import { threadPool } from './threads';
+
+const folder = mkdtempSync(join(tmpdir(), 'leads-read-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+async function file(name, bytes) {
+  writeFileSync(join(folder, name), await bytes);
+  return join(folder, name);
+}
+
+async function readAsJson(...args) {
+  const { stdout, status } = await runLeads(['read', '--json', ...args]);
+  return {
+    status,
+    results: stdout
+      .trim()
+      .split('\n')
+      .map((line) => JSON.parse(line)),
+  };
+}
+
+test('a long manual is read in order, and each bad file beside it fails alone', async () => {
+  const filler = Array.from({ length: 170 }, (_, page) => `Note ${page}`);
+  const manual = await makePdf([scan, ...filler, roofing, painting]);
+  const files = [
+    await file('empty.pdf', ''),
+    await file('manual.pdf', manual),
+    await file('cut.pdf', manual.subarray(0, 300)),
+    await file('locked.pdf', makePdf(['One'], { userPassword: 'secret' })),
+    join(folder, 'missing.pdf'),
+    folder,
+  ];
+  const { status, results } = await readAsJson(...files);
+  expect(status).toBe(1);
+  expect(results.map((result) => result.file)).toEqual(files);
+  expect(results).toMatchObject([
+    { error: 'The file is empty' },
+    { pageCount: 173, unreadablePages: [1], sections: [{ firstPage: 172 }, { firstPage: 173 }] },
+    { error: 'The file is damaged, or is not a PDF' },
+    { error: 'The PDF needs a password to open' },
+    { error: 'No such file' },
+    { error: 'This is not a file' },
+  ]);
+});
+
+test('whatever the damage, each file is read or refused with its reason', async () => {
+  const sound = await makePdf([roofing, painting, scan], { compress: false });
+  const position = fc.nat(sound.length - 1);
+  const damage = fc.tuple(fc.array(fc.tuple(position, fc.nat(255)), { size: 'large' }), position);
+  const files = await Promise.all(
+    fc.sample(damage, 150).map(([changes, length], index) => {
+      const bytes = Buffer.from(sound);
+      for (const [at, value] of changes) bytes[at] = value;
+      return file(`damaged-${index}.pdf`, index % 3 ? bytes : bytes.subarray(0, length));
+    }),
+  );
+  const { results } = await readAsJson(...files, await file('sound.pdf', sound));
+  expect(results).toHaveLength(151);
+  for (const { error } of results.filter((result) => !result.pageCount))
+    expect(error).toMatch(/^(The file is|A page is|The PDF needs)/);
+  expect(results.at(-1).sections).toHaveLength(2);
+});
+
+test('a person gets a table by section', async () => {
+  const { stdout } = await runLeads(['read', await file('two.pdf', makePdf([roofing, painting]))]);
+  expect(stdout).toMatch(/2 pages, 2 sections\n\n07 55 00 {2}MEMBRANE ROOFING {2}\(Page 1/i);
+  expect(stdout).toContain('No substitution deadline was found');
+});
+
+test('a brand is "not named" only in a section that was read whole', async () => {
+  const [start, end] = painting.replace('09 90 00', '09 96 00').split('PART 3');
+  const path = await file('brand.pdf', makePdf([roofing, painting, start, scan, `PART 3${end}`]));
+  const { results } = await readAsJson(path, '--brand', 'Northlake Roofing, Inc.');
+  expect(results[0].brand).toMatchObject({
+    namings: [{ section: '075500', page: 1, manufacturer: 'Northlake Roofing' }],
+    notNamedIn: ['099000'],
+    unknownIn: ['099600'],
+  });
+});
+
+test('with --ocr a scan is read too', async () => {
+  const path = await file('scan.pdf', makePdf([await scanOf(roofing)]));
+  const { results } = await readAsJson(path, '--ocr');
+  expect(results).toMatchObject([{ unreadablePages: [], sections: [{ number: '075500' }] }]);
+}, 120_000);
+
+test('a thread that is stuck is ended at its time limit', async () => {
+  // Each form draws the next forty times, which would take PDFium years.
+  const endless = (pdf) => {
+    let inner;
+    for (let depth = 0; depth < 12; depth++) {
+      const Resources = { XObject: inner ? { Next: inner } : {} };
+      const form = pdf.ref({ Subtype: 'Form', BBox: [0, 0, 9, 9], Resources });
+      form.end(inner ? '/Next Do '.repeat(40) : 'q Q '.repeat(100_000));
+      inner = form;
+    }
+    pdf.page.xobjects.Endless = inner;
+    pdf.addContent('/Endless Do');
+  };
+  const path = await file('endless.pdf', makePdf([endless]));
+  const hurried = threadPool({ worker: 'reader', threads: 1, timeLimitSeconds: 2 });
+  await expect(hurried('readText', { path, from: 1, to: 1 })).rejects.toThrow('took too long');
+});
