@@ -112,6 +112,40 @@ test('the list says what search cannot see, and pages through many hits', async 
   await expect(page.getByText('It is locked with a password.')).toBeVisible();
 });
 
+test('an outline leads to a section, and a hit names its section', async ({
+  page,
+  installation,
+}) => {
+  const titles = ['Demolition', 'Concrete', 'Masonry', 'Metals', 'Carpentry', 'Roofing', 'Doors'];
+  const sections = [...titles, 'Painting'].map((title, index) => [
+    `SECTION 0${index + 2} 10 00 - ${title.toUpperCase()}`,
+    'PART 1 - GENERAL',
+    '1.1 SUMMARY',
+    `A. Provide ${title === 'Roofing' ? 'tapered insulation' : 'the work'} as shown.`,
+    'END OF SECTION',
+  ]);
+  const Manual = makePdf(sections.length, (number) => ({
+    texts: sections[number - 1].map((text, line) => ({ text, x: 72, y: 120 + line * 24 })),
+  }));
+  const { list } = await projectWith(installation, { Manual });
+  const viewer = viewerOn(page);
+  const outline = page.getByRole('dialog');
+  await signIn(page, await installation.addUser(), `${list}?q=tapered`);
+  await expect(hitRows(page)).toHaveText([/^Page 6.*07 10 00 ROOFING.*tapered/i]);
+
+  await searchDocuments(page, '');
+  await viewer.press('8 sections of Manual');
+  await outline.getByRole('searchbox').fill('roof');
+  await expect(outline.getByRole('button', { name: /^\d\d / })).toHaveText([/07 10 00.*Page 6/]);
+  await expectAccessible(page);
+  await viewer.press(/^07 10 00/);
+  await viewer.expectPage(6);
+
+  await viewer.press(/^07 10 00 ROOFING. Go to a section/i);
+  await outline.getByRole('button', { name: /Masonry/i }).click();
+  await viewer.expectPage(3);
+});
+
 test('a document that is still being indexed says so, and is searched once it is ready', async ({
   page,
   installation,

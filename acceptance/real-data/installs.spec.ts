@@ -9,6 +9,7 @@ import { expect, test } from '@playwright/test';
 import { signIn } from '../testing/fixtures';
 import { startInstallation } from '../testing/installation';
 
+const SCANNED_ADDENDUM = 'documents/ochlocknee/ochlocknee_water_tank_addendum_1.pdf';
 const root = resolve('..');
 
 async function npm(cwd, ...args) {
@@ -26,7 +27,7 @@ const sources = {
 };
 
 for (const [name, source] of Object.entries(sources)) {
-  test(`installed from ${name}, the package serves the app and imports a job @desktop`, async ({
+  test(`installed from ${name}, the package serves the app, imports a job and reads a scan @desktop`, async ({
     page,
   }) => {
     test.setTimeout(900_000);
@@ -44,6 +45,15 @@ for (const [name, source] of Object.entries(sources)) {
         body: { query: 'carlisle' },
       });
       expect(hits.map((hit) => hit.page)).toEqual([96, 98, 99]);
+
+      const scan = join(process.env.REAL_DATA, SCANNED_ADDENDUM);
+      await installation.leads('attach', 'kenai-rec-center', scan);
+      const read = () =>
+        user.call(documentRoutes.search, {
+          params: { id: 'kenai-rec-center' },
+          body: { query: 'ochlocknee' },
+        });
+      await expect.poll(async () => (await read()).total, { timeout: 300_000 }).toBeGreaterThan(0);
 
       await signIn(page, user, `${installation.url}/projects/kenai-rec-center`);
       await expect(page.getByRole('heading', { name: 'Kenai Rec Center Upgrades' })).toBeVisible();

@@ -1,6 +1,10 @@
 import type { RouteReply } from '@leads/contract/api/route';
 import type { PageWords, ProjectDocument } from '@leads/contract/documents/document';
-import { documentQuery, documentRoutes } from '@leads/contract/documents/routes';
+import {
+  documentQuery,
+  documentRoutes,
+  type OutlineSection,
+} from '@leads/contract/documents/routes';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -20,8 +24,16 @@ export type MatchingPages = RouteReply<typeof documentRoutes.matchingPages>;
 
 const INDEXING_POLL_MS = 3000;
 
-function pollWhileQueued(documents: (ProjectDocument | undefined)[] = []): number | false {
-  return documents.some((document) => document?.state === 'queued') && INDEXING_POLL_MS;
+function pollWhileIndexing(documents: (ProjectDocument | undefined)[] = []): number | false {
+  return (
+    documents.some((document) => document?.state === 'queued' || document?.awaitsOcr) &&
+    INDEXING_POLL_MS
+  );
+}
+
+/** Changes whenever the text that can be searched does, as when OCR has read a scan. */
+function editionOf({ hash, indexed, awaitsOcr }: ProjectDocument): string {
+  return indexed ? `${hash}${awaitsOcr ? ' before OCR' : ''}` : 'unread';
 }
 
 export function isSearchable(query: string): boolean {
@@ -34,7 +46,7 @@ export function useDocuments(projectId: string): UseQueryResult<ProjectDocument[
     queryKey: ['projects', projectId, 'documents'],
     queryFn: async ({ signal }) =>
       (await api.call(documentRoutes.list, { params: { id: projectId }, signal })).items,
-    refetchInterval: ({ state }) => pollWhileQueued(state.data),
+    refetchInterval: ({ state }) => pollWhileIndexing(state.data),
     ...savedOnDevice,
   });
 }
@@ -45,8 +57,19 @@ export function useDocument(id: string): UseQueryResult<DocumentDetail> {
   return useQuery({
     queryKey: ['documents', id],
     queryFn: ({ signal }) => api.call(documentRoutes.get, { params: { id }, signal }),
-    refetchInterval: ({ state }) => pollWhileQueued([state.data]),
+    refetchInterval: ({ state }) => pollWhileIndexing([state.data]),
     placeholderData: keepPreviousData,
+    ...savedOnDevice,
+  });
+}
+
+export function useOutline(document: ProjectDocument): UseQueryResult<OutlineSection[]> {
+  const api = useApi();
+  const { id } = document;
+  return useQuery({
+    queryKey: ['documents', id, editionOf(document), 'outline'],
+    queryFn: async ({ signal }) =>
+      (await api.call(documentRoutes.outline, { params: { id }, signal })).sections,
     ...savedOnDevice,
   });
 }
@@ -55,16 +78,15 @@ function joinHits({ pages }: InfiniteData<DocumentHits>): DocumentHits {
   return pages.reduce((all, page) => ({ ...all, hits: [...all.hits, ...page.hits] }));
 }
 
-/** Searches again whenever the set of indexed `documents` changes. */
+/** Searches again whenever more of `documents` can be searched. */
 export function useDocumentSearch(
   projectId: string,
   query: string,
   documents: ProjectDocument[],
 ): UseInfiniteQueryResult<DocumentHits> {
   const api = useApi();
-  const indexed = documents.filter((document) => document.indexed).map(({ hash }) => hash);
   return useInfiniteQuery({
-    queryKey: ['projects', projectId, 'documents', 'search', query, indexed],
+    queryKey: ['projects', projectId, 'documents', 'search', query, documents.map(editionOf)],
     queryFn: ({ pageParam: offset, signal }) =>
       api.call(documentRoutes.search, {
         params: { id: projectId },
@@ -79,12 +101,13 @@ export function useDocumentSearch(
 }
 
 export function useMatchingPages(
-  { id, hash, indexed }: ProjectDocument,
+  document: ProjectDocument,
   query: string,
 ): UseQueryResult<MatchingPages> {
+  const { id, indexed } = document;
   const api = useApi();
   return useQuery({
-    queryKey: ['documents', id, hash, 'matches', query],
+    queryKey: ['documents', id, editionOf(document), 'matches', query],
     queryFn: ({ signal }) =>
       api.call(documentRoutes.matchingPages, { params: { id }, body: { query }, signal }),
     enabled: indexed && isSearchable(query),
@@ -103,11 +126,12 @@ function gather(results: UseQueryResult<PageWords & { page: number }>[]): WordsO
   };
 }
 
-export function useWordsOfPages({ id, hash }: ProjectDocument, pages: number[]): WordsOfPages {
+export function useWordsOfPages(document: ProjectDocument, pages: number[]): WordsOfPages {
+  const { id } = document;
   const api = useApi();
   return useQueries({
     queries: pages.map((page) => ({
-      queryKey: ['documents', id, hash, 'words', page],
+      queryKey: ['documents', id, editionOf(document), 'words', page],
       queryFn: async ({ signal }: { signal: AbortSignal }) => ({
         page,
         ...(await api.call(documentRoutes.words, { params: { id, page }, signal })),

@@ -4,12 +4,13 @@ import {
   type ProjectDocument,
 } from '@leads/contract/documents/document';
 import { formatDate } from '@leads/contract/dates/calendar';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { plural } from '../../ui/format/count';
 import { joinFacts } from '../../ui/format/line';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { OutlineRow } from './outline-row';
 import { opens, type ViewerBeside } from './place';
 import { searchCaveat } from './search-caveat';
 
@@ -55,7 +56,10 @@ export function DocumentList({ documents, beside }: Props): ReactElement[] {
     return (
       <Section key={type} title={documentTypeLabels[type]}>
         {ofType.map((document) => (
-          <DocumentRow key={document.id} document={document} beside={beside} />
+          <Fragment key={document.id}>
+            <DocumentRow document={document} beside={beside} />
+            {document.sectionCount > 0 && <OutlineRow document={document} beside={beside} />}
+          </Fragment>
         ))}
       </Section>
     );

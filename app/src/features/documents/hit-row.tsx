@@ -1,4 +1,5 @@
 import type { DocumentHit } from '@leads/contract/documents/routes';
+import { formatSectionNumber } from '@leads/contract/reading/sections';
 import type { ReactElement } from 'react';
 import { Text as InlineText } from 'react-native';
 import { plural } from '../../ui/format/count';
@@ -31,7 +32,7 @@ interface Props {
 }
 
 export function HitRow({ hit, query, beside }: Props): ReactElement {
-  const { documentId, page, matchCount } = hit;
+  const { documentId, page, matchCount, section } = hit;
   return (
     <Row
       {...opens({ documentId, page, query }, beside)}
@@ -45,6 +46,11 @@ export function HitRow({ hit, query, beside }: Props): ReactElement {
           </Text>
         )}
       </Text>
+      {section && (
+        <Text variant="detail" numberOfLines={2}>
+          {formatSectionNumber(section.number)} {section.title}
+        </Text>
+      )}
       <Snippet {...hit} />
     </Row>
   );

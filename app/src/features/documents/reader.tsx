@@ -12,11 +12,13 @@ import { useIsDesktop } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { space, themedStyles } from '../../ui/theme';
 import { KeywordBox } from './keyword-box';
+import { OutlineSheet } from './outline-sheet';
 import { PageJump } from './page-jump';
 import { PageSkeleton } from './page-skeleton';
 import type { Place } from './place';
 import { HitStepper, PageControls } from './reader-controls';
 import { searchCaveat } from './search-caveat';
+import { SectionBar } from './section-bar';
 import { ShortcutGuide } from './shortcut-guide';
 import { useFind } from './use-find';
 import { useViewer } from './use-viewer';
@@ -39,7 +41,7 @@ export function Reader({ document, sentTo, onMove }: Props): ReactElement {
   const isDesktop = useIsDesktop();
   const { bottom } = useSafeAreaInsets();
   const findBox = useRef<TextInput>(null);
-  const [sheet, setSheet] = useState<'pageJump' | 'shortcuts'>();
+  const [sheet, setSheet] = useState<'pageJump' | 'outline' | 'shortcuts'>();
   const viewer = useViewer(document, sentTo, perform);
   const find = useFind(document, sentTo, viewer);
   const { page, pageCount, failure, retry, send } = viewer;
@@ -65,6 +67,7 @@ export function Reader({ document, sentTo, onMove }: Props): ReactElement {
     actions[action]();
   }
 
+  const goTo = (to: number): void => send({ type: 'goTo', page: to });
   const closeSheet = (): void => setSheet(undefined);
   const caveat = find.query !== '' && !find.total && !find.isLoading && searchCaveat(document);
   const pageControls = (
@@ -96,6 +99,9 @@ export function Reader({ document, sentTo, onMove }: Props): ReactElement {
           </>
         )}
       </View>
+      {document.sectionCount > 0 && (
+        <SectionBar document={document} page={page} onPress={() => setSheet('outline')} />
+      )}
       {!!caveat && <Notice tone="warning" message={caveat} />}
       {find.failure && <Setback {...find.failure} />}
       {!!pageCount && !!failure && <Setback message={failure} retry={retry} />}
@@ -120,11 +126,10 @@ export function Reader({ document, sentTo, onMove }: Props): ReactElement {
         </View>
       )}
       {sheet === 'pageJump' && !!pageCount && (
-        <PageJump
-          pageCount={pageCount}
-          onJump={(to) => send({ type: 'goTo', page: to })}
-          onClose={closeSheet}
-        />
+        <PageJump pageCount={pageCount} onJump={goTo} onClose={closeSheet} />
+      )}
+      {sheet === 'outline' && !!pageCount && (
+        <OutlineSheet document={document} page={page} onJump={goTo} onClose={closeSheet} />
       )}
       {sheet === 'shortcuts' && <ShortcutGuide onClose={closeSheet} />}
     </>

@@ -15,6 +15,7 @@ test.each([
     { unreadablePages: [1, 3, 5, 7, 9, 11, 12, 20, 21] },
     'Pages 1, 3, 5, 7, 9, 11–12 and 2 more cannot be searched',
   ],
+  [{ unreadablePages: [4], awaitsOcr: true }, 'Page 4 cannot be searched yet: reading the scan'],
   [{ pageCount: 2, unreadablePages: [1, 2] }, 'No searchable text on its 2 pages'],
 ])('a document with %j is described as %j', (differences, caveat) => {
   expect(searchCaveat({ ...ready, ...differences })).toBe(caveat);
