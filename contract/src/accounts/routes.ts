@@ -73,14 +73,12 @@ export const accountRoutes = {
     method: 'PUT',
     path: '/me/password',
     summary: 'Change the password, and end the sign-ins on other devices',
-    access: 'user',
     body: z.object({ password, newPassword }),
   }),
   adminResets: route({
     method: 'GET',
     path: '/me/admin-resets',
     summary: "Recent resets of the user's password through a link that an admin saw",
-    access: 'user',
     reply: z.object({ items: z.array(adminReset) }),
   }),
   me: route({

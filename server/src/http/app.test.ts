@@ -19,10 +19,14 @@ async function reachableWith(bearer) {
 }
 
 const open = [
-  '/auth/accept-invitation',
+  '/auth/choose-password',
+  '/auth/forgot-password',
   '/auth/refresh',
   '/auth/sign-in',
   '/auth/sign-out',
+  '/auth/sso/finish',
+  '/auth/sso/start',
+  '/auth/sso/{id}/callback',
   '/documents/{id}/file',
 ];
 

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Form } from './form';
-import { CredentialField } from './form-fields';
+import { EmailField } from './form-fields';
 import { useSubmit } from './use-submit';
 
 const resolver = zodResolver(z.object({ email }));
@@ -22,12 +22,9 @@ export function EmailForm({ initialEmail, action, onSubmit }: Props): ReactEleme
   const { submit, isBusy, failure } = useSubmit(form, (values) => onSubmit(values.email));
   return (
     <Form onSubmit={submit}>
-      <CredentialField
+      <EmailField
         control={form.control}
         name="email"
-        label="E-mail"
-        inputMode="email"
-        autoComplete="username"
         enterKeyHint="go"
         autoFocus
         onSubmitEditing={submit}

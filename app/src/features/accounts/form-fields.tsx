@@ -36,6 +36,12 @@ export function CredentialField<Values extends FieldValues>({
   );
 }
 
+export function EmailField<Values extends FieldValues>(
+  props: Omit<Props<Values>, 'label'>,
+): ReactElement {
+  return <CredentialField label="E-mail" inputMode="email" autoComplete="username" {...props} />;
+}
+
 export function PasswordField<Values extends FieldValues>(props: Props<Values>): ReactElement {
   const [isShown, setIsShown] = useState(false);
   return (

@@ -12,7 +12,7 @@ import { destination } from './destination';
 import { Entrance } from './entrance';
 import { ForgotPassword } from './forgot-password';
 import { Form } from './form';
-import { CredentialField, PasswordField } from './form-fields';
+import { EmailField, PasswordField } from './form-fields';
 import { useSubmit } from './use-submit';
 
 const resolver = zodResolver(accountRoutes.signIn.body.pick({ email: true, password: true }));
@@ -39,12 +39,9 @@ function WaysIn({ next, hasExpired }: { next: string; hasExpired: boolean }): Re
     <Entrance title="Sign in" lead="Use the account from your team's subscription.">
       {hasExpired && <Notice message="Your sign-in has ended. Sign in again." />}
       <Form onSubmit={submit}>
-        <CredentialField
+        <EmailField
           control={form.control}
           name="email"
-          label="E-mail"
-          inputMode="email"
-          autoComplete="username"
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('password')}
