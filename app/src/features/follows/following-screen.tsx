@@ -22,6 +22,7 @@ import { Skeleton } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
+import { ExportFollows } from '../exports/export-buttons';
 import { BesideDetail } from '../navigation/beside-detail';
 import { explainFailure } from './failure';
 import { FollowRow } from './follow-row';
@@ -41,7 +42,7 @@ export function FollowingScreen(): ReactElement {
   );
   return (
     <BesideDetail>
-      <Screen title="Following" parent="/">
+      <Screen title="Following" parent="/" actions={<ExportFollows />}>
         <QueryView query={follows} skeleton={skeleton}>
           {(items) => (items.length > 0 ? <Follows follows={items} /> : <NoFollows />)}
         </QueryView>
