@@ -8,7 +8,7 @@ import { selectProjects } from '../catalogue/summaries';
 import type { Context } from '../context';
 import { listFollows } from '../follows/routes';
 import type { Handle } from '../http/handle';
-import { originOf } from '../http/origin';
+import { publicAddress } from '../http/public-address';
 import { found, Refusal } from '../refusal';
 import { search } from '../search/search';
 import { bidEvent } from './bid-event';
@@ -32,19 +32,19 @@ export function serveExports(handle: Handle, context: Context): void {
     const results = await search(context, { ...body, limit: limits.exportRows, withTotal: false });
     if (results.nextCursor) throw new Refusal('too_large', TOO_MANY);
     if (results.titleOnly) throw new Refusal('internal', INCOMPLETE);
-    const rows = await toExportRows(db, originOf(context, request), results.items);
+    const rows = await toExportRows(db, publicAddress(context, request), results.items);
     return attach(reply, routes.search, 'results.csv', toCsv(columnsOf(body.kind), rows));
   });
 
   handle(routes.follows, async ({ user, request, reply }) => {
     const targets = (await listFollows(db, user.id)).map(({ target }) => target);
-    const rows = await toExportRows(db, originOf(context, request), targets);
+    const rows = await toExportRows(db, publicAddress(context, request), targets);
     return attach(reply, routes.follows, 'following.csv', toCsv(columnsOf(), rows));
   });
 
   handle(routes.bidDate, async ({ params, request, reply }) => {
     const project = await selectProjects(db).where('id', '=', params.id).executeTakeFirst();
-    const event = bidEvent(found(project, 'project'), originOf(context, request));
+    const event = bidEvent(found(project, 'project'), publicAddress(context, request));
     return attach(reply, routes.bidDate, 'bid-date.ics', event);
   });
 

@@ -21,8 +21,8 @@ function sampleText(schema, name, filling) {
   if (formats[schema.format]) return formats[schema.format];
   const text = filling.text.padEnd(schema.minLength ?? 0, 'x').slice(0, schema.maxLength);
   const pattern = new RegExp(schema.pattern ?? '');
-  if (pattern.test(text)) return text;
-  return fc.sample(fc.stringMatching(pattern), { numRuns: 1, seed: 1 })[0];
+  const fitting = [text, `${text}.test`, `${text}@example.test`].find((one) => pattern.test(one));
+  return fitting ?? fc.sample(fc.stringMatching(pattern), { numRuns: 1, seed: 1 })[0];
 }
 
 function sample(schema, name, filling) {
