@@ -12,5 +12,5 @@ export function useGutter(): number {
 
 /** For the rows of a list, which has no `Page` around it. */
 export function useMargins(): ViewStyle {
-  return { maxWidth: size.page, paddingHorizontal: useGutter() };
+  return { paddingHorizontal: useGutter() };
 }

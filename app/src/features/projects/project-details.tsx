@@ -91,10 +91,14 @@ function Details({ project }: { project: ProjectDetail }): ReactElement {
                 </Text>
               </Section>
             )}
+          </>
+        }
+        second={
+          <>
+            <Participants participants={project.participants} />
             <ProjectHistory id={id} />
           </>
         }
-        second={<Participants participants={project.participants} />}
       />
       {source && (
         <Text variant="detail" color="quietInk" style={styles.source}>

@@ -2,6 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useUser } from '../../api/session';
+import { Columns } from '../../ui/columns';
 import { Fact, Facts } from '../../ui/facts';
 import { Page, Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -14,17 +15,27 @@ export function SettingsScreen(): ReactElement {
   const user = useUser();
   return (
     <Screen title="Settings">
-      <Page>
-        <Preferences />
-        <Section title="Account">
-          <Facts>
-            <Fact label="Name" value={user.displayName} />
-            <Fact label="Team" value={user.teamName} note={user.isAdmin ? 'Admin' : undefined} />
-            <Fact label="E-mail" value={user.email} wide />
-          </Facts>
-          <PasswordSettings />
-        </Section>
-        <SignOutButton icon={LogOut} style={styles.signOut} />
+      <Page wide>
+        <Columns
+          first={<Preferences />}
+          second={
+            <>
+              <Section title="Account">
+                <Facts>
+                  <Fact label="Name" value={user.displayName} />
+                  <Fact
+                    label="Team"
+                    value={user.teamName}
+                    note={user.isAdmin ? 'Admin' : undefined}
+                  />
+                  <Fact label="E-mail" value={user.email} wide />
+                </Facts>
+                <PasswordSettings />
+              </Section>
+              <SignOutButton icon={LogOut} style={styles.signOut} />
+            </>
+          }
+        />
       </Page>
     </Screen>
   );
