@@ -1,6 +1,6 @@
 import type { Target } from '@leads/contract/catalogue/target';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { useApi } from '../session';
 import { notesQuery, useNotebook, type Draft } from './notebook';
 import { withUnsent, type ShownNote, type UnsentWrite } from './writes';
@@ -15,7 +15,8 @@ function useUnsent(): UnsentWrite[] {
 /** `notes` holds the unsent ones even while `saved`, the server's side, has not loaded. */
 export function useNotes(target: Target): { notes: ShownNote[]; saved: UseQueryResult } {
   const saved = useQuery(notesQuery(useApi()));
-  const notes = withUnsent(saved.data ?? [], useUnsent());
+  const unsent = useUnsent();
+  const notes = useMemo(() => withUnsent(saved.data ?? [], unsent), [saved.data, unsent]);
   return { saved, notes: notes.filter((note) => keyOf(note) === keyOf(target)) };
 }
 

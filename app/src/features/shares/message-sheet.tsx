@@ -3,8 +3,8 @@ import { limits } from '@leads/contract/limits';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { errorMessage } from '../../api/errors';
-import { useIsOnline } from '../../api/online';
 import { Notice } from '../../ui/notice';
+import { OfflineBanner } from '../../ui/offline-banner';
 import { Question } from '../../ui/question';
 import { Sheet } from '../../ui/sheet';
 import { TextArea } from '../../ui/text-area';
@@ -26,7 +26,6 @@ interface Props {
 
 /** What sending a share and editing one have in common. */
 export function MessageSheet({ failure, onClose, ...props }: Props): ReactElement {
-  const isOnline = useIsOnline();
   const [isAsking, setIsAsking] = useState(false);
   const question = (
     <Question
@@ -57,7 +56,7 @@ export function MessageSheet({ failure, onClose, ...props }: Props): ReactElemen
       }
     >
       <View style={styles.form}>
-        {!isOnline && <Notice tone="warning" message="Offline — showing saved data" />}
+        <OfflineBanner />
         <Subject target={props.target} />
         {props.children}
         <TextArea
