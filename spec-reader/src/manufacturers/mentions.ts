@@ -1,46 +1,80 @@
 import type { Mention, MentionStanding } from '@leads/contract/reading/reading';
-import { ancestorsOf, type Item } from '../outline/outline';
+import type { Item } from '../outline/outline';
 import { pageAt } from '../outline/paragraphs';
-import { quoteAround, sentencesOf } from '../outline/sentences';
-import { EMPTY_HEADING } from '../wording/manufacturers';
-import { headingOf } from './lead-ins';
+import { quoteAround, sentenceAt } from '../outline/sentences';
+import { EMPTY_HEADING, PROPERTY_LABEL } from '../wording/manufacturers';
+import { acquaintanceOf } from './acquaintance';
+import { hardwareMakers, isSetCode, isSetRow } from './hardware-sets';
 import { listedMakers } from './lists';
-import { passagesOf, productOf, withoutModel, type Naming, type Passage } from './naming';
-import { acquaintanceOf, makersInProse } from './prose';
-import { standingOf } from './standing';
+import { lineOf, passagesOf, type Naming, type Passage } from './passages';
+import { productOf, withoutModel } from './products';
+import { makersInProse } from './prose';
+import { standingOf, type Namings } from './standing';
 import { tabledMakers } from './tables';
 
-/** Each passage's makers in order, without those that two rules both found. */
-export function namingsIn(passages: Passage[], isTechnical: boolean): Naming[] {
-  const placed = [...tabledMakers(passages), ...listedMakers(passages)];
-  const acquaintance = acquaintanceOf(passages, placed);
-  const byPassage = new Map(passages.map((passage): [Passage, Naming[]] => [passage, []]));
-  for (const naming of placed) byPassage.get(naming.passage)?.push(naming);
+const TURNS_TO_OTHERS = /\b(?:by|from|equal|equivalent|comparable)\b|\. /i;
+/** After a semicolon or a colon these offer products of one maker: "Acme; Sureseal or Toughseal". */
+const CHOICE = /^[^;:]*(?:\bor\b|[\d"”], )/i;
 
-  return [...byPassage].flatMap(([passage, listed]) => {
-    const isProducts = isTechnical && (passage.item.part ?? 2) === 2;
-    // After a listed maker come its products, until the text turns to alternatives.
-    const from = Math.min(...listed.map(({ name }) => name.start));
-    const inProse = makersInProse(passage, acquaintance, isProducts).filter(({ name }) =>
-      name.start < from
-        ? listed.length === 0
-        : /\b(?:or|by|from)\b|\d, |\. /i.test(passage.text.slice(from, name.start)) &&
-          !/^[^,]*;[^;]* or $/.test(passage.text.slice(from, name.start)),
+/** Beside a listed maker stand its products, until the text turns to other makers. */
+function isBesideListed({ passage: { text }, name }: Naming, listed: Naming[]): boolean {
+  const previous = listed.findLast((other) => other.name.start <= name.start)?.name;
+  if (!previous)
+    return listed.some((other) => sentenceAt(text, other.name.start).start <= name.start);
+  const between = text.slice(previous.end, name.start);
+  return !TURNS_TO_OTHERS.test(between) && !CHOICE.test(between);
+}
+
+/** "Product: Sureseal", under or after "Manufacturer: Acme". */
+function isProperty({ passage, name }: Naming, maker: Passage | undefined): boolean {
+  const { heading, parent } = passage;
+  const isValue = PROPERTY_LABEL.test(heading) && name.start <= heading.length + 3;
+  const isOfMaker = maker !== undefined && (maker === parent || maker.parent === parent);
+  return isValue && isOfMaker && /manufacturer$/i.test(maker.heading);
+}
+
+/** `isTechnical` for a section that specifies products, where weaker cues are trusted. */
+export function namingsIn(passages: Passage[], isTechnical: boolean): Namings {
+  const placed = [hardwareMakers, tabledMakers, listedMakers]
+    .flatMap((find) => find(passages))
+    .filter((naming) => !isSetCode(naming));
+  const acquaintance = acquaintanceOf(passages, placed);
+  const namings = new Map(passages.map((passage): [Passage, Naming[]] => [passage, []]));
+  for (const naming of placed.sort((a, b) => a.name.start - b.name.start))
+    namings.get(naming.passage)?.push(naming);
+
+  let latest: Passage | undefined;
+  for (const [passage, listed] of namings) {
+    const inProse = makersInProse(
+      passage,
+      acquaintance,
+      isTechnical && passage.item.part !== 1 && !isSetRow(passage),
     );
-    return [...listed, ...inProse]
+    const found = [
+      ...listed,
+      ...inProse.filter((naming) => listed.length === 0 || !isBesideListed(naming, listed)),
+    ]
       .sort((a, b) => a.name.start - b.name.start)
       .filter(({ name }, at, all) => name.start >= (all[at - 1]?.name.end ?? 0))
+      .filter((naming) => !isProperty(naming, latest))
       .map((naming) => ({ ...naming, name: withoutModel(naming.name, passage.text) }));
-  });
+    if (found.length > 0) namings.set((latest = passage), found);
+    else namings.delete(passage);
+  }
+  return namings;
 }
 
 /** The nearest heading that says what a maker is named for. */
-function articleOf({ passage: { item }, name }: Naming): string | null {
-  const own = item.text.slice(0, name.start).includes(':') ? [item] : [];
-  const headings = [...own, ...ancestorsOf(item)].map(({ text }) => headingOf(text));
+function articleOf({ passage, name }: Naming): string | null {
+  const headings = lineOf(passage)
+    .filter((lead) => lead !== passage || lead.heading.length < name.start)
+    .map(({ heading }) => heading);
   return (
     headings.find(
-      (heading) => heading && !EMPTY_HEADING.test(heading) && !heading.includes(name.text),
+      (heading) =>
+        /[a-z]{4}(?! [A-Z]?\d)/i.test(heading) &&
+        !EMPTY_HEADING.test(heading) &&
+        !heading.includes(name.text),
     ) ?? null
   );
 }
@@ -51,8 +85,7 @@ export function mentionOf(
   section: string | null,
 ): Mention {
   const { passage, name, product = productOf(name, passage.text) } = naming;
-  const { text = '', start = 0 } =
-    sentencesOf(passage.item.text).findLast((sentence) => sentence.start <= name.start) ?? {};
+  const sentence = sentenceAt(passage.item.text, name.start);
   return {
     section,
     page: pageAt(passage.item, name.start),
@@ -60,20 +93,18 @@ export function mentionOf(
     product,
     article: articleOf(naming),
     standing,
-    quote: quoteAround(text, name.start - start),
+    quote: quoteAround(sentence.text, name.start - sentence.start),
   };
 }
 
 /** The makers that a section names, or that text outside any section does. */
 export function mentionsIn(outline: Item[], section: string | null): Mention[] {
-  // Bidding forms and contracts name many firms, and no makers.
-  if (section?.startsWith('00') && !outline.some(({ label }) => label?.style === 'part')) return [];
-  const isTechnical = section
-    ? !section.startsWith('01')
-    : outline.some(({ label }) => label?.style === 'part');
+  const hasProducts = outline.some(({ part }) => part === 2);
+  // Covers, bidding forms and contracts name many firms, and no makers.
+  if ((section === null || section.startsWith('00')) && !hasProducts) return [];
+  const isTechnical = section !== null && !section.startsWith('01');
   const namings = namingsIn(passagesOf(outline), isTechnical);
-  const naming = new Set(namings.map(({ passage }) => passage));
-  return namings.map((found, at) =>
-    mentionOf(found, found.standing ?? standingOf(found, namings[at + 1], naming), section),
-  );
+  return [...namings.values()]
+    .flat()
+    .map((naming) => mentionOf(naming, standingOf(naming, namings), section));
 }

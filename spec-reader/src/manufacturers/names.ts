@@ -1,21 +1,6 @@
 import { isAbbreviation } from '../outline/sentences';
-import {
-  COMPANY_WORDS,
-  FIRM_WORDS,
-  INITIALISMS,
-  LEGAL_SUFFIXES,
-  NOT_MAKERS,
-  STATES,
-  STOP_WORDS,
-} from '../wording/names';
-import { isOrdinaryWord, isTradeWord } from './words';
-
-interface NameWord {
-  text: string;
-  lower: string;
-  start: number;
-  end: number;
-}
+import { FIRM_WORDS, STOP_WORDS } from '../wording/names';
+import { isLegalSuffix, isOrdinaryWord, isTradeWord, type NameWord } from './words';
 
 /** A run of capitalised words, which may or may not name a maker. */
 export interface Name {
@@ -26,117 +11,75 @@ export interface Name {
 }
 
 const MAX_WORDS = 7;
-const LETTERS = String.raw`[\p{L}\d]*(?:(?:[-/&+.]|['’](?![sS]\b))[\p{L}\d]+){0,6}`;
-/** It starts with a capital, or is like "3M" and "nVent". */
+const CAPITAL = 'A-ZÀ-Þ';
+const LETTER = 'A-Za-zÀ-ÿ0-9';
+/** It starts with a capital, is like "3M" or "nVent", or is in lower case where a name is due. */
 const WORD = new RegExp(
-  String.raw`(?<![\p{L}\d'’/.-])(?:\p{Lu}|[\d\p{Ll}](?=\p{Lu}))${LETTERS}`,
-  'gu',
+  `(?<![${LETTER}'’/.-])(?:[${CAPITAL}]|[a-z0-9](?=[A-Z])|\\d(?=[a-z]{4})|(?<=^|: |\\b(?:by|on) )(?=[a-z]{6,20}(?:[.;,]|$| [A-Z])))` +
+    `[${LETTER}]*(?:(?:[-/&+.]|['’](?![sS]\\b))[${LETTER}]+){0,6}`,
+  'g',
 );
+const MODEL_CODE = /\d\D*\d|-\d/;
 const JOINT = /^(?:[®™]? |\.? (?:&|\+|and|AND) | de )$/;
-const TOWN_AND_STATE = /^,? (\p{L}{2,13})\b(?![-\d])\.?(?: \d{5}|[.,;)]| \(|$| [a-z])/u;
-
-export const isLegalSuffix = ({ lower }: NameWord): boolean => LEGAL_SUFFIXES.has(lower);
-export const isCompanyWord = ({ lower }: NameWord): boolean =>
-  COMPANY_WORDS.has(lower) || FIRM_WORDS.has(lower);
-export const isCapitals = ({ text }: { text: string }): boolean => text === text.toUpperCase();
-
-function joins(words: NameWord[], gap: string, next: NameWord): boolean {
-  const last = words.at(-1);
-  if (!last || words.length >= MAX_WORDS || /\d/.test(next.text)) return false;
-  if (isLegalSuffix(next))
-    return /^(?:\.?,? | (?:&|and) )$/.test(gap) && !(next.text === 'CO' && gap === ', ');
-  if (isLegalSuffix(last)) return false;
-  if (gap === ' of ') return next.lower === 'america';
-  return (
-    JOINT.test(gap) ||
-    (gap === '. ' && isAbbreviation(last.text) && !isTradeWord(words.at(-2)?.text ?? ''))
-  );
-}
+const JOINT_BEFORE_SUFFIX = /^(?:\.?,? | (?:&|and) )$/;
 
 export function nameOf(source: string, words: NameWord[]): Name {
-  const last = words.at(-1);
   const start = words[0]?.start ?? 0;
-  const ownsStop =
-    last && source[last.end] === '.' && last.text.length > 1 && isAbbreviation(last.text);
-  const end = (last?.end ?? 0) + Number(ownsStop === true);
+  const { text = '', end: lastEnd = 0 } = words.at(-1) ?? {};
+  const end =
+    source[lastEnd] === '.' && text.length > 1 && isAbbreviation(text) ? lastEnd + 1 : lastEnd;
   return { text: source.slice(start, end).replace(/[®™]/g, ''), start, end, words };
 }
 
-/** In "Acme, Zenith and Orbit", the "and" parts two names. In "Stone and Vale Co." it does not. */
-function splitLastInSeries(source: string, words: NameWord[], before?: NameWord): NameWord[][] {
-  if (!before || !/^[^.;:]{0,25}, $/.test(source.slice(before.end, words[0]?.start)))
-    return [words];
-  const at = words.findIndex(
-    ({ start }) => source.slice(start - 5, start).toLowerCase() === ' and ',
-  );
-  const isOneName = at < 1 || /^,? (?:or|and) |^, \p{Lu}/u.test(source.slice(words.at(-1)?.end));
-  return isOneName ? [words] : [words.slice(0, at), words.slice(at)];
+function canBeInName({ text, lower, end }: NameWord, source: string): boolean {
+  if (text === lower) return !isOrdinaryWord(text);
+  if (text === 'A') return source[end] === '.';
+  if (!STOP_WORDS.has(lower)) return !MODEL_CODE.test(text);
+  // "Applied Technologies" is a name, whatever its first word.
+  return FIRM_WORDS.has(/^ (\w+)/.exec(source.slice(end, end + 16))?.[1]?.toLowerCase() ?? '');
 }
 
-export function namesIn(text: string): Name[] {
+function joins(words: NameWord[], next: NameWord, source: string): boolean {
+  const last = words.at(-1);
+  if (!last || words.length >= MAX_WORDS || next.start - last.end > 6) return false;
+  const gap = source.slice(last.end, next.start);
+  const isColorado = next.text === 'CO' && gap === ', ';
+  if (isLegalSuffix(next)) return JOINT_BEFORE_SUFFIX.test(gap) && !isColorado;
+  if (isLegalSuffix(last) || /\d/.test(next.text)) return false;
+  if (gap === ' of ') return next.lower === 'america';
+  // "W. R. Acme" goes on after a stop, where "Class A. Acme" does not.
+  if (gap === '. ') return isAbbreviation(last.text) && !isTradeWord(words.at(-2)?.text ?? '');
+  return JOINT.test(gap);
+}
+
+/** In "Acme, Zenith and Orbit" the "and" parts two names. In "Stone and Vale, or equal" it does not. */
+function splitLastInSeries(
+  words: NameWord[],
+  previous: NameWord | undefined,
+  source: string,
+): NameWord[][] {
+  const at = words.findIndex(
+    ({ start }, index) => index > 0 && / and $/i.test(source.slice(start - 5, start)),
+  );
+  if (at < 0) return [words];
+  const before = source.slice(previous?.end, words[0]?.start);
+  const after = source.slice(words.at(-1)?.end);
+  const endsSeries = /^[^.;:]{0,25}, $/.test(before) && !/^,? (?:or|and) |^, [A-Z]/.test(after);
+  const isPlural =
+    /^\.? (?:are|have|as (?:\w+ )?manufacturers)\b/.test(after) || /\bare $/.test(before);
+  return endsSeries || isPlural ? [words.slice(0, at), words.slice(at)] : [words];
+}
+
+export function namesIn(source: string): Name[] {
   const runs: NameWord[][] = [];
-  for (const { 0: printed, index: start } of text.matchAll(WORD)) {
-    const word = {
-      text: printed,
-      lower: printed.toLowerCase(),
-      start,
-      end: start + printed.length,
-    };
-    const isArticle = printed === 'A' && text[word.end] !== '.';
-    const startsFirm = (): boolean =>
-      FIRM_WORDS.has(/^ (\w+)/.exec(text.slice(word.end))?.[1]?.toLowerCase() ?? '');
-    if ((STOP_WORDS.has(word.lower) && !startsFirm()) || isArticle) continue;
+  for (const { 0: text, index: start } of source.matchAll(WORD)) {
+    const word = { text, lower: text.toLowerCase(), start, end: start + text.length };
+    if (!canBeInName(word, source)) continue;
     const run = runs.at(-1);
-    if (run && joins(run, text.slice(run.at(-1)?.end, start), word)) run.push(word);
-    else if (!/\d.*\d|-\d/.test(printed)) runs.push([word]);
+    if (run && joins(run, word, source)) run.push(word);
+    else runs.push([word]);
   }
   return runs
-    .flatMap((words, at) => splitLastInSeries(text, words, runs[at - 1]?.at(-1)))
-    .map((words) => nameOf(text, words));
-}
-
-/** "Dayton" in "Acme, Dayton, OH", and the state itself. */
-export function isPlace(name: Name, source: string): boolean {
-  const state = TOWN_AND_STATE.exec(source.slice(name.end, name.end + 24))?.[1] ?? '';
-  const isTown =
-    STATES.has(state.toLowerCase()) && /^\p{Lu}/u.test(state) && !name.words.some(isLegalSuffix);
-  return isTown || (name.words.length <= 2 && STATES.has(name.words.at(-1)?.lower ?? ''));
-}
-
-/** Nothing about it rules a maker out. Makers have names such as "Best" and "Pioneer". */
-export function isPlausible({ words }: Name): boolean {
-  const [first] = words;
-  if (!first || isLegalSuffix(first) || words.every(({ text }) => text.length < 2)) return false;
-  if (words.some(({ lower }) => NOT_MAKERS.has(lower))) return false;
-  if (words.some(isLegalSuffix)) return true;
-  if (first.lower.split(/[-/]/).some((part) => INITIALISMS.has(part.replace(/\d+$/, ''))))
-    return false;
-  const isCompany = words.length > 2 && words.slice(1).some(isCompanyWord);
-  return (
-    isCompany ||
-    !words.every(({ text }) => text.length < 2 || isTradeWord(text) || /^[IVX]+$/.test(text))
-  );
-}
-
-/** Not a word of English, nor initials, which specifications are full of. */
-export function isCoined(word: NameWord): boolean {
-  if (/^\p{Lu}\p{Ll}+\p{Lu}\p{Ll}/u.test(word.text)) return true;
-  const isInitials = /^\p{Lu}{1,4}(?:s?$|-\p{Ll}|xx)/u.test(word.text);
-  return (
-    !isInitials && !/[\d.]/.test(word.text) && word.text.length > 2 && !isOrdinaryWord(word.text)
-  );
-}
-
-export function isFirm({ words }: Name): boolean {
-  const [first, ...rest] = words;
-  return rest.some(isLegalSuffix) || (rest.some(isCompanyWord) && !isTradeWord(first?.text ?? ''));
-}
-
-/** It could hardly be anything but a firm's or a brand's name. */
-export function isDistinctive(name: Name): boolean {
-  const { words } = name;
-  const hasOwnWord =
-    words.slice(0, 2).some(isCoined) ||
-    (words.slice(0, 3).some(isCoined) && words[0]?.text.length === 1);
-  return isPlausible(name) && (hasOwnWord || words.some(isLegalSuffix));
+    .flatMap((words, at) => splitLastInSeries(words, runs[at - 1]?.at(-1), source))
+    .map((words) => nameOf(source, words));
 }

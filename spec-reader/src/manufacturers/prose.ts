@@ -1,81 +1,55 @@
 import { sentencesOf } from '../outline/sentences';
-import {
-  BASIS_OF_DESIGN,
-  BASIS_OF_DESIGN_AFTER,
-  CUES,
-  NEXT_IN_SERIES,
-  NOT_A_LIST_OF_MAKERS,
-  REFUSED_AFTER,
-  type Cue,
-} from '../wording/manufacturers';
-import { pattern } from '../wording/pattern';
-import { headingOf } from './lead-ins';
-import {
-  isCapitals,
-  isCoined,
-  isCompanyWord,
-  isDistinctive,
-  isFirm,
-  isLegalSuffix,
-  isPlace,
-  isPlausible,
-  nameOf,
-  type Name,
-} from './names';
-import { isParentCompany, type Naming, type Passage } from './naming';
+import { CUES, NEXT_IN_SERIES, PRODUCT_FOLLOWS } from '../wording/cues';
+import { MAKER_FOLLOWS, NOT_A_LIST_OF_MAKERS } from '../wording/manufacturers';
+import { isListed, makerWithin, type Acquaintance } from './acquaintance';
+import { isDistinctive, isFirm, isParentCompany, isPlace, isPlausible } from './evidence';
+import type { Name } from './names';
+import { lineOf, type Naming, type Passage } from './passages';
 import { isTradeWord } from './words';
 
-/** How far around a name its cues may stand. */
-const BEFORE = 60;
-const AFTER = 130;
-const MAX_PRODUCT_IN_SERIES = 60;
-const AFTER_BASIS_OF_DESIGN = pattern`${BASIS_OF_DESIGN}[^.]{0,25}$`;
-
-/** What the rest of the section says of names. */
-export interface Acquaintance {
-  /** The first words of the makers that its lists name. */
-  listed: ReadonlySet<string>;
-  /** For each first word, how many words all the names that start with it share. */
-  shared: ReadonlyMap<string, number>;
+/** A name, with as much of the text around it as its cues may stand in. */
+interface Candidate {
+  name: Name;
+  before: string;
+  after: string;
+  isDistinct: boolean;
 }
 
-export function acquaintanceOf(passages: Passage[], listed: Naming[]): Acquaintance {
-  const firstSeen = new Map<string, Name>();
-  const shared = new Map<string, number>();
-  for (const name of passages.flatMap(({ names }) => names)) {
-    const key = name.words[0]?.lower ?? '';
-    const other = firstSeen.get(key) ?? name;
-    firstSeen.set(key, other);
-    const differs = name.words.findIndex(
-      ({ lower }, at) => other.words[at] && other.words[at].lower !== lower,
-    );
-    if (differs > 0) shared.set(key, Math.min(shared.get(key) ?? differs, differs));
-  }
-  return {
-    listed: new Set(listed.map(({ name }) => name.words[0]?.text.toUpperCase() ?? '')),
-    shared,
-  };
+const MAX_BEFORE = 60;
+const MAX_AFTER = 130;
+const BEFORE_OWN_PRODUCT = /^(?:[:;]| [-–]) $/;
+const OPEN_QUOTE = /(?:^|[\s(])["“][^"“”]*$/;
+
+function isCued({ name, before, after, isDistinct }: Candidate, isAmongProducts: boolean): boolean {
+  if (isAmongProducts && isDistinct && isFirm(name)) return true;
+  return CUES.some(
+    (cue) =>
+      (isDistinct || cue.needs === 'plausible') &&
+      (isAmongProducts || !cue.amongProducts) &&
+      (cue.before?.test(before) ?? true) &&
+      (cue.after?.test(after) ?? true),
+  );
 }
 
-/** Running text sets a maker among other capitals: "Silicone Acme Sureseal Tape". */
-export function makerWithin(name: Name, text: string, { shared }: Acquaintance): Name {
-  if (name.words.some(isLegalSuffix)) return name;
-  const coined = name.words.findIndex(isCoined);
-  const isDescribed =
-    coined > 0 && name.words.slice(0, coined).every((word) => isTradeWord(word.text));
-  const words = isDescribed ? name.words.slice(coined) : name.words;
-  const [first] = words;
-  const isOwn = first && (isCoined(first) || isCapitals(first));
-  let length = (isOwn && shared.get(first.lower)) || words.length;
-  const company = words.findLastIndex(isCompanyWord);
-  if (company > 0) length = company + 1;
-  return nameOf(text, words.slice(0, length));
+/** `between` is the text since the last maker. */
+function continuesSeries({ after, isDistinct }: Candidate, between: string): boolean {
+  if (between.length > MAX_BEFORE || !NEXT_IN_SERIES.test(between)) return false;
+  if (sentencesOf(`${between}A`).length > 1) return false;
+  const isBare = /^,? (?:or |and )?$/.test(between) && /^(?:[,.;]| or |$)/.test(after);
+  return isDistinct || isBare || PRODUCT_FOLLOWS.some((product) => product.test(after));
 }
 
-function isAboutOthers({ text, parent }: Passage): boolean {
+/** A product, a heading, a town or a maker's owner. */
+function isSomethingElse({ name, before, after }: Candidate, source: string): boolean {
+  const isQuoted = OPEN_QUOTE.test(before) && /^[^"“”]{0,60}["”](?!\w)/.test(after);
+  const last = name.words.at(-1)?.text ?? '';
+  const isHeading = name.start === 0 && isTradeWord(last) && /^[\w -]{0,30}:/.test(after);
   return (
-    NOT_A_LIST_OF_MAKERS.test(headingOf(text) ?? '') ||
-    (parent !== undefined && isAboutOthers(parent))
+    isQuoted ||
+    isHeading ||
+    MAKER_FOLLOWS.test(after) ||
+    isPlace(name, source) ||
+    isParentCompany(name, source)
   );
 }
 
@@ -83,60 +57,25 @@ function isAboutOthers({ text, parent }: Passage): boolean {
 export function makersInProse(
   passage: Passage,
   acquaintance: Acquaintance,
-  isProducts: boolean,
+  isAmongProducts: boolean,
 ): Naming[] {
   const { text } = passage;
-  const found: Naming[] = [];
-  let previous: Name | undefined;
-
-  for (const whole of passage.names) {
-    if (!isPlausible(whole)) continue;
+  const found: Name[] = [];
+  for (const whole of passage.names.filter(isPlausible)) {
     const name = makerWithin(whole, text, acquaintance);
-    const before = text.slice(Math.max(name.start - BEFORE, 0), name.start);
-    const after = text.slice(name.end, name.end + AFTER);
-    const isKnown =
-      acquaintance.listed.has(name.words[0]?.text.toUpperCase() ?? '') &&
-      !isTradeWord(name.words[0]?.text ?? '');
-    const isDistinct = isDistinctive(name) || isKnown;
-    const fits = (cue: Cue): boolean =>
-      (isDistinct || cue.needs === 'plausible') &&
-      (isProducts || !cue.productsOnly) &&
-      (cue.before?.test(before) ?? true) &&
-      (cue.after?.test(after) ?? true);
+    const candidate = {
+      name,
+      before: text.slice(Math.max(name.start - MAX_BEFORE, 0), name.start),
+      after: text.slice(name.end, name.end + MAX_AFTER),
+      isDistinct: isDistinctive(name) || isListed(name, acquaintance),
+    };
+    const previous = found.at(-1);
     const between = previous ? text.slice(previous.end, name.start) : '';
-    const isInSeries =
-      previous !== undefined &&
-      between.length <= MAX_PRODUCT_IN_SERIES &&
-      NEXT_IN_SERIES.test(between) &&
-      sentencesOf(`${between}A`).length === 1 &&
-      (isDistinct ||
-        (/^ (?:[A-Z][a-z]+ |[A-Z]{1,4}[ -])*(?:\d|["“])/.test(after) && isCapitals(name)) ||
-        (/^,? (?:or |and )?$/.test(between) && /^(?:[,.;]| or |$)/.test(after)));
-    const isNamed =
-      CUES.some(fits) ||
-      isInSeries ||
-      (isProducts && isFirm(name) && isDistinctive(name)) ||
-      (isDistinct &&
-        (AFTER_BASIS_OF_DESIGN.test(before) ||
-          BASIS_OF_DESIGN_AFTER.test(after) ||
-          REFUSED_AFTER.test(after)));
-    const isProductOfNext =
-      /^[^,;.]{0,50}\bby (?:[Tt]he )?\p{Lu}/u.test(after) &&
-      !/\bor\b/.test(after.split(' by ', 1)[0] ?? '');
-    const isQuoted =
-      /["“][^"“”]*$/.test(before) &&
-      /^[^"“”]{0,60}["”](?!\w)/.test(after) &&
-      /(?:^|[\s(])["“][^"“”]*$/.test(before);
-    if (
-      !isNamed ||
-      isProductOfNext ||
-      isQuoted ||
-      isPlace(name, text) ||
-      isParentCompany(name, text)
-    )
-      continue;
-    found.push({ passage, name });
-    previous = name;
+    if (BEFORE_OWN_PRODUCT.test(between)) continue;
+    const isNamed = isCued(candidate, isAmongProducts) || continuesSeries(candidate, between);
+    if (isNamed && !isSomethingElse(candidate, text)) found.push(name);
   }
-  return found.length > 0 && isAboutOthers(passage) ? [] : found;
+  const isAboutOthers =
+    found.length > 0 && lineOf(passage).some(({ heading }) => NOT_A_LIST_OF_MAKERS.test(heading));
+  return isAboutOthers ? [] : found.map((name) => ({ passage, name }));
 }

@@ -1,46 +1,46 @@
 import type { MentionStanding } from '@leads/contract/reading/reading';
-import { sentencesOf } from '../outline/sentences';
+import { sentenceAt } from '../outline/sentences';
 import {
   ALTERNATIVES,
   BASIS_OF_DESIGN,
   BASIS_OF_DESIGN_AFTER,
-  REFUSED,
   REFUSED_AFTER,
+  REFUSED_BEFORE,
 } from '../wording/manufacturers';
-import { pattern } from '../wording/pattern';
-import { headingOf } from './lead-ins';
-import type { Naming, Passage } from './naming';
+import { lastMatch } from '../wording/pattern';
+import { isOnlyHeading, type Naming, type Passage } from './passages';
 
-const REFUSED_LEAD = pattern`^(?:[\w ]{0,60} )?${REFUSED}(?: manufacturers?| products?)?:`;
+/** The makers of each passage that names any, in order. */
+export type Namings = ReadonlyMap<Passage, Naming[]>;
 
 /** Whether the last thing that the text announces is the basis of design. */
 function endsInBasis(text: string): boolean {
-  const cue = [...text.matchAll(new RegExp(BASIS_OF_DESIGN, 'gi'))].at(-1);
-  return cue !== undefined && !ALTERNATIVES.test(text.slice(cue.index + cue[0].length));
+  const cue = lastMatch(BASIS_OF_DESIGN, text);
+  if (!cue) return false;
+  const since = text.slice(cue.index + cue[0].length);
+  // In "Acme (basis of design), Zenith" it was said of the name before.
+  return !ALTERNATIVES.test(since) && !/^\)(?!:)/.test(since);
 }
 
-function standingUnder(lead: Passage | undefined, naming: ReadonlySet<Passage>): MentionStanding {
+function standingUnder(lead: Passage | undefined, namings: Namings): MentionStanding {
   // What stands under a named basis of design is an alternative to it.
-  if (!lead || naming.has(lead)) return 'listed';
-  if (REFUSED_LEAD.test(lead.text)) return 'rejected';
-  const isOpen = headingOf(lead.text) !== undefined || lead.text.trim().endsWith(':');
-  const isBasis = lead.item.isArticle
-    ? BASIS_OF_DESIGN.test(lead.text)
-    : isOpen && endsInBasis(lead.text);
-  return isBasis ? 'basis_of_design' : 'listed';
+  if (!lead || namings.has(lead)) return 'listed';
+  const { text, heading, item } = lead;
+  if (REFUSED_BEFORE.test(text)) return 'rejected';
+  if (item.isArticle) return BASIS_OF_DESIGN.test(text) ? 'basis_of_design' : 'listed';
+  if ((heading !== '' || text.trim().endsWith(':')) && endsInBasis(text)) return 'basis_of_design';
+  // "Storefront:" between a Basis of Design heading and its maker.
+  const isBetween = isOnlyHeading(lead) && !ALTERNATIVES.test(text) && !/manufacturers/i.test(text);
+  return isBetween ? standingUnder(lead.parent, namings) : 'listed';
 }
 
-/** `naming` holds every passage of the section that names a maker. */
-export function standingOf(
-  { passage, name }: Naming,
-  next: Naming | undefined,
-  naming: ReadonlySet<Passage>,
-): MentionStanding {
+export function standingOf({ passage, name, standing }: Naming, namings: Namings): MentionStanding {
+  if (standing) return standing;
   const { text, parent } = passage;
-  const sentence = sentencesOf(text).findLast(({ start }) => start <= name.start);
-  const before = text.slice(sentence?.start, name.start);
-  const after = text.slice(name.end, next?.passage === passage ? next.name.start : undefined);
-  if (REFUSED_AFTER.test(after) || REFUSED_LEAD.test(before)) return 'rejected';
+  const next = namings.get(passage)?.find((other) => other.name.start > name.start);
+  const before = text.slice(sentenceAt(text, name.start).start, name.start);
+  const after = text.slice(name.end, next?.name.start);
+  if (REFUSED_AFTER.test(after) || REFUSED_BEFORE.test(before)) return 'rejected';
   if (endsInBasis(before) || BASIS_OF_DESIGN_AFTER.test(after)) return 'basis_of_design';
-  return ALTERNATIVES.test(before) ? 'listed' : standingUnder(parent, naming);
+  return ALTERNATIVES.test(before) ? 'listed' : standingUnder(parent, namings);
 }

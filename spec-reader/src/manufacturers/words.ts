@@ -1,5 +1,13 @@
 import { createRequire } from 'node:module';
+import { COMPANY_WORDS, FIRM_WORDS, LEGAL_SUFFIXES } from '../wording/names';
 import { TRADE_WORDS } from '../wording/trade-words';
+
+export interface NameWord {
+  text: string;
+  lower: string;
+  start: number;
+  end: number;
+}
 
 /** The grades of the SCOWL word lists that a spelling checker uses. They hold no proper names. */
 const WORD_LISTS = ['english', 'american', 'canadian'].flatMap((dialect) =>
@@ -7,23 +15,51 @@ const WORD_LISTS = ['english', 'american', 'canadian'].flatMap((dialect) =>
 );
 const load = createRequire(import.meta.url);
 const english = new Set(WORD_LISTS.flatMap((list) => load(list) as string[]));
+const trade = new Set(
+  [...TRADE_WORDS].flatMap((word) => [word, `${word}s`, `${word}es`, word.replace(/y$/, 'ies')]),
+);
 
 const PREFIX = /^(?:non|pre|post|un|re|anti|multi|semi|sub)(?=.{4})/;
+const CAMEL_CASE = /^[A-Z][a-z]+[A-Z][a-z]/;
+/** "EPDM", "RTUs", "UL-listed", and a placeholder such as "WDxx". */
+const INITIALS = /^[A-Z]{1,4}(?:s?$|-[a-z]|xx)/;
+
+function everyPart(word: string, isListed: (part: string) => boolean): boolean {
+  const lower = word.toLowerCase();
+  return isListed(lower) || (/[-/]/.test(lower) && lower.split(/[-/]/).every(isListed));
+}
 
 export function isTradeWord(word: string): boolean {
-  const isListed = (part: string): boolean =>
-    [part, part.replace(/s$/, ''), part.replace(/es$/, ''), part.replace(/ies$/, 'y')].some(
-      (form) => TRADE_WORDS.has(form),
-    );
-  return word.toLowerCase().split(/[-/]/).every(isListed);
+  return everyPart(word, (part) => trade.has(part));
 }
 
 /** Whether a word is plain English or the trade's, whatever its case. */
 export function isOrdinaryWord(word: string): boolean {
-  const isOrdinary = (part: string): boolean =>
-    part.length < 3 ||
-    english.has(part) ||
-    english.has(part.replace(PREFIX, '')) ||
-    isTradeWord(part);
-  return word.toLowerCase().split(/[-/]/).every(isOrdinary);
+  return everyPart(
+    word,
+    (part) =>
+      part.length < 3 ||
+      english.has(part) ||
+      trade.has(part) ||
+      english.has(part.replace(PREFIX, '')),
+  );
+}
+
+/** Not a word of English, nor initials, which specifications are full of. */
+export function isCoined({ text }: NameWord): boolean {
+  return (
+    CAMEL_CASE.test(text) || !(isOrdinaryWord(text) || INITIALS.test(text) || /[\d.]/.test(text))
+  );
+}
+
+export function isLegalSuffix({ lower }: NameWord): boolean {
+  return LEGAL_SUFFIXES.has(lower);
+}
+
+export function isCompanyWord({ lower }: NameWord): boolean {
+  return COMPANY_WORDS.has(lower) || FIRM_WORDS.has(lower);
+}
+
+export function isCapitals({ text }: { text: string }): boolean {
+  return text === text.toUpperCase();
 }

@@ -11,95 +11,78 @@ export interface Item extends Paragraph {
 }
 
 const PART_TITLES = [/^GENERAL$/, /^PRODUCTS?$/, /^EXECUTION$/];
+const BARE_HEADING = /^[A-Z][A-Z ,&/()-]{4,60}:?$/;
+const MIN_NUMBERED_ARTICLES = 2;
 const SAME_INDENT = 5;
 const MAX_DEPTH = 10;
+/** "i." starts a list as often as it follows "h.". */
+const ORDINAL_OF_I = 9;
 
 const indentOf = ({ rows }: Paragraph): number => rows[0].left;
 
-/** How many of the open items stay open above a paragraph with a label. */
+/** How many of the open items stay open above a paragraph, where its label tells. */
 function depthByLabel(open: Item[], paragraph: Paragraph): number | undefined {
   const { label } = paragraph;
   if (!label || label.style === '•') return undefined;
+  const offset = (item: Item): number => indentOf(paragraph) - indentOf(item);
   const alike = open.filter((item) => item.label?.style === label.style);
-  const before = alike.filter((item) => item.label?.ordinal === label.ordinal - 1);
-  const distance = (item: Item): number => Math.abs(indentOf(item) - indentOf(paragraph));
-  const [previous] = before.sort((a, b) => distance(a) - distance(b));
+  const [previous] = alike
+    .filter((item) => item.label?.ordinal === label.ordinal - 1)
+    .sort((a, b) => Math.abs(offset(a)) - Math.abs(offset(b)));
   if (previous) return open.indexOf(previous);
-  const last = open.at(-1);
-  if (label.ordinal === 1 && alike.length === 0 && last) {
-    const isAside =
-      !last.label && !last.text.endsWith(':') && indentOf(last) >= indentOf(paragraph);
-    return open.length - Number(isAside && !last.isArticle);
+
+  const [only, another] = alike;
+  if (!only) {
+    if (label.ordinal !== 1) return undefined;
+    const isLead = (item: Item): boolean =>
+      Boolean(item.label) || item.isArticle || item.text.endsWith(':') || offset(item) > 0;
+    return open.findLastIndex(isLead) + 1;
   }
-  const [only] = alike;
   // Lists skip and repeat letters. Where one style serves several levels, only the indent tells.
-  const isDeeper =
-    only &&
-    label.ordinal < 10 &&
-    indentOf(paragraph) > indentOf(only) + SAME_INDENT &&
-    (label.ordinal === 1 || label.ordinal === 9);
-  return only && alike.length === 1 && !isDeeper && label.style !== '.1'
-    ? open.indexOf(only)
-    : undefined;
+  const startsDeeper = offset(only) > SAME_INDENT && [1, ORDINAL_OF_I].includes(label.ordinal);
+  return another || startsDeeper || label.style === '.1' ? undefined : open.indexOf(only);
 }
 
 function depthByIndent(open: Item[], paragraph: Paragraph): number {
-  const indent = indentOf(paragraph);
-  const leadsIn = (item: Item): boolean =>
-    item.text.endsWith(':') &&
-    !paragraph.text.includes(':') &&
-    indentOf(item) <= indent + SAME_INDENT;
-  const isAbove = (item: Item): boolean =>
-    item.isArticle ||
-    indentOf(item) < indent - SAME_INDENT ||
-    (leadsIn(item) && (!item.label || item.label.style !== paragraph.label?.style));
+  const isAbove = (item: Item): boolean => {
+    const offset = indentOf(paragraph) - indentOf(item);
+    const isAlike = item.label !== undefined && item.label.style === paragraph.label?.style;
+    const leadsIn = item.text.endsWith(':') && !paragraph.text.includes(':') && !isAlike;
+    return item.isArticle || offset > SAME_INDENT || (leadsIn && offset >= -SAME_INDENT);
+  };
   return open.findLastIndex(isAbove) + 1;
-}
-
-/** Where the text has no outline numbers, a short row of capitals at the margin heads an article. */
-function isBareHeading(paragraph: Paragraph, margin: number): boolean {
-  const { label, text } = paragraph;
-  return (
-    !label &&
-    indentOf(paragraph) <= margin + SAME_INDENT &&
-    /^\p{Lu}[\p{Lu} ,&/()-]{4,60}:?$/u.test(text)
-  );
 }
 
 /** The paragraphs of a section in order, each knowing what it stands under. */
 export function outlineOf(rows: Row[]): Item[] {
   const paragraphs = paragraphsOf(rows);
-  const isNumbered = paragraphs.some(({ label }) => label?.style === 'article');
+  const labelled = (style: string): Paragraph[] =>
+    paragraphs.filter(({ label }) => label?.style === style);
+  const isNumbered = labelled('article').length >= MIN_NUMBERED_ARTICLES;
   const margin = rows.reduce((least, row) => Math.min(least, row.left), Infinity);
   const open: Item[] = [];
-  let part: number | undefined;
-  const hasProducts = paragraphs.some(({ label, text }) =>
-    label?.style === 'part' || label?.style === 'article'
-      ? label.ordinal === 2
-      : PART_TITLES[1]?.test(text),
-  );
+  // A cover sheet before Part 1 is as little about products as Part 1 is.
+  let part = labelled('part')[0]?.label?.ordinal === 1 ? 1 : undefined;
 
   return paragraphs.map((paragraph) => {
     const { label, text } = paragraph;
-    const titledPart =
-      label && isNumbered ? 0 : PART_TITLES.findIndex((title) => title.test(text)) + 1;
+    const titled = label && isNumbered ? 0 : PART_TITLES.findIndex((title) => title.test(text)) + 1;
     // Under Products, GENERAL is an article.
-    const isPart = label?.style === 'part' || titledPart > (part ?? 0);
-    const isArticle =
-      label?.style === 'article' || (!isNumbered && !isPart && isBareHeading(paragraph, margin));
-    if (label?.style === 'part' || label?.style === 'article') part = label.ordinal;
-    else if (isPart) part = titledPart;
+    const isPart = label?.style === 'part' || titled > (part ?? 0);
+    if (label?.style === 'part') part = label.ordinal;
+    else if (isPart) part = titled;
+    // Some offices number every part's articles from 1.1.
+    else if (label?.style === 'article' && isNumbered && (label.ordinal > 1 || !part))
+      part = label.ordinal;
 
-    open.length =
-      isPart || isArticle
-        ? 0
-        : Math.min(depthByLabel(open, paragraph) ?? depthByIndent(open, paragraph), MAX_DEPTH);
-    const item = {
-      ...paragraph,
-      parent: open.at(-1),
-      part: part === 1 && !hasProducts && !isNumbered ? undefined : part,
-      isArticle,
-    };
+    // Where the text has no outline numbers, a row of capitals at the margin heads an article.
+    const isAtMargin = !isNumbered && !label && indentOf(paragraph) <= margin + SAME_INDENT;
+    const isArticle =
+      label?.style === 'article' || (isAtMargin && !isPart && BARE_HEADING.test(text));
+    const depth =
+      isPart || isArticle ? 0 : (depthByLabel(open, paragraph) ?? depthByIndent(open, paragraph));
+    open.length = Math.min(depth, MAX_DEPTH);
+    const item = { ...paragraph, parent: open.at(-1), part, isArticle };
     if (!isPart) open.push(item);
     return item;
   });

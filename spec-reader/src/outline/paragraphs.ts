@@ -15,7 +15,7 @@ const MAX_PARAGRAPH_LENGTH = 2000;
 const SAME_INDENT = 4;
 const MAX_HANGING_INDENT = 75;
 const UNFINISHED = /(?:[,&/-]|\b(?:and|or|of|by|the|to|for|with|an?))$/i;
-const RUN_IN_HEADING = /^\p{Lu}[\p{L}-]*(?: \p{Lu}[\p{L}-]*){0,3}:/u;
+const RUN_IN_HEADING = /^\p{Lu}[\p{L}\d-]*(?: \p{Lu}[\p{L}-]*){0,3}:/u;
 const FINISHED = /[.:;?]["”)]?$/;
 
 export function pageAt({ rows, rowStarts }: Paragraph, offset: number): number {

@@ -21,11 +21,15 @@ export function sentencesOf(text: string): Sentence[] {
     const before = text.slice(Math.max(index - 16, 0), index);
     const word = before.slice(before.lastIndexOf(' ') + 1);
     // "Class A." ends a sentence where "W. R." does not.
-    if (isAbbreviation(word) && !/\b(?:class|type|grade|use|group) \w$/i.test(before)) continue;
+    if (isAbbreviation(word) && !/\b(?:class|type|grade|group) \w$/i.test(before)) continue;
     sentences.push({ text: text.slice(start, index + stop.length).trimEnd(), start });
     start = index + stop.length;
   }
   return [...sentences, { text: text.slice(start), start }];
+}
+
+export function sentenceAt(text: string, offset: number): Sentence {
+  return sentencesOf(text).findLast(({ start }) => start <= offset) ?? { text, start: 0 };
 }
 
 /** The text, or as much of it around an offset as can be read at a glance. */

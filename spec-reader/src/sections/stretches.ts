@@ -46,6 +46,9 @@ function isBlank({ body }: BodyPage): boolean {
 /** Whether a page's stamp is the open section's, be that right or wrong. */
 function belongs(stamp: Stamp, open: Draft): boolean {
   if (stamp.number === open.name?.number) return true;
+  // "08 71 00.3" may be page 3.
+  if (stamp.page === undefined && stamp.number.startsWith(`${open.name?.number}.`))
+    return !open.hasEnd;
   if (stamp.number === open.stamp?.number) return stamp.page !== 1;
   const isNextPage = stamp.page !== undefined && stamp.page - 1 === open.stamp?.page;
   return open.name !== null && !open.hasEnd && (isNextPage || (!open.stamp && stamp.page === 2));

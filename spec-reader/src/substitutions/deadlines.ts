@@ -2,7 +2,7 @@ import type { Deadline } from '@leads/contract/reading/reading';
 import { ancestorsOf, type Item } from '../outline/outline';
 import { quoteAround } from '../outline/sentences';
 import { NUMBER, numberFrom } from '../wording/numbers';
-import { pattern } from '../wording/pattern';
+import { lastMatch, pattern } from '../wording/pattern';
 import {
   ABOUT_ASKING,
   ABOUT_SOMETHING_ELSE,
@@ -45,7 +45,7 @@ function fixedDatesIn(text: string): Rule[] {
 
 function isForSubstitutions({ text, item, earlier }: Statement, { offset }: Rule): boolean {
   const before = text.slice(0, offset);
-  const other = [...before.matchAll(new RegExp(ABOUT_SOMETHING_ELSE, 'gi'))].at(-1);
+  const other = lastMatch(ABOUT_SOMETHING_ELSE, before);
   if (other) {
     // "Questions and substitution requests are due …" is a deadline for both.
     const isJoint =

@@ -31,7 +31,7 @@ export function statementsIn(outline: Item[], keyword: RegExp): Statement[] {
   const joined: Item[] = [];
   for (const item of outline) {
     const open = joined.at(-1);
-    if (!open || open.isArticle || !runsOn(open, item)) joined.push(item);
+    if (!open || open.label?.style === 'article' || !runsOn(open, item)) joined.push(item);
     else
       joined[joined.length - 1] = {
         ...open,

@@ -13,7 +13,7 @@ export const APPROVED = anyOf(
   'no exceptions? taken',
 );
 
-export const ADDS = anyOf('add(?:ed)?', 'insert', 'include');
+export const ADDS = anyOf('add(?:ed)?', 'insert');
 export const REMOVES = anyOf('deleted?', 'removed?', 'omit(?:ted)?', 'strike');
 /** Before the name that goes, and before the one that comes. */
 export const REPLACES = anyOf('replace', 'change', 'in lieu of', 'instead of');
@@ -43,4 +43,4 @@ export const ABOUT_OTHER_FIRMS = anyOf(
 );
 
 export const QUESTION = /^(?:q(?:uestion)?|rfi|request)\b ?#?\d*[.:)]|\?/i;
-export const ANSWER = /^(?:a|r|answer|response|reply) ?#?\d*[.:)]\s*/i;
+export const ANSWER = /^(?:[AR] ?(?:\d{1,3}[.:)]|:)|(?:answer|response|reply) ?#?\d{0,3}[.:)])\s*/i;

@@ -47,8 +47,12 @@ export const ALTERNATIVES = anyOf(
   'one of the following',
 );
 
+const MAKERS_FOR = pattern`(?:[\w/&-]{1,20},? ){0,6}${MAKER}(?:\(s\))?(?:(?: and | & | ?/ ?|, )(?:products?|models?|types?|series|materials?|systems?))?(?:(?: for| of| ?[-–,(]) ?[\w ,/&()-]{1,50})?`;
+const LEGEND = /(?:hardware )?manufacturers?['’]?s? (?:list|legend|abbreviations?|codes?|key|used)/;
+const ACCEPTABLE_THINGS = pattern`(?:${ACCEPTABLE} ){1,2}(?:products?|materials?|systems?|equals?|substitutes?|substitutions?|sources?|alternates?|models?)(?: and ${MAKER})?`;
+
 /** A heading or a label that announces makers: "Acceptable Manufacturers", "Products:". */
-export const MAKERS_LABEL = pattern`^(?:(?:${ACCEPTABLE} ){0,2}(?:[\w/&-]{1,20},? ){0,4}${MAKER}(?:\(s\))?(?:(?: and | & | ?/ ?|, )(?:products?|models?|types?|series|materials?|systems?))?(?: (?:list|legend|abbreviations?|codes?|used)|(?: for| of| ?[-–,(]) ?[\w ,/&()-]{1,50})?|(?:${ACCEPTABLE} ){1,2}(?:products?|materials?|systems?|equals?|substitutes?|substitutions?|sources?|alternates?|models?)(?: and ${MAKER})?|products?(?:\(s\))?|(?:[\w-]{1,20} ){0,3}${BASIS_OF_DESIGN}[\w ,/&()–-]{0,40})$`;
+export const MAKERS_LABEL = pattern`^(?:${MAKERS_FOR}|${LEGEND}|${ACCEPTABLE_THINGS}|products?(?:\(s\))?|(?:[\w-]{1,20} ){0,3}${BASIS_OF_DESIGN}[\w ,/&()–-]{0,40})$`;
 
 /** A sentence that ends by announcing makers: "provide products by one of the following:". */
 export const MAKERS_FOLLOW = anyOf(
@@ -61,7 +65,10 @@ export const MAKERS_FOLLOW = anyOf(
 );
 
 /** What follows may be makers, or may be certificates or materials. */
-export const SOMETHING_FOLLOWS = anyOf('the following', 'as follows', 'or (?:approved )?equal');
+export const SOMETHING_FOLLOWS = anyOf(
+  '(?:provide|furnish|use|one of)\\b[^.]{0,60}the following',
+  'or (?:approved )?equal',
+);
 
 /** A list under one of these is about the maker, or about other firms. */
 export const NOT_A_LIST_OF_MAKERS = anyOf(
@@ -79,9 +86,9 @@ export const NOT_A_LIST_OF_MAKERS = anyOf(
 );
 
 /** A heading that does not say what a maker is named for. */
-export const EMPTY_HEADING = pattern`^(?:(?:${ACCEPTABLE} ){0,2}(?:${MAKER}|products?|materials?|manufactured(?: units)?|general|description|colou?r|finish|type|model|substitut\w+|${BASIS_OF_DESIGN})(?: and | & |/| |$)){1,3}$`;
+export const EMPTY_HEADING = pattern`^(?:(?:${ACCEPTABLE} ){0,2}(?:${MAKER}|products?|materials?|manufactured(?: units)?|general|description|colou?r|finish|type|model|substitut\w+|answer|response|specifications?|${LEGEND}|${BASIS_OF_DESIGN})(?: and | & |/| |$)){1,3}$`;
 
-export const MAKER_COLUMN = pattern`^(?:${ACCEPTABLE} )?(?:${MAKER}|substitutes?|${BASIS_OF_DESIGN})\.?(?:\(s\))?(?:(?: and | & | ?/ ?| )(?:products?|models?|name|no\.?))?:?$`;
+export const MAKER_COLUMN = pattern`^(?:${ACCEPTABLE} )?(?:${MAKER}|substitutes?|${BASIS_OF_DESIGN})\.?(?:\(s\))?(?:(?: and | & | ?/ ?| )(?:products?|models?|name|no\.?))?$`;
 
 export const REFUSED = anyOf(
   '(?:not|no longer)(?: be)?(?: an?)? (?:acceptable|accepted|approved|allowed|permitted|considered)',
@@ -97,73 +104,20 @@ export const PARENT_COMPANY = pattern`^(?:(?:an? )?(?:wholly[- ]owned )?(?:div(?
 export const CONTACT_DETAILS =
   /\(?\b\d{3}\)?[-. ] ?\d{3}[-. ]\d{4}|\bwww\.|https?:|\w\.(?:com|net|ca)\b|\bP\.? ?O\.? Box|\b(?:tel|phone|fax|web|which is located|located at)\b/i;
 
-/** How much a name must look like a maker's for a cue to count. */
-export type Evidence = 'plausible' | 'distinctive';
+/** What may stand between the start of an entry and its name. */
+export const PREAMBLE =
+  /^\s*(?:subject to [^,]{1,60}, )?(?:(?:provide|furnish|use) )?(?:(?:products?|equipment|units?) (?:of|by|from) )?(?:the |or |["“(])?$/i;
 
-export interface Cue {
-  /** What ends just before the name, and what starts just after it. */
-  before?: RegExp;
-  after?: RegExp;
-  needs: Evidence;
-  /** Where it is trusted only under Products. */
-  productsOnly?: true;
-}
+/** After a product's name: "Sureseal 20 by Acme", "Sureseal, grey, as manufactured by Acme". */
+export const MAKER_FOLLOWS =
+  /^(?:(?:(?!\bor\b)[^,;.]){0,50}|(?:(?!\bor\b|\. )[^;]){0,80}manufactured) ?\b[Bb]y (?:[Tt]he )?[A-Z]/;
 
-const EQUAL = pattern`or,? (?:an? |other |[a-z'’/]{3,12}[- ]){0,3}(?:equal|equivalent|substitut|comparable|alternat)`;
-const MODEL =
-  /[®™]?,? ?(?:model|series|cat(?:alog|\.)|fig(?:ure|\.)|part n|no\.|#|(?:style|type) \S*\d)/;
-const STARTS_CLAUSE = pattern`(?:^|[.:;,] |\t|\b(?:provide|be|use|furnish|install|or) )$`;
-const MODEL_NUMBER =
-  /^[®™]?(?:[:;,]| [-–])? (?:[A-Z][\w-]* ){0,3}[A-Z#-]{0,6}\d(?![\d.,/-]* ?(?:psi|percent|%|deg|inch|in\b|mm|mils?\b|lbs?\b|feet|ft|gauge|volts?|["”]))/;
-const QUOTED = /[®™]?[,;:]? ?["“]\w/;
-
-/** How running text names a maker. */
-export const CUES: Cue[] = [
-  {
-    before: pattern`\b(?:manufactured|mfd\.?|mfg\.?|as made|produced|marketed)(?: and \w+)? by:? (?:the |either )?$`,
-    needs: 'plausible',
-  },
-  {
-    before: pattern`\b(?:equal|equivalent|products?|comparable) (?:by|from):? (?:the )?$`,
-    needs: 'plausible',
-  },
-  {
-    before: /(?:["”]|^["“][^"”]*) ?\( ?$/,
-    after: /^[^()]{0,30}\)/,
-    needs: 'plausible',
-    productsOnly: true,
-  },
-  { before: /^\( ?$|: \($/, after: /^\) ["“]/, needs: 'plausible', productsOnly: true },
-  {
-    before: pattern`\b(?:products? of|those of|(?:available|obtained) (?:from|through)) (?:the )?$`,
-    needs: 'distinctive',
-  },
-  {
-    before: pattern`\b(?:made|supplied|furnished|fabricated|distributed|licensed|provided|offered) by (?:the )?$`,
-    needs: 'distinctive',
-    productsOnly: true,
-  },
-  {
-    before: pattern`(?<![a-z]ed|\bby|\bdrawn|\bshown|\bwritten),? (?:by|from) (?:the )?$`,
-    needs: 'distinctive',
-    productsOnly: true,
-  },
-  {
-    before: pattern`\b(?:equal|equivalent|similar|comparable)(?: to|:) (?:the |an? |that of )?$`,
-    needs: 'distinctive',
-  },
-  { after: pattern`^[^.;]{0,70}(?:\.[^ ;][^.;]{0,30})?[.,;]? ?\(?${EQUAL}`, needs: 'distinctive' },
-  { after: pattern`^${MODEL}`, needs: 'distinctive', productsOnly: true },
-  { after: pattern`^${QUOTED}`, needs: 'distinctive', productsOnly: true },
-  { before: STARTS_CLAUSE, after: MODEL_NUMBER, needs: 'distinctive', productsOnly: true },
-  { before: /\d["”] $/, after: /^[®™]? [a-zA-Z]/, needs: 'distinctive', productsOnly: true },
-];
+/** Under a named maker, what follows one of these labels is not another. */
+export const PROPERTY_LABEL =
+  /^(?:products?|model|series|style|pattern|collection|colou?r|finish|type)$/i;
 
 /** Just after a name: "Acme (basis of design)", "Acme is the basis of design". */
 export const BASIS_OF_DESIGN_AFTER = pattern`^[^.()]{0,70}?(?:[(,;:–-] ?|\b(?:is|are|as|establish(?:es)?|sets?) (?:used as )?(?:the |an? )?)${BASIS_OF_DESIGN}(?!:)`;
 
-export const REFUSED_AFTER = pattern`^(?: [\w-]{1,20}){0,3}?(?: (?:is|are|will|shall)| ?[-–:(]) ?${REFUSED}`;
-
-/** What parts one name from the next, after the first one's product: "Acme 12, Zenith 9 or Orbit". */
-export const NEXT_IN_SERIES =
-  /(?:[,;/]|\bor|\band) ?(?:(?:approved )?(?:equal|equivalent) )?(?:by |from )?(?:the )?$/i;
+export const REFUSED_AFTER = pattern`^(?: [\w-]{1,20}){0,3}?(?: (?:is|are|will)| ?[-–:(]) ?${REFUSED}`;
+export const REFUSED_BEFORE = pattern`^(?:[\w ]{0,60} )?${REFUSED}(?: manufacturers?| products?)?:`;

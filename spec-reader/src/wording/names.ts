@@ -21,10 +21,10 @@ export const ABBREVIATIONS = wordSet(`
 
 /** Never part of a name, even in capitals or at the start of a sentence. */
 export const STOP_WORDS = wordSet(`
-  about above accept acceptable accepted add added additional after allow allowed also alternate
-  alternative an and another any apply approval approve approved are as at available based basis be
+  about above all accept acceptable accepted add added additional after allow allowed also alternate
+  alternative an and another any apply approval approvals approve approved are as at available based basis be
   before below both but by can catalog catalogue change comparable comply complying conform
-  conforming contact coordinate delete do does each either ensure equal equals equivalent except
+  conforming contact coordinate delete div division do answer response question p.o does each either ensure equal equals equivalent except
   fabricate fax figure fig following for from furnish furnished has have if in include includes
   including indicated insert install installed into is it item its listed locate made match may model
   models must no none nos not note number obtain of on only or other others otherwise part per phone
@@ -40,16 +40,16 @@ export const INITIALISMS = wordSet(`
   cisca cispi cmu cpsc cpvc cri crsi csa csi cul dc ddc dft dhi doc dot eia eifs emt en epa epdm eps
   etl fcc fda fgia fm fmg frp fs fsc ga gana gfci gfi hdpe hmma hpva hvac iapmo ibc icc icea iec ieee
   ies iesna igcc imc ip iso its lan lcd led leed mdf mil mpi mss naamm nace nebb nec neca nema neta
-  nfpa nfrc nist npt nrca nrtl nsf ntma od oem osb osha pci pdf pdi poe ptfe pvc pvdf rcsc rfi rmc sae
-  scaqmd scs sdi sgcc sji smacna spib spri ss sspc stc tbd tcna tia tms tpo ufc ufgs ul ulc ups us usb
+  nfpa nfrc nist npt nrca nrtl nsf ntma od oem osb osha pci pdf pdi poe ptfe pvc pvdf pwm rcsc rfi rmc sae
+  scaqmd scs sdi sgcc sji smacna spib spri ss sspc stc tbd tcna tia tms tpo ufc ufgs ul ulc ups usb
   usda usgbc uv vac vdc vfd voc wclib wdma wh wwpa xps`);
 
 /** A name that holds one of these is a body, a party, a place or a document, and not a maker. */
 export const NOT_MAKERS = wordSet(`
   addenda addendum administration agency appendix architect architects article association authority
-  avenue bidder bidders blvd board's boulevard bureau city code codes commission committee
+  avenue bidder bidders blvd brand boulevard bureau code codes commission committee
   conditions consultant consultants contract contractor contractors council county department
-  district division documents drawing drawings engineer engineers federal government hersey
+  district documents drawing drawings engineer engineers government hersey
   installer installers institute intertek manual manufacturer manufacturers mutual owner paragraph
   project road schedule school section sections society specification specifications street
   subcontractor suite supplier suppliers underwriter underwriters university vendor`);

@@ -11,3 +11,7 @@ export function anyOf(...phrases: string[]): RegExp {
 export function wordSet(words: string): ReadonlySet<string> {
   return new Set(words.trim().split(/\s+/));
 }
+
+export function lastMatch(wording: RegExp, text: string): RegExpExecArray | undefined {
+  return wording.test(text) ? [...text.matchAll(new RegExp(wording, 'gi'))].at(-1) : undefined;
+}

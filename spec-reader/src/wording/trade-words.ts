@@ -6,22 +6,22 @@ import { wordSet } from './pattern';
  */
 export const TRADE_WORDS = wordSet(`
   absorption access accessory acoustic acoustical acrylic actuator adapter adhesive adjustable
-  admixture aggregate air alarm alkyd alloy aluminium aluminum anchor anchorage angle annealed anodic
+  admixture aggregate agrifiber air alarm alkyd alloy aluminium aluminum anchor anchorage angle annealed anodic
   anodized appearance application architectural area asphalt assembly attachment austenitic automatic
   backdraft backer backflow backing baffle balancing ball ballast bar barrier base batt battery beam
   bearing bituminous black blade blanket block board body boiler bolt bond bonding box bracket brass
   breaker brick bronze building bumper bushing busway butt butterfly butyl cabinet cable cabling cap
   capacity carpet casework casing cast caulk caulking ceiling cellulosic cement cementitious ceramic
-  certificate certification channel characteristic check chiller chrome circuit cladding clamp class
+  certificate certification channel characteristic check chiller chrome circuit city cladding clamp class
   classification cleaner cleanout clear clip closer closure coat coating coil cold color colour column
   commercial compliance component composite composition compound compressor concealed concrete
   condensate condenser conductor conduit configuration connection connector construction contactor
   continuous control controller coping copper cord core corner countertop coupling cover covering
-  curb curing curtain curtainwall cylinder cylindrical damper dampproofing data deadbolt deadlock deck
+  curb curing curtain curtainwall cylinder cylindrical damper dampproofing data date deadbolt deadlock deck
   decorative density depth description design detector device diameter diffuser dimension disconnect
   dispenser distribution domestic door double drain drainage drawer drywall duct ductile ductwork duty
   edge eggshell elastomer elastomeric electric electrical electrified electromagnetic electronic
-  elevator emergency enamel enclosure entrance epoxy equipment escutcheon ethernet european fahrenheit celsius phillips allen torx shore brinell rockwell btu btuh touchpad windborne exhaust exit
+  elevator emergency enamel enclosure end entrance epoxy equipment escutcheon ethernet european fahrenheit celsius phillips allen torx shore brinell btu btuh touchpad windborne exhaust exit
   expansion exposed exterior extruded extrusion fabric fabrication face facing factory fan fascia
   fastener faucet feature felt ferrous fiber fiberboard fiberglass filler film filter finish fire
   fireproofing firestop firestopping first fitting fixture flange flashing flat flexible floor
@@ -41,10 +41,10 @@ export const TRADE_WORDS = wordSet(`
   performance phenolic pipe piping pivot plaster plastic plate plug plumbing plywood polycarbonate
   polyester polyethylene polyisobutylene polyisocyanurate polymer polyolefin polypropylene polystyrene
   polysulfide polyurethane polyvinyl porcelain portland post powder power precast prefinished
-  preformed pressure preventer prime primer product profile property protection protective pull pump
+  preformed pressure preventer prior prime primer product profile property protection protective pull pump
   push qualification quality quantity raceway rack rail railing rated rating reader receptacle
   recessed refrigerant register reglet regulator reinforced reinforcement reinforcing relay relief
-  report requirement resilient resin resistance resistant retardant retarder rigid rod roof roofing
+  report requirement resilient resin resistance resistant resistive retardant retarder rigid rod roof roofing
   rooftop rubber safety sample satin screen screw seal sealant sealer sealing seam seat second
   security seismic semi semigloss sensor service set shade shape sheathing sheen sheet shelf shield
   shingle shop shower siding sign silencer silicone sill single sink size skylight sleeve slide

@@ -1,0 +1,88 @@
+import { makersOf, read } from '../testing/typeset';
+
+const addendum = (text, ...more) => read(`ADDENDUM NO. 2\n\n${text}`, ...more);
+
+test.each([
+  ['ADDENDUM NO. 3', 3],
+  ['Addendum #12', 12],
+  ['ADDENDUM NUMBER TWO', 2],
+  ['BID ADDENDUM 04 - ELM STREET LIBRARY', 4],
+  ['ADDENDUM B', 2],
+  ['A D D E N D U M 5', 5],
+  ['PROJECT MANUAL', null],
+  ['Bidders shall acknowledge Addendum 1 on the form.', null],
+])('a document titled %j has the addendum number %j', (title, number) => {
+  expect(read(`Elm Street Library\n${title}`).addendumNumber).toBe(number);
+});
+
+test.each([
+  ['1. Summit is an approved manufacturer.', ['+Summit']],
+  ['1. Add Zorvex Corp., Dayton, OH as an acceptable manufacturer.', ['+Zorvex Corp.']],
+  ['1. Zorvex and Tollan are acceptable manufacturers.', ['+Zorvex', '+Tollan']],
+  [
+    '1. Add Zorvex, Tollan and Halden to the list of manufacturers.',
+    ['+Zorvex', '+Tollan', '+Halden'],
+  ],
+  ['1. Paragraph 2.1.A: Add the following manufacturer:\n   d. Summit Doors.', ['+Summit Doors']],
+  [
+    '1. The following products are approved as equals:\n   a. Clearline by Zorvex.\n   b. Tollan 400',
+    ['+Zorvex', '+Tollan'],
+  ],
+  [
+    'PRIOR APPROVALS\n1. Louvers: Zorvex, Tollan\n2. Fans - Halden',
+    ['+Zorvex', '+Tollan', '+Halden'],
+  ],
+  [
+    'SUBSTITUTION REQUESTS\n1. Zorvex 400 - Approved\n2. Tollan 12 - Not approved',
+    ['+Zorvex', '!Tollan'],
+  ],
+  ['1. Delete Summit from the list of acceptable manufacturers.', ['!Summit']],
+  ['1. Delete the following manufacturer:\n   a. Zorvex Corp.', ['!Zorvex Corp.']],
+  ['1. Under Manufacturers, delete Zorvex and add Tollan.', ['!Zorvex', '+Tollan']],
+  ['1. In the list of manufacturers, replace "Zorvex" with "Tollan".', ['!Zorvex', '+Tollan']],
+  ['1. The substitution request from Zorvex is rejected.', ['!Zorvex']],
+  ['Q1: Is Zorvex an acceptable manufacturer?\nA1: Yes.', ['+Zorvex']],
+  ['Q1: Will you accept Zorvex?\nA1: No. Bid as specified.', ['!Zorvex']],
+  ['Q1: Is Zorvex an acceptable manufacturer?\nA1: Send a request on the proper form.', []],
+  ['1. Add Zorvex Security, Dayton, OH as an approved installer.', []],
+  ['1. Delete Sheet A101 and add Sheet A102.', []],
+  ['1. Substitution requests were received from several bidders. Parking is allowed on Elm.', []],
+])('%j rules %j', (text, expected) => {
+  expect(makersOf(addendum(text))).toEqual(expected);
+});
+
+test('makers named in a question are approved by its answer on the next page', () => {
+  const reading = addendum(
+    'Question: May we offer other makes (Zorvex RTUs, Tollan Air Fans, and Tollan Air Hoods)?',
+    'Response: The manufacturers listed above are acceptable.',
+  );
+  expect(makersOf(reading)).toEqual(['+Zorvex', '+Tollan Air']);
+  expect(reading.mentions[0]).toMatchObject({ page: 1, section: null });
+});
+
+test('a ruling belongs to the section that it changes, which is not thereby attached', () => {
+  const { mentions, sections } = addendum(
+    [
+      'SECTION 08 41 13 - STOREFRONTS',
+      '   A. Article 2.2: Delete Zorvex as a manufacturer.',
+      'SECTION 08 80 00 - GLAZING',
+      '   A. Add Tollan as a manufacturer.',
+      '   B. Halden is an acceptable substitution for 10 51 13 - Lockers.',
+    ].join('\n'),
+  );
+  expect(sections).toEqual([]);
+  expect(mentions).toMatchObject([
+    { manufacturer: 'Zorvex', standing: 'rejected', section: '084113' },
+    { manufacturer: 'Tollan', standing: 'approved', section: '088000' },
+    { manufacturer: 'Halden', standing: 'approved', section: '105113' },
+  ]);
+});
+
+test('an attached section is read as any other', () => {
+  const reading = addendum(
+    '1. Add the attached section.',
+    'SECTION 07 72 33 - HATCHES\nPART 1 GENERAL\nPART 2 PRODUCTS\n2.1 MANUFACTURERS\n  A. Summit.\nEND OF SECTION',
+  );
+  expect(reading.sections).toMatchObject([{ number: '077233', firstPage: 2, whole: true }]);
+  expect(makersOf(reading)).toEqual(['Summit']);
+});

@@ -1,0 +1,87 @@
+import { bodyRows, textPages, typeset } from '../testing/typeset';
+import { bodyPages } from './body';
+import { textPageOf } from './text-page';
+
+const texts = (rows) => rows.map(({ text }) => text);
+const bodyOf = (page) => texts(bodyPages([textPageOf(page)])[0].body);
+
+test('a line keeps its index, and a tab where columns part', () => {
+  expect(textPages('Title\nMark      Maker name')[0].lines[1]).toMatchObject({
+    index: 1,
+    text: 'Mark\tMaker name',
+    gaps: [92, 122],
+  });
+});
+
+test.each([1, 2, 3])(
+  'text that is turned by %i quarters reads as upright text does',
+  (quarters) => {
+    const upright = typeset('Mark      Maker of the unit\nA-1       Summit');
+    let page = upright;
+    for (let turn = 0; turn < quarters; turn++) {
+      const { width, height, lines } = page;
+      const turned = ({ text, left, top, right, bottom }) => ({
+        text,
+        left: height - bottom,
+        top: left,
+        right: height - top,
+        bottom: right,
+      });
+      page = {
+        ...page,
+        width: height,
+        height: width,
+        lines: lines.map((line) => line.map(turned)),
+      };
+    }
+    expect(textPageOf(page)).toEqual(textPageOf(upright));
+  },
+);
+
+test('pieces that the file draws apart and out of order make one row', () => {
+  const page = typeset('A.    First\nB.    Second');
+  const [[a, first], [b, second]] = page.lines;
+  expect(bodyOf({ ...page, lines: [[second], [first], [b], [a]] })).toEqual([
+    'A.\tFirst',
+    'B.\tSecond',
+  ]);
+});
+
+test('a page in two columns is read a column at a time', () => {
+  const column = (side) =>
+    Array.from({ length: 8 }, (_, row) => `Row ${row} of the long text on the ${side}`);
+  const left = typeset(column('left').join('\n'));
+  const right = typeset(column('right').join('\n')).lines.map((line) =>
+    line.map((word) => ({ ...word, left: word.left + 250, right: word.right + 250 })),
+  );
+  expect(bodyOf({ ...left, lines: [...left.lines, ...right] })).toEqual([
+    ...column('left'),
+    ...column('right'),
+  ]);
+});
+
+test('headers and footers go, though their titles and page numbers change', () => {
+  const page = (title, number) =>
+    `^Elm Library\n^${title}\n^Sheet ${number}\nText of ${title}\n_Issued for bid      ${number}`;
+  expect(texts(bodyRows(page('ROOFING', 9), page('FLASHING', 10)))).toEqual([
+    'Text of ROOFING',
+    'Text of FLASHING',
+  ]);
+});
+
+test('an item that two pages happen to end with stays', () => {
+  expect(texts(bodyRows('One\n_a. Summit', 'Two\n_a. Summit'))).toContain('a. Summit');
+});
+
+test('margin numbers go, and quantities stay', () => {
+  expect(texts(bodyRows('7   One\n8   Two\n9\n10  Three'))).toEqual(['One', 'Two', 'Three']);
+  expect(texts(bodyRows('3   Hinges\n1   Closer\n1   Stop'))).toEqual([
+    '3\tHinges',
+    '1\tCloser',
+    '1\tStop',
+  ]);
+});
+
+test('a drawing sheet has no body', () => {
+  expect(bodyOf({ ...typeset('SECTION 08 71 00'), width: 2592, height: 1728 })).toEqual([]);
+});

@@ -1,0 +1,91 @@
+import { sentencesOf } from '../outline/sentences';
+import type { Evidence } from '../wording/cues';
+import { CONTACT_DETAILS, MAKER_FOLLOWS, PREAMBLE } from '../wording/manufacturers';
+import {
+  hasLegalSuffix,
+  isDistinctive,
+  isFirm,
+  isParentCompany,
+  isPlace,
+  isPlausible,
+  meets,
+} from './evidence';
+import type { Name } from './names';
+import type { Naming, Passage } from './passages';
+import { tidyProduct } from './products';
+import { isTradeWord } from './words';
+
+/** A legend's code: "(SUM) Summit", "SM - Summit". */
+const CODE = /^(?:\([A-Z]{2,4}\) ?|[A-Z]{2,4}(?: [-–=] |\t))(?=[A-Z][a-z. ][^\d]*$)/;
+const BETWEEN_NAMES =
+  /^[®™.]?(?: \([^)]{1,30}\))?(?:[,;] (?:or |and )?| or | and | ?\/ ?|\t)(?:the )?$/i;
+
+/** What follows the name in "Thickness: As shown", and in a sentence. */
+const VALUE_FOLLOWS = /^(?::| [-–] )(?!\W*(?:[Mm]odel|[Ss]eries|www|[A-Z-]*\d{2}(?! ?[a-z])|["“]))/;
+const SENTENCE_FOLLOWS = /^,? (?!or\b|and\b|series|model|www|an? )[a-z]|^[^.;]*\b(?:shall|SHALL)\b/;
+
+/** The name that an entry starts with, unless the entry is a product, a property or a sentence. */
+function leadingName(
+  { text, names, parent }: Passage,
+  from: number,
+  needs: Evidence,
+): Name | undefined {
+  const start = from + (CODE.exec(text.slice(from))?.[0].length ?? 0);
+  const name = names.find((candidate) => candidate.start >= start);
+  if (!name || !PREAMBLE.test(text.slice(start, name.start)) || !meets(name, needs))
+    return undefined;
+  const after = text.slice(name.end);
+  if (/["“]/.test(text[name.start - 1] ?? '') && /\( ?[A-Z]|\bby /.test(after)) return undefined;
+  if (isFirm(name) && !/\bshall\b/i.test(after)) return name;
+  // Among manufacturers, "Summit by Acme" is a brand and its owner.
+  if (after.startsWith(' by ') && /manufacturers$/i.test(parent?.heading ?? '')) return name;
+  if (MAKER_FOLLOWS.test(after)) return undefined;
+  if (!isDistinctive(name))
+    return VALUE_FOLLOWS.test(after) || SENTENCE_FOLLOWS.test(after) ? undefined : name;
+  const isProperty =
+    needs === 'distinctive' && after.startsWith(':') && isTradeWord(name.words.at(-1)?.text ?? '');
+  return isProperty ? undefined : name;
+}
+
+/** "Acme, Zenith or Orbit": the names after the first, while nothing else comes between. */
+function restOfSeries({ text, names }: Passage, first: Name, isPlural: boolean): Name[] {
+  const rest: Name[] = [];
+  let { end } = first;
+  for (const name of names.filter(({ start }) => start >= first.end)) {
+    const gap = text.slice(end, name.start);
+    if (/^ \($/.test(gap)) continue;
+    // In a list of one maker a row, a semicolon leads to the maker's product.
+    if (!BETWEEN_NAMES.test(gap) || isPlace(name, text) || (gap.includes(';') && !isPlural)) break;
+    rest.push(name);
+    end = name.end;
+  }
+  const after = text.slice(end, end + 20);
+  const hasConjunction = / (?:or|and) |\t(?!.*\d)/i.test(text.slice(first.end, end + 5));
+  const isSeries = rest.length > 1 || hasConjunction || (isPlural && !/^\S? ?[\d"“]/.test(after));
+  return isSeries && !CONTACT_DETAILS.test(after) ? rest.filter(isPlausible) : [];
+}
+
+/** The makers that the text at `from` starts with. `isPlural` where a label promises several. */
+export function entryAt(
+  passage: Passage,
+  from: number,
+  needs: Evidence,
+  isPlural = false,
+): Naming[] {
+  const first = leadingName(passage, from, needs);
+  if (!first) return [];
+  const rest = restOfSeries(passage, first, isPlural);
+  if (rest.length === 0) return [{ passage, name: first }];
+  return [first, ...rest].map((name) => ({ passage, name, product: null }));
+}
+
+/** "Sureguard; Acme Products, Inc.", where the product comes first. */
+export function reversedEntryAt(passage: Passage, from: number): Naming | undefined {
+  const { text } = passage;
+  const [first, ...rest] = passage.names.filter(({ start }) => start >= from);
+  const firm = rest.find((name) => hasLegalSuffix(name) && isPlausible(name));
+  if (!first || !firm || isFirm(first) || isParentCompany(firm, text)) return undefined;
+  const before = text.slice(from, firm.start);
+  const isOneEntry = /[;,–-] $/.test(before) && sentencesOf(before).length === 1;
+  return isOneEntry ? { passage, name: firm, product: tidyProduct(before) } : undefined;
+}

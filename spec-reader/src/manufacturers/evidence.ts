@@ -1,0 +1,63 @@
+import type { Evidence } from '../wording/cues';
+import { PARENT_COMPANY } from '../wording/manufacturers';
+import { INITIALISMS, NOT_MAKERS, STATES } from '../wording/names';
+import type { Name } from './names';
+import { isCoined, isCompanyWord, isLegalSuffix, isTradeWord } from './words';
+
+const STATE_FOLLOWS = /^,? ([A-Z][A-Za-z]{1,12})\b(?![-\d])\.?(?: \d{5}|[.,;)]| \(|$| [a-z])/;
+const CLAUSE = /(?:[;,(]| [-–]| (?=an? [a-z]+ of|div))\s?([^;,(]+)$/i;
+
+export function hasLegalSuffix({ words }: Name): boolean {
+  return words.some(isLegalSuffix);
+}
+
+/** "Acme Inc." and "Summit Products", but not "Roofing Products". */
+export function isFirm(name: Name): boolean {
+  const [first, ...rest] = name.words;
+  return hasLegalSuffix(name) || (rest.some(isCompanyWord) && !isTradeWord(first?.text ?? ''));
+}
+
+/** A body that writes standards, a party to the contract, a document or a stray letter. */
+export function isRuledOut(name: Name): boolean {
+  const { words } = name;
+  const [first] = words;
+  if (!first || isLegalSuffix(first) || words.every(({ text }) => text.length < 2)) return true;
+  if (words.some(({ lower }) => NOT_MAKERS.has(lower))) return true;
+  const initials = first.lower.replace(/\d+$/, '').split(/[-/]/);
+  return initials.some((part) => INITIALISMS.has(part)) && !hasLegalSuffix(name);
+}
+
+/** Nothing speaks against it. Makers have names such as "Best" and "Pioneer". */
+export function isPlausible(name: Name): boolean {
+  const { words } = name;
+  const isDescription = words.every(({ text }) => isTradeWord(text) || /^(?:.|[IVX]+)$/.test(text));
+  const isCompany = words.length > 2 && words.slice(1).some(isCompanyWord);
+  return (!isDescription || isCompany) && !isRuledOut(name);
+}
+
+/** It could hardly be anything but a firm's or a brand's name. */
+export function isDistinctive(name: Name): boolean {
+  const hasOwnWord = name.words
+    .filter(({ text }) => text.length > 1)
+    .slice(0, 2)
+    .some(isCoined);
+  return (hasOwnWord || hasLegalSuffix(name)) && isPlausible(name);
+}
+
+export function meets(name: Name, needs: Evidence): boolean {
+  return isDistinctive(name) || (isPlausible(name) && (needs === 'plausible' || isFirm(name)));
+}
+
+/** "Dayton" in "Acme, Dayton, OH", and the state itself. */
+export function isPlace(name: Name, source: string): boolean {
+  if (hasLegalSuffix(name)) return false;
+  const state = STATE_FOLLOWS.exec(source.slice(name.end, name.end + 24))?.[1] ?? '';
+  const isState = name.words.length <= 2 && STATES.has(name.words.at(-1)?.lower ?? '');
+  return isState || STATES.has(state.toLowerCase());
+}
+
+/** Whether the name is in a clause such as "a division of Acme" or "an Acme company". */
+export function isParentCompany({ start }: Name, source: string): boolean {
+  const clause = CLAUSE.exec(source.slice(Math.max(start - 60, 0), start))?.[1];
+  return clause !== undefined && PARENT_COMPANY.test(clause + source.slice(start, start + 50));
+}

@@ -1,0 +1,62 @@
+import type { MentionStanding } from '@leads/contract/reading/reading';
+import type { Item } from '../outline/outline';
+import { namesIn, type Name } from './names';
+
+/** An item of the outline, ready to be searched for makers. */
+export interface Passage {
+  item: Item;
+  /** The item's text with unedited master text blanked out, so that offsets are the same. */
+  text: string;
+  /** What stands before its colon, or the whole of one that is only a heading. Else empty. */
+  heading: string;
+  names: Name[];
+  parent?: Passage;
+  children: Passage[];
+}
+
+/** A maker found in a passage. */
+export interface Naming {
+  passage: Passage;
+  name: Name;
+  /** Where the layout decides it, and not the wording around the name. */
+  standing?: MentionStanding;
+  /** Where it is not the words beside the name. */
+  product?: string | null;
+}
+
+const MASTER_TEXT = /\[[^[\]]{0,400}\]|<[^<>]{0,200}>/g;
+const HEADING = /^[^:\t]{1,80}?(?=:|\t| [-–] (?=.{0,30}[a-z])|\.?\s*$)/;
+const SENTENCE = /\b(?:shall|provide|furnish|is|are|must|will)\b|[a-z]{3}\. /i;
+
+function headingOf(text: string): string {
+  const [heading = ''] = HEADING.exec(text) ?? [];
+  return SENTENCE.test(heading) ? '' : heading.trim();
+}
+
+export function passagesOf(items: Item[]): Passage[] {
+  const passages = new Map<Item | undefined, Passage>();
+  for (const item of items) {
+    const text = item.text.replace(MASTER_TEXT, ({ length }) => ' '.repeat(length));
+    const parent = passages.get(item.parent);
+    const passage = {
+      item,
+      text,
+      heading: headingOf(text),
+      names: namesIn(text),
+      parent,
+      children: [],
+    };
+    passages.set(item, passage);
+    parent?.children.push(passage);
+  }
+  return [...passages.values()];
+}
+
+/** The passage and those that it stands under, the nearest first. */
+export function lineOf(passage: Passage | undefined): Passage[] {
+  return passage ? [passage, ...lineOf(passage.parent)] : [];
+}
+
+export function isOnlyHeading({ text, heading }: Passage): boolean {
+  return heading !== '' && text.trim().length - heading.length <= 1;
+}

@@ -1,0 +1,120 @@
+import { read, readProducts } from '../testing/typeset';
+
+describe('deadlines', () => {
+  const deadlines = (text) => readProducts(text, 'PROCEDURES').deadlines;
+
+  test.each([
+    [
+      'Submit substitution requests at least ten (10) days before bids are due.',
+      10,
+      'calendar',
+      'before_bid',
+    ],
+    [
+      'Requests for prior approval are due 5 working days prior to the Bid Date.',
+      5,
+      'working',
+      'before_bid',
+    ],
+    [
+      'Ask for approval of other products two weeks before the opening of proposals.',
+      14,
+      'calendar',
+      'before_bid',
+    ],
+    [
+      'Substitutions must reach us 72 hours in advance of tender closing.',
+      3,
+      'calendar',
+      'before_bid',
+    ],
+    [
+      'Questions and substitution requests close 7 business days before bid.',
+      7,
+      'working',
+      'before_bid',
+    ],
+    [
+      'Architect will consider substitutions within twenty-one days after award of Contract.',
+      21,
+      'calendar',
+      'after_award',
+    ],
+    [
+      'Substitutions are considered if received within 60 days after the Notice to Proceed.',
+      60,
+      'calendar',
+      'after_start',
+    ],
+    [
+      'Request substitutions 15 days before the product must be ordered.',
+      15,
+      'calendar',
+      'before_work',
+    ],
+  ])('%j', (text, days, unit, anchor) => {
+    expect(deadlines(`A. ${text}`)).toEqual([
+      { page: 1, section: '084413', days, unit, anchor, date: null, quote: text },
+    ]);
+  });
+
+  test('a deadline may be a date', () => {
+    expect(
+      deadlines('A. Substitution requests are due by 2:00 PM on March 4th, 2027.'),
+    ).toMatchObject([{ anchor: 'fixed', date: '2027-03-04', days: null }]);
+  });
+
+  test('a heading may say what the requests are for', () => {
+    expect(
+      deadlines('A. Substitutions:\n   1. Submit each request 9 days before the bid date.'),
+    ).toMatchObject([{ days: 9 }]);
+  });
+
+  test('a notice on a cover is read across its short rows', () => {
+    const cover =
+      'PROJECT MANUAL\n\nSEND SUBSTITUTION REQUESTS\nNO LATER THAN 12 DAYS\nBEFORE THE BID DATE.';
+    expect(read(cover).deadlines).toMatchObject([
+      { section: null, days: 12, anchor: 'before_bid' },
+    ]);
+  });
+
+  test.each([
+    'A. Submit questions 7 days before the bid date.',
+    'A. Substitutions:\n   1. Submit questions 7 days before the bid date.',
+    'A. Approved substitutions go in an addendum issued 4 days before bids are due.',
+    'A. Architect will notify Contractor of a substitution decision within 15 days of receipt.',
+    'A. Submit the list of products within 15 days after the Notice to Proceed.',
+  ])('%j is no deadline for substitutions', (text) => {
+    expect(deadlines(text)).toEqual([]);
+  });
+});
+
+test.each([
+  ['A. Substitutions: See Section 01 6000 - Product Requirements.', 'allowed'],
+  ['A. Provide Zorvex 12 or approved equal.', 'allowed'],
+  [
+    'A. No substitution will be considered unless requested in writing.\nB. Zorvex or equal.',
+    'allowed',
+  ],
+  ['A. Locks: Zorvex (no substitution).\nB. Hinges: Tollan or equal.', 'allowed'],
+  ['A. Substitutions: Not permitted.\nB. Screws: Tollan or equal.', 'closed'],
+  ['A. Locks: Zorvex, no substitutions.', 'closed'],
+  ['A. Thickness: Greater than or equal to 2 inches.', 'unstated'],
+])('a section that says %j is %s', (text, policy) => {
+  expect(readProducts(text).sections[0].substitutions).toBe(policy);
+});
+
+test.each([
+  ['Bid Date:      Friday, 03/12/2027', ['2027-03-12']],
+  [
+    'Sealed bids will be received at Town Hall until 2 PM on the 12th day of March, 2027.',
+    ['2027-03-12'],
+  ],
+  ['The bid opening is moved from March 12, 2027 to Mar. 19, 2027.', ['2027-03-19']],
+  ['Bids are due March 12, 2027, and work starts on May 3, 2027.', ['2027-03-12']],
+  ['Pre-bid date: March 1, 2027', []],
+  ['The bid date is unchanged. Questions close on March 5, 2027.', []],
+  ['Bid Date: February 30, 2027', []],
+])('%j gives the bid dates %j', (text, dates) => {
+  expect(read(text).bidDates.map(({ date }) => date)).toEqual(dates);
+});
