@@ -20,6 +20,7 @@ const CANADIAN_POSTAL_CODE = /(?:^|[\s,])[a-z]\d[a-z](?:[ -]?\d[a-z]\d)?$/i;
 const COUNTY = /\s(?:county|parish)$/i;
 const MAX_REGION_WORDS = 3;
 const MAX_TOWN_WORDS = 5;
+const MAX_TOWN_LINES = 8;
 
 const isTown = (name: string, region: string | null): boolean =>
   findTowns(townKey(name), region).length > 0;
@@ -48,9 +49,15 @@ function splitBeforeTown(line: string, region: string | null, isCautious: boolea
 
 /** Reads the lines before the region, if they end in a known town. */
 function readKnownTown(lines: string[], region: string | null, isCautious: boolean) {
+  // A name may hold commas, as "Stambaugh, Iron River" does.
+  for (let at = Math.max(0, lines.length - MAX_TOWN_LINES); at < lines.length; at++) {
+    const town = lines.slice(at).join(', ');
+    const isStreetLine = at < lines.length - 1 && /\d/.test(lines[at] ?? '');
+    if (!isStreetLine && isTown(town, region))
+      return { street: lines.slice(0, at).join(', '), town };
+  }
   const last = lines.at(-1) ?? '';
   const before = lines.slice(0, -1);
-  if (isTown(last, region)) return { street: before.join(', '), town: last };
   const mayHoldStreet = before.length === 0 || /\d/.test(last);
   const split = mayHoldStreet ? splitBeforeTown(last, region, isCautious) : null;
   return split && { street: [...before, split.street].join(', '), town: split.town };
@@ -65,7 +72,9 @@ function regionReadings(lines: string[]) {
     const region = regionCode(written);
     if (!region) continue;
     const rest = [...lines.slice(0, -1), words.slice(0, at).join(' ')].filter(Boolean);
-    const county = COUNTY.test(rest.at(-1) ?? '') ? (rest.pop() ?? null) : null;
+    // Ontario's Norfolk County is a town.
+    const isCounty = COUNTY.test(rest.at(-1) ?? '') && !isTown(rest.at(-1) ?? '', region);
+    const county = isCounty ? (rest.pop() ?? null) : null;
     // "Ct" and "NE" end streets as well as addresses.
     const isStreetWord = at > 0 && (isSuffix(fold(written)) || isDirection(fold(written)));
     readings.push({ region, county, rest, isSetApart: at === 0, isStreetWord });

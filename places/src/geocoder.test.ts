@@ -10,6 +10,8 @@ const { geocode } = createLocalGeocoder();
 test.each([
   ['Plano, TX', 'Plano, TX'],
   ['plano texas', 'Plano, TX'],
+  ['Norfolk County, ON', 'Norfolk County, ON'],
+  ['5 Main St, Stambaugh, Iron River, MI', 'Stambaugh, Iron River, MI'],
   ['Plano, Collin County, Texas, USA', 'Plano, TX'],
   ['75201', 'Dallas, TX 75201'],
   ['63101-1234', 'St. Louis, MO 63101'],

@@ -150,3 +150,8 @@ test('any record gets a whole position or none', () => {
     }),
   );
 });
+
+test("a region's name in the town column is not a namesake elsewhere", () => {
+  const placement = place({ town: 'Niagara', county: 'Niagara', region: 'ON' });
+  expect(kmFrom({ lat: 43.1, lon: -79.2 }, placement)).toBeLessThan(20);
+});

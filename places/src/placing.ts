@@ -38,6 +38,8 @@ interface Estimate {
 
 type Warn = (message: string) => void;
 
+const NO_ADDRESS: Address = { street: '', town: null, county: null, region: null, zip: null };
+
 const label = ({ name, region }: Locality): string => `${name}, ${region}`;
 
 function publishedPoint({ lat, lon }: Whereabouts, warn: Warn): Point | null {
@@ -52,7 +54,7 @@ function publishedPoint({ lat, lon }: Whereabouts, warn: Warn): Point | null {
 
 function readAddress(record: Whereabouts, warn: Warn): Address {
   const text = record.address ?? '';
-  const parsed = parseAddress(text);
+  const parsed = text ? parseAddress(text) : NO_ADDRESS;
   const town = record.town?.trim() || null;
   const writtenRegion = record.region?.trim();
   const region = writtenRegion ? regionCode(writtenRegion) : null;

@@ -2,6 +2,7 @@ import { distanceMeters, type Point } from '@leads/contract/geography/distance';
 import { agree, nearest } from './agreement';
 import { findTowns, type Town, type Zip } from './gazetteer';
 import { townKey } from './names';
+import { isProvince } from './regions';
 
 /** What else a record says about where it is. */
 export interface Clues {
@@ -43,6 +44,15 @@ function choose(name: string, { region, county, zip, point }: Clues): Town | und
 /** The town that a text names, or else the first that it mentions. */
 export function matchTown(text: string, clues: Clues): TownMatch | null {
   const named = choose(text, clues) ?? choose(text.replace(TITLE, ''), clues);
+  // "Niagara" in the region of Niagara is that region, not Toronto's neighbourhood.
+  if (
+    named?.county &&
+    named.county !== clues.county &&
+    townKey(text) === clues.county &&
+    clues.region &&
+    isProvince(clues.region)
+  )
+    return null;
   if (named) return { town: named, isExact: true };
   if (!clues.region) return null;
   // A hyphen may be part of a name, so the parts between commas get their turn first.
