@@ -7,6 +7,8 @@ import { readEntries, type Entry, type Reading } from './reading/entries';
 import type { RecordOf, TableName } from './records';
 
 const BATCH_RECORDS = 500;
+/** Rows with long descriptions fill a batch sooner, so that memory stays bounded. */
+const BATCH_CHARACTERS = 1_000_000;
 
 export type DraftOf<Table extends TableName> = Table extends 'projects'
   ? ProjectDraft
@@ -46,7 +48,8 @@ function keyOf(table: TableName, { record }: Reading): string | undefined {
   return digest(JSON.stringify([projectId, companyId, role]));
 }
 
-function add(batch: Batch, entry: Entry): void {
+/** @returns The record's length. */
+function add(batch: Batch, entry: Entry): number {
   const { table, row, progress, warning } = entry;
   const warn: Warn = (message) => batch.warnings.push({ table, row, message });
   batch.to += 1;
@@ -61,9 +64,11 @@ function add(batch: Batch, entry: Entry): void {
       fingerprint: digest(reading.written),
       draft: draft(table, reading, warn),
     });
+    return reading.written.length;
   } catch (error) {
     if (!(error instanceof BadRecord)) throw error;
     batch.rejected.push({ table, row, column: error.column, message: error.message });
+    return 0;
   }
 }
 
@@ -77,11 +82,18 @@ export interface BatchSource {
 export async function* readBatches({ path, request, cursor }: BatchSource): AsyncGenerator<Batch> {
   let batch: Batch | undefined;
   let position = 0;
+  let characters = 0;
   for await (const entry of readEntries(path, request)) {
     if (position++ < cursor) continue;
-    if (batch && (batch.table !== entry.table || batch.to - batch.from === BATCH_RECORDS)) {
+    if (
+      batch &&
+      (batch.table !== entry.table ||
+        batch.to - batch.from === BATCH_RECORDS ||
+        characters > BATCH_CHARACTERS)
+    ) {
       yield batch;
       batch = undefined;
+      characters = 0;
     }
     const from = position - 1;
     batch ??= {
@@ -93,7 +105,7 @@ export async function* readBatches({ path, request, cursor }: BatchSource): Asyn
       rejected: [],
       warnings: [],
     };
-    add(batch, entry);
+    characters += add(batch, entry);
   }
   if (batch) yield batch;
 }

@@ -1,11 +1,15 @@
 import type { Uploads } from '@leads/contract/intake/operator-routes';
 import { subDays } from 'date-fns/subDays';
+import { sql } from 'kysely';
 import type { Context } from '../context';
+import type { Db } from '../database/schema';
 import type { Job } from '../jobs/job';
 import { notifyJob } from '../notifications/notify-job';
 import { Refusal } from '../refusal';
-import { readBatches } from './batches';
+
 import { parseMapping } from './mapping/mapping';
+import { readAhead } from './read-ahead';
+import { forgetKeys } from './writing/keys';
 import type { Run } from './writing/turn';
 import { writeBatch } from './writing/write-batch';
 
@@ -32,7 +36,7 @@ function finish(
       .set({ finishedAt: clock.now(), failure })
       .where((row) => row.and({ id, finishedAt: null }))
       .execute();
-    await db.deleteFrom('importKeys').where('importId', '=', id).execute();
+    await forgetKeys(db, id);
     const old = db
       .selectFrom('imports')
       .select('id')
@@ -40,6 +44,15 @@ function finish(
     await db.deleteFrom('importProblems').where('importId', 'in', old).execute();
     await enqueue(notifyJob, {});
   });
+}
+
+/** Searches plan badly on the statistics of a much smaller catalogue. */
+async function refreshStatistics(db: Db, importId: string): Promise<void> {
+  const { rows } = await sql`
+    select from imports, pg_class
+    where imports.id = ${importId} and pg_class.oid = 'projects'::regclass and request @> '{"dryRun": false}'
+      and (tally #> '{projects,created}')::integer > 500 + reltuples / 2`.execute(db);
+  if (rows.length > 0) await sql`analyze projects, companies, participations`.execute(db);
 }
 
 async function load(context: Context, importId: string, stopping: AbortSignal): Promise<void> {
@@ -58,11 +71,12 @@ async function load(context: Context, importId: string, stopping: AbortSignal): 
     files: await findUploads(context, request.uploads),
   };
   await context.files.withLocalPath(request.hash, async (path) => {
-    for await (const batch of readBatches({ path, request, cursor })) {
+    for await (const batch of readAhead({ path, request, cursor })) {
       stopping.throwIfAborted();
       await writeBatch(context, run, batch);
     }
   });
+  await refreshStatistics(context.db, importId);
 }
 
 export const importJob: Job<{ id: string }> = {

@@ -2,7 +2,7 @@ import { calendarDate, clockTime, instant, text as storable } from '@leads/contr
 import * as vocabulary from '@leads/contract/catalogue/vocabulary';
 import { documentType } from '@leads/contract/documents/document';
 import { array, number, object, string, ValidationError } from 'yup';
-import type { AnyObjectSchema, InferType, NumberSchema, StringSchema } from 'yup';
+import type { AnyObjectSchema, InferType, NumberSchema, Schema, StringSchema } from 'yup';
 import type { ZodType } from 'zod';
 import { BadRecord, quote } from './bad-record';
 
@@ -128,6 +128,23 @@ export const tableNames = Object.keys(shapes) as TableName[];
 export type RecordOf<Table extends TableName> = InferType<(typeof shapes)[Table]>;
 export type FirmRecord = InferType<typeof firmShape>;
 
+const MAX_NARROWED_SHAPES = 200;
+const narrowed = new Map<AnyObjectSchema, Map<string, AnyObjectSchema>>();
+
+/** The shape without the optional fields that a record lacks: yup takes as long over each of those. */
+function narrow(shape: AnyObjectSchema, given: object): AnyObjectSchema {
+  const byFields = narrowed.get(shape) ?? new Map<string, AnyObjectSchema>();
+  const signature = Object.keys(given).join();
+  const known = byFields.get(signature);
+  if (known || byFields.size === MAX_NARROWED_SHAPES) return known ?? shape;
+  const fields = Object.entries<Schema>(shape.fields).filter(
+    ([name, field]) => signature.includes(name) || !field.spec.optional,
+  );
+  const narrower = object(Object.fromEntries(fields));
+  narrowed.set(shape, byFields.set(signature, narrower));
+  return narrower;
+}
+
 /** Strict, since yup's own casting would turn "1 2" into 12. */
 export function validate<Shape extends AnyObjectSchema>(
   shape: Shape,
@@ -137,7 +154,7 @@ export function validate<Shape extends AnyObjectSchema>(
     throw new BadRecord('A record must be an object');
   }
   try {
-    return shape.validateSync(given, { strict: true, disableStackTrace: true });
+    return narrow(shape, given).validateSync(given, { strict: true, disableStackTrace: true });
   } catch (error) {
     throw ValidationError.isError(error) ? new BadRecord(error.message, error.path) : error;
   }

@@ -20,7 +20,7 @@ export interface IntakeTables {
     startedAt: Instant;
     finishedAt: Instant | null;
   };
-  importKeys: { importId: string; key: string; row: number; fingerprint: string };
+  importKeys: { key: string; row: number; fingerprint: string };
   importProblems: {
     id: Generated<number>;
     importId: string;

@@ -15,13 +15,11 @@ create index on imports (source);
 create index on imports (started_at) where finished_at is null;
 
 -- The ids that an unfinished import has met: a file can hold more of them than memory can.
--- It has no foreign key, whose check would double the cost of a row.
+-- A key starts with its import's id. Given a column for that, the planner looks up nothing else.
 create table import_keys (
-  import_id identifier not null,
-  key identifier not null,
+  key identifier primary key,
   row integer not null,
-  fingerprint text not null,
-  primary key (import_id, key)
+  fingerprint text not null
 );
 
 create table import_problems (

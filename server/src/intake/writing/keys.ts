@@ -1,19 +1,24 @@
+import type { Db, Tables } from '../../database/schema';
 import { quote } from '../bad-record';
 import type { Batch, Item } from '../batches';
 import type { TableName } from '../records';
 import { insertAll, isAmong } from './bulk';
 import type { Turn } from './turn';
 
-const keyIn = (table: TableName, key: string): string => `${table}:${key}`;
+const keyIn = ({ importId }: Turn, table: TableName, key: string): string =>
+  `${importId}:${table}:${key}`;
+
+export async function forgetKeys(db: Db, importId: string): Promise<void> {
+  await db.deleteFrom('importKeys').where('key', '^@', `${importId}:`).execute();
+}
 
 async function findMet(
-  { tx, importId }: Turn,
+  { tx }: Turn,
   keys: string[],
 ): Promise<Map<string, { row: number; fingerprint: string }>> {
   const rows = await tx.db
     .selectFrom('importKeys')
     .select(['key', 'row', 'fingerprint'])
-    .where('importId', '=', importId)
     .where(isAmong('key', keys))
     .execute();
   return new Map(rows.map(({ key, ...first }) => [key, first]));
@@ -26,16 +31,16 @@ export async function keepFirstOfEachKey<Table extends TableName>(
 ): Promise<Item<Table>[]> {
   const met = await findMet(
     turn,
-    items.flatMap(({ key }) => (key ? keyIn(table, key) : [])),
+    items.flatMap(({ key }) => (key ? keyIn(turn, table, key) : [])),
   );
-  const added: { importId: string; key: string; row: number; fingerprint: string }[] = [];
+  const added: Tables['importKeys'][] = [];
   const kept = items.filter(({ key: own, row, fingerprint }) => {
     if (!own) return true;
-    const key = keyIn(table, own);
+    const key = keyIn(turn, table, own);
     const first = met.get(key);
     if (!first) {
       met.set(key, { row, fingerprint });
-      added.push({ importId: turn.importId, key, row, fingerprint });
+      added.push({ key, row, fingerprint });
     } else if (first.fingerprint === fingerprint) {
       turn.warn(row, `It repeats row ${first.row}`);
     } else {
@@ -65,12 +70,12 @@ export async function keepResolved<
   const unwritten = turn.isDryRun
     ? await findMet(
         turn,
-        ids.map((id) => keyIn(table, id)),
+        ids.map((id) => keyIn(turn, table, id)),
       )
     : undefined;
   return items.filter(({ row, draft }) => {
     const id = draft[field];
-    if (id == null || existing.has(id) || unwritten?.has(keyIn(table, id))) return true;
+    if (id == null || existing.has(id) || unwritten?.has(keyIn(turn, table, id))) return true;
     turn.reject(row, `No such ${nouns[table]}: ${quote(id)}`, field);
     return false;
   });

@@ -97,7 +97,17 @@ export async function writeParticipationChanges(turn: Turn, changes: Change[]): 
   if (changes.length === 0) return;
   const { db } = turn.tx;
   const rows = changes.map(({ row }) => row);
-  await insertAll(db, 'participations', rows, ['projectId', 'companyId', 'role']);
+  await insertAll(
+    db,
+    'participations',
+    changes.flatMap(({ row, isNewRole }) => (isNewRole ? row : [])),
+  );
+  await insertAll(
+    db,
+    'participations',
+    changes.flatMap(({ row, isNewRole }) => (isNewRole ? [] : row)),
+    ['projectId', 'companyId', 'role'],
+  );
   // Moving updatedAt rewrites every index, so once in an import is enough.
   await db
     .updateTable('projects')
