@@ -39,6 +39,13 @@ for (const [name, source] of Object.entries(sources)) {
     try {
       await installation.leads('import', join(process.env.REAL_DATA, 'kenai.json'));
 
+      const dallas = join(process.env.REAL_DATA, 'lists/texas-dallas-2026-07.csv');
+      const { projects } = await installation.leads('import', dallas, '--mapping', 'texas-tdlr');
+      expect(projects.created).toBe(49);
+      // A list of this size is read by a worker thread, which must be in the package too.
+      const quarter = join(process.env.REAL_DATA, 'lists/bc-major-projects-2025-q2.csv');
+      await installation.leads('import', quarter, '--mapping', 'bc-major-projects', '--dry-run');
+
       const user = await installation.addUser();
       const { hits } = await user.call(documentRoutes.search, {
         params: { id: 'kenai-rec-center' },

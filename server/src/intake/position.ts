@@ -18,8 +18,9 @@ export function isPlaced<Row extends Position>(row: Row): row is Row & Point {
   return row.precision !== null;
 }
 
+/** An address without a number may be a building's name, or "To be announced". */
 function isOnAnotherStreet(known: string, given: string): boolean {
-  if (known === given) return false;
+  if (known === given || !/\d/.test(known) || !/\d/.test(given)) return false;
   const [before, after] = [known, given].map((address) => streetKey(parseAddress(address).street));
   return Boolean(before && after) && before !== after;
 }

@@ -40,14 +40,37 @@ async function findKnown({ tx }: Turn, ids: string[]): Promise<Map<string, Known
   return byId(await query.where(isAmong('id', ids)).execute());
 }
 
-async function noteListed({ tx, sourceTitle: source, now }: Turn, ids: string[]): Promise<void> {
+async function noteListed(
+  { tx, sourceTitle: source, startedAt }: Turn,
+  ids: string[],
+): Promise<void> {
   if (source === undefined) return;
-  const listings = ids.map((projectId) => ({ projectId, source, lastListedAt: now }));
+  const listings = ids.map((projectId) => ({ projectId, source, lastListedAt: startedAt }));
   await insertAll(tx.db, 'projectListings', listings, ['projectId']);
 }
 
-export async function writeProjects(turn: Turn, items: Item<'projects'>[]): Promise<void> {
+/** An interrupted import may resume after its source's next list has loaded, and must not undo it. */
+async function withoutOutdated(turn: Turn, items: Item<'projects'>[]): Promise<Item<'projects'>[]> {
+  if (turn.sourceTitle === undefined) return items;
+  const later = await turn.tx.db
+    .selectFrom('projectListings')
+    .select('projectId')
+    .where(
+      isAmong(
+        'projectId',
+        items.map(({ draft }) => draft.fresh.id),
+      ),
+    )
+    .where('lastListedAt', '>', turn.startedAt)
+    .execute();
+  const outdated = new Set(later.map(({ projectId }) => projectId));
+  turn.tally.projects.unchanged += outdated.size;
+  return items.filter(({ draft }) => !outdated.has(draft.fresh.id));
+}
+
+export async function writeProjects(turn: Turn, listed: Item<'projects'>[]): Promise<void> {
   const { tx, now, tally } = turn;
+  const items = await withoutOutdated(turn, listed);
   const ids = items.map(({ draft }) => draft.fresh.id);
   const known = await findKnown(turn, ids);
   const created: ProjectRow[] = [];

@@ -1,0 +1,73 @@
+import { format } from 'date-fns/format';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { firmKey } from '../firm-names';
+import { parseDate, parseTime } from './dates';
+import { parseAmount, parseDegrees } from './numbers';
+
+test('an amount is read back from how any locale writes it', () => {
+  const locales = fc.constantFrom(['en-US', '.'], ['de-DE', ','], ['fr-CA', ','], ['de-CH', '.']);
+  fc.assert(
+    fc.property(fc.integer({ min: 0, max: 1e12 }), locales, (cents, [locale, mark]) => {
+      expect(parseAmount((cents / 100).toLocaleString(locale), mark)).toBe(cents / 100);
+    }),
+  );
+});
+
+test.each(['1 2', '12,34,56', '1.2M', '€500', '$', '-', 'e5', '1e999', '5-10'])(
+  '%s is not an amount',
+  (text) => {
+    expect(() => parseAmount(text, '.')).toThrow('is not a number');
+  },
+);
+
+test('where the decimal mark is in doubt, only an amount that depends on it is refused', () => {
+  expect(['1.234,5', '$70,000', '0,125'].map((text) => parseAmount(text, 'either'))).toEqual([
+    1234.5, 70_000, 0.125,
+  ]);
+  expect(() => parseAmount('1.234', 'either')).toThrow('--decimal-mark');
+  expect(parseDegrees('-96,797')).toBe(-96.797);
+});
+
+test('a date is read back from its usual spellings', () => {
+  const days = fc.date({ min: new Date(2001, 0), max: new Date(2098, 0), noInvalidDate: true });
+  const spellings = fc.constantFrom(
+    ...[
+      'yyyy-MM-dd',
+      'yyyy/M/d',
+      'yyyyMMdd',
+      "yyyy-MM-dd'T'HH:mm:ssXXX",
+      'd MMM yyyy',
+      'dd-MMM-yy',
+      'EEEE, MMMM do, yyyy',
+    ].map((pattern) => [pattern]),
+    ['M/d/yy h:mm a', 'mdy'],
+    ['dd.MM.yyyy', 'dmy'],
+  );
+  fc.assert(
+    fc.property(days, spellings, (day, [pattern, order]) => {
+      expect(parseDate(format(day, pattern), order)).toBe(format(day, 'yyyy-MM-dd'));
+    }),
+  );
+});
+
+test('a date is never guessed', () => {
+  expect(parseDate('23/03/2027', undefined)).toBe('2027-03-23');
+  expect(() => parseDate('03/04/2027', undefined)).toThrow('--date-order');
+  expect(() => parseDate('23/03/2027', 'mdy')).toThrow('in mdy order');
+  for (const text of ['2027-02-30', 'March 2027', '46469', 'soon']) {
+    expect(() => parseDate(text, undefined)).toThrow('not a real date');
+  }
+});
+
+test('times are read on either clock', () => {
+  expect(['2 p.m.', '12:30 AM', '9:05:00'].map(parseTime)).toEqual(['14:00', '00:30', '09:05']);
+  for (const text of ['14', '25:00', '13:00 PM']) expect(() => parseTime(text)).toThrow();
+});
+
+test('firm names match across case, punctuation and legal suffix, and nothing else', () => {
+  const spellings = ['A.B. Lee & Sons, Inc.', 'AB LEE AND SONS', 'A B Lee & Sons Co., L. L. C.'];
+  expect(new Set(spellings.map(firmKey)).size).toBe(1);
+  const firms = ['Lee Design', 'Lee Design Group', 'Lee Design 2', 'Limited', '***', '+++'];
+  expect(new Set(firms.map(firmKey)).size).toBe(firms.length);
+});

@@ -1,0 +1,146 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { zipSync } from 'fflate';
+import { afterAll, expect, test } from 'vitest';
+import { readBatches } from '../batches';
+import { refuseOversizedList } from '../size-limit';
+
+const folder = mkdtempSync(join(tmpdir(), 'leads-lists-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+async function read(contents, request = {}) {
+  const path = join(folder, randomUUID());
+  writeFileSync(path, contents);
+  const result = { projects: [], rejected: [], warnings: [] };
+  for await (const batch of readBatches({
+    path,
+    request: { format: 'csv', ...request },
+    cursor: 0,
+  })) {
+    result.projects.push(...batch.items.map(({ draft }) => draft.fresh));
+    result.rejected.push(...batch.rejected);
+    result.warnings.push(...batch.warnings);
+  }
+  return result;
+}
+
+function workbook(sheets) {
+  const cell = (value, column, row) => {
+    const at = `r="${String.fromCharCode(65 + column)}${row + 1}"`;
+    return typeof value === 'number'
+      ? `<c ${at}><v>${value}</v></c>`
+      : `<c ${at} t="inlineStr"><is><t>${value}</t></is></c>`;
+  };
+  const rowsOf = (rows) =>
+    rows
+      .map(
+        (cells, row) =>
+          `<row r="${row + 1}">${cells.map((value, column) => cell(value, column, row)).join('')}</row>`,
+      )
+      .join('');
+  const names = Object.keys(sheets);
+  const type = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+  const parts = {
+    'xl/workbook.xml': `<workbook xmlns:r="${type}"><sheets>${names.map((name, n) => `<sheet name="${name}" r:id="s${n}"/>`).join('')}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${names.map((_, n) => `<Relationship Id="s${n}" Type="${type}/worksheet" Target="worksheets/sheet${n}.xml"/>`).join('')}</Relationships>`,
+    ...Object.fromEntries(
+      names.map((name, n) => [
+        `xl/worksheets/sheet${n}.xml`,
+        `<worksheet><sheetData>${rowsOf(sheets[name])}</sheetData></worksheet>`,
+      ]),
+    ),
+  };
+  return Buffer.from(
+    zipSync(
+      Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, Buffer.from(xml)])),
+    ),
+  );
+}
+
+const header = ['id', 'title', 'stage', 'valueMin', 'bidDate'];
+const cells = ['a', 'École', 'on_hold', 1500.5, '2027-03-23'];
+const record = Object.fromEntries(header.map((name, n) => [name, cells[n]]));
+const csv = `${header}\n${cells}\n`;
+
+test.each([
+  ['CSV', csv],
+  ['UTF-16 with tabs', Buffer.from(`\ufeff${csv.replaceAll(',', '\t')}`, 'utf16le')],
+  ['Windows-1252', Buffer.from(csv, 'latin1'), { encoding: 'windows-1252' }],
+  [
+    'a spreadsheet saved by hand',
+    'Jobs, March\r\n\r\nID;Title;STAGE;Value min;bid_date\r\n;;;;\r\na; École ;On hold;1.500,50;23 Mar 2027',
+  ],
+  ['XLSX', workbook({ Notes: [['About']], Jobs: [['Jobs'], header, cells] }), { format: 'xlsx' }],
+  ['JSON Lines', `\n${JSON.stringify(record)}\r\n`, { format: 'jsonl' }],
+  ['a JSON array', JSON.stringify([record]), { format: 'json' }],
+])('%s gives the same project', async (_, contents, request = {}) => {
+  expect(await read(contents, request)).toMatchObject({ projects: [record], rejected: [] });
+});
+
+test.each([
+  [/--encoding/, Buffer.from(csv, 'latin1')],
+  [/UTF-16/, Buffer.from(`${header}\n`, 'utf16le')],
+  [/is empty/, ''],
+  [/two columns named "title"/, `${header},Title\n`],
+  [/Row 3 has a quotation mark/, `${csv}b,"Gym,design\nc,Pool,design`],
+  [/at most 1 MB/, 'x'.repeat(2 ** 21), { format: 'jsonl' }],
+  [/"project" is not one/, '{"project": []}', { format: 'json' }],
+  [/Several sheets/, workbook({ A: [header], B: [header] }), { format: 'xlsx' }],
+])('a file that cannot be read is refused with %s', async (cause, contents, request = {}) => {
+  await expect(read(contents, request)).rejects.toThrow(cause);
+});
+
+test('lists past a size limit are refused', async () => {
+  expect(() => refuseOversizedList('csv', 2 ** 31)).not.toThrow();
+  expect(() => refuseOversizedList('jsonl', 2 ** 31 + 1)).toThrow('2 GB');
+  expect(() => refuseOversizedList('xlsx', 2 ** 27)).toThrow('100 MB');
+  const swollen = Buffer.from(zipSync({ 'xl/workbook.xml': randomBytes(2 ** 21) }));
+  const unpackedSizeAt = swollen.lastIndexOf('PK\x01\x02') + 24;
+  swollen.writeUInt32LE(2 ** 30 + 1, unpackedSizeAt);
+  await expect(read(swollen, { format: 'xlsx' })).rejects.toThrow('at most 1 GB');
+});
+
+test('broken rows are reported under the row number that a spreadsheet shows', async () => {
+  const { projects, rejected, warnings } = await read(
+    'id,title,stage,valeu\n\na,Gym, north,design,1\nb,"Pool,design\nc,"Rink",design\nd,12" main,design\ne,Nul\0,design',
+  );
+  expect(projects).toMatchObject([{ title: '12" main' }]);
+  expect(rejected).toMatchObject([
+    { row: 3, message: expect.stringContaining('5 cells') },
+    { row: 4, message: expect.stringContaining('quotation mark') },
+    { row: 6, column: 'title' },
+  ]);
+  expect(warnings).toMatchObject([{ message: 'These columns were ignored: "valeu"' }]);
+});
+
+test("a mapping's rules are tried in order, and faults name the file's own column", async () => {
+  const yaml = `
+project:
+  id: No
+  title: { column: [Site, Work], join: ': ' }
+  stage:
+    - { column: Note, values: { Scrapped: cancelled }, optional: true }
+    - { column: Code, values: { 01: design } }
+  value: { column: Cost, unit: 1000, unknown: [0, n/a] }`;
+  const rows = [
+    'No,Site,Work,Note,Code,Cost',
+    '1,Gym,Roof,Late,01,$1.1',
+    '2,Gym,,SCRAPPED,01,$0',
+    '3,Gym,,,1,N/A',
+    '4,Gym,,,01,lots',
+    '5,Gym,,,01,-4',
+  ];
+  expect(await read(rows.join('\n'), { mapping: { name: 'town', yaml } })).toMatchObject({
+    projects: [
+      { id: 'town-1', title: 'Gym: Roof', stage: 'design', valueMin: 1100, valueMax: 1100 },
+      { id: 'town-2', title: 'Gym', stage: 'cancelled', valueMin: null },
+    ],
+    rejected: [
+      { row: 4, column: 'Code' },
+      { row: 5, column: 'Cost' },
+      { row: 6, column: 'Cost' },
+    ],
+  });
+});
