@@ -90,6 +90,7 @@ export async function importFile(
 ): Promise<ImportReport> {
   const stats = await stat(path);
   if (!stats.isFile()) throw new Refusal('invalid', `${path} is not a file`);
+  if (stats.size === 0) throw new Refusal('invalid', 'The file is empty');
   const format = formatOf(path);
   refuseOversizedList(format, stats.size);
   const mapping =

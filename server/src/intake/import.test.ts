@@ -271,8 +271,8 @@ test('a file that cannot be read ends its import with the cause', async () => {
   const path = await save('xlsx', 'id,title,stage');
   const { status, stderr } = await server.leads(['import', path]);
   expect([status, stderr]).toEqual([1, expect.stringContaining('not an XLSX workbook')]);
-  await expect(loadList([], await save('yaml', 'project: { titel: Job }'))).rejects.toThrow(
+  await expect(loadList(['Job'], await save('yaml', 'project: { titel: Job }'))).rejects.toThrow(
     /titel/,
   );
-  await expect(loadList([], 'ohio')).rejects.toThrow(/texas-tdlr/);
+  await expect(loadList(['Job'], 'ohio')).rejects.toThrow(/texas-tdlr/);
 });

@@ -28,7 +28,7 @@ function oneOf<Word extends string>({
 function between(min: number, max: number): NumberSchema<number | null | undefined> {
   const message = `Must be a number from ${min} to ${max.toLocaleString('en-US')}`;
   return number()
-    .typeError(message)
+    .typeError('Must be a JSON number, not text')
     .test('range', message, (value) => value == null || (value >= min && value <= max))
     .nullable();
 }
@@ -137,7 +137,7 @@ function narrow(shape: AnyObjectSchema, given: object): AnyObjectSchema {
   const signature = Object.keys(given).join();
   const known = byFields.get(signature);
   if (known || byFields.size === MAX_NARROWED_SHAPES) return known ?? shape;
-  const fields = Object.entries<Schema>(shape.fields).filter(
+  const fields = Object.entries(shape.fields as Record<string, Schema>).filter(
     ([name, field]) => signature.includes(name) || !field.spec.optional,
   );
   const narrower = object(Object.fromEntries(fields));

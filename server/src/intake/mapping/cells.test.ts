@@ -26,7 +26,7 @@ test('where the decimal mark is in doubt, only an amount that depends on it is r
     1234.5, 70_000, 0.125,
   ]);
   expect(() => parseAmount('1.234', 'either')).toThrow('--decimal-mark');
-  expect(parseDegrees('-96,797')).toBe(-96.797);
+  expect(['-96,797', '-9.6797E+01'].map(parseDegrees)).toEqual([-96.797, -96.797]);
 });
 
 test('a date is read back from its usual spellings', () => {

@@ -27,6 +27,12 @@ function tidy(text: string, keepsLines: boolean): string {
 
 const valueKey = (cell: Cell): string => tidy(String(cell), false).toLowerCase();
 
+/** Spreadsheets take a code for a number, and write 4893 as 4893.0 or 4,893. */
+function asCode(text: string): string {
+  const whole = /^(\d+|\d{1,3}(?:,\d{3})+)(?:\.00?)?$/.exec(text)?.[1];
+  return whole?.replaceAll(',', '') ?? text;
+}
+
 function parserOf(field: string, { unit = 1 }: Rule, layout: Layout): (cell: Cell) => Cell {
   switch (field) {
     case 'value':
@@ -42,6 +48,10 @@ function parserOf(field: string, { unit = 1 }: Rule, layout: Layout): (cell: Cel
       return (cell) => parseTime(String(cell));
     case 'stage':
       return (cell) => valueKey(cell).replace(/[ -]/, '_').replace('canceled', 'cancelled');
+    case 'id':
+    case 'key':
+    case 'postalCode':
+      return (cell) => asCode(String(cell));
     case 'currency':
       return (cell) => String(cell).toUpperCase();
     default:

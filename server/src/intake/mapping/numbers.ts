@@ -33,7 +33,7 @@ export function parseAmount(cell: Cell, mark: DecimalMark): number {
 export function parseDegrees(cell: Cell): number {
   if (typeof cell === 'number') return cell;
   const text = cell.replace(',', '.').replace('−', '-').replace(/°$/, '');
-  if (!/^[-+]?\d{1,3}(?:\.\d+)?$/.test(text)) {
+  if (!/^[-+]?\d{1,3}(?:\.\d+)?(?:e[-+]?\d{1,2})?$/i.test(text)) {
     throw new BadRecord(`${quote(cell)} is not in decimal degrees, like -96.797`);
   }
   return Number(text);

@@ -127,7 +127,7 @@ project:
   const rows = [
     'No,Site,Work,Note,Code,Cost',
     '1,Gym,Roof,Late,01,$1.1',
-    '2,Gym,,SCRAPPED,01,$0',
+    '2.0,Gym,,SCRAPPED,01,$0',
     '3,Gym,,,1,N/A',
     '4,Gym,,,01,lots',
     '5,Gym,,,01,-4',
