@@ -20,62 +20,57 @@ export interface Row extends Box {
 
 /** No printed line is longer, and the rules' running time is bounded by it. */
 const MAX_ROW_LENGTH = 400;
+/** How far, in heights of the type, a superscript or a table's cell may sit off its row. */
+const MAX_SLIP = 0.35;
 const MIN_COLUMN_LINES = 8;
 const MIN_PROSE_LENGTH = 30;
 const INVISIBLE = /[\u00ad\u200b-\u200d\ufeff]/g;
 
-function cellsOf({ text, left, right, gaps = [] }: TextLine): Cell[] {
-  const edges = [left, ...gaps, right];
-  return text
-    .slice(0, MAX_ROW_LENGTH)
-    .replace(INVISIBLE, '')
-    .split('\t')
-    .map((cell, at) => ({
-      text: cell.trim(),
-      left: edges[2 * at] ?? left,
-      right: edges[2 * at + 1] ?? right,
-    }))
-    .filter((cell) => cell.text !== '');
+function cellsOf({ text, left, right, gaps }: TextLine): Cell[] {
+  const visible = text.slice(0, MAX_ROW_LENGTH).replace(INVISIBLE, '');
+  const cells = (gaps ? visible.split('\t') : [visible]).map((cell, at) => ({
+    text: cell.trim(),
+    left: gaps?.[2 * at - 1] ?? left,
+    right: gaps?.[2 * at] ?? right,
+  }));
+  return visible === text ? cells : cells.filter((cell) => cell.text !== '');
 }
 
-/** The row with other cells, or nothing if there are none. */
-export function withCells(row: Row, cells: Cell[]): Row[] {
-  const [first, last] = [cells[0], cells.at(-1)];
-  if (!first || !last) return [];
-  const text = cells.length === 1 ? first.text : cells.map((cell) => cell.text).join('\t');
-  return [{ ...row, cells, text, left: first.left, right: last.right }];
+type Place = Pick<Row, 'page' | 'firstLine' | 'lastLine' | 'top' | 'bottom'>;
+
+/** A row of these cells, at the place of another. */
+export function rowOf({ page, firstLine, lastLine, top, bottom }: Place, cells: Cell[]): Row {
+  const text = cells.reduce((sum, cell) => (sum ? `${sum}\t${cell.text}` : cell.text), '');
+  const [left, right] = [cells[0]?.left ?? 0, cells.at(-1)?.right ?? 0];
+  return { page, firstLine, lastLine, top, bottom, left, right, text, cells };
 }
 
-function rowOf(lines: [TextLine, ...TextLine[]], page: number): Row[] {
-  const [{ top, bottom, left, right }] = lines;
+/** Takes in a line that is level with the row. Pieces that nearly touch are one cell. */
+function merged(row: Row, line: TextLine): Row {
   const cells: Cell[] = [];
-  for (const cell of lines.flatMap(cellsOf).sort((a, b) => a.left - b.left)) {
+  for (const cell of [...row.cells, ...cellsOf(line)].sort((a, b) => a.left - b.left)) {
     const last = cells.at(-1);
-    if (last && lines.length > 1 && cell.left - last.right < (bottom - top) / 2) {
+    if (last && cell.left - last.right < (row.bottom - row.top) / 2) {
       last.text += ` ${cell.text}`;
       last.right = Math.max(last.right, cell.right);
     } else cells.push(cell);
   }
-  const indexes = lines.map((line) => line.index);
-  const [firstLine, lastLine] = [Math.min(...indexes), Math.max(...indexes)];
-  return withCells({ page, firstLine, lastLine, top, bottom, left, right, text: '', cells }, cells);
+  const firstLine = Math.min(row.firstLine, line.index);
+  return rowOf({ ...row, firstLine, lastLine: Math.max(row.lastLine, line.index) }, cells);
 }
 
+const middleOf = ({ top, bottom }: Box): number => (top + bottom) / 2;
+
 function topToBottom(lines: TextLine[], page: number): Row[] {
-  const middle = (line: TextLine): number => (line.top + line.bottom) / 2;
-  const groups: [TextLine, ...TextLine[]][] = [];
-  let length = 0;
-  for (const line of lines.toSorted((a, b) => middle(a) - middle(b))) {
-    const group = groups.at(-1);
-    length += line.text.length + 1;
-    const isLevel = group && middle(line) - middle(group[0]) <= (line.bottom - line.top) * 0.35;
-    if (isLevel && length <= MAX_ROW_LENGTH) group.push(line);
-    else {
-      groups.push([line]);
-      length = line.text.length;
-    }
+  const rows: Row[] = [];
+  for (const line of lines.toSorted((a, b) => middleOf(a) - middleOf(b))) {
+    const { index, top, bottom } = line;
+    const last = rows.at(-1);
+    const isLevel = last && middleOf(line) - middleOf(last) <= (bottom - top) * MAX_SLIP;
+    if (isLevel && last.text.length + line.text.length < MAX_ROW_LENGTH) rows[rows.length - 1] = merged(last, line);
+    else rows.push(rowOf({ page, firstLine: index, lastLine: index, top, bottom }, cellsOf(line)));
   }
-  return groups.flatMap((group) => rowOf(group, page));
+  return rows.filter(({ text }) => text !== '');
 }
 
 /** A page's rows in reading order: a list for each column of text. */

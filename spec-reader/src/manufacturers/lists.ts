@@ -1,6 +1,7 @@
 import { sentencesOf } from '../outline/sentences';
 import type { Evidence } from '../wording/cues';
 import { MAKERS_FOLLOW } from '../wording/manufacturers';
+import { matchesOf } from '../wording/pattern';
 import { entryAt, reversedEntryAt } from './entries';
 import { isDistinctive, isRuledOut } from './evidence';
 import { isMakersLabel, listUnder, PRODUCTS_LABEL } from './lead-ins';
@@ -28,7 +29,8 @@ function makersAfterLabel(passage: Passage, label: string, mark: string, from: n
 
 /** Makers after a label in the same paragraph: "Manufacturers: Acme, Zenith". */
 function labelledMakers(passage: Passage): Naming[] {
-  const marks = [...passage.text.matchAll(LABEL_END)].slice(0, MAX_LABELS);
+  if (passage.names.every(({ start }) => start === 0)) return [];
+  const marks = matchesOf(LABEL_END, passage.text).slice(0, MAX_LABELS);
   return marks.flatMap(({ 0: mark, index }) => {
     const from = index + mark.length;
     if (!passage.names.some(({ start }) => start >= from && start < from + MAX_LABEL_LENGTH))

@@ -1,5 +1,6 @@
 import { isAbbreviation } from '../outline/sentences';
 import { FIRM_WORDS, STOP_WORDS } from '../wording/names';
+import { matchesOf } from '../wording/pattern';
 import { isLegalSuffix, isOrdinaryWord, isTradeWord, type NameWord } from './words';
 
 /** A run of capitalised words, which may or may not name a maker. */
@@ -36,7 +37,7 @@ function canBeInName({ text, lower, end }: NameWord, source: string): boolean {
   if (text === 'A') return source[end] === '.';
   if (!STOP_WORDS.has(lower)) return !MODEL_CODE.test(text);
   // "Applied Technologies" is a name, whatever its first word.
-  return FIRM_WORDS.has(/^ (\w+)/.exec(source.slice(end, end + 16))?.[1]?.toLowerCase() ?? '');
+  return source[end] === ' ' && FIRM_WORDS.has(/^ (\w+)/.exec(source.slice(end, end + 16))?.[1]?.toLowerCase() ?? '');
 }
 
 function joins(words: NameWord[], next: NameWord, source: string): boolean {
@@ -72,14 +73,15 @@ function splitLastInSeries(
 
 export function namesIn(source: string): Name[] {
   const runs: NameWord[][] = [];
-  for (const { 0: text, index: start } of source.matchAll(WORD)) {
+  for (const { 0: text, index: start } of matchesOf(WORD, source)) {
     const word = { text, lower: text.toLowerCase(), start, end: start + text.length };
     if (!canBeInName(word, source)) continue;
     const run = runs.at(-1);
     if (run && joins(run, word, source)) run.push(word);
     else runs.push([word]);
   }
-  return runs
-    .flatMap((words, at) => splitLastInSeries(words, runs[at - 1]?.at(-1), source))
-    .map((words) => nameOf(source, words));
+  const parted = /\band\b/i.test(source) && runs.some((words) => words.length > 1)
+    ? runs.flatMap((words, at) => splitLastInSeries(words, runs[at - 1]?.at(-1), source))
+    : runs;
+  return parted.map((words) => nameOf(source, words));
 }

@@ -5,7 +5,7 @@ import { isListed, makerWithin, type Acquaintance } from './acquaintance';
 import { isDistinctive, isFirm, isParentCompany, isPlace, isPlausible } from './evidence';
 import type { Name } from './names';
 import { lineOf, type Naming, type Passage } from './passages';
-import { isTradeWord } from './words';
+import { isOrdinaryWord, isTradeWord } from './words';
 
 /** A name, with as much of the text around it as its cues may stand in. */
 interface Candidate {
@@ -19,6 +19,12 @@ const MAX_BEFORE = 60;
 const MAX_AFTER = 130;
 const BEFORE_OWN_PRODUCT = /^(?:[:;]| [-–]) $/;
 const OPEN_QUOTE = /(?:^|[\s(])["“][^"“”]*$/;
+
+/** Most capitals only start a sentence, and are not worth the cues' time. */
+function opensSentence({ words, text, start, end }: Name, source: string): boolean {
+  const isFirst = start === 0 || source[start - 2] === '.';
+  return isFirst && words.length === 1 && /[a-z]/.test(source[end + 1] ?? '') && isOrdinaryWord(text);
+}
 
 function isCued({ name, before, after, isDistinct }: Candidate, isAmongProducts: boolean): boolean {
   if (isAmongProducts && isDistinct && isFirm(name)) return true;
@@ -61,7 +67,7 @@ export function makersInProse(
 ): Naming[] {
   const { text } = passage;
   const found: Name[] = [];
-  for (const whole of passage.names.filter(isPlausible)) {
+  for (const whole of passage.names.filter((name) => !opensSentence(name, text) && isPlausible(name))) {
     const name = makerWithin(whole, text, acquaintance);
     const candidate = {
       name,

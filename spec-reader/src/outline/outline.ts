@@ -82,7 +82,7 @@ export function outlineOf(rows: Row[]): Item[] {
     const depth =
       isPart || isArticle ? 0 : (depthByLabel(open, paragraph) ?? depthByIndent(open, paragraph));
     open.length = Math.min(depth, MAX_DEPTH);
-    const item = { ...paragraph, parent: open.at(-1), part, isArticle };
+    const item = Object.assign(paragraph, { parent: open.at(-1), part, isArticle });
     if (!isPart) open.push(item);
     return item;
   });

@@ -1,4 +1,4 @@
-import { withCells, type Row } from '../lines/rows';
+import { rowOf, type Row } from '../lines/rows';
 import { labelOf, type Label } from './labels';
 
 export interface Paragraph {
@@ -16,6 +16,7 @@ const SAME_INDENT = 4;
 const MAX_HANGING_INDENT = 75;
 const UNFINISHED = /(?:[,&/-]|\b(?:and|or|of|by|the|to|for|with|an?))$/i;
 const RUN_IN_HEADING = /^\p{Lu}[\p{L}\d-]*(?: \p{Lu}[\p{L}-]*){0,3}:/u;
+const INITIALS = /^[B-Z]\. ?[A-Z]\. /;
 const FINISHED = /[.:;?]["”)]?$/;
 
 export function pageAt({ rows, rowStarts }: Paragraph, offset: number): number {
@@ -23,18 +24,18 @@ export function pageAt({ rows, rowStarts }: Paragraph, offset: number): number {
 }
 
 /** "a. Acme    d. Zenith" is two items of a list that is set in columns. */
-function splitItems(row: Row): Row[] {
-  const style = row.cells.length > 1 && labelOf(row.text)?.style;
+function itemsIn(row: Row): Row[] {
+  const { cells } = row;
+  const hasColumns = cells.length > 2 || (cells.length === 2 && cells[0]?.text.includes(' '));
+  const style = hasColumns && labelOf(row.text)?.style;
   if (!style) return [row];
-  const starts = row.cells.flatMap(({ text }, at) =>
-    at === 0 || labelOf(`${text} `)?.style === style ? at : [],
-  );
-  return starts.flatMap((start, at) => withCells(row, row.cells.slice(start, starts[at + 1])));
+  const starts = [...cells.keys()].filter((at) => at === 0 || labelOf(`${cells[at]?.text} `)?.style === style);
+  return starts.map((start, at) => rowOf(row, cells.slice(start, starts[at + 1])));
 }
 
 /** How far to the right each page's text runs. */
 function marginsOf(rows: Row[]): Map<number, number> {
-  const rights = rows.map((row) => row.right).sort((a, b) => a - b);
+  const rights = new Float64Array(rows.map((row) => row.right)).sort();
   const usual = rights[Math.floor(rights.length * 0.9)] ?? 0;
   const margins = new Map<number, number>();
   for (const { page, right } of rows)
@@ -51,55 +52,60 @@ function isFull(row: Row, next: Row, margin: number): boolean {
   return row.text.length > 35 && row.right + needed > margin;
 }
 
-function isTableRow({ text }: Row): boolean {
-  return /[^:.]\t/.test(text.slice(labelOf(text)?.length));
+function isTableRow({ text, cells }: Row): boolean {
+  return cells.length > 1 && /[^:.]\t/.test(text.slice(labelOf(text)?.length));
+}
+
+function isApart(last: Row, row: Row): boolean {
+  return row.page === last.page && row.top - last.bottom > (row.bottom - row.top) / 2;
+}
+
+/** A wrapped row may start like a label: "as made by", "W. Acme". */
+function labelledRowWraps(open: Paragraph, last: Row, row: Row, label: Label): boolean {
+  const startsItem = label.ordinal <= 1 || label.style === open.label?.style || row.cells.length > 1;
+  const isIndented = row.left - open.rows[0].left > SAME_INDENT;
+  return !startsItem && isIndented && !FINISHED.test(last.text) && !isApart(last, row);
 }
 
 function continues(open: Paragraph, row: Row, label: Label | undefined, margin: number): boolean {
   const [first] = open.rows;
   const last = open.rows.at(-1) ?? first;
-  const indent = row.left - first.left;
-  const isApart = row.page === last.page && row.top - last.bottom > (row.bottom - row.top) * 0.5;
   if (open.text.length > MAX_PARAGRAPH_LENGTH || open.label?.style === 'part') return false;
   if (open.text === '') return !label;
-  if (label) {
-    // A wrapped row may start like a label: "Type\nI. Provide", "by\nW. R. Acme".
-    const looksWrapped =
-      !row.text.includes('\t') && !isApart && label.ordinal > 1 && indent > SAME_INDENT;
-    return (
-      looksWrapped &&
-      !FINISHED.test(last.text) &&
-      isFull(last, row, margin) &&
-      label.style !== open.label?.style
-    );
-  }
-  if (/^\p{Ll}/u.test(row.text) && !FINISHED.test(last.text)) return true;
-  if (isApart || isTableRow(row) || indent > MAX_HANGING_INDENT) return false;
+  if (label) return labelledRowWraps(open, last, row, label) && isFull(last, row, margin);
+
+  const ending = last.text.slice(-6);
+  const isFinished = FINISHED.test(ending);
+  const indent = row.left - first.left;
+  if (!isFinished && /^[a-z]/.test(row.text)) return true;
+  if (isApart(last, row) || isTableRow(row) || indent > MAX_HANGING_INDENT) return false;
   if (indent < -SAME_INDENT && row.page === last.page && !open.label) return false;
-  if (UNFINISHED.test(last.text)) return true;
-  if (FINISHED.test(last.text) && !open.label && RUN_IN_HEADING.test(row.text)) return false;
+  if (UNFINISHED.test(ending)) return true;
+  if (isFinished && !open.label && RUN_IN_HEADING.test(row.text)) return false;
   if (isTableRow(last) || !isFull(last, row, margin)) return false;
-  const staysLevel = Math.abs(row.left - last.left) <= SAME_INDENT;
-  if (last.text.endsWith(':')) return open.label !== undefined && (staysLevel || last === first);
-  return staysLevel || !FINISHED.test(last.text) || (open.label !== undefined && last === first);
+  if (ending.endsWith(':') && !open.label) return false;
+  const hangs = open.label !== undefined && last === first;
+  return !isFinished || hangs || Math.abs(row.left - last.left) <= SAME_INDENT;
 }
 
 /** Joins rows that wrap, across pages too. */
 export function paragraphsOf(rows: Row[]): Paragraph[] {
   const margins = marginsOf(rows);
   const paragraphs: Paragraph[] = [];
-  for (const row of rows.flatMap(splitItems)) {
+
+  function add(row: Row): void {
     const open = paragraphs.at(-1);
-    const startsWithInitials = /^[B-Z]\. ?[A-Z]\. /.test(row.text) && !open?.label;
-    const label = startsWithInitials ? undefined : labelOf(row.text);
-    const margin = margins.get(open?.rows.at(-1)?.page ?? 0) ?? 0;
-    if (open && continues(open, row, label, margin)) {
-      if (open.text !== '' && !/\S-$/.test(open.text)) open.text += ' ';
+    const last = open?.rows.at(-1);
+    const label = !open?.label && INITIALS.test(row.text) ? undefined : labelOf(row.text);
+    if (open && last && continues(open, row, label, margins.get(last.page) ?? 0)) {
+      const isHyphenated = last.text.endsWith('-') && !last.text.endsWith(' -');
+      if (open.text !== '' && !isHyphenated) open.text += ' ';
       open.rows.push(row);
       open.rowStarts.push(open.text.length);
       open.text += row.text;
-    } else
-      paragraphs.push({ label, text: row.text.slice(label?.length), rows: [row], rowStarts: [0] });
+    } else paragraphs.push({ label, text: row.text.slice(label?.length), rows: [row], rowStarts: [0] });
   }
+
+  for (const row of rows) itemsIn(row).forEach(add);
   return paragraphs;
 }

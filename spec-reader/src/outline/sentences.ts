@@ -1,4 +1,5 @@
 import { ABBREVIATIONS } from '../wording/names';
+import { matchesOf } from '../wording/pattern';
 
 export interface Sentence {
   text: string;
@@ -6,7 +7,7 @@ export interface Sentence {
   start: number;
 }
 
-const STOP = /[.?!]["”)]?\s+(?=[\p{Lu}"“(])/gu;
+const STOP = /[.?!]["”)]?\s+(?=[A-Z"“(])/g;
 const MAX_QUOTE_LENGTH = 300;
 
 /** Whether a full stop after this word may be its own: "Inc.", "No.", "W." */
@@ -17,7 +18,7 @@ export function isAbbreviation(word: string): boolean {
 export function sentencesOf(text: string): Sentence[] {
   const sentences: Sentence[] = [];
   let start = 0;
-  for (const { 0: stop, index } of text.matchAll(STOP)) {
+  for (const { 0: stop, index } of matchesOf(STOP, text)) {
     const before = text.slice(Math.max(index - 16, 0), index);
     const word = before.slice(before.lastIndexOf(' ') + 1);
     // "Class A." ends a sentence where "W. R." does not.

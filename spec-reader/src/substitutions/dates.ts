@@ -1,4 +1,5 @@
 import { calendarDate } from '@leads/contract/api/fields';
+import { matchesOf } from '../wording/pattern';
 
 export interface PrintedDate {
   date: string;
@@ -19,7 +20,7 @@ const FORMS = [
 
 /** The whole dates in a text, in order. One without its year is left out. */
 export function datesIn(text: string): PrintedDate[] {
-  const dates = FORMS.flatMap((form) => [...text.matchAll(form)]).flatMap((match) => {
+  const dates = FORMS.flatMap((form) => matchesOf(form, text)).flatMap((match) => {
     const { year = '', month = '', day = '' } = match.groups ?? {};
     const monthNumber = MONTHS.indexOf(month.slice(0, 3).toLowerCase()) + 1 || month;
     const date = `${year.padStart(4, '20')}-${String(monthNumber).padStart(2, '0')}-${day.padStart(2, '0')}`;

@@ -2,7 +2,7 @@ import type { Deadline } from '@leads/contract/reading/reading';
 import { ancestorsOf, type Item } from '../outline/outline';
 import { quoteAround } from '../outline/sentences';
 import { NUMBER, numberFrom } from '../wording/numbers';
-import { lastMatch, pattern } from '../wording/pattern';
+import { lastMatch, matchesOf, pattern } from '../wording/pattern';
 import {
   ABOUT_ASKING,
   ABOUT_SOMETHING_ELSE,
@@ -24,7 +24,7 @@ const PERIOD = new RegExp(
 const DAYS_IN: Record<string, number> = { day: 1, week: 7, hour: 1 / 24 };
 
 function periodsIn(text: string): Rule[] {
-  return [...text.matchAll(PERIOD)].flatMap(
+  return matchesOf(PERIOD, text).flatMap(
     ({ 0: whole, 1: count = '', 2: kind = '', 3: span = '', index }) => {
       const after = text.slice(index + whole.length);
       const [anchor] = ANCHORS.find(([, wording]) => wording.test(after)) ?? [];

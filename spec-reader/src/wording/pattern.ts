@@ -12,6 +12,13 @@ export function wordSet(words: string): ReadonlySet<string> {
   return new Set(words.trim().split(/\s+/));
 }
 
+/** Every match of a global pattern that cannot be empty. `matchAll` would copy it on each call. */
+export function matchesOf(global: RegExp, text: string): RegExpExecArray[] {
+  const matches = [];
+  for (let match; (match = global.exec(text)); ) matches.push(match);
+  return matches;
+}
+
 export function lastMatch(wording: RegExp, text: string): RegExpExecArray | undefined {
-  return wording.test(text) ? [...text.matchAll(new RegExp(wording, 'gi'))].at(-1) : undefined;
+  return wording.test(text) ? matchesOf(new RegExp(wording, 'gi'), text).at(-1) : undefined;
 }
