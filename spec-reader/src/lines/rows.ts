@@ -67,7 +67,8 @@ function topToBottom(lines: TextLine[], page: number): Row[] {
     const { index, top, bottom } = line;
     const last = rows.at(-1);
     const isLevel = last && middleOf(line) - middleOf(last) <= (bottom - top) * MAX_SLIP;
-    if (isLevel && last.text.length + line.text.length < MAX_ROW_LENGTH) rows[rows.length - 1] = merged(last, line);
+    if (isLevel && last.text.length + line.text.length < MAX_ROW_LENGTH)
+      rows[rows.length - 1] = merged(last, line);
     else rows.push(rowOf({ page, firstLine: index, lastLine: index, top, bottom }, cellsOf(line)));
   }
   return rows.filter(({ text }) => text !== '');

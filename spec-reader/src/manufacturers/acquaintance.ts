@@ -16,7 +16,9 @@ const keyOf = ({ words }: Name): string => words[0]?.lower ?? '';
 export function acquaintanceOf(passages: Passage[], listed: Naming[]): Acquaintance {
   const longest = new Map<string, Name>();
   const shared = new Map<string, number>();
-  for (const name of passages.flatMap(({ names }) => names.filter(({ words }) => words.length > 1))) {
+  for (const name of passages.flatMap(({ names }) =>
+    names.filter(({ words }) => words.length > 1),
+  )) {
     const key = keyOf(name);
     const { words } = longest.get(key) ?? name;
     if (name.words.length >= words.length) longest.set(key, name);

@@ -8,6 +8,7 @@ import {
   isParentCompany,
   isPlace,
   isPlausible,
+  isPossible,
   meets,
 } from './evidence';
 import type { Name } from './names';
@@ -21,7 +22,8 @@ const BETWEEN_NAMES =
   /^[®™.]?(?: \([^)]{1,30}\))?(?:[,;] (?:or |and )?| or | and | ?\/ ?|\t)(?:the )?$/i;
 
 /** What follows the name in "Thickness: As shown", and in a sentence. */
-const VALUE_FOLLOWS = /^(?::| [-–] )(?!\W*(?:[Mm]odel|[Ss]eries|www|[A-Z-]*\d{2}(?! ?[a-z])|["“]))/;
+const VALUE_FOLLOWS =
+  /^(?::| [-–] )\s*(?:$|[a-z]{2,}\b(?!\.\w)|\d[\d./]* ?[a-z"”%]|(?:\S+ ){0,2}(?!series|model)[a-z]+\b(?!\.\w))/;
 const SENTENCE_FOLLOWS = /^,? (?!or\b|and\b|series|model|www|an? )[a-z]|^[^.;]*\b(?:shall|SHALL)\b/;
 
 /** The name that an entry starts with, unless the entry is a product, a property or a sentence. */
@@ -62,7 +64,7 @@ function restOfSeries({ text, names }: Passage, first: Name, isPlural: boolean):
   const after = text.slice(end, end + 20);
   const hasConjunction = / (?:or|and) |\t(?!.*\d)/i.test(text.slice(first.end, end + 5));
   const isSeries = rest.length > 1 || hasConjunction || (isPlural && !/^\S? ?[\d"“]/.test(after));
-  return isSeries && !CONTACT_DETAILS.test(after) ? rest.filter(isPlausible) : [];
+  return isSeries && !CONTACT_DETAILS.test(after) ? rest.filter(isPossible) : [];
 }
 
 /** The makers that the text at `from` starts with. `isPlural` where a label promises several. */

@@ -1,10 +1,11 @@
 import type { Evidence } from '../wording/cues';
 import { PARENT_COMPANY } from '../wording/manufacturers';
-import { INITIALISMS, NOT_MAKERS, STATES } from '../wording/names';
+import { INITIALISMS, NOT_MAKERS, SPECIES, STATES } from '../wording/names';
 import type { Name } from './names';
 import { isCoined, isCompanyWord, isLegalSuffix, isTradeWord } from './words';
 
 const STATE_FOLLOWS = /^,? ([A-Z][A-Za-z]{1,12})\b(?![-\d])\.?(?: \d{5}|[.,;)]| \(|$| [a-z])/;
+const INITIALS_AND_SURNAME = /^(?!U\. ?S\.)[A-Z]\. ?[A-Z]\. [A-Z][a-z]/;
 const CLAUSE = /(?:[;,(]| [-–]| (?=an? [a-z]+ of|div))\s?([^;,(]+)$/i;
 
 export function hasLegalSuffix({ words }: Name): boolean {
@@ -23,6 +24,7 @@ export function isRuledOut(name: Name): boolean {
   const [first] = words;
   if (!first || isLegalSuffix(first) || words.every(({ text }) => text.length < 2)) return true;
   if (words.some(({ lower }) => NOT_MAKERS.has(lower))) return true;
+  if (SPECIES.has(words.at(-1)?.lower ?? '') || /^\w{1,3}DOT$/.test(first.text)) return true;
   const initials = first.lower.replace(/\d+$/, '').split(/[-/]/);
   return initials.some((part) => INITIALISMS.has(part)) && !hasLegalSuffix(name);
 }
@@ -41,10 +43,18 @@ export function isDistinctive(name: Name): boolean {
     .filter(({ text }) => text.length > 1)
     .slice(0, 2)
     .some(isCoined);
-  return (hasOwnWord || hasLegalSuffix(name)) && isPlausible(name);
+  return (
+    (hasOwnWord || hasLegalSuffix(name) || INITIALS_AND_SURNAME.test(name.text)) &&
+    isPlausible(name)
+  );
+}
+
+export function isPossible(name: Name): boolean {
+  return name.words.length > 1 ? !isRuledOut(name) : isPlausible(name);
 }
 
 export function meets(name: Name, needs: Evidence): boolean {
+  if (needs === 'possible') return isPossible(name);
   return isDistinctive(name) || (isPlausible(name) && (needs === 'plausible' || isFirm(name)));
 }
 

@@ -3,12 +3,13 @@ import type { Evidence } from '../wording/cues';
 import { MAKERS_FOLLOW } from '../wording/manufacturers';
 import { matchesOf } from '../wording/pattern';
 import { entryAt, reversedEntryAt } from './entries';
-import { isDistinctive, isRuledOut } from './evidence';
+import { isDistinctive, isRuledOut, meets } from './evidence';
 import { isMakersLabel, listUnder, PRODUCTS_LABEL } from './lead-ins';
 import { isOnlyHeading, type Naming, type Passage } from './passages';
 
 /** A label, and the colon, dash or verb that leads from it to a name. */
 const LABEL_END = /(?::| [-–])\s|\t|\b(?:are|is|include|shall be) /g;
+const AFTER_PLAIN_NAME = /^(?:\.?$|; [A-Z\d"“]|,? ["“])/;
 const MAX_LABELS = 4;
 const MAX_LABEL_LENGTH = 90;
 
@@ -22,7 +23,7 @@ function makersAfterLabel(passage: Passage, label: string, mark: string, from: n
   return entryAt(
     passage,
     from,
-    isVague ? 'distinctive' : 'plausible',
+    isVague ? 'distinctive' : /manufacturers?$/i.test(label) ? 'possible' : 'plausible',
     /rs$|following$/i.test(label),
   );
 }
@@ -58,26 +59,52 @@ function makersInEntry(entry: Passage, needs: Evidence): Naming[] {
 /** Among makers, an entry as plain as "Standard Pipe" is one too. */
 function plainEntry(entry: Passage): Naming[] {
   const [name] = entry.names;
-  const isWhole = name?.start === 0 && /^\.?$/.test(entry.text.slice(name.end));
+  const isWhole = name?.start === 0 && AFTER_PLAIN_NAME.test(entry.text.slice(name.end));
   const isName =
     isWhole && name.words.length > 1 && entry.children.length === 0 && !isRuledOut(name);
   return isName ? [{ passage: entry, name }] : [];
 }
 
+/** "Zorvex", "Zorvex; Sureseal": an entry that needs no lead-in to be seen as a maker's. */
+function speaksForItself({ text, names: [name], children }: Passage): boolean {
+  const isBare =
+    name?.start === 0 && children.length === 0 && AFTER_PLAIN_NAME.test(text.slice(name.end));
+  return isBare && meets(name, 'distinctive');
+}
+
+/** What a list's entries must show, going by its lead-in and by the entries themselves. */
+function evidenceFor(lead: Passage): Evidence | undefined {
+  const { children, item } = lead;
+  const stated = listUnder(lead);
+  if (stated === 'plausible' && item.isArticle) {
+    // An article called Manufacturers often holds general requirements too.
+    const named = children.filter((entry) => entryAt(entry, 0, 'plausible').length > 0);
+    return named.length >= children.filter(({ text }) => !text.includes(':')).length / 2
+      ? 'plausible'
+      : 'distinctive';
+  }
+  if (stated === 'plausible' || (!stated && item.part !== 2)) return stated;
+  const sure = children.filter(speaksForItself).length;
+  return sure >= (stated ? 1 : 2) && sure >= children.length / 3 && !item.isArticle
+    ? 'plausible'
+    : stated;
+}
+
 function makersUnder(lead: Passage): Naming[] {
   const { children } = lead;
-  const needs = children.length > 0 && listUnder(lead);
+  const needs = children.length > 0 && evidenceFor(lead);
   if (!needs) return [];
   // One such entry may be a brand and its owner. Most of them show the order of the list.
   const reversed = children.map((entry) => reversedEntryAt(entry, 0));
   const isReversed = reversed.filter(Boolean).length > children.length / 2;
-  const found = children.map((entry, at) => {
+  const entries = children.map((entry, at) => {
     const naming = isReversed && reversed[at];
-    return naming ? [naming] : makersInEntry(entry, needs);
+    return { entry, found: naming ? [naming] : makersInEntry(entry, needs) };
   });
-  const isOfMakers = needs === 'plausible' && found.flat().length >= children.length / 3;
-  return children.flatMap((entry, at) =>
-    found[at]?.length || !isOfMakers ? (found[at] ?? []) : plainEntry(entry),
+  const named = entries.filter(({ found }) => found.length > 0);
+  const isOfMakers = needs === 'plausible' && named.length >= children.length / 3;
+  return entries.flatMap(({ entry, found }) =>
+    found.length === 0 && isOfMakers ? plainEntry(entry) : found,
   );
 }
 

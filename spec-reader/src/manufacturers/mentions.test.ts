@@ -35,6 +35,8 @@ describe('lists', () => {
     ['Stone and Vale Manufacturing Co.', 'Stone and Vale Manufacturing Co.', null],
     ['Marsh & Tollan (MT).', 'Marsh & Tollan', null],
     ['J. R. Tollan Mfg. Co.', 'J. R. Tollan Mfg. Co.', null],
+    ['Tollan, Jay R. Mfg. Co.; Division of Halden.', 'Tollan, Jay R. Mfg. Co.', null],
+    ['Summit - 9K Series', 'Summit', '9K Series'],
     ['Applied Technologies, Inc.', 'Applied Technologies, Inc.', null],
     ['"Clearline 20" (Summit)', 'Summit', 'Clearline 20'],
     ['Clearline 20 by Zorvex.', 'Zorvex', 'Clearline 20'],
@@ -102,6 +104,12 @@ describe('lists', () => {
     expect(makers('A. Manufacturers:\n   • Zorvex\n   • Summit')).toEqual(['Zorvex', 'Summit']);
   });
 
+  test('entries that are plainly makers need no lead-in', () => {
+    const text =
+      'A. Curing Compound: Clear.\n   1. Zorvex; Kure 1.\n   2. Tollan; Rez.\n   3. Summit; Seal 2.';
+    expect(makers(text)).toEqual(['Zorvex', 'Tollan', 'Summit']);
+  });
+
   test('among makers, a name of trade words is one too', () => {
     expect(makers('A. Manufacturers:\n   1. Zorvex\n   2. Standard Pipe')).toEqual([
       'Zorvex',
@@ -149,6 +157,13 @@ describe('running text', () => {
     ['Finish Coat: Zorvex ProCoat 200 Eggshell, B20 Series.', ['Zorvex ProCoat']],
     ['Clearline 20, grey, as manufactured by Zorvex.', ['Zorvex']],
     ['Manufacturer: Zorvex.\nB. Product: Clearline 20.', ['Zorvex']],
+    [
+      'Panels shall be Square Z, General Switch, or Zorvex.',
+      ['Square Z', 'General Switch', 'Zorvex'],
+    ],
+    ['Switches as manufactured by General Switch.', ['General Switch']],
+    ['Provide Zorvex Strong-Grip connectors as shown.', ['Zorvex Strong-Grip']],
+    ['Bowl with Zorvex 111 flush valve.', ['Zorvex']],
     ['Products of Zorvex are not acceptable.', ['!Zorvex']],
   ])('%j names %j', (text, expected) => {
     expect(makers(`A. ${text}`)).toEqual(expected);
@@ -166,6 +181,8 @@ describe('running text', () => {
     'A. Manufacturers:\n   1. Substitutions: Not permitted.\n   2. Or Equal.\n   3. Thickness: As shown.',
     'A. Manufacturer Qualifications:\n   1. Certified Member.\n   2. Local Presence.',
     'A. Installer: Zorvex Roofing, Inc. or approved equal.',
+    'A. Lumber shall be Douglas Fir No. 2, and wire shall be THHN 600V.',
+    'A. Comply with Zorbook 200.',
     'A. Pipe: Schedule 40 PVC or approved equal.',
     'A. See Section 07 92 00 "Joint Sealants" and Division 26.',
   ])('%j names no maker', (text) => {

@@ -21,7 +21,9 @@ const WORD = new RegExp(
   'g',
 );
 const MODEL_CODE = /\d\D*\d|-\d/;
-const JOINT = /^(?:[®™]? |\.? (?:&|\+|and|AND) | de )$/;
+const JOINT = /^(?:[®™]? |\.? (?:&|\+|and|AND) |\.? d[eu] )$/;
+/** What follows the surname in "Tollan, Jay R. Mfg. Co." */
+const GIVEN_NAME = /^, (?:[A-Z][a-z]+ )?[A-Z]\.(?: ?[A-Z]\.)?,? (?:Mfg|Co|Inc|Corp|&)/;
 const JOINT_BEFORE_SUFFIX = /^(?:\.?,? | (?:&|and) )$/;
 
 export function nameOf(source: string, words: NameWord[]): Name {
@@ -37,7 +39,10 @@ function canBeInName({ text, lower, end }: NameWord, source: string): boolean {
   if (text === 'A') return source[end] === '.';
   if (!STOP_WORDS.has(lower)) return !MODEL_CODE.test(text);
   // "Applied Technologies" is a name, whatever its first word.
-  return source[end] === ' ' && FIRM_WORDS.has(/^ (\w+)/.exec(source.slice(end, end + 16))?.[1]?.toLowerCase() ?? '');
+  return (
+    source[end] === ' ' &&
+    FIRM_WORDS.has(/^ (\w+)/.exec(source.slice(end, end + 16))?.[1]?.toLowerCase() ?? '')
+  );
 }
 
 function joins(words: NameWord[], next: NameWord, source: string): boolean {
@@ -47,6 +52,7 @@ function joins(words: NameWord[], next: NameWord, source: string): boolean {
   const isColorado = next.text === 'CO' && gap === ', ';
   if (isLegalSuffix(next)) return JOINT_BEFORE_SUFFIX.test(gap) && !isColorado;
   if (isLegalSuffix(last) || /\d/.test(next.text)) return false;
+  if (gap === ', ') return GIVEN_NAME.test(source.slice(last.end, last.end + 30));
   if (gap === ' of ') return next.lower === 'america';
   // "W. R. Acme" goes on after a stop, where "Class A. Acme" does not.
   if (gap === '. ') return isAbbreviation(last.text) && !isTradeWord(words.at(-2)?.text ?? '');
@@ -80,8 +86,9 @@ export function namesIn(source: string): Name[] {
     if (run && joins(run, word, source)) run.push(word);
     else runs.push([word]);
   }
-  const parted = /\band\b/i.test(source) && runs.some((words) => words.length > 1)
-    ? runs.flatMap((words, at) => splitLastInSeries(words, runs[at - 1]?.at(-1), source))
-    : runs;
+  const parted =
+    /\band\b/i.test(source) && runs.some((words) => words.length > 1)
+      ? runs.flatMap((words, at) => splitLastInSeries(words, runs[at - 1]?.at(-1), source))
+      : runs;
   return parted.map((words) => nameOf(source, words));
 }

@@ -1,8 +1,15 @@
 import { sentencesOf } from '../outline/sentences';
 import { CUES, NEXT_IN_SERIES, PRODUCT_FOLLOWS } from '../wording/cues';
-import { MAKER_FOLLOWS, NOT_A_LIST_OF_MAKERS } from '../wording/manufacturers';
+import { CITES_STANDARD, MAKER_FOLLOWS, NOT_A_LIST_OF_MAKERS } from '../wording/manufacturers';
 import { isListed, makerWithin, type Acquaintance } from './acquaintance';
-import { isDistinctive, isFirm, isParentCompany, isPlace, isPlausible } from './evidence';
+import {
+  isDistinctive,
+  isFirm,
+  isParentCompany,
+  isPlace,
+  isPlausible,
+  isPossible,
+} from './evidence';
 import type { Name } from './names';
 import { lineOf, type Naming, type Passage } from './passages';
 import { isOrdinaryWord, isTradeWord } from './words';
@@ -23,14 +30,17 @@ const OPEN_QUOTE = /(?:^|[\s(])["“][^"“”]*$/;
 /** Most capitals only start a sentence, and are not worth the cues' time. */
 function opensSentence({ words, text, start, end }: Name, source: string): boolean {
   const isFirst = start === 0 || source[start - 2] === '.';
-  return isFirst && words.length === 1 && /[a-z]/.test(source[end + 1] ?? '') && isOrdinaryWord(text);
+  return (
+    isFirst && words.length === 1 && /[a-z]/.test(source[end + 1] ?? '') && isOrdinaryWord(text)
+  );
 }
 
 function isCued({ name, before, after, isDistinct }: Candidate, isAmongProducts: boolean): boolean {
   if (isAmongProducts && isDistinct && isFirm(name)) return true;
+  const met = { possible: true, plausible: isPlausible(name), distinctive: isDistinct };
   return CUES.some(
     (cue) =>
-      (isDistinct || cue.needs === 'plausible') &&
+      met[cue.needs] &&
       (isAmongProducts || !cue.amongProducts) &&
       (cue.before?.test(before) ?? true) &&
       (cue.after?.test(after) ?? true),
@@ -38,11 +48,15 @@ function isCued({ name, before, after, isDistinct }: Candidate, isAmongProducts:
 }
 
 /** `between` is the text since the last maker. */
-function continuesSeries({ after, isDistinct }: Candidate, between: string): boolean {
+function continuesSeries({ name, after, isDistinct }: Candidate, between: string): boolean {
   if (between.length > MAX_BEFORE || !NEXT_IN_SERIES.test(between)) return false;
   if (sentencesOf(`${between}A`).length > 1) return false;
-  const isBare = /^,? (?:or |and )?$/.test(between) && /^(?:[,.;]| or |$)/.test(after);
-  return isDistinct || isBare || PRODUCT_FOLLOWS.some((product) => product.test(after));
+  const isBare = /^,? (?:or |and )?$/.test(between) && /^(?:[,.;]| or | and |$)/.test(after);
+  return (
+    isDistinct ||
+    isBare ||
+    (isPlausible(name) && PRODUCT_FOLLOWS.some((product) => product.test(after)))
+  );
 }
 
 /** A product, a heading, a town or a maker's owner. */
@@ -53,6 +67,7 @@ function isSomethingElse({ name, before, after }: Candidate, source: string): bo
   return (
     isQuoted ||
     isHeading ||
+    CITES_STANDARD.test(before) ||
     MAKER_FOLLOWS.test(after) ||
     isPlace(name, source) ||
     isParentCompany(name, source)
@@ -67,7 +82,9 @@ export function makersInProse(
 ): Naming[] {
   const { text } = passage;
   const found: Name[] = [];
-  for (const whole of passage.names.filter((name) => !opensSentence(name, text) && isPlausible(name))) {
+  for (const whole of passage.names.filter(
+    (name) => !opensSentence(name, text) && isPossible(name),
+  )) {
     const name = makerWithin(whole, text, acquaintance);
     const candidate = {
       name,

@@ -26,7 +26,10 @@ const INITIALS = /^[A-Z]{1,4}(?:s?$|-[a-z]|xx)/;
 
 function everyPart(word: string, isListed: (part: string) => boolean): boolean {
   const lower = word.toLowerCase();
-  return isListed(lower) || ((lower.includes('-') || lower.includes('/')) && lower.split(/[-/]/).every(isListed));
+  return (
+    isListed(lower) ||
+    ((lower.includes('-') || lower.includes('/')) && lower.split(/[-/]/).every(isListed))
+  );
 }
 
 export function isTradeWord(word: string): boolean {

@@ -29,7 +29,9 @@ function itemsIn(row: Row): Row[] {
   const hasColumns = cells.length > 2 || (cells.length === 2 && cells[0]?.text.includes(' '));
   const style = hasColumns && labelOf(row.text)?.style;
   if (!style) return [row];
-  const starts = [...cells.keys()].filter((at) => at === 0 || labelOf(`${cells[at]?.text} `)?.style === style);
+  const starts = [...cells.keys()].filter(
+    (at) => at === 0 || labelOf(`${cells[at]?.text} `)?.style === style,
+  );
   return starts.map((start, at) => rowOf(row, cells.slice(start, starts[at + 1])));
 }
 
@@ -62,7 +64,8 @@ function isApart(last: Row, row: Row): boolean {
 
 /** A wrapped row may start like a label: "as made by", "W. Acme". */
 function labelledRowWraps(open: Paragraph, last: Row, row: Row, label: Label): boolean {
-  const startsItem = label.ordinal <= 1 || label.style === open.label?.style || row.cells.length > 1;
+  const startsItem =
+    label.ordinal <= 1 || label.style === open.label?.style || row.cells.length > 1;
   const isIndented = row.left - open.rows[0].left > SAME_INDENT;
   return !startsItem && isIndented && !FINISHED.test(last.text) && !isApart(last, row);
 }
@@ -103,7 +106,8 @@ export function paragraphsOf(rows: Row[]): Paragraph[] {
       open.rows.push(row);
       open.rowStarts.push(open.text.length);
       open.text += row.text;
-    } else paragraphs.push({ label, text: row.text.slice(label?.length), rows: [row], rowStarts: [0] });
+    } else
+      paragraphs.push({ label, text: row.text.slice(label?.length), rows: [row], rowStarts: [0] });
   }
 
   for (const row of rows) itemsIn(row).forEach(add);

@@ -1,5 +1,6 @@
 import type { BodyPage } from '../lines/body';
 import type { Row } from '../lines/rows';
+import { labelOf } from '../outline/labels';
 import { pattern } from '../wording/pattern';
 import { END_OF_SECTION, OPENING, SECTION_NUMBER, SECTION_WORD } from '../wording/sections';
 import { packed } from './section-number';
@@ -8,7 +9,7 @@ import { packed } from './section-number';
 export interface Heading {
   number: string;
   title: string;
-  /** Its place in the page's body. */
+  /** Where in the page's body the section would start. */
   at: number;
   /** Part 1 follows it, which settles the matter. */
   opens: boolean;
@@ -50,39 +51,43 @@ function titleOf(sameRow: string, below: Row[]): string {
   return wraps && isTitle(second) ? `${first} ${second}` : first;
 }
 
+/** Whether only a project's name or a division's title stands above a row on its page. */
+function isAtTop(body: Row[], at: number): boolean {
+  const isText = ({ text }: Row): boolean =>
+    /[a-z][.:]?$|[.:]$/.test(text) || labelOf(text) !== undefined || END_OF_SECTION.test(text);
+  return at <= MAX_ROWS_ABOVE && !body.slice(0, at).some(isText);
+}
+
+function opensPartOne(below: Row[]): boolean {
+  const next = below.find(({ text }) => OPENING.test(text) || HEADING.test(plain(text)));
+  return next !== undefined && OPENING.test(next.text);
+}
+
 /** `following` is the next page's body, where Part 1 may fall. */
 export function headingsOf({ body, width }: BodyPage, following: Row[]): Heading[] {
-  const matches = body.map((row) =>
-    /^[SsDd\d]/.test(row.text) ? HEADING.exec(plain(row.text)) : null,
-  );
-  const isContents = matches.filter(Boolean).length >= MIN_CONTENTS_ENTRIES;
-  return body.flatMap((row, at) => {
-    const [, word = '', printed, rest = ''] = matches[at] ?? [];
-    if (!printed || CONTINUED.test(rest) || (rest && !isTitle(rest))) return [];
-    const below = body
-      .slice(at + 1, at + 1 + MAX_ROWS_TO_OPENING)
-      .concat(following.slice(0, 2))
-      .slice(0, MAX_ROWS_TO_OPENING);
-    const next = below.find(({ text }) => OPENING.test(text) || HEADING.test(plain(text)));
+  const candidates = body.flatMap((row, at) => {
+    const match = /^[SsDd\d]/.test(row.text) && HEADING.exec(plain(row.text));
+    return match ? { row, at, match } : [];
+  });
+  const isContents = candidates.length >= MIN_CONTENTS_ENTRIES;
+  const rows = body.concat(following.slice(0, 2));
+
+  return candidates.flatMap(({ row, at, match: [, word, printed = '', rest = ''] }) => {
+    // A bare number may be a postcode or a project's number.
+    if (CONTINUED.test(rest) || (rest ? !isTitle(rest) : !word && !printed.includes(' ')))
+      return [];
+    const below = rows.slice(at + 1, at + 1 + MAX_ROWS_TO_OPENING);
     const above = body.slice(Math.max(at - MAX_ROWS_ABOVE, 0), at);
-    const isFirst = at <= MAX_ROWS_ABOVE && above.every(({ text }) => !/[a-z][.:]?$|:$/.test(text));
     const followsEnd = above.some(({ text }) => END_OF_SECTION.test(text));
     const isCentred = row.left > width / 4 && Math.abs(row.left + row.right - width) < width / 8;
-    const isProminent = isCentred || word === word.toUpperCase();
-    const isInPlace =
-      word !== '' &&
-      isProminent &&
-      (followsEnd || (isFirst && !isContents) || (isCentred && !isContents));
-    const opens =
-      next !== undefined &&
-      OPENING.test(next.text) &&
-      (word !== '' || !/^\d{5}$/.test(printed) || rest !== '');
+    const isProminent = word !== undefined && (isCentred || word === word.toUpperCase());
+    const isTop = isAtTop(body, at) && !isContents;
     return {
       number: packed(printed),
       title: titleOf(rest, below),
-      at,
-      opens,
-      isInPlace,
+      at: isTop ? 0 : at,
+      opens: opensPartOne(below),
+      isInPlace: isProminent && (followsEnd || isTop || (isCentred && !isContents)),
       isCentred,
     };
   });

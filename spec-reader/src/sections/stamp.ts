@@ -7,6 +7,7 @@ import { packed } from './section-number';
 export interface Stamp {
   number: string;
   title: string;
+  pdfPage: number;
   /** The page's number within the section, and how many the section has. */
   page?: number;
   pageCount?: number;
@@ -43,6 +44,7 @@ export function stampOf(running: Row[]): Stamp | undefined {
       const [, page, pageCount] = PAGE_IN_SECTION.exec(text) ?? [];
       return {
         number: packed(printed),
+        pdfPage: row.page,
         title: titleNear(row, printed, running),
         page: page ? Number(page) : undefined,
         pageCount: pageCount ? Number(pageCount) : undefined,

@@ -112,6 +112,29 @@ test('a section that lacks its start, or pages in its middle, is an excerpt', ()
   ).toEqual(['011000 1-2 excerpt']);
 });
 
+test('an excerpt with nothing else to go by is named by its last line', () => {
+  expect(spans(`${EXECUTION}\n${END} 09 29 00`)).toEqual(['092900 1-1 excerpt']);
+});
+
+test('what stands above a heading on its page is not the end of the section before', () => {
+  expect(
+    spans(
+      `SECTION 22 05 00 - PLUMBING\n${GENERAL}\n${EXECUTION}`,
+      `DIVISION 23\nSECTION 23 05 00 - HVAC\n${GENERAL}\n${END}`,
+    ),
+  ).toEqual(['220500 1-1', '230500 2-2']);
+});
+
+test('a schedule without a footer stays in the section that it interrupts', () => {
+  expect(
+    spans(
+      `SECTION 08 71 00 - HARDWARE\n${GENERAL}\n${EXECUTION}\n_087100 - 1`,
+      'Set 1',
+      `${END}\n_087100 - 3`,
+    ),
+  ).toEqual(['087100 1-3']);
+});
+
 test('a military section holds the contents list that comes before it', () => {
   expect(
     spans(

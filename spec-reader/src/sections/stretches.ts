@@ -7,8 +7,10 @@ import {
   END_OF_SECTION,
   LAST_PART,
   OPENING,
+  SECTION_NUMBER,
 } from '../wording/sections';
 import { headingsOf, type Heading } from './headings';
+import { packed } from './section-number';
 import { stampOf, type Stamp } from './stamp';
 
 export type SectionPlace = Omit<Section, 'substitutions'>;
@@ -28,14 +30,14 @@ interface Draft {
   hasStart: boolean;
   hasEnd: boolean;
   lacksPages: boolean;
-  /** It has begun Part 1 and not Part 3. Without a printed end, any other may be complete. */
-  isMidway: boolean;
+  /** Whether it has reached its first part or its last. A form has neither. */
+  reached?: 'opening' | 'lastPart';
 }
 
 const MAX_ROWS_ON_BLANK_PAGE = 4;
 
 function draft(name: Draft['name'], hasStart = false): Draft {
-  return { name, rows: [], hasStart, hasEnd: false, lacksPages: false, isMidway: false };
+  return { name, rows: [], hasStart, hasEnd: false, lacksPages: false };
 }
 
 function isBlank({ body }: BodyPage): boolean {
@@ -61,10 +63,11 @@ function startsSection(
   inAddendum: boolean,
 ): boolean {
   if (heading.number === open.name?.number) return heading.opens && open.hasEnd;
+  // An addendum heads its own items with the sections that they change, and may quote their parts.
+  if (inAddendum && !open.name && heading.at > 0 && !heading.isCentred) return false;
   if (heading.opens) return true;
   if (heading.number === stamp?.number) return heading.isInPlace || heading.at === 0;
   if (stamp && belongs(stamp, open) && !open.hasEnd && (stamp.page ?? 1) > 1) return false;
-  // An addendum heads its own items with the sections that they change.
   return heading.isInPlace && (heading.isCentred || !inAddendum);
 }
 
@@ -77,21 +80,33 @@ function draftAtTop(
 ): Draft {
   const [first] = headings;
   if (!stamp || headings.some(({ number }) => number === stamp.number)) {
-    const isOver = open.hasEnd || (!first && open.stamp !== undefined && !open.isMidway);
-    return open.name && isOver ? draft(null) : open;
+    // A schedule bound into a section often lacks its footer. After a form, such a page is new.
+    const isAfterForm = !first && open.stamp !== undefined && !open.reached;
+    return open.name && (open.hasEnd || isAfterForm) ? draft(null) : open;
   }
   if (belongs(stamp, open) || (first && stamp.page === 1)) return open;
   const hasStart = stamp.page === 1 || page.body.slice(0, 3).some(({ text }) => OPENING.test(text));
   return draft({ number: stamp.number, title: stamp.title }, hasStart);
 }
 
+function take(row: Row, open: Draft, isFirstDraft: boolean): void {
+  open.rows.push(row);
+  if (LAST_PART.test(row.text)) open.reached = 'lastPart';
+  else if (OPENING.test(row.text)) open.reached ??= 'opening';
+  else if (END_OF_SECTION.test(row.text)) {
+    open.hasEnd = true;
+    // An excerpt without a header or a footer may still say what it is at its end.
+    const [printed] = SECTION_NUMBER.exec(row.text) ?? [];
+    if (printed && isFirstDraft) open.name = { number: packed(printed), title: '' };
+  }
+}
+
 function placeOf(done: Draft, isFollowed: boolean): SectionPlace | null {
-  const { name, rows, stamp } = done;
+  const { name, rows } = done;
   if (!name || CONTENTS_TITLE.test(name.title)) return null;
   const [firstPage, lastPage] = [rows[0]?.page ?? 0, rows.at(-1)?.page ?? 0];
   const on = (page: number): Row[] => rows.filter((row) => row.page === page);
-  const isLastCounted = stamp?.pageCount !== undefined && stamp.page === stamp.pageCount;
-  const hasEnd = done.hasEnd || isLastCounted || (isFollowed && !done.isMidway);
+  const hasEnd = done.hasEnd || (isFollowed && done.reached !== 'opening');
   return {
     ...name,
     firstPage,
@@ -118,9 +133,8 @@ export function stretchesOf(pages: BodyPage[], inAddendum: boolean): Stretch[] {
     );
     const starts = new Map(headings.map((heading) => [heading.at, heading]));
     if (!starts.has(0)) begin(draftAtTop(page, stamp, headings, open));
-    const pagesSince = page.number - (open.rows.at(-1)?.page ?? page.number);
     if (headings.length === 0 && stamp?.page && open.stamp?.page)
-      open.lacksPages ||= stamp.page - open.stamp.page > pagesSince;
+      open.lacksPages ||= stamp.page - open.stamp.page > stamp.pdfPage - open.stamp.pdfPage;
 
     for (const [at, row] of page.body.entries()) {
       const heading = starts.get(at);
@@ -128,12 +142,10 @@ export function stretchesOf(pages: BodyPage[], inAddendum: boolean): Stretch[] {
         const title = heading.title || (stamp?.title ?? '');
         begin(draft({ number: heading.number, title }, true));
       }
-      open.rows.push(row);
-      if (LAST_PART.test(row.text)) open.isMidway = false;
-      else if (OPENING.test(row.text)) open.isMidway = true;
-      open.hasEnd ||= END_OF_SECTION.test(row.text);
+      take(row, open, drafts.length === 1);
     }
     open.stamp = stamp ?? open.stamp;
+    open.hasEnd ||= stamp?.pageCount !== undefined && stamp.page === stamp.pageCount;
   }
 
   const filled = drafts.filter(({ rows }) => rows.length > 0);

@@ -1,8 +1,8 @@
 import { BASIS_OF_DESIGN, BASIS_OF_DESIGN_AFTER, REFUSED_AFTER } from './manufacturers';
 import { pattern } from './pattern';
 
-/** How much a name must look like a maker's: "Summit" is plausible, "Zorvex" is distinctive. */
-export type Evidence = 'plausible' | 'distinctive';
+/** How much a name must look like a maker's. In turn: "Standard Pipe", "Summit", "Zorvex". */
+export type Evidence = 'possible' | 'plausible' | 'distinctive';
 
 /** A way in which running text names a maker. */
 export interface Cue {
@@ -15,9 +15,8 @@ export interface Cue {
 }
 
 const THE = /(?:the |either )?$/;
-const PROVIDE = /\b(?:provide|furnish|install|use|be)(?: an?)? $/;
-const EQUAL_TO = /\b(?:equal|equivalent|similar|comparable)(?: to|:) (?:the |an? |that of )?$/;
-const CLAUSE_START = pattern`(?:^|[.:;,] |\t|\bor )$|${PROVIDE}`;
+const PROVIDE = /\b(?:provide|furnish|install|use|be)(?: an?)? $/i;
+const EQUAL_TO = /\b(?:equal|equivalent|similar|comparable)(?: to|:) (?:the |an? |that of )?$/i;
 
 const OR_EQUAL = pattern`^[^.;]{0,70}(?:\.[^ ;][^.;]{0,30})?[.,;]? ?\(?\bor,? (?:an? |other |[a-z'’/]{3,12}[- ]){0,3}(?:equal|equivalent|substitut|comparable|alternat)`;
 const MODEL_WORD =
@@ -37,7 +36,7 @@ export const CUES: Cue[] = [
   // as manufactured by Summit; or equal by Summit
   {
     before: pattern`\b(?:manufactured|mfd\.?|mfg\.?|as made|produced|marketed)(?: and \w+)? by:? ${THE}`,
-    needs: 'plausible',
+    needs: 'possible',
   },
   {
     before: pattern`\b(?:equal|equivalent|products?|comparable|hardware) (?:by|from):? ${THE}`,
@@ -76,6 +75,14 @@ export const CUES: Cue[] = [
     needs: 'plausible',
     amongProducts: true,
   },
+  // shall be Summit, Pioneer or Orbit; Provide Zorvex connectors
+  {
+    before: PROVIDE,
+    after: /^(?:, [A-Z][\w&-]+(?: [A-Z&][\w-]*){0,2}){1,6},? or [A-Z][a-z]/,
+    needs: 'plausible',
+    amongProducts: true,
+  },
+  { before: PROVIDE, needs: 'distinctive', amongProducts: true },
   // a product of Zorvex; Sureseal by Zorvex
   {
     before: pattern`\b(?:products? of|those of|(?:available|obtained) (?:from|through)) ${THE}`,
@@ -92,12 +99,12 @@ export const CUES: Cue[] = [
     amongProducts: true,
   },
   // equal to Zorvex; Zorvex 12 or equal
-  { before: pattern`${EQUAL_TO}`, needs: 'distinctive' },
+  { before: EQUAL_TO, needs: 'distinctive' },
   { after: OR_EQUAL, needs: 'distinctive' },
   // Zorvex Model 12; Zorvex "Sureseal"; Provide Zorvex 12; Zorvex: Sure Seal 12; 5/8" Zorvex board
   { after: MODEL_WORD, needs: 'distinctive', amongProducts: true },
   { after: QUOTED, needs: 'distinctive', amongProducts: true },
-  { before: CLAUSE_START, after: MODEL_NUMBER, needs: 'distinctive', amongProducts: true },
+  { after: MODEL_NUMBER, needs: 'distinctive', amongProducts: true },
   {
     before: /^$/,
     after: /^: [A-Z][\w-]*(?: [A-Z&][\w-]*){0,8},? \(?[A-Z#-]{0,6}\d/,

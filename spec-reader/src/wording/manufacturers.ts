@@ -112,6 +112,10 @@ export const PREAMBLE =
 export const MAKER_FOLLOWS =
   /^(?:(?:(?!\bor\b)[^,;.]){0,50}|(?:(?!\bor\b|\. )[^;]){0,80}manufactured) ?\b[Bb]y (?:[Tt]he )?[A-Z]/;
 
+/** Before the name of a standard or of its author. */
+export const CITES_STANDARD =
+  /\b(?:compl\w+ with|accordance with|conform\w* to|according to|requirements of) (?:(?!\b(?:by|equal|provide|of)\b)[^.;:])*$/i;
+
 /** Under a named maker, what follows one of these labels is not another. */
 export const PROPERTY_LABEL =
   /^(?:products?|model|series|style|pattern|collection|colou?r|finish|type)$/i;

@@ -27,7 +27,7 @@ export const STOP_WORDS = wordSet(`
   conforming contact coordinate delete div division do answer response question p.o does each either ensure equal equals equivalent except
   fabricate fax figure fig following for from furnish furnished has have if in include includes
   including indicated insert install installed into is it item its listed locate made match may model
-  models must no none nos not note number obtain of on only or other others otherwise part per phone
+  models must no none nos not note number obtain of on only pre-approved owner-approved or other others otherwise part per phone
   please provide provided refer remove replace require required revise same scheduled see selected
   series shall should shown similar specified style subject submit substitute substitutes
   substitution substitutions such tel than that the their there these this those to type types under
@@ -41,18 +41,23 @@ export const INITIALISMS = wordSet(`
   etl fcc fda fgia fm fmg frp fs fsc ga gana gfci gfi hdpe hmma hpva hvac iapmo ibc icc icea iec ieee
   ies iesna igcc imc ip iso its lan lcd led leed mdf mil mpi mss naamm nace nebb nec neca nema neta
   nfpa nfrc nist npt nrca nrtl nsf ntma od oem osb osha pci pdf pdi poe ptfe pvc pvdf pwm rcsc rfi rmc sae
-  scaqmd scs sdi sgcc sji smacna spib spri ss sspc stc tbd tcna tia tms tpo ufc ufgs ul ulc ups usb
+  scaqmd scs sdi sgcc sji smacna spib spri ss sspc stc tbd tcna tefc thhn thwn xhhw tia tms tpo ufc ufgs ul ulc ups usb
   usda usgbc uv vac vdc vfd voc wclib wdma wh wwpa xps`);
 
 /** A name that holds one of these is a body, a party, a place or a document, and not a maker. */
 export const NOT_MAKERS = wordSet(`
   addenda addendum administration agency appendix architect architects article association authority
   avenue bidder bidders blvd brand boulevard bureau code codes commission committee
-  conditions consultant consultants contract contractor contractors council county department
+  conditions consultant consultants contractor contractors council county department
   district documents drawing drawings engineer engineers government hersey
   installer installers institute intertek manual manufacturer manufacturers mutual owner paragraph
   project road schedule school section sections society specification specifications street
   subcontractor suite supplier suppliers underwriter underwriters university vendor`);
+
+/** A name that ends in one of these is a kind of wood or seed. */
+export const SPECIES = wordSet(`
+  ash birch bluegrass cedar cherry fescue fir hem-fir hemlock larch mahogany maple oak pine poplar
+  redwood ryegrass spruce walnut`);
 
 export const STATES = wordSet(`
   ab ak al ar az bc ca co ct dc de fl ga hi ia id il in ks ky la ma mb md me mi mn mo ms mt nb nc nd

@@ -15,7 +15,7 @@ export function wordSet(words: string): ReadonlySet<string> {
 /** Every match of a global pattern that cannot be empty. `matchAll` would copy it on each call. */
 export function matchesOf(global: RegExp, text: string): RegExpExecArray[] {
   const matches = [];
-  for (let match; (match = global.exec(text)); ) matches.push(match);
+  for (let match; (match = global.exec(text));) matches.push(match);
   return matches;
 }
 

@@ -15,7 +15,7 @@ export const TRADE_WORDS = wordSet(`
   certificate certification channel characteristic check chiller chrome circuit city cladding clamp class
   classification cleaner cleanout clear clip closer closure coat coating coil cold color colour column
   commercial compliance component composite composition compound compressor concealed concrete
-  condensate condenser conductor conduit configuration connection connector construction contactor
+  condensate condenser conductor conduit configuration connection connector construction contactor contract
   continuous control controller coping copper cord core corner countertop coupling cover covering
   curb curing curtain curtainwall cylinder cylindrical damper dampproofing data date deadbolt deadlock deck
   decorative density depth description design detector device diameter diffuser dimension disconnect
@@ -53,7 +53,9 @@ export const TRADE_WORDS = wordSet(`
   structural stud substrate support surface suspension sweep switch switchboard switchgear system
   tank tape temperature tempered terminal termination terrazzo test texture thermal thermometer
   thermoplastic thermostat thickness third threshold tile toilet tolerance topcoat track transformer
-  transition trap tray tread treatment trim tube tubing underlayment unit urethane urinal vacuum valve
+  transition trap tray tread treatment trim tube tubing undercoater underlayment unit urethane urinal vacuum valve
   vapor varnish veneer vent vertical vibration vinyl voltage volume wainscot wall wallboard warranty
   washer water waterproof waterproofing waterstop weather weatherproof weatherstrip weatherstripping
-  weight welded wheel white width window wire wireway wiring wood wool work zinc`);
+  weight welded wheel white width window wire wireway wiring wood wool work zinc
+  bacnet blue brown buna buna-n category green hylar hypalon kynar level modbus monel one two three orange red
+  teflon title viton yellow`);
