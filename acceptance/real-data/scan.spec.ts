@@ -16,6 +16,8 @@ test('a scanned addendum is found by keyword, and the hit is marked on its page 
   await signIn(page, await installation.addUser(), `${list}?q=ochlocknee`);
   await hitRows(page).first().click({ timeout: 300_000 });
 
+  await expect(page.getByText('Not fully searched')).toBeHidden({ timeout: 300_000 });
+
   const viewer = viewerOn(page);
   await viewer.expectPage(1);
   await expect(viewer.currentMark).toBeInViewport();

@@ -18,7 +18,9 @@ interface Sighting {
 const DOTS_PER_INCH = { prose: 300, scattered: 200 };
 const POINTS_PER_INCH = 72;
 const MAX_SIDE_PIXELS = 9600;
-const CONFIDENCE = { kept: 30, sure: 70 };
+const CONFIDENCE = { kept: 30, sure: 65 };
+/** A shaded band or a logo reads as lines without one sure word, but so does smudged type. */
+const NOISE_WEIGHT = 0.25;
 /** Below this too many words are wrong for the absence of a name to mean anything. */
 const READABLE_SURE_SHARE = 0.8;
 /** Below this the page may have gone through the scanner sideways or upside down. */
@@ -26,6 +28,14 @@ const UPRIGHT_SURE_SHARE = 0.4;
 
 const within = (share: number): number => Math.min(Math.max(share, 0), 1);
 const characters = (words: Word[]): number => words.reduce((sum, w) => sum + w.text.length, 0);
+
+const isSure = ({ confidence }: SeenWord): boolean => confidence >= CONFIDENCE.sure;
+
+function sureShareOf(lines: SeenWord[][]): number {
+  const weights = lines.map((line) => characters(line) * (line.some(isSure) ? 1 : NOISE_WEIGHT));
+  const total = weights.reduce((sum, weight) => sum + weight, 0);
+  return total === 0 ? 0 : characters(lines.flat().filter(isSure)) / total;
+}
 
 function placed(word: SeenWord, canvas: Canvas, { width, height }: View): SeenWord {
   const { left, top, right, bottom } = unturn(canvas, word);
@@ -68,9 +78,7 @@ async function see(
       lines.push(own.map((word) => placed(word, canvas, view)));
     }
   }
-  const words = lines.flat();
-  const sure = words.filter(({ confidence }) => confidence >= CONFIDENCE.sure);
-  return { lines, sureShare: isBlank ? 1 : characters(sure) / (characters(words) || 1) };
+  return { lines, sureShare: isBlank ? 1 : sureShareOf(lines) };
 }
 
 async function seeUpright(pdfium: Pdfium, page: number, view: View): Promise<Sighting> {

@@ -89,7 +89,7 @@ export function OutlineSheet({ document, page, onJump, onClose }: Props): ReactE
   return (
     <Sheet title={`Sections of ${document.title}`} onClose={onClose}>
       {/* A sheet that shrank with its list would move the field from under the thumb. */}
-      <View style={isLong && { minHeight: height * 0.7, paddingTop: space.md }}>
+      <View style={isLong && { minHeight: height, paddingTop: space.md }}>
         {isLong && (
           <SearchField label="Number, title or maker" value={filter} onChangeText={setFilter} />
         )}
