@@ -5,7 +5,7 @@ import { inReaderThread, READER_THREADS } from '../reading/threads';
 import { recountDocuments } from './count';
 import { ocrJob } from './ocr-job';
 import { settle } from './settle';
-import { deletePages, storePages } from './store-pages';
+import { deletePages, inPortions, storePages } from './store-pages';
 import { takeTurn, type DocumentRow, type IsDue, type Target, type Turn } from './turn';
 
 async function index(turn: Turn, { id, hash }: DocumentRow): Promise<void> {
@@ -14,7 +14,10 @@ async function index(turn: Turn, { id, hash }: DocumentRow): Promise<void> {
     spreadOverThreads(
       path,
       (range) => inReaderThread('readForIndex', range, stopping),
-      (pages) => write(({ db }, document) => storePages(db, document, pages, 'text')),
+      async (pages) => {
+        for (const portion of inPortions(pages))
+          await write(({ db }, document) => storePages(db, document, portion, 'text'));
+      },
     ),
   );
   await settle(turn, async (tx, { awaitsOcr }, needsOcr) => {

@@ -3,6 +3,22 @@ import type { Db } from '../database/schema';
 import type { IndexedPage } from './indexed-page';
 import type { DocumentRow } from './turn';
 
+const PORTION = { pages: 50, characters: 200_000 };
+
+/** Each is stored in one transaction, for which the embedded database keeps everyone waiting. */
+export function* inPortions(pages: IndexedPage[]): Generator<IndexedPage[]> {
+  let portion: IndexedPage[] = [];
+  let characters = 0;
+  for (const page of pages) {
+    portion.push(page);
+    characters += page.text.length;
+    if (portion.length < PORTION.pages && characters < PORTION.characters) continue;
+    yield portion;
+    [portion, characters] = [[], 0];
+  }
+  if (portion.length > 0) yield portion;
+}
+
 export async function deletePages(db: Db, documentId: string): Promise<void> {
   await db.deleteFrom('documentPassages').where('documentId', '=', documentId).execute();
   await db.deleteFrom('documentPages').where('documentId', '=', documentId).execute();

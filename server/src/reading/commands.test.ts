@@ -73,6 +73,7 @@ test('whatever the damage, each file is read or refused with its reason', async 
 test('a person gets a table by section', async () => {
   const { stdout } = await runLeads(['read', await file('two.pdf', makePdf([roofing, painting]))]);
   expect(stdout).toMatch(/2 pages, 2 sections\n\n07 55 00 {2}MEMBRANE ROOFING {2}\(Page 1/i);
+  expect(stdout).toMatch(/\n {2}Veltrane +Listed +p\. 1/);
   expect(stdout).toContain('No substitution deadline was found');
 });
 

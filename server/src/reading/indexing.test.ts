@@ -36,6 +36,23 @@ test('a manual is stored with its outline and the version that read it', async (
   expect(sectionCount).toBe(2);
   expect(await outline(id)).toEqual(['075500 at 2', '099000 at 3']);
   expect(await versionOf(id)).toBe(READER_VERSION);
+  expect((await user.call(documentRoutes.outline, { params: { id } })).sections).toMatchObject([
+    { manufacturers: ['Northlake Roofing', 'Veltrane'] },
+    { manufacturers: ['Halvorsen Coatings'] },
+  ]);
+});
+
+test("an addendum's number, bid date and deadline are stored", async () => {
+  const projectId = await addProject(server);
+  const text = `ADDENDUM NO. 2
+1. The bid date is changed to March 28, 2027.
+2. Requests for substitution must be received 7 days prior to the bid date.`;
+  await addDocument(server, projectId, [text], { type: 'addendum' });
+  const rowsOf = (table) =>
+    server.db.selectFrom(table).selectAll().where('projectId', '=', projectId).execute();
+  expect(await rowsOf('documents')).toMatchObject([{ addendumNumber: 2 }]);
+  expect(await rowsOf('documentBidDates')).toMatchObject([{ page: 1, date: '2027-03-28' }]);
+  expect(await rowsOf('documentDeadlines')).toMatchObject([{ days: 7, anchor: 'before_bid' }]);
 });
 
 test('a hit names its section, even where two share a page', async () => {

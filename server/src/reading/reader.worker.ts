@@ -1,7 +1,7 @@
 import { textPageOf, type TextPage } from '@leads/spec-reader/lines/text-page';
 import { withPdf } from '@leads/spec-reader/pages/open-pdf';
 import type { Page } from '@leads/spec-reader/pages/page';
-import { readPage } from '@leads/spec-reader/pages/read-pages';
+import { readRange } from '@leads/spec-reader/pages/read-pages';
 import { readSpecification } from '@leads/spec-reader/read-specification';
 import { indexedPageOf, pageFrom, type StoredPage } from '../documents/indexed-page';
 import { serveTasks } from './outcome';
@@ -18,21 +18,17 @@ export interface Batch<T> {
   anyPageOpened: boolean;
 }
 
-// A batch is stored in one transaction, for which the embedded database keeps everyone waiting.
-const MAX_WORDS = 35_000;
-const MAX_MILLISECONDS = 2000;
+/** Other files get a turn after this long. */
+const MAX_MILLISECONDS = 5000;
 
 function readBatch<T>({ path, from, to }: PageRange, keep: (page: Page) => T): Promise<Batch<T>> {
   return withPdf(path, (pdf) => {
     const deadline = performance.now() + MAX_MILLISECONDS;
     const batch: Batch<T> = { pages: [], anyPageOpened: false };
-    let words = 0;
-    for (let number = from; number <= to; number++) {
-      const page = readPage(pdf, number);
+    for (const page of readRange(pdf, from, to)) {
       batch.pages.push(keep(page));
       batch.anyPageOpened ||= page.width > 0;
-      for (const line of page.lines) words += line.length;
-      if (words > MAX_WORDS || performance.now() > deadline) break;
+      if (performance.now() > deadline) break;
     }
     return batch;
   });

@@ -60,7 +60,7 @@ function dates({ deadlines, bidDates }: Reading): string[] {
   return [
     deadlines.length > 0 ? 'Substitution requests close' : 'No substitution deadline was found',
     ...deadlines.map(deadlineRow),
-    ...bidDates.map(({ date, page }) => `Bids are due ${formatDate(date)}  (p. ${page})`),
+    ...new Set(bidDates.map(({ date, page }) => `Bids are due ${formatDate(date)}  (p. ${page})`)),
   ];
 }
 

@@ -1,7 +1,14 @@
 import { PdfError } from '@leads/spec-reader/pages/pdf-error';
-import { PAGES_PER_OPENING } from '@leads/spec-reader/pages/read-pages';
 import type { Batch, PageRange } from './reader.worker';
 import { inReaderThread, READER_THREADS } from './threads';
+
+const RANGE_PAGES = { least: 32, most: 400 };
+
+/** Long at first, since each opening walks to its first page; short at the end, to finish together. */
+function rangeLength(pagesLeft: number): number {
+  const share = Math.ceil(pagesLeft / (1.5 * READER_THREADS));
+  return Math.min(Math.max(share, RANGE_PAGES.least), RANGE_PAGES.most, pagesLeft);
+}
 
 /**
  * Reads every page of a file once, on all the reader's threads. Batches reach `take` in any order.
@@ -20,7 +27,7 @@ export async function spreadOverThreads<T>(
   async function readRanges(): Promise<void> {
     while (taken < pageCount) {
       let from = taken + 1;
-      const to = (taken = Math.min(taken + PAGES_PER_OPENING, pageCount));
+      const to = (taken += rangeLength(pageCount - taken));
       while (from <= to && failures.length === 0) {
         const batch = await read({ path, from, to });
         anyPageOpened ||= batch.anyPageOpened;

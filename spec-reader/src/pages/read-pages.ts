@@ -5,11 +5,8 @@ import type { Page } from './page';
 import { readTextLayer } from './text-layer';
 import { viewOf } from './view';
 
-/** Reading more than this in one opening of a file lets memory grow with the file. */
-export const PAGES_PER_OPENING = 50;
-
 /** A page that is too damaged to open has no size. This blocks its thread. */
-export function readPage({ pdfium, document }: OpenPdf, number: number): Page {
+function readPage({ pdfium, document }: OpenPdf, number: number): Page {
   const page = pdfium.call.FPDF_LoadPage(document, number - 1);
   if (!page) return { number, width: 0, height: 0, lines: [], readable: false };
   const view = viewOf(pdfium, page);
@@ -21,13 +18,20 @@ export function readPage({ pdfium, document }: OpenPdf, number: number): Page {
   return { number, width: view.width, height: view.height, lines, readable };
 }
 
+/** From `from` towards `to`: at least one page, and as many more as one opening should hold. */
+export function* readRange(pdf: OpenPdf, from: number, to: number): Generator<Page> {
+  for (let number = from; number <= to; number++) {
+    yield readPage(pdf, number);
+    if (pdf.isSpent()) return;
+  }
+}
+
 /** All the pages of a PDF in order, on the calling thread. */
 export async function* readPages(path: string): AsyncGenerator<Page> {
   const pageCount = await withPdf(path, (pdf) => pdf.pageCount);
-  for (let from = 1; from <= pageCount; from += PAGES_PER_OPENING) {
-    const length = Math.min(PAGES_PER_OPENING, pageCount - from + 1);
-    yield* await withPdf(path, (pdf) =>
-      Array.from({ length }, (_, index) => readPage(pdf, from + index)),
-    );
+  for (let from = 1; from <= pageCount;) {
+    const pages = await withPdf(path, (pdf) => [...readRange(pdf, from, pageCount)]);
+    from += pages.length;
+    yield* pages;
   }
 }
