@@ -6,12 +6,12 @@ import type { TextPage } from './lines/text-page';
 import { mentionsIn } from './manufacturers/mentions';
 import { outlineOf } from './outline/outline';
 import { stretchesOf } from './sections/stretches';
-import { bidDatesIn } from './substitutions/bid-dates';
+import { bidDatesIn, withoutWrongYears } from './substitutions/bid-dates';
 import { deadlinesIn } from './substitutions/deadlines';
 import { policyOf } from './substitutions/policy';
 
 /** Raise it with any change to what the reader finds, so that stored readings are made again. */
-export const READER_VERSION = 4;
+export const READER_VERSION = 5;
 
 function withoutRepeats(mentions: Mention[]): Mention[] {
   const seen = new Set<string>();
@@ -43,7 +43,7 @@ export function readSpecification(textPages: TextPage[]): Reading {
     sections: readings.flatMap(({ sections }) => sections),
     mentions: readings.flatMap(({ mentions }) => mentions),
     deadlines: readings.flatMap(({ deadlines }) => deadlines),
-    bidDates: readings.flatMap(({ bidDates }) => bidDates),
+    bidDates: withoutWrongYears(readings.flatMap(({ bidDates }) => bidDates)),
     addendumNumber,
   };
 }

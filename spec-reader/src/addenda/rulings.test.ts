@@ -45,6 +45,9 @@ test.each([
   ['Q1: Will you accept Zorvex?\nA1: No. Bid as specified.', ['!Zorvex']],
   ['Q1: Is Zorvex an acceptable manufacturer?\nA1: Send a request on the proper form.', []],
   ['1. Add Zorvex Security, Dayton, OH as an approved installer.', []],
+  ['1. Paragraph 2.3: Add "4. Summit Hardware" to the manufacturers.', ['+Summit Hardware']],
+  ['1. Zorvex is approved as an equal to Tollan.', ['+Zorvex']],
+  ['1. Add Room 104 to the product schedule.', []],
   ['1. Delete Sheet A101 and add Sheet A102.', []],
   ['1. Substitution requests were received from several bidders. Parking is allowed on Elm.', []],
 ])('%j rules %j', (text, expected) => {

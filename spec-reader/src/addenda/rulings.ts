@@ -15,6 +15,7 @@ import {
   ADDS,
   ANSWER,
   APPROVED,
+  COMPARED_WITH,
   REMOVES,
   REPLACES,
 } from '../wording/addenda';
@@ -27,7 +28,7 @@ import { answerTo, isAnswer, isQuestion, verdictIn, type Verdict } from './verdi
 const SECTION_REFERENCE = pattern`(?:\b(?:section|spec\w*\.?)\s|^|(?=\d\d ?\d\d ?\d\d))(${SECTION_NUMBER})`;
 /** What stands before a name that is the object of a ruling, and after one that is its subject. */
 const ORDER = pattern`(?:${ADDS}|${REMOVES}|${REPLACES}):? (?:the |manufacturer )?["“]?(?:\w{1,2}\. )?$`;
-const PREDICATE = /^(?:[.;,]?$|(?:[^.;]{0,60}?)? (?:is|are|has been|have been|will be|shall be)\b)/;
+const PREDICATE = /^[^.;]{0,60}? (?:is|are|has been|have been|will be|shall be)\b/;
 const IN_SERIES =
   /(?:[,:(–\t-]|\b(?:and|or|by|from|with|to|is|would|will|can|accept|approve|allow|use)) ?["“]?$/i;
 const IN_PLACE_OF = pattern`${REPLACES} (?:the )?["“]?$`;
@@ -42,16 +43,18 @@ function sectionConcerned(passage: Passage, sentence: Sentence): string | null {
 function isRuledOn(name: Name, { text }: Passage, sentence: Sentence): boolean {
   if (!isPlausible(name) || isPlace(name, text) || isParentCompany(name, text)) return false;
   const before = text.slice(sentence.start, name.start).replace(ANSWER, '');
+  const after = text.slice(name.end);
   const isFirst = /^(?:the )?$/i.test(before);
-  const isSubject = isFirst && PREDICATE.test(text.slice(name.end));
-  // "Parking is allowed" has the form of a ruling.
-  if (
-    ORDER.test(before) ||
-    (isSubject && (ABOUT_MAKERS.test(sentence.text) || name.text.length + 1 >= text.length))
-  )
-    return true;
-  const isProduct = MAKER_FOLLOWS.test(text.slice(name.end));
-  return (isFirst || IN_SERIES.test(before)) && isDistinctive(name) && !isProduct;
+  if (isDistinctive(name))
+    return (
+      ORDER.test(before) || ((isFirst || IN_SERIES.test(before)) && !MAKER_FOLLOWS.test(after))
+    );
+  // "Add Room 104" and "Parking is allowed" have the form of rulings.
+  if (ORDER.test(before)) return !/^ [A-Z]?\d/.test(after);
+  return (
+    isFirst &&
+    (/^[.;,]?$/.test(after) || (PREDICATE.test(after) && ABOUT_MAKERS.test(sentence.text)))
+  );
 }
 
 function verdictOn(name: Name, passage: Passage, sentence: Sentence): Verdict | undefined {
@@ -86,6 +89,7 @@ export function rulingsIn(outline: Item[]): Mention[] {
         ?.find((naming) => naming.name.start >= name.start && naming.name.start < name.end);
       const isSubject =
         (isAboutMakers || APPROVED.test(sentence.text)) && isRuledOn(name, passage, sentence);
+      if (COMPARED_WITH.test(text.slice(sentence.start, name.start))) return [];
       if ((!placed && !isSubject) || ABOUT_OTHER_FIRMS.test(`${parent?.text} ${sentence.text}`))
         return [];
 

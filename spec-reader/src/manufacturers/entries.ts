@@ -17,7 +17,7 @@ import { tidyProduct } from './products';
 import { isTradeWord } from './words';
 
 /** A legend's code: "(SUM) Summit", "SM - Summit". */
-const CODE = /^(?:\([A-Z]{2,4}\) ?|[A-Z]{2,4}(?: [-–=] |\t))(?=[A-Z][a-z. ][^\d]*$)/;
+const CODE = /^(?:\([A-Z]{2,4}\) ?|[A-Z]c?[A-Z]{1,3}(?: [-–=] |\t))(?=[A-Z][a-z. ][^\d]*$)/;
 const BETWEEN_NAMES =
   /^[®™.]?(?: \([^)]{1,30}\))?(?:[,;] (?:or |and )?| or | and | ?\/ ?|\t)(?:the )?$/i;
 

@@ -5,11 +5,12 @@ import { nameOf, type Name } from './names';
 import { isCapitals, isCompanyWord } from './words';
 
 const MAX_PRODUCT_LENGTH = 80;
+const ANOTHER_MAKER = /^, [A-Z][A-Za-z &-]{1,30}(?:,| is| are|,? or| and) /;
 const PRODUCT_START = /^(?:[A-Z\d#]|[a-z][A-Z]|model|series|type)/;
 const PRODUCT_END =
   /\t|(?<!\b(?:[Nn][Oo]s?|[A-Z]|Cat|Fig))\.(?: |$)|,? \(?(?:or|as|by|with|for|is|are|in|to|shall|which)\b|, [A-Z]?[a-z]|, ["“]|: | ?[()]| [a-z]+ [a-z]+ [a-z]/;
 const NOT_A_PRODUCT =
-  /\b(?:shall|basis|unless|listed|are|is|not|approved|div\.|division)(?![a-z])/i;
+  /\b(?:shall|basis|unless|listed|are|is|not|approved|all|div\.|division)(?![a-z])|^(?:series|model|type)$/i;
 /** A street and a town, and then what may be a state. */
 const ADDRESS = /^(?:\d+ [A-Za-z .]+, )?[A-Za-z .]+, (?:[A-Z][a-z]+ )??([A-Z][A-Za-z]+)\b(?![-\d])/;
 const BEFORE_MAKER = /(?:,? (?:as )?(?:[a-z]+ed |made )?by (?:the )?|(?<=["”]) ?\( ?)$/i;
@@ -49,6 +50,7 @@ function productBefore(before: string): string | null {
 
 /** The product that follows a name, passing over its parent company and stopping at its address. */
 function productAfter(after: string): string | null {
+  if (ANOTHER_MAKER.test(after)) return null;
   const clauses = after.replace(/^['’]s\b/, '').split(';');
   const clause = clauses
     .map((part) => part.replace(/^[\s,:–—-]+/, ''))

@@ -8,6 +8,8 @@ export interface Sentence {
 }
 
 const STOP = /[.?!]["”)]?\s+(?=[A-Z"“(])/g;
+/** The label of a paragraph that an addendum quotes: Add "4. Acme". */
+const QUOTED_LABEL = /(?: ["“]\w{1,2}|: [a-z])$/;
 const MAX_QUOTE_LENGTH = 300;
 
 /** Whether a full stop after this word may be its own: "Inc.", "No.", "W." */
@@ -21,6 +23,7 @@ export function sentencesOf(text: string): Sentence[] {
   for (const { 0: stop, index } of matchesOf(STOP, text)) {
     const before = text.slice(Math.max(index - 16, 0), index);
     const word = before.slice(before.lastIndexOf(' ') + 1);
+    if (QUOTED_LABEL.test(before)) continue;
     // "Class A." ends a sentence where "W. R." does not.
     if (isAbbreviation(word) && !/\b(?:class|type|grade|group) \w$/i.test(before)) continue;
     sentences.push({ text: text.slice(start, index + stop.length).trimEnd(), start });

@@ -10,6 +10,12 @@ const MAX_DISTANCE = 200;
 /** Between a date and the one that replaces it. Struck-out text may leave nothing but a space. */
 const REPLACED_BY = /^\W*$|\bto\b/i;
 
+/** Addenda print wrong years: the same day in another year is the first one, mistyped. */
+export function withoutWrongYears(dates: StatedBidDate[]): StatedBidDate[] {
+  const firstOn = new Map(dates.toReversed().map(({ date }) => [date.slice(5), date]));
+  return dates.filter(({ date }) => firstOn.get(date.slice(5)) === date);
+}
+
 /** The days on which bids are said to be due. */
 export function bidDatesIn(outline: Item[]): StatedBidDate[] {
   return statementsIn(outline, KEYWORD).flatMap((statement) => {

@@ -8,6 +8,7 @@ import {
   ABOUT_SOMETHING_ELSE,
   ABOUT_SUBSTITUTION,
   ANCHORS,
+  ANOTHERS_DUTY,
   BIDS_DUE,
   DUE,
 } from '../wording/substitutions';
@@ -43,20 +44,18 @@ function fixedDatesIn(text: string): Rule[] {
   });
 }
 
-function isForSubstitutions({ text, item, earlier }: Statement, { offset }: Rule): boolean {
-  const before = text.slice(0, offset);
+/** Whether the words before a period give it to something else, such as questions. */
+function isForSomethingElse(before: string): boolean {
   const other = lastMatch(ABOUT_SOMETHING_ELSE, before);
-  if (other) {
-    // "Questions and substitution requests are due …" is a deadline for both.
-    const isJoint =
-      /^\w+(?:,| and| or)/i.test(before.slice(other.index)) ||
-      /(?:and|or|,) $/i.test(before.slice(0, other.index));
-    if (
-      !ABOUT_SUBSTITUTION.test(isJoint ? before : before.slice(other.index)) ||
-      /^(?:will|shall)/i.test(other[0])
-    )
-      return false;
-  }
+  if (!other) return ANOTHERS_DUTY.test(before);
+  const [earlier, later] = [before.slice(0, other.index), before.slice(other.index)];
+  // "Substitution requests and questions are due …" is a deadline for both.
+  const isJoint = /(?:and|or|,) $/i.test(earlier);
+  return !ABOUT_SUBSTITUTION.test(isJoint ? before : later) || ANOTHERS_DUTY.test(before);
+}
+
+function isForSubstitutions({ text, item, earlier }: Statement, { offset }: Rule): boolean {
+  if (isForSomethingElse(text.slice(0, offset))) return false;
   if (ABOUT_SUBSTITUTION.test(text)) return true;
   const context = [earlier, ...ancestorsOf(item).map((lead) => lead.text)];
   return ABOUT_ASKING.test(text) && context.some((lead) => ABOUT_SUBSTITUTION.test(lead));

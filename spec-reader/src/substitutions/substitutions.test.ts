@@ -79,6 +79,7 @@ describe('deadlines', () => {
   });
 
   test.each([
+    'A. Installer shall be pre-approved by the maker 10 days before bid.',
     'A. Submit questions 7 days before the bid date.',
     'A. Substitutions:\n   1. Submit questions 7 days before the bid date.',
     'A. Approved substitutions go in an addendum issued 4 days before bids are due.',
@@ -112,6 +113,7 @@ test.each([
   ],
   ['The bid opening is moved from March 12, 2027 to Mar. 19, 2027.', ['2027-03-19']],
   ['Bids are due March 12, 2027, and work starts on May 3, 2027.', ['2027-03-12']],
+  ['Bid Date: March 12, 2027\n\nBids are due March 12, 2026.', ['2027-03-12']],
   ['Pre-bid date: March 1, 2027', []],
   ['The bid date is unchanged. Questions close on March 5, 2027.', []],
   ['Bid Date: February 30, 2027', []],

@@ -16,7 +16,10 @@ export const APPROVED = anyOf(
 export const ADDS = anyOf('add(?:ed)?', 'insert');
 export const REMOVES = anyOf('deleted?', 'removed?', 'omit(?:ted)?', 'strike');
 /** Before the name that goes, and before the one that comes. */
-export const REPLACES = anyOf('replace', 'change', 'in lieu of', 'instead of');
+export const REPLACES = anyOf('replace', 'change');
+/** Before the maker that another is measured against, whose own standing stays as it was. */
+export const COMPARED_WITH =
+  /\b(?:in lieu of|instead of|(?:equal|equivalent|alternate) to|substitut\w+ for) (?:the )?(?:specified )?["“]?$/i;
 export const ANSWERS_NO = /^no\b(?! exception)/i;
 
 /** Without one of these, "add" and "approved" are about something else. */

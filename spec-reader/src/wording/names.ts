@@ -12,58 +12,61 @@ export const FIRM_WORDS = wordSet(`
 
 /** Common in firms' names, but also in descriptions: "Summit Systems", "Roofing Systems". */
 export const COMPANY_WORDS = wordSet(`
-  america americas canada group international intl laboratories labs manufacturing mills products
-  solutions systems technology u.s.a usa works`);
+  america americas canada group international intl laboratories labs manufacturing mills
+  products solutions systems technology u.s.a usa works`);
 
 export const ABBREVIATIONS = wordSet(`
-  approx assoc bldg bros cat co corp dist div dr elec ft ga inc ind intl ltd mfg mfr mfrs mr mt no
-  nos prod sec spec st`);
+  approx assoc bldg bros cat co corp dist div dr elec ft ga inc ind intl ltd mfg mfr mfrs mr mt
+  no nos prod sec spec st`);
 
 /** Never part of a name, even in capitals or at the start of a sentence. */
 export const STOP_WORDS = wordSet(`
-  about above all accept acceptable accepted add added additional after allow allowed also alternate
-  alternative an and another any apply approval approvals approve approved are as at available based basis be
-  before below both but by can catalog catalogue change comparable comply complying conform
-  conforming contact coordinate delete div division do answer response question p.o does each either ensure equal equals equivalent except
-  fabricate fax figure fig following for from furnish furnished has have if in include includes
-  including indicated insert install installed into is it item its listed locate made match may model
-  models must no none nos not note number obtain of on only pre-approved owner-approved or other others otherwise part per phone
-  please provide provided refer remove replace require required revise same scheduled see selected
-  series shall should shown similar specified style subject submit substitute substitutes
-  substitution substitutions such tel than that the their there these this those to type types under
-  unless use used using verify was we web website what who why how would could our you your when where which will with within without yes`);
+  about above accept acceptable accepted add added additional after all allow allowed also
+  alternate alternative an and another answer any apply approval approvals approve approved are
+  as at available based basis be before below both but by can catalog catalogue change
+  comparable comply complying conform conforming contact coordinate could delete div division do
+  does each either ensure equal equals equivalent except fabricate fax fig figure following for
+  from furnish furnished has have how if in include includes including indicated insert install
+  installed into is it item its listed locate made match may model models must no none nos not
+  note number obtain of on only or other others otherwise our owner-approved p.o part per phone
+  please pre-approved provide provided question refer remove replace require required response
+  revise same scheduled see selected series shall should shown similar specified style subject
+  submit substitute substitutes substitution substitutions such tel than that the their there
+  these this those to type types under unless use used using verify was we web website what when
+  where which who why will with within without would yes you your`);
 
 /** Those who write standards and test to them, and the trade's initials. */
 export const INITIALISMS = wordSet(`
-  aa aabc aama aashto abs ac aci ada adaag ahj ahri aia aisc aisi aitc amca ansi apa api arl ari
-  asce ashrae asme aspe asse astm awg awi awmac awpa aws awwa bas bhma bicsi bms cda cfm cfr cgsb
-  cisca cispi cmu cpsc cpvc cri crsi csa csi cul dc ddc dft dhi doc dot eia eifs emt en epa epdm eps
-  etl fcc fda fgia fm fmg frp fs fsc ga gana gfci gfi hdpe hmma hpva hvac iapmo ibc icc icea iec ieee
-  ies iesna igcc imc ip iso its lan lcd led leed mdf mil mpi mss naamm nace nebb nec neca nema neta
-  nfpa nfrc nist npt nrca nrtl nsf ntma od oem osb osha pci pdf pdi poe ptfe pvc pvdf pwm rcsc rfi rmc sae
-  scaqmd scs sdi sgcc sji smacna spib spri ss sspc stc tbd tcna tefc thhn thwn xhhw tia tms tpo ufc ufgs ul ulc ups usb
-  usda usgbc uv vac vdc vfd voc wclib wdma wh wwpa xps`);
+  aa aabc aama aashto abs ac aci ada adaag ahj ahri aia aisc aisi aitc amca ansi apa api ari arl
+  asce ashrae asme aspe asse astm awg awi awmac awpa aws awwa bas bhma bicsi bms cda cfm cfr
+  cgsb cisca cispi cmu cpsc cpvc cri crsi csa csi cul dc ddc dft dhi doc dot eia eifs emt en epa
+  epdm eps etl fcc fda fgia fm fmg frp fs fsc ga gana gfci gfi hdpe hmma hpva hvac iapmo ibc icc
+  icea iec ieee ies iesna igcc imc ip iso its lan lcd led leed mdf mil mpi mss naamm nace nebb
+  nec neca nema neta nfpa nfrc nist npt nrca nrtl nsf ntma od oem osb osha pci pdf pdi poe ptfe
+  pvc pvdf pwm rcsc rfi rmc sae scaqmd scs sdi sgcc sji smacna spib spri ss sspc stc tbd tcna
+  tefc thhn thwn tia tms tpo ufc ufgs ul ulc ups usb usda usgbc uv vac vdc vfd voc wclib wdma wh
+  wwpa xhhw xps`);
 
 /** A name that holds one of these is a body, a party, a place or a document, and not a maker. */
 export const NOT_MAKERS = wordSet(`
-  addenda addendum administration agency appendix architect architects article association authority
-  avenue bidder bidders blvd brand boulevard bureau code codes commission committee
-  conditions consultant consultants contractor contractors council county department
-  district documents drawing drawings engineer engineers government hersey
-  installer installers institute intertek manual manufacturer manufacturers mutual owner paragraph
-  project road schedule school section sections society specification specifications street
-  subcontractor suite supplier suppliers underwriter underwriters university vendor`);
+  addenda addendum administration agency appendix architect architects article association
+  authority avenue bidder bidders blvd boulevard brand bureau code codes commission committee
+  conditions consultant consultants contractor contractors council county department district
+  documents drawing drawings engineer engineers government hersey installer installers institute
+  intertek manual manufacturer manufacturers mutual owner paragraph project road schedule school
+  section sections society specification specifications street subcontractor suite supplier
+  suppliers underwriter underwriters university vendor`);
 
 /** A name that ends in one of these is a kind of wood or seed. */
 export const SPECIES = wordSet(`
-  ash birch bluegrass cedar cherry fescue fir hem-fir hemlock larch mahogany maple oak pine poplar
-  redwood ryegrass spruce walnut`);
+  ash birch bluegrass cedar cherry fescue fir hem-fir hemlock larch mahogany maple oak pine
+  poplar redwood ryegrass spruce walnut`);
 
 export const STATES = wordSet(`
-  ab ak al ar az bc ca co ct dc de fl ga hi ia id il in ks ky la ma mb md me mi mn mo ms mt nb nc nd
-  ne nh nj nm ns nv ny oh ok on or pa qc ri sc sd sk tn tx ut va vt wa wi wv wy
-  alabama alaska alberta arizona arkansas california carolina colorado connecticut dakota delaware
-  florida georgia hampshire hawaii idaho illinois indiana iowa jersey kansas kentucky louisiana maine
-  maryland massachusetts michigan minnesota mississippi missouri montana nebraska nevada ohio
-  oklahoma ontario oregon pennsylvania quebec tennessee texas utah vermont virginia washington
-  wisconsin wyoming`);
+  ab ak al ar az bc ca co ct dc de fl ga hi ia id il in ks ky la ma mb md me mi mn mo ms mt nb
+  nc nd ne nh nj nm ns nv ny oh ok on or pa qc ri sc sd sk tn tx ut va vt wa wi wv wy alabama
+  alaska alberta arizona arkansas california carolina colorado connecticut dakota delaware
+  florida georgia hampshire hawaii idaho illinois indiana iowa jersey kansas kentucky louisiana
+  maine maryland massachusetts michigan minnesota mississippi missouri montana nebraska nevada
+  ohio oklahoma ontario oregon pennsylvania quebec tennessee texas utah vermont virginia
+  washington wisconsin wyoming`);

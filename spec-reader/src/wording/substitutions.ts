@@ -11,6 +11,7 @@ export const POLICIES: [SubstitutionPolicy, RegExp][] = [
       'substitutions are (?:allowed|permitted|acceptable)',
       'requests? for (?:approval of )?substit\\w+',
       'substitution requests?',
+      'requirements (?:for|regarding) substitutions',
     ),
   ],
   [
@@ -54,6 +55,8 @@ export const ABOUT_SUBSTITUTION = anyOf(
   '(?:alternate|alternative|other|unnamed|unlisted|equivalent|equal|comparable) (?:manufacturers?|products?|materials?|equipment|systems?)',
   '(?:manufacturers?|products?) not (?:\\w+ )?(?:listed|named|specified)',
   'requests? for approval',
+  '(?:manufacturers?|products?) (?:seeking|requesting|desiring|wishing) \\w*\\s?approv\\w+',
+  'to be (?:approved|considered), (?:products?|manufacturers?)',
 );
 
 /** Under a Substitutions heading, a sentence need only speak of asking. */
@@ -73,7 +76,12 @@ export const ABOUT_SOMETHING_ELSE = anyOf(
   'interpretations?',
   'clarifications?',
   'addend(?:um|a)',
-  '(?:will|shall) (?:notify|reply|respond|review|issue|request)',
+);
+
+/** Before a period in which the architect answers, or in which an installer must qualify. */
+export const ANOTHERS_DUTY = anyOf(
+  '(?:architect|engineer|consultant|owner|representative) (?:will|shall) (?:notify|reply|respond|review|issue|request)',
+  '(?:contractor|installer|applicator)s? (?:shall|must) be [a-z-]*approved',
 );
 
 const BID = /(?:bid(?:s|ding)?|proposals?|tenders?|offers|quotations?|letting|closing)\b/;
