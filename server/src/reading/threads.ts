@@ -35,7 +35,8 @@ export function threadPool<T extends Tasks>(options: PoolOptions): Run<T> {
       minThreads: 0,
       maxThreads: threads,
       idleTimeout: 10_000,
-      resourceLimits: { maxOldGenerationSizeMb: 1024 },
+      // Pages make many short-lived words, and more room for them saves collections.
+      resourceLimits: { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 96 },
     });
     const timeout = AbortSignal.timeout(timeLimitSeconds * 1000);
     const signal = stopping ? AbortSignal.any([stopping, timeout]) : timeout;
