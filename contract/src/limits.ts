@@ -17,6 +17,7 @@ export const limits = {
   failedSignIns: 10,
   failedSignInMinutes: 15,
   passwordMinCharacters: 10,
+  mapMarkers: 500,
   follows: 500,
   alerts: 25,
   savedSearches: 200,

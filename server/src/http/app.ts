@@ -79,7 +79,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   app.addContentTypeParser('application/octet-stream', (_request, _body, done) => done(null));
 
   closePromptly(app);
-  await addSecurityHeaders(app);
+  await addSecurityHeaders(app, context.settings.map.origins);
   await shareFilesAcrossOrigins(app);
   await app.register(cookie);
   await describeApi(app);

@@ -8,6 +8,7 @@ import { serveExports } from '../exports/routes';
 import { serveFiles } from '../files/routes';
 import { serveFollows } from '../follows/routes';
 import { serveIntake } from '../intake/routes';
+import { serveMap } from '../map/routes';
 import { serveNotes } from '../notes/routes';
 import { serveNotifications } from '../notifications/routes';
 import { serveSavedSearches } from '../saved-searches/routes';
@@ -32,6 +33,7 @@ export const features: ((handle: Handle, context: Context) => void)[] = [
   serveCatalogue,
   serveSearch,
   serveExports,
+  serveMap,
   serveFollows,
   serveUpdates,
   serveNotes,

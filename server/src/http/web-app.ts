@@ -5,7 +5,10 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { distPath } from '../dist-path';
 
-export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
+export async function addSecurityHeaders(
+  app: FastifyInstance,
+  mapOrigins: string[],
+): Promise<void> {
   await app.register(helmet, {
     // Phones on a LAN use plain HTTP; a proxy that adds TLS adds its own policy.
     strictTransportSecurity: false,
@@ -13,6 +16,7 @@ export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'"],
+        connectSrc: ["'self'", ...mapOrigins],
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
         baseUri: ["'none'"],

@@ -1,4 +1,4 @@
-import { boundingBox } from '@leads/contract/geography/bounding-box';
+import { boundingBox, type Box } from '@leads/contract/geography/bounding-box';
 import { EARTH_RADIUS_METERS, toRadians, type Point } from '@leads/contract/geography/distance';
 import { sql, type RawBuilder } from 'kysely';
 
@@ -13,11 +13,13 @@ export function distanceFrom({ lat, lon }: Point): RawBuilder<number> {
     then ${2 * EARTH_RADIUS_METERS} * asin(sqrt(least(1, ${haversine}))) end)`;
 }
 
+export function inBox({ south, north, west, east }: Box): RawBuilder<boolean> {
+  const joint = west <= east ? sql`and` : sql`or`;
+  return sql`lat between ${south} and ${north} and (lon >= ${west} ${joint} lon <= ${east})`;
+}
+
 /** The box lets the index on position do most of the work. */
 export function within(centre: Point, radiusMeters: number): RawBuilder<boolean> {
   const radius = radiusMeters + TOLERANCE_METERS;
-  const { south, north, west, east } = boundingBox(centre, radius);
-  const joint = west <= east ? sql`and` : sql`or`;
-  return sql`lat between ${south} and ${north} and (lon >= ${west} ${joint} lon <= ${east})
-    and ${distanceFrom(centre)} <= ${radius}`;
+  return sql`${inBox(boundingBox(centre, radius))} and ${distanceFrom(centre)} <= ${radius}`;
 }

@@ -1,0 +1,56 @@
+import type { TargetType } from '@leads/contract/catalogue/vocabulary';
+import type { Point } from '@leads/contract/geography/distance';
+import type { Marker, MarkersRequest } from '@leads/contract/map/routes';
+import { sql } from 'kysely';
+import { findSummaries } from '../catalogue/summaries';
+import type { Context } from '../context';
+import type { Db } from '../database/schema';
+import { allOf, filterCondition, keywordCondition, type Condition } from '../search/conditions';
+import { countCells, tables } from './cells';
+import { clusterCells, countOf } from './clusters';
+
+const keyOf = ({ lat, lon }: { lat: number | null; lon: number | null }): string => `${lat},${lon}`;
+
+/** Apart from the counting, which without ids can be done from the index on position alone. */
+async function recordsAt(
+  db: Db,
+  kind: TargetType,
+  matching: Condition,
+  points: Point[],
+): Promise<NonNullable<Marker['record']>[]> {
+  if (points.length === 0) return [];
+  const [lats, lons] = [points.map(({ lat }) => lat), points.map(({ lon }) => lon)];
+  const { rows } = await sql<{ id: string }>`
+    select id from unnest(${lats}::float8[], ${lons}::float8[]) as pins (lat, lon)
+    join ${sql.table(tables[kind])} using (lat, lon) where ${matching}`.execute(db);
+  const ids = rows.map(({ id }) => id);
+  return [...(await findSummaries(db, kind, ids)).values()];
+}
+
+export async function findMarkers(
+  { db, clock }: Context,
+  request: MarkersRequest,
+): Promise<Marker[]> {
+  const { query, filters, viewport } = request;
+  const kinds = [...new Set(request.kinds)];
+  const matching = (kind: TargetType): Condition =>
+    allOf(filterCondition(kind, filters, clock.now()), keywordCondition(query));
+
+  const cells = await Promise.all(
+    kinds.map((kind) => countCells(db, kind, matching(kind), viewport)),
+  );
+  const clusters = clusterCells(cells.flat(), viewport.zoom);
+  const pins = clusters.filter((cluster) => countOf(cluster) === 1);
+  const records = await Promise.all(
+    kinds.map((kind) =>
+      recordsAt(
+        db,
+        kind,
+        matching(kind),
+        pins.filter((pin) => pin[tables[kind]] === 1),
+      ),
+    ),
+  );
+  const recordAt = new Map(records.flat().map((record) => [keyOf(record), record]));
+  return clusters.map((cluster) => ({ ...cluster, record: recordAt.get(keyOf(cluster)) ?? null }));
+}
