@@ -9,9 +9,23 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: 'com.example.projectleads', supportsTablet: true },
   android: { package: 'com.example.projectleads' },
   web: { output: 'single' },
-  plugins: ['expo-router', 'expo-notifications'],
   // With an Expo project, pushes reach a phone while the app is closed.
   extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
+  plugins: [
+    'expo-router',
+    'expo-notifications',
+    '@rnmapbox/maps',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'To show the projects and companies around you. Your location is never stored.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+  ],
 };
 
 export default config;

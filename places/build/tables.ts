@@ -44,10 +44,14 @@ function table(rows: (string | number)[][]): string {
     .join('\n');
 }
 
+export function allTowns(zips = readZips()): Town[] {
+  const listed = readTowns();
+  return [...listed, ...postTowns(zips, listed)];
+}
+
 export function buildTables(): typeof tables {
   const zips = readZips();
-  const listed = readTowns();
-  const towns = [...listed, ...postTowns(zips, listed)];
+  const towns = allTowns(zips);
   return {
     towns: table(towns.map((town) => [townKey(town.name), ...fields(town), town.population])),
     zips: table(zips.map((zip) => [zip.code, ...fields(zip)])),

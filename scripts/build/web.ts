@@ -9,7 +9,7 @@ export const web: Step = {
   title: 'the web app, which takes a minute or two the first time',
   inputs: [
     '{app,contract,places}/src/**',
-    'app/{assets,public,generated}/**',
+    'app/{assets,public,generated,map}/**',
     'app/*.{js,json,ts}',
     'places/generated/**',
     'scripts/build/web.ts',

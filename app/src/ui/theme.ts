@@ -15,6 +15,9 @@ const light = {
   danger: '#B3261E',
   info: '#22579E',
   active: '#63409C',
+  land: '#FBFBFA',
+  water: '#DDE5EB',
+  shore: '#A9B8C4',
   scrim: 'rgba(23, 22, 26, 0.45)',
 };
 
@@ -36,6 +39,9 @@ const dark: Colors = {
   danger: '#FF9C90',
   info: '#8DB8F2',
   active: '#C2A8F0',
+  land: '#1E1E21',
+  water: '#0E141B',
+  shore: '#36444F',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 

@@ -18,6 +18,7 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { ContactLine } from '../contacts/contact-line';
 import { phoneUrl, websiteUrl } from '../contacts/urls';
+import { MiniMap } from '../map/mini-map';
 import { AddressFact } from '../projects/address-fact';
 import { TargetActions } from '../projects/target-actions';
 import { CompanyProjects } from './company-projects';
@@ -74,6 +75,7 @@ function Details({ company }: { company: CompanyProfile }): ReactElement {
                   <Fact label="Website" value={website.replace(/^https?:\/\/|\/$/g, '')} />
                 )}
               </Facts>
+              <MiniMap of={company} />
             </Section>
           </>
         }

@@ -1,4 +1,5 @@
 import Newspaper from 'lucide-react-native/icons/newspaper';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
@@ -18,6 +19,7 @@ export interface Tab {
 export const tabs: Tab[] = [
   { name: 'index', label: 'Today', icon: Newspaper },
   { name: 'search', label: 'Search', icon: Search },
+  { name: 'nearby', label: 'Nearby', icon: MapPin },
   { name: 'team', label: 'Team', icon: Users, useBadge: useUnreadShareCount },
   { name: 'settings', label: 'Settings', icon: Settings },
 ];

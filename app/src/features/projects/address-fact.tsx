@@ -11,7 +11,14 @@ const notes: Record<Precision, string | undefined> = {
   town: 'Approximate location, by town',
 };
 
+export function approximationOf({
+  precision,
+}: {
+  precision: Precision | null;
+}): string | undefined {
+  return precision ? notes[precision] : undefined;
+}
+
 export function AddressFact({ of }: { of: ProjectSummary | CompanySummary }): ReactElement {
-  const note = of.precision ? notes[of.precision] : undefined;
-  return <Fact label="Address" value={formatAddress(of)} note={note} wide />;
+  return <Fact label="Address" value={formatAddress(of)} note={approximationOf(of)} wide />;
 }

@@ -19,6 +19,7 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { ProjectHistory } from '../updates/project-history';
+import { MiniMap } from '../map/mini-map';
 import { AddressFact } from './address-fact';
 import { bidStatus } from './bid-status';
 import { Participants } from './participants';
@@ -83,6 +84,7 @@ function Details({ project }: { project: ProjectDetail }): ReactElement {
                 />
                 <AddressFact of={project} />
               </Facts>
+              <MiniMap of={project} />
             </Section>
             {!!description && (
               <Section title="Description">

@@ -4,10 +4,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsDesktop } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { size } from '../../ui/theme';
+import { ViewSwitch } from '../map/view-switch';
 import { useRouteParams } from '../navigation/route-params';
 import { DetailPane } from './detail-pane';
-import { Results } from './results';
 import { SearchActions } from './search-actions';
+import { SearchBody } from './search-body';
 import { SearchControls } from './search-controls';
 import { parseParams, toParams } from './search-params';
 import type { SearchState } from './search-state';
@@ -34,11 +35,19 @@ export function SearchScreen(): ReactElement {
     <View style={styles.split}>
       <Screen
         title="Search"
-        actions={<SearchActions state={state} />}
         documentTitle={state.query ? `${state.query} · Search` : undefined}
+        actions={
+          <>
+            <SearchActions state={state} />
+            <ViewSwitch
+              isMap={state.view === 'map'}
+              onChange={(isMap) => change({ ...state, view: isMap ? 'map' : undefined })}
+            />
+          </>
+        }
       >
         <SearchControls state={state} onChange={change} />
-        <Results state={state} onChange={change} table={isDesktop ? table : undefined} />
+        <SearchBody state={state} onChange={change} table={isDesktop ? table : undefined} />
       </Screen>
       {!!openId && (
         <DetailPane
