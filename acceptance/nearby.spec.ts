@@ -61,6 +61,9 @@ test('without location, a rep types a town and reaches every project around it @
   await lookAt(page, 'zzzz qqqq');
   await expect(page.getByText('Address not found')).toBeVisible();
 
+  await lookAt(page, '40 Main Street, Missoula');
+  await expect(page.getByText('Matched Main St, Missoula, MT')).toBeVisible();
+
   await lookAt(page, 'Missoula');
   await expect(page.getByText('Matched Missoula, MT')).toBeVisible();
   await expect(pins(page)).toHaveCount(3);
