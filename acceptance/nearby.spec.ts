@@ -9,7 +9,7 @@ const site = (name, lat, lon) => ({
   id: `marlow-${name}`,
   title: `Marlow ${name}`,
   stage: 'bidding',
-  address: '1 Main St, Missoula, MT',
+  address: `1 ${name} St, Missoula, MT`,
   lat,
   lon,
 });
@@ -61,8 +61,8 @@ test('without location, a rep types a town and reaches every project around it @
   await lookAt(page, 'zzzz qqqq');
   await expect(page.getByText('Address not found')).toBeVisible();
 
-  await lookAt(page, '40 Main Street, Missoula');
-  await expect(page.getByText('Matched Main St, Missoula, MT')).toBeVisible();
+  await lookAt(page, '40 Library Street, Missoula');
+  await expect(page.getByText('Matched Library St, Missoula, MT')).toBeVisible();
 
   await lookAt(page, 'Missoula');
   await expect(page.getByText('Matched Missoula, MT')).toBeVisible();

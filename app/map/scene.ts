@@ -45,5 +45,5 @@ export type MapEvent =
 export type PageMessage = MapEvent | { type: 'ready' };
 
 export const MAX_ZOOM = 16;
-/** Around a camera's box, in points. */
-export const FRAME_PADDING = 28;
+/** Around a camera's box, in points, which keeps its pins clear of the key and the credits. */
+export const FRAME_PADDING = 52;

@@ -1,6 +1,7 @@
 import { AppState, NativeModules } from 'react-native';
 import { addAppStateListener } from './app-state';
 import { keychain } from './keychain';
+import { location } from './location';
 import { nativeNetInfo, network, phoneFetch, PhoneSocket, SERVER_NAME } from './network';
 import { resetTray } from './notifications';
 import { uninstall } from './storage';
@@ -13,6 +14,11 @@ jest.mock('expo-crypto/build/ExpoCrypto', () => ({
   __esModule: true,
   default: { getRandomValues: jest.requireActual('node:crypto').randomFillSync },
 }));
+jest.mock('expo-location/build/ExpoLocation', () => ({
+  __esModule: true,
+  default: jest.requireActual('./location').nativeLocation,
+}));
+jest.mock('react-native-webview', () => jest.requireActual('./web-view'));
 jest.mock('expo-notifications', () => jest.requireActual('./notifications').expoNotifications);
 jest.mock('expo-web-browser/build/ExpoWebBrowser', () => ({
   __esModule: true,
@@ -32,7 +38,6 @@ Object.assign(NativeModules, {
   RNCTimePicker: {},
   RNCMaterialDatePicker: {},
   RNCMaterialTimePicker: {},
-  RNCWebViewModule: {},
 });
 Object.assign(NativeModules.RNCNetInfo, nativeNetInfo);
 AppState.addEventListener = addAppStateListener;
@@ -54,6 +59,7 @@ afterAll(() => longTimers.forEach((timer) => clearTimeout(timer)));
 beforeEach(async () => {
   Object.assign(keychain, { values: new Map(), isLocked: false });
   Object.assign(network, { isConnected: true, requests: [], intercept: undefined });
+  Object.assign(location, { position: undefined, timesAsked: 0 });
   resetTray();
   await uninstall();
 });

@@ -12,7 +12,7 @@ import { MapCanvas } from './map-canvas';
 /** About how far from its point a record may really be, in metres. */
 const doubt: Record<Precision, number> = { exact: 0, street: 600, postal: 2500, town: 4000 };
 /** Without streets, only the towns around it say where a point is. */
-const reach = { streets: 500, outlines: 10_000 };
+const reach = { streets: 250, outlines: 10_000 };
 
 /** Where a record is, and the way there. An approximate position is an area, not a dot. */
 export function MiniMap({ of: record }: { of: Destination }): ReactElement {
