@@ -1,6 +1,6 @@
 import { targetType } from '@leads/contract/catalogue/vocabulary';
 import { metersPer } from '@leads/contract/geography/distance';
-import { useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
@@ -9,7 +9,7 @@ import { useIsOnline } from '../../api/online';
 import { useUser } from '../../api/session';
 import { EmptyState } from '../../ui/empty-state';
 import { useGutter, useIsDesktop } from '../../ui/layout';
-import { Notice } from '../../ui/notice';
+import { OfflineBanner } from '../../ui/offline-banner';
 import { Page, Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
 import { Text } from '../../ui/text';
@@ -19,6 +19,7 @@ import { PlaceMatch } from '../map/place-match';
 import { RadiusChips } from '../map/radius-chips';
 import { ResultsMap } from '../map/results-map';
 import { ViewSwitch } from '../map/view-switch';
+import { useRouteParams } from '../navigation/route-params';
 import { usePlaceLookup } from '../search/place-lookup';
 import { AddressBox } from './address-box';
 import { NearbyList } from './nearby-list';
@@ -35,7 +36,7 @@ export function NearbyScreen(): ReactElement {
   return (
     <Screen title="Nearby">
       <Page>
-        <Notice tone="warning" message="Offline — showing saved data" />
+        <OfflineBanner />
         <EmptyState
           icon={CloudOff}
           title="Nearby needs a connection"
@@ -52,7 +53,7 @@ function Nearby(): ReactElement {
   const isDesktop = useIsDesktop();
   const isInFront = useIsFocused();
   const { units } = useUser();
-  const { address, radiusMeters, kind, isMap } = parseNearby(useLocalSearchParams(), units);
+  const { address, radiusMeters, kind, isMap } = parseNearby(useRouteParams(), units);
   const { setParams } = useNavigation<{ setParams: (params: NearbyParams) => void }>();
 
   const device = useDevicePosition(!address);
