@@ -10,12 +10,15 @@ const publishedUntransformed = [
 
 function project(displayName, platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [babel, options] = preset.transform['\\.[jt]sx?$'];
+  // Jest's CommonJS loader has no import(), by which the app loads its larger parts.
+  const transformer = [babel, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
   return {
     preset: `jest-expo/${platform}`,
     displayName,
     roots: ['<rootDir>/src'],
     testMatch: [testMatch],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '\\.mjs$': transformer, '\\.[jt]sx?$': transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!${publishedUntransformed.join('|')}).*(?<!\\.mjs)$`,
     ],

@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { AppState, NativeModules } from 'react-native';
 import { addAppStateListener } from './app-state';
 import { keychain } from './keychain';
@@ -39,6 +40,7 @@ Object.assign(NativeModules, {
   RNCMaterialDatePicker: {},
   RNCMaterialTimePicker: {},
 });
+Asset.prototype.downloadAsync = async () => ({ localUri: 'file:///asset' });
 Object.assign(NativeModules.RNCNetInfo, nativeNetInfo);
 AppState.addEventListener = addAppStateListener;
 globalThis.fetch = phoneFetch;
