@@ -11,7 +11,7 @@ import { openSocket } from './socket';
 
 /** An update in the feed means that its project or company has changed too. */
 const alsoChanged: Partial<Record<Topic, string[]>> = {
-  feed: ['follows', 'projects', 'companies'],
+  feed: ['follows', 'projects', 'companies', 'brands'],
 };
 
 /** However many changes arrive together, they cost one request, or two if one was under way. */
