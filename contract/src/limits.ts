@@ -20,6 +20,7 @@ export const limits = {
   mapMarkers: 500,
   follows: 500,
   alerts: 25,
+  brands: 100,
   savedSearches: 200,
   recentSearches: 20,
   shareMessageCharacters: 500,

@@ -10,11 +10,11 @@ export interface BrandNames {
 export interface BrandMatcher {
   /** Whether a manufacturer's name, as a document prints it, is this brand. */
   isNamedBy(printed: string): boolean;
-  /** Where running text names it, in order. */
-  findIn(text: string): Span[];
+  /** Where running text names it, in order. Many brands can share one `wordsOf(text)`. */
+  findIn(text: string, words?: Word[]): Span[];
 }
 
-interface Word extends Span {
+export interface Word extends Span {
   folded: string;
 }
 
@@ -42,7 +42,7 @@ const BEFORE_A_NAME = /(?:^|[/,;:(&]|\s[-–]|\b(?:an?|and|by|of|or|the)\s|\b\p{
 const SPARE_WORDS = 2;
 const MIN_LETTERS = { forAVowel: 5, forOneSlip: 8, forTwoSlips: 12 };
 
-function wordsOf(text: string): Word[] {
+export function wordsOf(text: string): Word[] {
   return Array.from(text.matchAll(WORD), ({ 0: word, index: start }) => ({
     folded: /^\w+$/.test(word) ? word.toLowerCase() : fold(word),
     start,
@@ -87,8 +87,7 @@ function spanFrom(words: Word[], from: number, core: string[]): Span | undefined
 export function brandMatcher({ name, aliases }: BrandNames): BrandMatcher {
   const cores = [name, ...aliases].map(coreOf).filter((core) => core.length > 0);
 
-  function occurrences(text: string): Span[] {
-    const words = wordsOf(text);
+  function occurrences(words: Word[]): Span[] {
     const spans: Span[] = [];
     words.forEach(({ folded, start }, from) => {
       if (start < (spans.at(-1)?.end ?? 0)) return;
@@ -112,13 +111,14 @@ export function brandMatcher({ name, aliases }: BrandNames): BrandMatcher {
     isNamedBy(printed) {
       const printedCore = coreOf(printed);
       return (
-        occurrences(printed).some(({ start }) => BEFORE_A_NAME.test(printed.slice(0, start))) ||
-        cores.some((core) => isShortFor(printedCore, core))
+        occurrences(wordsOf(printed)).some(({ start }) =>
+          BEFORE_A_NAME.test(printed.slice(0, start)),
+        ) || cores.some((core) => isShortFor(printedCore, core))
       );
     },
     // Many brands are ordinary words (Best, Carrier), which only a capital makes a name.
-    findIn: (text) =>
-      occurrences(text).filter(
+    findIn: (text, words = wordsOf(text)) =>
+      occurrences(words).filter(
         ({ start, end }) =>
           /\P{Ll}/u.test(text.slice(start, end).replace(/[^\p{L}\p{N}]/gu, '')) &&
           !STREET_OR_POSTAL_CODE.test(text.slice(end, end + 20)),

@@ -10,6 +10,19 @@ export type Standing = z.infer<typeof standing>;
 /** The standings under which a product may be bid. */
 export const specifiedStandings = ['basis_of_design', 'listed', 'approved'] as const;
 
+export function isSpecified(found: Standing): boolean {
+  return specifiedStandings.some((one) => one === found);
+}
+
+/** Best first. `not_named` is last, so that it is said of a group only when it is true of all. */
+export const standingOrder: Standing[] = [
+  ...specifiedStandings,
+  'mentioned',
+  'rejected',
+  'unknown',
+  'not_named',
+];
+
 /** The page that proves an answer. */
 export const source = z.object({ documentId: id, documentTitle: z.string(), page: z.number() });
 
@@ -52,9 +65,10 @@ export type Closing = z.infer<typeof closing>;
 
 export const projectSection = source.extend({
   number: z.string(),
+  /** Empty for a section that is known only from an addendum's reference to it. */
   title: z.string(),
   isOurs: z.boolean(),
-  /** False for an excerpt, or a section with a page that could not be read. */
+  /** False for an excerpt, a section with an unreadable page, or while an addendum is unread. */
   isReadable: z.boolean(),
   substitutions: substitutionPolicy,
   /** The section's own rules and the project's general ones, earliest first. */

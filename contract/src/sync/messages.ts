@@ -7,6 +7,7 @@ export const SYNC_PATH = `${API_PREFIX}/sync`;
 /** What to refetch. `pushes` says that local pushes wait to be collected. */
 export const topic = z.enum([
   'account',
+  'brands',
   'feed',
   'follows',
   'notes',

@@ -6,6 +6,7 @@ import { documents } from './migrations/030-documents';
 import { intake } from './migrations/040-intake';
 import { activity } from './migrations/050-activity';
 import { notifications } from './migrations/060-notifications';
+import { standing } from './migrations/070-standing';
 import type { Db } from './schema';
 
 /** A released script never changes. Its key is its place in the order. */
@@ -17,6 +18,7 @@ const scripts: Record<string, string> = {
   '040-intake': intake,
   '050-activity': activity,
   '060-notifications': notifications,
+  '070-standing': standing,
 };
 
 const migrations = Object.fromEntries(

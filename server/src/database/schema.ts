@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
+import type { BrandTables } from '../brands/tables';
 import type { CatalogueTables } from '../catalogue/tables';
 import type { DocumentTables } from '../documents/tables';
 import type { FollowTables } from '../follows/tables';
@@ -10,11 +11,13 @@ import type { ReadingTables } from '../reading/tables';
 import type { SavedSearchTables } from '../saved-searches/tables';
 import type { ShareTables } from '../shares/tables';
 import type { SingleSignOnTables } from '../single-sign-on/tables';
+import type { StandingTables } from '../standing/tables';
 import type { UpdateTables } from '../updates/tables';
 
 export interface Tables
   extends
     AccountTables,
+    BrandTables,
     CatalogueTables,
     DocumentTables,
     FollowTables,
@@ -25,6 +28,7 @@ export interface Tables
     SavedSearchTables,
     ShareTables,
     SingleSignOnTables,
+    StandingTables,
     UpdateTables {
   secrets: { name: string; value: string };
 }

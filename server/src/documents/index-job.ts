@@ -2,6 +2,7 @@ import { PdfError } from '@leads/spec-reader/pages/pdf-error';
 import type { Job } from '../jobs/job';
 import { spreadOverThreads } from '../reading/spread';
 import { inReaderThread, READER_THREADS } from '../reading/threads';
+import { markProjectsStale } from '../standing/stale';
 import { recountDocuments } from './count';
 import { ocrJob } from './ocr-job';
 import { settle } from './settle';
@@ -32,13 +33,15 @@ async function index(turn: Turn, { id, hash }: DocumentRow): Promise<void> {
 
 /** A document that was searchable stays so. */
 function fail({ write }: Turn, failure: string): Promise<void> {
-  return write(async ({ db }, { id, projectId, state }) => {
+  return write(async (tx, { id, projectId, state }) => {
+    const { db } = tx;
     const document = db.updateTable('documents').where('id', '=', id);
     if (state !== 'queued')
       return void (await document.set({ failure, reindexing: false }).execute());
     await document.set({ failure, state: 'failed' }).execute();
     await deletePages(db, id);
     await recountDocuments(db, projectId);
+    await markProjectsStale(tx, [projectId], { silent: true });
   });
 }
 

@@ -1,5 +1,6 @@
 import { serveAccountOperations } from '../accounts/operator-routes';
 import { serveAccounts } from '../accounts/routes';
+import { serveBrands } from '../brands/routes';
 import { serveCatalogue } from '../catalogue/routes';
 import type { Context } from '../context';
 import { serveDocumentOperations } from '../documents/operator-routes';
@@ -17,6 +18,7 @@ import { serveUserSettings } from '../settings/routes';
 import { serveShares } from '../shares/routes';
 import { serveSingleSignOnOperations } from '../single-sign-on/operator-routes';
 import { serveSingleSignOn } from '../single-sign-on/routes';
+import { serveStanding } from '../standing/routes';
 import { serveTeam } from '../team/routes';
 import { serveUpdates } from '../updates/routes';
 import type { Handle } from './handle';
@@ -39,6 +41,8 @@ export const features: ((handle: Handle, context: Context) => void)[] = [
   serveNotes,
   serveShares,
   serveTeam,
+  serveBrands,
+  serveStanding,
   serveSavedSearches,
   serveNotifications,
   serveUserSettings,

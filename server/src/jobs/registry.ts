@@ -5,6 +5,7 @@ import { indexDocumentJob, reindexDocumentJob } from '../documents/index-job';
 import { ocrJob } from '../documents/ocr-job';
 import { importJob } from '../intake/import-job';
 import { notifyJob } from '../notifications/notify-job';
+import { applyStandingJob } from '../standing/apply-job';
 import type { Job } from './job';
 
 export const jobs: Job[] = [
@@ -16,4 +17,5 @@ export const jobs: Job[] = [
   reindexDocumentJob,
   ocrJob,
   notifyJob,
+  applyStandingJob,
 ];

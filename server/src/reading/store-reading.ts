@@ -1,6 +1,7 @@
 import type { Reading } from '@leads/contract/reading/reading';
 import { READER_VERSION } from '@leads/spec-reader/read-specification';
 import type { Transaction } from '../context';
+import { markProjectsStale } from '../standing/stale';
 
 export interface ReadingChange {
   projectId: string;
@@ -27,7 +28,7 @@ const tables = [
  */
 export async function storeReading(tx: Transaction, change: ReadingChange): Promise<void> {
   const { db } = tx;
-  const { projectId, documentId, reading } = change;
+  const { projectId, documentId, reading, silent } = change;
   for (const [table, list] of tables) {
     await db.deleteFrom(table).where('documentId', '=', documentId).execute();
     const found = reading?.[list] ?? [];
@@ -47,4 +48,5 @@ export async function storeReading(tx: Transaction, change: ReadingChange): Prom
     })
     .where('id', '=', documentId)
     .execute();
+  await markProjectsStale(tx, [projectId], { silent });
 }

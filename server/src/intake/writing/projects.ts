@@ -1,4 +1,5 @@
 import { projectSearchVector } from '../../catalogue/search-text';
+import { noteBidMoves } from '../../standing/bid-moves';
 import type { Item } from '../batches';
 import type { ProjectDraft, ProjectRow } from '../drafts';
 import { reposition } from '../position';
@@ -118,6 +119,7 @@ export async function writeProjects(turn: Turn, listed: Item<'projects'>[]): Pro
     changed.map(({ after }) => ({ ...after, search: projectSearchVector(after), updatedAt })),
   );
   await noteListed(turn, ids);
+  await noteBidMoves(tx, changed, { now, silent: turn.isSilent });
   await announce(
     turn,
     changed.flatMap(({ before, after }) => describeChanges(before, after)),

@@ -1,0 +1,96 @@
+import type { RouteReply } from '@leads/contract/api/route';
+import type { Brand, brandRoutes } from '@leads/contract/brands/routes';
+import { sectionPrefixOf, sectionTest } from '@leads/contract/brands/section-choice';
+import { brandMatcher } from '@leads/contract/reading/brand-match';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../database/schema';
+
+// Everything here is drawn from the catalogue's documents. No team's list is read.
+
+type Suggestions = RouteReply<typeof brandRoutes.suggest>;
+type Names = Suggestions['competitors'];
+type Sections = Suggestions['sections'];
+
+const SHOWN = 10;
+/** Enough to fill the list once spellings of one name are merged. */
+const CANDIDATES = 100;
+
+const spelling = sql`(lower(manufacturer) collate "C")`;
+
+async function countNames(db: Db, where: RawBuilder<unknown>): Promise<Names> {
+  const { rows } = await sql<Names[number]>`
+    select mode() within group (order by manufacturer collate "C" desc) as name,
+      count(distinct project_id) as projects
+    from document_mentions where standing <> 'rejected' and ${where}
+    group by ${spelling} order by projects desc, length(${spelling}), ${spelling}
+    limit ${CANDIDATES}`.execute(db);
+  return rows;
+}
+
+/** Keeps the commonest spelling of each maker. */
+function distinctMakers(names: Names): Names {
+  const kept: Names = [];
+  for (const candidate of names) {
+    const isKnown = kept.some(({ name }) =>
+      brandMatcher({ name, aliases: [] }).isNamedBy(candidate.name),
+    );
+    if (!isKnown && kept.push(candidate) === SHOWN) break;
+  }
+  return kept;
+}
+
+async function countSections(db: Db, where: RawBuilder<unknown>): Promise<Sections> {
+  const { rows } = await sql<Sections[number]>`
+    select number, mode() within group (order by title collate "C") as title,
+      count(distinct project_id) as projects
+    from document_sections where number !~ '^0[01]' and ${where}
+    group by number order by projects desc, number collate "C" limit ${CANDIDATES}`.execute(db);
+  return rows;
+}
+
+export async function complete(
+  db: Db,
+  typed: string,
+): Promise<RouteReply<typeof brandRoutes.complete>> {
+  const text = typed.trim();
+  if (!text) return { names: [], sections: [] };
+  const prefix = sectionPrefixOf(text);
+  const hasWords = text.split(/\s+/).map((word) => sql`strpos(lower(title), lower(${word})) > 0`);
+  const isSection = prefix
+    ? sql`starts_with(number collate "C", ${prefix.slice(0, 6)})`
+    : sql.join(hasWords, sql` and `);
+  const [names, sections] = await Promise.all([
+    countNames(db, sql`starts_with(${spelling}, lower(${text}))`),
+    countSections(db, isSection),
+  ]);
+  return { names: distinctMakers(names), sections: sections.slice(0, SHOWN) };
+}
+
+export async function suggest(
+  db: Db,
+  brand: Pick<Brand, 'name' | 'aliases' | 'sections'>,
+): Promise<Suggestions> {
+  const matcher = brandMatcher(brand);
+  // A near spelling keeps the first two letters.
+  const starts = [brand.name, ...brand.aliases].map(
+    (name) => sql`starts_with(${spelling}, lower(left(${name}, 2)))`,
+  );
+  const { rows } = await sql<{ printed: string }>`select distinct ${spelling} as printed
+    from document_mentions where ${sql.join(starts, sql` or `)}`.execute(db);
+  const spellings = rows.flatMap(({ printed }) => (matcher.isNamedBy(printed) ? printed : []));
+  const places = sql`select project_id, section from document_mentions
+    where ${spelling} = any(${spellings}::text[])`;
+
+  const sections = await countSections(db, sql`(project_id, number) in (${places})`);
+  const chosen =
+    brand.sections.length > 0 ? sections.filter(sectionTest(brand.sections)) : sections;
+  const numbers = chosen.map(({ number }) => number);
+  const beside = await countNames(
+    db,
+    sql`section = any(${numbers}::text[]) and (project_id, section) in (${places})`,
+  );
+  return {
+    sections: sections.slice(0, SHOWN),
+    competitors: distinctMakers(beside.filter(({ name }) => !matcher.isNamedBy(name))),
+  };
+}

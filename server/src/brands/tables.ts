@@ -1,0 +1,5 @@
+import type { Brand } from '@leads/contract/brands/routes';
+
+export interface BrandTables {
+  brands: Brand & { teamId: string };
+}

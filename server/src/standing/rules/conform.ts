@@ -1,0 +1,177 @@
+import type { Section } from '@leads/contract/reading/reading';
+import type {
+  Closing,
+  Evidence,
+  ProjectSection,
+  ProjectStanding,
+} from '@leads/contract/standing/standing';
+import { datesOf, earliestFirst } from './closings';
+import type { Dossier, ReadDocument } from './dossier';
+
+export interface Layered extends ReadDocument {
+  /** 0 for what was first issued, then 1, 2… for the addenda in the order in which they apply. */
+  layer: number;
+}
+
+export interface Naming extends Evidence {
+  section: string | null;
+  layer: number;
+}
+
+/** A section as one document prints it. */
+export interface Copy {
+  document: Layered;
+  extent: Section;
+}
+
+export interface ConformedSection extends Omit<ProjectSection, 'isOurs'> {
+  /** Empty when only an addendum's reference to the section is known. */
+  copies: Copy[];
+  manufacturers: Naming[];
+}
+
+/** A project's documents with every addendum applied. */
+export interface Conformed extends Omit<ProjectStanding, 'items' | 'sections'> {
+  documents: Layered[];
+  sections: ConformedSection[];
+  namings: Naming[];
+}
+
+interface Placed {
+  section: string | null;
+  page: number;
+}
+
+const NUMBER_IN_TITLE = /addend\p{L}*\D{0,8}(\d{1,3})\b/iu;
+/** Divisions 00 and 01 bind every section. */
+const GENERAL_SECTION = /^0[01]/;
+
+function inLayers(documents: ReadDocument[]): Layered[] {
+  const isAddendum = ({ type, addendumNumber }: ReadDocument): boolean =>
+    type === 'addendum' || addendumNumber !== null;
+  const numberOf = ({ addendumNumber, title }: ReadDocument): number =>
+    addendumNumber ?? Number(NUMBER_IN_TITLE.exec(title)?.[1] ?? Number.MAX_SAFE_INTEGER);
+  const addenda = documents.filter(isAddendum).sort((a, b) => numberOf(a) - numberOf(b));
+  return [
+    ...documents.filter((one) => !isAddendum(one)).map((one) => ({ ...one, layer: 0 })),
+    ...addenda.map((one, index) => ({ ...one, layer: index + 1 })),
+  ];
+}
+
+export const covers = ({ firstPage, lastPage }: Section, page: number): boolean =>
+  firstPage <= page && page <= lastPage;
+
+export function sourceOf(document: ReadDocument): { documentId: string; documentTitle: string } {
+  return { documentId: document.id, documentTitle: document.title };
+}
+
+/** A section that an addendum attaches whole replaces the earlier ones. A few pages of it only add. */
+function copiesInForce(documents: Layered[]): Map<string, Copy[]> {
+  const copies = new Map<string, Copy[]>();
+  for (const document of documents) {
+    for (const extent of document.sections) {
+      const kept = (copies.get(extent.number) ?? []).filter(
+        (earlier) => !extent.whole || earlier.document.layer === document.layer,
+      );
+      copies.set(extent.number, [...kept, { document, extent }]);
+    }
+  }
+  return copies;
+}
+
+function isReadWhole(copies: Copy[]): boolean {
+  const base = copies.filter(({ document }) => document.layer === copies[0]?.document.layer);
+  return (
+    base.length > 0 &&
+    base.every(({ extent }) => extent.whole) &&
+    !copies.some(({ document, extent }) =>
+      document.unreadablePages.some((page) => covers(extent, page)),
+    )
+  );
+}
+
+/** It could approve anyone for anything. */
+function isUnreadAddendum({ layer, pageCount, unreadablePages }: Layered): boolean {
+  return layer > 0 && unreadablePages.length >= (pageCount ?? 0);
+}
+
+function otherBidDate(documents: Layered[], bidDate: string | null): Conformed['otherBidDate'] {
+  const addendum = documents.findLast(({ layer, bidDates }) => layer > 0 && bidDates.length > 0);
+  // Its own text comes before the forms that it attaches, which may still bear the old date.
+  const stated = addendum?.bidDates[0];
+  return stated && stated.date !== bidDate ? { ...stated, ...sourceOf(addendum) } : null;
+}
+
+export function conform(dossier: Dossier): Conformed {
+  const documents = inLayers(dossier.documents);
+  const copies = copiesInForce(documents);
+
+  function inForce<Item extends Placed>(document: Layered, items: Item[]): Item[] {
+    return items.filter(({ section, page }) => {
+      const holders = document.sections.filter(
+        (one) => one.number === section && covers(one, page),
+      );
+      const current = copies.get(section ?? '') ?? [];
+      return holders.length === 0 || current.some(({ extent }) => holders.includes(extent));
+    });
+  }
+
+  const namings = documents.flatMap((document) =>
+    inForce(document, document.mentions).map(({ manufacturer: printed, ...mention }): Naming => ({
+      ...mention,
+      ...sourceOf(document),
+      printed,
+      layer: document.layer,
+    })),
+  );
+  const closings = earliestFirst(
+    documents.flatMap((document) =>
+      inForce(document, document.deadlines).map((rule): Closing => ({
+        ...rule,
+        ...sourceOf(document),
+        ...datesOf(rule, dossier),
+      })),
+    ),
+  );
+  const isGeneral = ({ section }: Closing): boolean => !section || GENERAL_SECTION.test(section);
+  const areAddendaRead = !documents.some(isUnreadAddendum);
+
+  function sectionNumbered(number: string): ConformedSection[] {
+    const held = copies.get(number) ?? [];
+    const manufacturers = namings.filter(({ section }) => section === number);
+    const [first] = held;
+    const start = first
+      ? { ...sourceOf(first.document), page: first.extent.firstPage }
+      : manufacturers[0];
+    if (!start) return [];
+    const { documentId, documentTitle, page } = start;
+    const ruling = held.findLast(({ extent }) => extent.substitutions !== 'unstated');
+    return [
+      {
+        number,
+        title: first?.extent.title ?? '',
+        documentId,
+        documentTitle,
+        page,
+        copies: held,
+        isReadable: areAddendaRead && isReadWhole(held),
+        substitutions: ruling?.extent.substitutions ?? 'unstated',
+        closings: closings.filter((rule) => isGeneral(rule) || rule.section === number),
+        manufacturers,
+      },
+    ];
+  }
+
+  const numbers = new Set([...copies.keys(), ...namings.flatMap(({ section }) => section ?? [])]);
+  return {
+    documents,
+    namings,
+    sections: [...numbers].sort().flatMap(sectionNumbered),
+    closings: closings.filter(isGeneral),
+    bidDate: dossier.bidDate,
+    otherBidDate: otherBidDate(documents, dossier.bidDate),
+    unreadDocuments: documents
+      .filter(({ state }) => state !== 'ready')
+      .map(({ id, title }) => ({ id, title })),
+  };
+}
