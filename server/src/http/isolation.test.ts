@@ -75,16 +75,11 @@ async function viewOf(user, isWanted = isForUsers) {
   return Object.fromEntries(replies.map(({ request, text }) => [request.address, text]));
 }
 
-async function viewsOfOthers() {
-  return {
-    teammate: await viewOf(others.teammate, (operation) => !isTeams(operation)),
-    outsider: await viewOf(others.outsider),
-  };
-}
+const teammatesView = () => viewOf(others.teammate, (operation) => !isTeams(operation));
 
-function plant(user, id, toUserId) {
+function plant(user, id, toUserId, isWanted = isForUsers) {
   const writes = operations.filter((one) => isForUsers(one) && /^P/.test(one.method));
-  return walk(user, writes, {
+  return walk(user, writes.filter(isWanted), {
     ids: [id],
     text: (operation) => (isTeams(operation) ? secrets.team : secrets.personal),
     known: { toUserId, email: `${secrets.team}@example.com` },
@@ -134,11 +129,18 @@ beforeAll(async () => {
     body: { status: 'lapsed' },
   });
 
-  const before = await viewsOfOthers();
-  const written = await plant(owner, 'written', confidant.id);
+  const outsider = await viewOf(others.outsider);
+  // What the team has in common, such as its brands, rightly colours a teammate's reading.
+  const written = await plant(owner, 'written', confidant.id, isTeams);
+  await notify(server);
+  const before = { outsider, teammate: await teammatesView() };
+  written.push(...(await plant(owner, 'written', confidant.id)));
   await plant(confidant, 'received', owner.id);
   await notify(server);
-  views = { before, after: await viewsOfOthers() };
+  views = {
+    before,
+    after: { outsider: await viewOf(others.outsider), teammate: await teammatesView() },
+  };
 
   const seen = [...written.map(({ text }) => text), ...Object.values(await viewOf(owner))].join();
   const seenIds = [...seen.matchAll(/"id":"([^"]+)"/g)].map(([, id]) => id);
@@ -151,6 +153,7 @@ test('the owner has something to lose, and sees it', async () => {
   expect(tables).toEqual(
     expect.arrayContaining(['follows', 'notes', 'shares', 'saved_searches', 'notification_log']),
   );
+  expect(tables).toContain('brands');
   const view = JSON.stringify(await viewOf(owner));
   for (const secret of Object.values(secrets)) expect(view).toContain(secret);
 });
@@ -194,8 +197,9 @@ test.each([
     ).toEqual([]);
 
     const rowsAfter = await ownersRows();
+    const isTheirsToo = (row) => who === 'teammate' && /^(brands|team_\w+) /.test(row);
     expect(
-      rows.filter((row) => !rowsAfter.includes(row)),
+      rows.filter((row) => !rowsAfter.includes(row) && !isTheirsToo(row)),
       'rows changed or deleted',
     ).toEqual([]);
     // A teammate may add to the owner's inbox.

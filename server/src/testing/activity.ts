@@ -5,6 +5,7 @@ import { shareRoutes } from '@leads/contract/shares/routes';
 import { sql } from 'kysely';
 import { expect, vi } from 'vitest';
 import { notifyJob } from '../notifications/notify-job';
+import { applyChanges } from '../standing/apply-job';
 import { insertProjects } from './rows';
 
 export async function newProjectTarget(server, fields = {}) {
@@ -24,6 +25,7 @@ export async function share(from, to, target, { id = randomUUID(), message = '' 
 
 /** Runs the job twice at once, then waits for any run that the server began by itself. */
 export async function notify({ context, db }) {
+  await applyChanges(context);
   const run = () => notifyJob.run(context, {}, new AbortController().signal);
   await Promise.all([run(), run()]);
   const busy = sql`select from pgboss.job

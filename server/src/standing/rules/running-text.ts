@@ -51,7 +51,7 @@ export function pagesToScan({ documents }: Conformed, sections: ConformedSection
 function quoteAround(text: string, { start, end }: Span): string {
   const before = text.slice(Math.max(0, start - QUOTE_CONTEXT), start).replace(/^.*\n/s, '');
   const after = text.slice(end, end + QUOTE_CONTEXT).replace(/\n.*$/s, '');
-  return (before + text.slice(start, end) + after).replace(/\s+/g, ' ').trim().toWellFormed();
+  return (before + text.slice(start, end) + after).replace(/\s+/g, ' ').trim();
 }
 
 function find(
