@@ -10,6 +10,12 @@ const IOS_CANVAS_PIXELS = 2 ** 24;
 const note = { text: 'Overflow scupper detail', x: 300, y: 400 };
 const heavyPdf = (pages) => makePdf(pages, () => ({ weight: 200_000, texts: [note] }));
 
+/** On a metered connection a file over 25 MB is not saved, and so is read by its link alone. */
+const meterConnection = (page: Page) =>
+  page.addInitScript(() =>
+    Object.defineProperty(navigator, 'connection', { value: { saveData: true } }),
+  );
+
 async function open(page: Page, installation, pdf, query = '') {
   const project = await projectWith(installation, { Drawings: pdf });
   await signIn(page, await installation.addUser(), project.viewer + query);
@@ -103,7 +109,7 @@ test('a viewer page that has to load anew returns to its page and marks', async 
   await viewer.goTo(7);
   await viewer.expectPage(7);
 
-  const reopened = page.waitForResponse('**/documents/*/link');
+  const reopened = page.waitForEvent('framenavigated', (frame) => frame !== page.mainFrame());
   await viewer.sheet(7).evaluate(() => void setTimeout(() => location.reload()));
   await reopened;
   await expect(viewer.sheet(7).locator('mark')).toBeInViewport();
@@ -114,8 +120,9 @@ test('reading goes on in place after the link expires, and after the network dro
   page,
   installation,
 }) => {
+  await meterConnection(page);
   const firstRead = page.waitForRequest(FILE);
-  const viewer = await open(page, installation, heavyPdf(60), '?page=5');
+  const viewer = await open(page, installation, heavyPdf(140), '?page=5');
   await viewer.expectPage(5);
   await viewer.press('Zoom in');
 
@@ -158,7 +165,14 @@ test.describe('on a 3× phone', () => {
   }) => {
     const pdf = await heavyPdf(200);
     const reads = [];
-    page.on('response', (response) => response.url().includes('/file?') && reads.push(response));
+    page.on('response', (response) => {
+      if (response.url().includes('/file?') && response.frame() !== page.mainFrame())
+        reads.push(response);
+    });
+    // The copy for offline use is held back, so that the viewer has only its own reads to go on.
+    await page.route(FILE, (route) =>
+      route.request().frame() === page.mainFrame() ? undefined : route.continue(),
+    );
     const viewer = await open(page, installation, pdf, '?page=12');
     await expect(viewer.sheet(12).getByText('sheet 12 of the set')).toBeAttached();
     await expect(viewer.sheet(13).locator('canvas')).toBeAttached();

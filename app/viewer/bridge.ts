@@ -2,12 +2,11 @@ import type { Rectangle } from '@leads/contract/documents/highlights';
 import { z } from 'zod';
 import { plainKeys } from './shortcuts';
 
+/** A PDF in the document cache: a file on a phone, a Blob in a browser. */
+export type SavedSource = { kind: 'file'; uri: string } | { kind: 'blob'; blob: Blob };
+
 /** Where the bytes of a PDF come from. */
-export interface Source {
-  kind: 'link';
-  url: string;
-  sizeBytes: number;
-}
+export type Source = { kind: 'link'; url: string } | SavedSource;
 
 /** A hit, by its page and its place among that page's hits. */
 export interface HitPosition {
@@ -24,9 +23,9 @@ export type ZoomChange = 'in' | 'out' | 'fit';
 
 /** From the app to the viewer page. A loaded page opens one document. */
 export type ViewerCommand =
-  | { type: 'open'; source: Source; page: number }
-  /** Answers `linkExpired` and `stalled`: the reads that were waiting go on. */
-  | { type: 'link'; url: string }
+  | { type: 'open'; source: Source; sizeBytes: number; page: number }
+  /** The same bytes from elsewhere. After `linkExpired` or `stalled`, reads wait for this. */
+  | { type: 'source'; source: Source }
   | { type: 'goTo'; page: number }
   | { type: 'zoom'; change: ZoomChange }
   | { type: 'highlight'; pages: PageHighlights[]; current: HitPosition | undefined }
@@ -36,6 +35,8 @@ export type ViewerCommand =
 export const viewerEvent = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('opened'), pageCount: z.int() }),
+  /** The first page is on screen, so the connection is free for other work. */
+  z.object({ type: z.literal('drawn') }),
   z.object({ type: z.literal('failed'), reason: z.enum(['password', 'unreadable']) }),
   z.object({ type: z.literal('linkExpired') }),
   z.object({ type: z.literal('stalled') }),

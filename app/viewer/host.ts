@@ -12,11 +12,11 @@ export function tell(event: ViewerEvent): void {
 }
 
 export function onCommand(obey: (command: ViewerCommand) => void): void {
-  function onMessage({ source, origin, data }: MessageEvent<string>): void {
+  function onMessage({ source, origin, data }: MessageEvent<string | ViewerCommand>): void {
     const isFromApp = window.ReactNativeWebView
       ? source === null
       : source === parent && origin === location.origin;
-    if (isFromApp) obey(JSON.parse(data) as ViewerCommand);
+    if (isFromApp) obey(typeof data === 'string' ? (JSON.parse(data) as ViewerCommand) : data);
   }
   // Android's WebView dispatches on the document, without bubbling.
   window.addEventListener('message', onMessage, true);

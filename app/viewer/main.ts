@@ -4,14 +4,14 @@ import type { Source, ViewerCommand } from './bridge';
 import { zoomByGestures } from './gestures';
 import { keepHighlightsOnRedraw, showHighlights } from './highlights';
 import { onCommand, tell } from './host';
-import { LinkTransport } from './link-transport';
 import { loadPdf } from './load-pdf';
 import { goToPage, reveal } from './navigation';
 import { eventBus, scroller, showPdf, viewer, visiblePages } from './pages';
 import { listenForShortcuts } from './shortcuts';
+import { Transport } from './transport';
 import { changeZoom, refitOnResize } from './zoom';
 
-let transport: LinkTransport | undefined;
+let transport: Transport | undefined;
 
 function reportMoves(): void {
   let reported = '';
@@ -35,9 +35,10 @@ function handOverLink(event: MouseEvent): void {
   if (url && !url.startsWith('#')) tell({ type: 'linkPressed', url });
 }
 
-async function open(source: Source, page: number): Promise<void> {
+async function open(source: Source, sizeBytes: number, page: number): Promise<void> {
+  eventBus.on('pagerendered', () => tell({ type: 'drawn' }), { once: true });
   try {
-    transport = new LinkTransport(source);
+    transport = new Transport(source, sizeBytes);
     await showPdf(await loadPdf(transport), page);
     await goToPage(page);
   } catch (error) {
@@ -55,9 +56,9 @@ async function open(source: Source, page: number): Promise<void> {
 async function obey(command: ViewerCommand): Promise<void> {
   switch (command.type) {
     case 'open':
-      return open(command.source, command.page);
-    case 'link':
-      return transport?.renew(command.url);
+      return open(command.source, command.sizeBytes, command.page);
+    case 'source':
+      return transport?.readFrom(command.source);
     case 'goTo':
       return goToPage(command.page);
     case 'zoom':

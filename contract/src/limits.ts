@@ -18,6 +18,7 @@ export const limits = {
   failedSignInMinutes: 15,
   passwordMinCharacters: 10,
   mapMarkers: 500,
+  documentCacheBytes: 500 * MB,
   follows: 500,
   alerts: 25,
   brands: 100,

@@ -40,7 +40,7 @@ function securityPolicy(script: string): string {
     'worker-src blob:',
     'img-src blob: data:',
     'font-src data:',
-    'connect-src http: https:',
+    'connect-src http: https: file:',
     "base-uri 'none'",
     "form-action 'none'",
   ].join('; ');

@@ -6,6 +6,8 @@ import { send, TIMEOUT_MS, type CallOptions } from './transport';
 export interface Api {
   /** `api.call(searchRoutes.search, { body, signal })`. Rejects with an `ApiError`. */
   call<R extends Route>(route: R, options: CallOptions<R>): Promise<RouteReply<R>>;
+  /** The same for work that nobody waits for, whose slowness is not announced. */
+  background: Api['call'];
   /** The token in use, which may have expired. */
   accessToken(): Promise<string>;
   /** Gets a new access token, and with it the account as it stands now. */
@@ -62,13 +64,16 @@ export function createApi({ accessToken, fetchAccessToken, onFailure, closed }: 
     }
   }
 
+  const request: Api['call'] = (route, options) =>
+    cancellable([closed, options.signal], (signal) => sendSignedIn(route, { ...options, signal }));
+
   return {
-    call: (route, options) =>
-      reported(
-        cancellable([closed, options.signal], (signal) =>
-          sendSignedIn(route, { ...options, signal }),
-        ),
-      ),
+    call: (route, options) => reported(request(route, options)),
+    background: (route, options) =>
+      request(route, options).catch((error: unknown) => {
+        if (!hasCode(error, 'timeout')) report(error);
+        throw error;
+      }),
     accessToken: async () => token ?? reported(renew()),
     renew: () => reported(renew()),
   };

@@ -7,6 +7,7 @@ import {
 } from '@leads/contract/documents/routes';
 import {
   keepPreviousData,
+  onlineManager,
   useInfiniteQuery,
   useQueries,
   useQuery,
@@ -14,26 +15,29 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import type { Source } from '../../viewer/bridge';
 import { serverAddress } from '../platform/server-address';
+import { localError } from './errors';
+import { orSaved } from './offline/or-saved';
+import { savedOutline, savedWords, searchSaved } from './offline/saved-text';
+import { editionOf, type DocumentDetail } from './offline/shelf';
 import { savedOnDevice } from './query-cache';
-import { useApi } from './session';
+import { useApi, useDocumentCache } from './session';
 
-export type DocumentDetail = RouteReply<typeof documentRoutes.get>;
-export type DocumentHits = RouteReply<typeof documentRoutes.search>;
+export type DocumentHits = Omit<RouteReply<typeof documentRoutes.search>, 'notReady'> & {
+  /** When the device answered in the server's place: the saved documents that it searched. */
+  searched?: string[];
+};
 export type MatchingPages = RouteReply<typeof documentRoutes.matchingPages>;
 
 const INDEXING_POLL_MS = 3000;
+const HITS_PER_PAGE = 50;
 
 function pollWhileIndexing(documents: (ProjectDocument | undefined)[] = []): number | false {
   return (
     documents.some((document) => document?.state === 'queued' || document?.awaitsOcr) &&
     INDEXING_POLL_MS
   );
-}
-
-/** Changes whenever the text that can be searched does, as when OCR has read a scan. */
-function editionOf({ hash, indexed, awaitsOcr }: ProjectDocument): string {
-  return indexed ? `${hash}${awaitsOcr ? ' before OCR' : ''}` : 'unread';
 }
 
 export function isSearchable(query: string): boolean {
@@ -54,9 +58,15 @@ export function useDocuments(projectId: string): UseQueryResult<ProjectDocument[
 /** While another document loads, the last one stands in (`isPlaceholderData`). */
 export function useDocument(id: string): UseQueryResult<DocumentDetail> {
   const api = useApi();
+  const { shelf } = useDocumentCache();
   return useQuery({
     queryKey: ['documents', id],
-    queryFn: ({ signal }) => api.call(documentRoutes.get, { params: { id }, signal }),
+    queryFn: ({ signal }) =>
+      orSaved(
+        signal,
+        (signal) => api.call(documentRoutes.get, { params: { id }, signal }),
+        async () => (await shelf.list()).find(({ document }) => document.id === id)?.document,
+      ),
     refetchInterval: ({ state }) => pollWhileIndexing([state.data]),
     placeholderData: keepPreviousData,
     ...savedOnDevice,
@@ -65,11 +75,17 @@ export function useDocument(id: string): UseQueryResult<DocumentDetail> {
 
 export function useOutline(document: ProjectDocument): UseQueryResult<OutlineSection[]> {
   const api = useApi();
+  const { shelf } = useDocumentCache();
   const { id } = document;
   return useQuery({
     queryKey: ['documents', id, editionOf(document), 'outline'],
-    queryFn: async ({ signal }) =>
-      (await api.call(documentRoutes.outline, { params: { id }, signal })).sections,
+    queryFn: ({ signal }) =>
+      orSaved(
+        signal,
+        async (signal) =>
+          (await api.call(documentRoutes.outline, { params: { id }, signal })).sections,
+        () => savedOutline(shelf, document),
+      ),
     ...savedOnDevice,
   });
 }
@@ -85,17 +101,35 @@ export function useDocumentSearch(
   documents: ProjectDocument[],
 ): UseInfiniteQueryResult<DocumentHits> {
   const api = useApi();
+  const { shelf } = useDocumentCache();
+  const params = { id: projectId };
+
+  async function searchDevice(
+    offset: number,
+    signal: AbortSignal,
+  ): Promise<DocumentHits | undefined> {
+    const found = await searchSaved(shelf, documents, query, signal);
+    if (!found) return undefined;
+    const hits = found.hits.slice(offset, offset + HITS_PER_PAGE);
+    return { ...found, hits, total: found.hits.length, titleOnly: false };
+  }
+
   return useInfiniteQuery({
     queryKey: ['projects', projectId, 'documents', 'search', query, documents.map(editionOf)],
-    queryFn: ({ pageParam: offset, signal }) =>
-      api.call(documentRoutes.search, {
-        params: { id: projectId },
-        body: { query, offset, limit: 50 },
-        signal,
-      }),
-    initialPageParam: 0,
-    getNextPageParam: ({ hits, total }, _pages, offset) =>
-      hits.length > 0 && offset + hits.length < total ? offset + hits.length : null,
+    async queryFn({ pageParam: { offset, onDevice }, signal }): Promise<DocumentHits> {
+      const body = { query, offset, limit: HITS_PER_PAGE };
+      const ask = (signal: AbortSignal): Promise<DocumentHits> =>
+        api.call(documentRoutes.search, { params, body, signal });
+      if (offset === 0) return orSaved(signal, ask, (signal) => searchDevice(0, signal));
+      // The two count their hits differently, so whichever began a list goes on with it.
+      if (!onDevice) return ask(signal);
+      return (await searchDevice(offset, signal)) ?? Promise.reject(localError('unreachable'));
+    },
+    initialPageParam: { offset: 0, onDevice: false },
+    getNextPageParam: ({ hits, total, searched }, _pages, { offset }) =>
+      hits.length > 0 && offset + hits.length < total
+        ? { offset: offset + hits.length, onDevice: !!searched }
+        : null,
     select: joinHits,
   });
 }
@@ -106,10 +140,19 @@ export function useMatchingPages(
 ): UseQueryResult<MatchingPages> {
   const { id, indexed } = document;
   const api = useApi();
+  const { shelf } = useDocumentCache();
   return useQuery({
     queryKey: ['documents', id, editionOf(document), 'matches', query],
     queryFn: ({ signal }) =>
-      api.call(documentRoutes.matchingPages, { params: { id }, body: { query }, signal }),
+      orSaved(
+        signal,
+        (signal) =>
+          api.call(documentRoutes.matchingPages, { params: { id }, body: { query }, signal }),
+        async (signal) => {
+          const found = await searchSaved(shelf, [document], query, signal);
+          return found && { pages: found.hits, asPrefix: found.asPrefix };
+        },
+      ),
     enabled: indexed && isSearchable(query),
   });
 }
@@ -129,12 +172,14 @@ function gather(results: UseQueryResult<PageWords & { page: number }>[]): WordsO
 export function useWordsOfPages(document: ProjectDocument, pages: number[]): WordsOfPages {
   const { id } = document;
   const api = useApi();
+  const { shelf } = useDocumentCache();
   return useQueries({
     queries: pages.map((page) => ({
       queryKey: ['documents', id, editionOf(document), 'words', page],
       queryFn: async ({ signal }: { signal: AbortSignal }) => ({
         page,
-        ...(await api.call(documentRoutes.words, { params: { id, page }, signal })),
+        ...((await savedWords(shelf, document, page).catch(() => undefined)) ??
+          (await api.call(documentRoutes.words, { params: { id, page }, signal }))),
       }),
       staleTime: Infinity,
     })),
@@ -142,9 +187,15 @@ export function useWordsOfPages(document: ProjectDocument, pages: number[]): Wor
   });
 }
 
-/** Gives a function that signs a new address for the document's file. */
-export function useSignLink(id: string): () => Promise<string> {
+/** Gives a function that finds the saved file or, failing that, signs a new address. */
+export function useFindSource(document: ProjectDocument): () => Promise<Source> {
   const api = useApi();
-  return async () =>
-    serverAddress() + (await api.call(documentRoutes.link, { params: { id } })).url;
+  const cache = useDocumentCache();
+  return async () => {
+    const saved = await cache.locate(document);
+    if (saved) return saved;
+    if (!onlineManager.isOnline()) throw localError('unreachable');
+    const { url } = await api.call(documentRoutes.link, { params: { id: document.id } });
+    return { kind: 'link', url: serverAddress() + url };
+  };
 }

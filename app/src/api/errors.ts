@@ -5,6 +5,7 @@ const localMessages = {
   unreachable: "Can't reach the server. Check your connection and try again.",
   unexpected: 'Something went wrong. Please try again.',
   vault_locked: "Couldn't read your sign-in from this device. Please try again.",
+  storage_full: 'This device has no room left. Free some space and try again.',
   cancelled: 'The request was cancelled.',
 };
 

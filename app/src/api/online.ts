@@ -4,3 +4,7 @@ import { useSyncExternalStore } from 'react';
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }
+
+export function watchReconnects(listener: () => void): () => void {
+  return onlineManager.subscribe((isOnline) => isOnline && listener());
+}

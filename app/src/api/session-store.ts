@@ -6,6 +6,7 @@ import { accountSlot } from '../platform/account-slot';
 import { createApi, type Api } from './client';
 import { createCredentials } from './credentials';
 import { hasCode, localError, type ApiError } from './errors';
+import { createDocumentCache, type DocumentCache } from './offline/document-cache';
 import { createQueryClient, restoreQueries, SAVED_FOR_MS } from './query-cache';
 import { recallAccount, rememberAccount } from './remembered-account';
 import { send } from './transport';
@@ -23,6 +24,8 @@ export interface Session {
   state: SessionState;
   api: Api;
   queryClient: QueryClient;
+  /** A reader's alone. */
+  documents?: DocumentCache;
 }
 
 export interface SessionActions {
@@ -82,11 +85,10 @@ export function createSessionStore(notify: Notify): SessionStore {
       return grant.accessToken;
     }
 
-    return {
-      state,
-      queryClient,
-      api: createApi({ accessToken, fetchAccessToken, onFailure, closed }),
-    };
+    const api = createApi({ accessToken, fetchAccessToken, onFailure, closed });
+    const documents =
+      state.status === 'signedIn' ? createDocumentCache(state.user.id, api, closed) : undefined;
+    return { state, queryClient, api, documents };
   }
 
   function close(): void {

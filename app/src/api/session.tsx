@@ -14,6 +14,7 @@ import { accountSlot } from '../platform/account-slot';
 import { watchConnectivity } from '../platform/connectivity';
 import { watchForeground } from '../platform/foreground';
 import type { Api } from './client';
+import type { DocumentCache } from './offline/document-cache';
 import {
   createSessionStore,
   type Notify,
@@ -75,6 +76,15 @@ export function useUser(): Account {
   const shown = user ?? firstUser;
   if (!shown) throw new Error('Nobody is signed in');
   return shown;
+}
+
+/** Like `useUser`, for screens behind the sign-in. */
+export function useDocumentCache(): DocumentCache {
+  const { documents } = useSessionContext();
+  const [first] = useState(documents);
+  const cache = documents ?? first;
+  if (!cache) throw new Error('Nobody is signed in');
+  return cache;
 }
 
 export function useApi(): Api {

@@ -1,5 +1,6 @@
 import { notifier } from '../platform/notifier';
 import { wipeSavedFiles } from '../platform/save-file';
+import { wipeCachedDocuments } from './offline/shelf';
 import { wipeSavedQueries } from './query-cache';
 
 async function wipeNotifications(exceptUserId?: string): Promise<void> {
@@ -9,6 +10,7 @@ async function wipeNotifications(exceptUserId?: string): Promise<void> {
 /** Whatever keeps a user's content on the device lists here how to remove it. */
 const wipers: ((exceptUserId?: string) => Promise<void>)[] = [
   wipeSavedQueries,
+  wipeCachedDocuments,
   wipeSavedFiles,
   wipeNotifications,
 ];

@@ -1,4 +1,5 @@
 import type { Asset } from 'expo-asset';
+import { File, Paths } from 'expo-file-system';
 import { useEffect, useEffectEvent, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
@@ -10,8 +11,17 @@ interface Props {
   ref: Ref<WebView>;
   title: string;
   page: () => Asset;
+  /** Lets the page read files in the cache folder. */
+  readsCache?: boolean;
   onMessage: (message: unknown) => void;
   onFailure: () => void;
+}
+
+/** An iPhone lets a page read one folder, and the page itself must lie in it. */
+function copyToCache(uri: string): string {
+  const copy = new File(Paths.cache, 'page.html');
+  new File(uri).copySync(copy, { overwrite: true });
+  return copy.uri;
 }
 
 /** A page that ships with the app, which can go nowhere else and is loaded anew if it is killed. */
@@ -19,6 +29,7 @@ export function BundledPage({
   ref,
   title,
   page,
+  readsCache = false,
   onMessage,
   onFailure,
 }: Props): ReactElement | null {
@@ -29,11 +40,9 @@ export function BundledPage({
   useEffect(() => {
     page()
       .downloadAsync()
-      .then(
-        ({ localUri }) => setUri(localUri),
-        () => fail(),
-      );
-  }, [page]);
+      .then(({ localUri }) => setUri(readsCache && localUri ? copyToCache(localUri) : localUri))
+      .catch(() => fail());
+  }, [page, readsCache]);
 
   function replaceKilled(): void {
     if (Date.now() - killedAt < CRASH_LOOP_MS) onFailure();
@@ -51,6 +60,8 @@ export function BundledPage({
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={({ url }) => url.startsWith('file:')}
       allowFileAccess
+      allowFileAccessFromFileURLs={readsCache}
+      allowingReadAccessToURL={readsCache ? Paths.cache.uri : undefined}
       allowsLinkPreview={false}
       setSupportMultipleWindows={false}
       setBuiltInZoomControls={false}

@@ -13,3 +13,9 @@ export function watchConnectivity(onChange: (online: boolean) => void): () => vo
     onChange(isConnected !== false && isInternetReachable !== false),
   );
 }
+
+/** Mobile data or a hotspot. */
+export async function isMetered(): Promise<boolean> {
+  const { type, details } = await NetInfo.fetch();
+  return type === 'cellular' || details?.isConnectionExpensive === true;
+}

@@ -6,3 +6,9 @@ export function watchConnectivity(onChange: (online: boolean) => void): () => vo
   report();
   return () => listening.abort();
 }
+
+/** Only Chromium says. */
+export async function isMetered(): Promise<boolean> {
+  const { connection } = navigator as { connection?: { type?: string; saveData?: boolean } };
+  return connection?.type === 'cellular' || connection?.saveData === true;
+}

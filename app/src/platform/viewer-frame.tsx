@@ -19,6 +19,7 @@ export function ViewerFrame({ ref, title, onEvent, onFailure }: ViewerFrameProps
       ref={webView}
       title={title}
       page={viewerPage}
+      readsCache
       onMessage={onMessage}
       onFailure={onFailure}
     />

@@ -14,7 +14,7 @@ export function ViewerFrame({ ref, title, onEvent, onFailure }: ViewerFrameProps
 
   useImperativeHandle(ref, () => ({
     // A sandboxed page has no origin to name.
-    send: (command) => frame.current?.contentWindow?.postMessage(JSON.stringify(command), '*'),
+    send: (command) => frame.current?.contentWindow?.postMessage(command, '*'),
   }));
 
   useEffect(() => {

@@ -35,10 +35,12 @@ export async function phoneFetch(input, init) {
   return network.intercept ? network.intercept({ path: url.pathname, init, pass }) : pass();
 }
 
-// Loaded outside the sandbox, where `ws` would resolve to its stub for browsers.
-const NodeSocket = runInThisContext('process').getBuiltinModule('module').createRequire(__filename)(
-  'ws',
-);
+/** Loads outside the sandbox, where a package would resolve to its build for browsers. */
+export const nodeRequire = runInThisContext('process')
+  .getBuiltinModule('module')
+  .createRequire(__filename);
+
+const NodeSocket = nodeRequire('ws');
 const sockets = new Set<{ terminate(): void }>();
 
 export class PhoneSocket extends NodeSocket {

@@ -20,6 +20,11 @@ jest.mock('expo-location/build/ExpoLocation', () => ({
   default: jest.requireActual('./location').nativeLocation,
 }));
 jest.mock('react-native-webview', () => jest.requireActual('./web-view'));
+jest.mock('../platform/viewer-page', () => ({
+  ...jest.requireActual('../platform/viewer-page'),
+  viewerPage: jest.requireActual('./files').bundledPage,
+}));
+jest.mock('pdfkit', () => jest.requireActual('./network').nodeRequire('pdfkit'));
 jest.mock('expo-notifications', () => jest.requireActual('./notifications').expoNotifications);
 jest.mock('expo-web-browser/build/ExpoWebBrowser', () => ({
   __esModule: true,

@@ -1,8 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { errorMessage, hasCode } from '../api/errors';
+import { useIsOnline } from '../api/online';
 import { EmptyState } from './empty-state';
 import { ErrorState } from './error-state';
+import { NotSaved } from './not-saved';
 import { Skeleton } from './skeleton';
 
 interface Props<T> {
@@ -15,12 +17,14 @@ interface Props<T> {
 
 /** A query's data if there is any, even stale; otherwise why there is none. */
 export function QueryView<T>({ query, skeleton = <Skeleton />, children }: Props<T>): ReactNode {
+  const isOnline = useIsOnline();
   const retry = (): void => void query.refetch();
   if (query.data !== undefined) return children(query.data);
   if (hasCode(query.error, 'not_found')) {
     const message = 'It may have been withdrawn, or the link may be incomplete.';
     return <EmptyState title="Not found" message={message} />;
   }
+  if (query.error && !isOnline) return <NotSaved />;
   if (query.error && !query.isFetching) {
     return <ErrorState message={errorMessage(query.error)} onRetry={retry} />;
   }

@@ -34,6 +34,9 @@ const outlineSection = section
   .extend({ manufacturers: z.array(z.string()) });
 export type OutlineSection = z.infer<typeof outlineSection>;
 
+export const PAGES_PER_BATCH = 25;
+const pageNumber = z.coerce.number().int().min(1).max(limits.pdfPages);
+
 export const documentRoutes = {
   list: route({
     method: 'GET',
@@ -109,7 +112,15 @@ export const documentRoutes = {
     method: 'GET',
     path: '/documents/{id}/pages/{page}/words',
     summary: "A page's words and their positions, from which the viewer draws highlights",
-    params: z.object({ id, page: z.coerce.number().int().min(1).max(limits.pdfPages) }),
+    params: z.object({ id, page: pageNumber }),
     reply: pageWords,
+  }),
+  pages: route({
+    method: 'GET',
+    path: '/documents/{id}/pages',
+    summary: `The words of ${PAGES_PER_BATCH} pages, with which a device searches offline`,
+    params: idParams,
+    query: z.object({ from: pageNumber }),
+    reply: z.object({ pages: z.array(pageWords.extend({ page: z.number() })) }),
   }),
 };

@@ -1,4 +1,4 @@
-import { documentRoutes as routes } from '@leads/contract/documents/routes';
+import { documentRoutes as routes, PAGES_PER_BATCH } from '@leads/contract/documents/routes';
 import type { Context } from '../context';
 import type { Handle } from '../http/handle';
 import { found } from '../refusal';
@@ -37,5 +37,17 @@ export function serveDocuments(handle: Handle, context: Context): void {
       .executeTakeFirst();
     const { text, boxes } = found(row, 'indexed page');
     return { text, boxes: unpackBoxes(boxes) };
+  });
+
+  handle(routes.pages, async ({ params, query: { from } }) => {
+    const { id } = await getDocument(db, params.id);
+    const rows = await db
+      .selectFrom('documentPages')
+      .select(['page', 'text', 'boxes'])
+      .where('documentId', '=', id)
+      .where((eb) => eb.between('page', from, from + PAGES_PER_BATCH - 1))
+      .orderBy('page')
+      .execute();
+    return { pages: rows.map((row) => ({ ...row, boxes: unpackBoxes(row.boxes) })) };
   });
 }

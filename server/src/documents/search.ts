@@ -1,20 +1,14 @@
 import type { ParsedInput, RouteReply } from '@leads/contract/api/route';
 import type { ProjectDocument } from '@leads/contract/documents/document';
+import { findMatches, hitOn } from '@leads/contract/documents/hits';
 import type { DocumentHit, documentRoutes } from '@leads/contract/documents/routes';
-import { lineAt, sectionAt } from '@leads/contract/reading/sections';
-import {
-  endsInPartialWord,
-  findPhrase,
-  parsePhrase,
-  type Phrase,
-} from '@leads/contract/text/phrase';
+import type { Phrase } from '@leads/contract/text/phrase';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
 import { containing } from '../search/conditions';
 import { toTsquery } from '../search/tsvector';
 import { getDocument, listDocuments } from './queries';
-import { cutSnippet } from './snippet';
 
 type Routes = typeof documentRoutes;
 type SearchRequest = ParsedInput<Routes['search']>['body'];
@@ -23,12 +17,6 @@ type Results = Omit<RouteReply<Routes['search']>, 'notReady'>;
 interface PageKey {
   documentId: string;
   page: number;
-}
-
-interface Matches {
-  phrase: Phrase;
-  asPrefix: boolean;
-  pages: PageKey[];
 }
 
 /** Finding the matches in a page's text holds the thread, so others get a turn between these. */
@@ -51,15 +39,6 @@ async function pagesWith(db: Db, documents: ProjectDocument[], phrase: Phrase): 
   );
 }
 
-async function findMatches(db: Db, documents: ProjectDocument[], query: string): Promise<Matches> {
-  const whole = parsePhrase(query);
-  const exact = { phrase: whole, asPrefix: false, pages: await pagesWith(db, documents, whole) };
-  if (exact.pages.length > 0 || !endsInPartialWord(query)) return exact;
-  const phrase = parsePhrase(query, { asPrefix: true });
-  const pages = await pagesWith(db, documents, phrase);
-  return pages.length > 0 ? { phrase, asPrefix: true, pages } : exact;
-}
-
 async function hitsOn(db: Db, pages: PageKey[], phrase: Phrase): Promise<DocumentHit[]> {
   const hits: DocumentHit[] = [];
   if (pages.length === 0) return hits;
@@ -77,12 +56,9 @@ async function hitsOn(db: Db, pages: PageKey[], phrase: Phrase): Promise<Documen
         with ordinality as wanted (document_id, page, place)
       join document_pages using (document_id, page)
       order by place`.execute(db);
-    for (const { text, ...key } of rows) {
-      const matches = findPhrase(text, phrase);
-      const own = sections.filter(({ documentId }) => documentId === key.documentId);
-      const found = sectionAt(own, key.page, lineAt(text, matches[0]?.start ?? 0));
-      const section = found ? { number: found.number, title: found.title } : null;
-      hits.push({ ...key, ...cutSnippet(text, matches), matchCount: matches.length, section });
+    for (const row of rows) {
+      const own = sections.filter(({ documentId }) => documentId === row.documentId);
+      hits.push(hitOn(row, phrase, own));
     }
   }
   return hits;
@@ -93,7 +69,9 @@ async function searchText(
   documents: ProjectDocument[],
   { query, offset, limit }: SearchRequest,
 ): Promise<Results> {
-  const { phrase, asPrefix, pages } = await findMatches(db, documents, query);
+  const { phrase, asPrefix, pages } = await findMatches(query, (sought) =>
+    pagesWith(db, documents, sought),
+  );
   const hits = await hitsOn(db, pages.slice(offset, offset + limit), phrase);
   return { hits, total: pages.length, asPrefix, titleOnly: false };
 }
@@ -136,10 +114,9 @@ export async function findMatchingPages(
   documentId: string,
   query: string,
 ): Promise<RouteReply<Routes['matchingPages']>> {
-  const { phrase, asPrefix, pages } = await findMatches(
-    db,
-    [await getDocument(db, documentId)],
-    query,
+  const documents = [await getDocument(db, documentId)];
+  const { phrase, asPrefix, pages } = await findMatches(query, (sought) =>
+    pagesWith(db, documents, sought),
   );
   const hits = await hitsOn(db, pages, phrase);
   return { pages: hits.map(({ page, matchCount }) => ({ page, matchCount })), asPrefix };

@@ -1,15 +1,16 @@
-import type { ProjectDocument } from '@leads/contract/documents/document';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Shortcut } from '../../../viewer/shortcuts';
+import type { DocumentDetail } from '../../api/offline/shelf';
 import { ViewerFrame } from '../../platform/viewer-frame';
 import { useViewerShortcuts } from '../../platform/viewer-shortcuts';
 import { Button, IconButton } from '../../ui/button';
 import { ErrorState } from '../../ui/error-state';
 import { useIsDesktop } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { NotSaved } from '../../ui/not-saved';
 import { space, themedStyles } from '../../ui/theme';
 import { KeywordBox } from './keyword-box';
 import { OutlineSheet } from './outline-sheet';
@@ -24,7 +25,7 @@ import { useFind } from './use-find';
 import { useViewer } from './use-viewer';
 
 interface Props {
-  document: ProjectDocument;
+  document: DocumentDetail;
   /** Each new value moves the reader there. */
   sentTo: Place;
   onMove: (place: Place) => void;
@@ -65,6 +66,12 @@ export function Reader({ document, sentTo, onMove }: Props): ReactElement {
       fit: () => send({ type: 'zoom', change: 'fit' }),
     };
     actions[action]();
+  }
+
+  function unopened(): ReactElement {
+    if (viewer.isOutOfReach) return <NotSaved />;
+    if (!failure) return <PageSkeleton />;
+    return <ErrorState title="This document did not open" message={failure} onRetry={retry} />;
   }
 
   const goTo = (to: number): void => send({ type: 'goTo', page: to });
@@ -108,15 +115,7 @@ export function Reader({ document, sentTo, onMove }: Props): ReactElement {
 
       <View style={styles.desk}>
         <ViewerFrame key={viewer.frameKey} title={document.title} {...viewer.frameProps} />
-        {!pageCount && (
-          <View style={[StyleSheet.absoluteFill, styles.desk]}>
-            {failure ? (
-              <ErrorState title="This document did not open" message={failure} onRetry={retry} />
-            ) : (
-              <PageSkeleton />
-            )}
-          </View>
-        )}
+        {!pageCount && <View style={[StyleSheet.absoluteFill, styles.desk]}>{unopened()}</View>}
       </View>
 
       {!isDesktop && (

@@ -1,10 +1,13 @@
-import type { ProjectDocument } from '@leads/contract/documents/document';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Linking } from 'react-native';
-import type { ViewerCommand, ViewerEvent } from '../../../viewer/bridge';
+import type { Source, ViewerCommand, ViewerEvent } from '../../../viewer/bridge';
 import type { Shortcut } from '../../../viewer/shortcuts';
-import { useSignLink } from '../../api/documents';
+import { useFindSource } from '../../api/documents';
 import { errorMessage } from '../../api/errors';
+import { useIsSaved } from '../../api/offline/hooks';
+import type { DocumentDetail } from '../../api/offline/shelf';
+import { useIsOnline, watchReconnects } from '../../api/online';
+import { useDocumentCache } from '../../api/session';
 import type { ViewerFrameHandle, ViewerFrameProps } from '../../platform/viewer-page';
 import { showToast } from '../../ui/toast';
 import type { Place } from './place';
@@ -24,6 +27,8 @@ export interface Viewer {
   lastVisible: number;
   /** Why the document did not open or, once it is open, why no more of it is loading. */
   failure: string | undefined;
+  /** There is no connection, and no saved copy. */
+  isOutOfReach: boolean;
   retry(): void;
   send(command: ViewerCommand): void;
   frameKey: number;
@@ -32,12 +37,17 @@ export interface Viewer {
 
 /** The app's side of the bridge to the viewer page. */
 export function useViewer(
-  { id, sizeBytes }: ProjectDocument,
+  document: DocumentDetail,
   sentTo: Place,
   onShortcut: (shortcut: Shortcut) => void,
 ): Viewer {
   const frame = useRef<ViewerFrameHandle>(null);
-  const signLink = useSignLink(id);
+  const findSource = useFindSource(document);
+  const cache = useDocumentCache();
+  const isSaved = useIsSaved(document);
+  const isOnline = useIsOnline();
+  const [reading, setReading] = useState<Source['kind']>();
+  const [isDrawn, setIsDrawn] = useState(false);
   const start = sentTo.page ?? 1;
   const [view, setView] = useState({ page: start, firstVisible: start, lastVisible: start });
   const [pageCount, setPageCount] = useState<number>();
@@ -50,15 +60,19 @@ export function useViewer(
     setFailure(failures.frame);
   }, []);
 
-  function sendWithLink(command: (url: string) => ViewerCommand): void {
-    signLink().then(
-      (url) => send(command(url)),
+  function sendWithSource(command: (source: Source) => ViewerCommand): void {
+    findSource().then(
+      (source) => {
+        setReading(source.kind);
+        setFailure(undefined);
+        send(command(source));
+      },
       (error: unknown) => setFailure(errorMessage(error)),
     );
   }
 
-  function renewLink(): void {
-    sendWithLink((url) => ({ type: 'link', url }));
+  function renewSource(): void {
+    sendWithSource((source) => ({ type: 'source', source }));
   }
 
   function onEvent(event: ViewerEvent): void {
@@ -66,17 +80,20 @@ export function useViewer(
       case 'ready':
         setPageCount(undefined);
         setFailure(undefined);
-        return sendWithLink((url) => ({
+        return sendWithSource((source) => ({
           type: 'open',
-          source: { kind: 'link', url, sizeBytes },
+          source,
+          sizeBytes: document.sizeBytes,
           page: view.page,
         }));
       case 'opened':
         return setPageCount(event.pageCount);
+      case 'drawn':
+        return setIsDrawn(true);
       case 'moved':
         return setView(event);
       case 'linkExpired':
-        return renewLink();
+        return renewSource();
       case 'stalled':
         return setFailure(failures.stalled);
       case 'failed':
@@ -90,9 +107,24 @@ export function useViewer(
 
   function retry(): void {
     setFailure(undefined);
-    if (pageCount) renewLink();
+    if (pageCount) renewSource();
     else setFrameKey(frameKey + 1);
   }
+
+  useEffect(() => {
+    // On a full device the document is still read by its link.
+    if (isDrawn) cache.keep(document).catch(() => undefined);
+  }, [isDrawn, cache, document]);
+
+  const onSaved = useEffectEvent(() => {
+    if (reading === 'link' && pageCount) renewSource();
+  });
+  useEffect(() => {
+    if (isSaved) onSaved();
+  }, [isSaved]);
+
+  const onReconnect = useEffectEvent(() => failure && retry());
+  useEffect(() => watchReconnects(() => void onReconnect()), []);
 
   const obeyed = useRef(sentTo);
   useEffect(() => {
@@ -102,5 +134,6 @@ export function useViewer(
   }, [pageCount, sentTo, send]);
 
   const frameProps = { ref: frame, onEvent, onFailure };
-  return { ...view, pageCount, failure, retry, send, frameKey, frameProps };
+  const isOutOfReach = !isOnline && !!failure && (reading ?? 'link') === 'link';
+  return { ...view, pageCount, failure, isOutOfReach, retry, send, frameKey, frameProps };
 }

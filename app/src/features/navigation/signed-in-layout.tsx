@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDownloads } from '../../api/offline/hooks';
 import { useSettingsUpkeep } from '../../api/settings';
 import { useSync } from '../../api/sync';
 import { useIsDesktop } from '../../ui/layout';
@@ -11,6 +12,7 @@ import { TabLinksProvider } from './tab-links';
 /** Detail screens are pushed over the tabs: over the tab bar too, but beside the sidebar. */
 export function SignedInLayout(): ReactElement {
   useSync();
+  useDownloads();
   useSettingsUpkeep();
   useNotifications();
   return (

@@ -9,6 +9,7 @@ import { Section } from '../../ui/section';
 import { space } from '../../ui/theme';
 import { PasswordSettings } from '../accounts/password-settings';
 import { SignOutButton } from '../accounts/sign-out-button';
+import { CacheSettings } from '../offline/cache-settings';
 import { Preferences } from './preferences';
 
 export function SettingsScreen(): ReactElement {
@@ -32,6 +33,7 @@ export function SettingsScreen(): ReactElement {
                 </Facts>
                 <PasswordSettings />
               </Section>
+              <CacheSettings />
               <SignOutButton icon={LogOut} style={styles.signOut} />
             </>
           }

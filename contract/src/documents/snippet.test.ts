@@ -1,6 +1,5 @@
-import { findPhrase, parsePhrase } from '@leads/contract/text/phrase';
+import { findPhrase, parsePhrase } from '../text/phrase';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
 import { cutSnippet } from './snippet';
 
 const snippetOf = (text) => cutSnippet(text, findPhrase(text, parsePhrase('hatch')));

@@ -1,5 +1,5 @@
-import type { DocumentHit } from '@leads/contract/documents/routes';
-import type { Span } from '@leads/contract/text/phrase';
+import type { DocumentHit } from './routes';
+import type { Span } from '../text/phrase';
 
 const CHARACTERS_BEFORE = 60;
 const CHARACTERS_AFTER = 120;

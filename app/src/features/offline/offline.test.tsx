@@ -1,0 +1,50 @@
+import { projectWith } from '@leads/acceptance/testing/documents';
+import { makePdf } from '@leads/acceptance/testing/pdfs';
+import { screen, waitFor } from '@testing-library/react-native';
+import { launchApp, launchSignedIn, tap, type } from '../../testing/app';
+import { cachedPdfs, purgeCache } from '../../testing/files';
+import { setAirplaneMode } from '../../testing/network';
+import { withServer } from '../../testing/server';
+import { storedText } from '../../testing/storage';
+import { bytesAt, viewerOf } from '../../testing/viewer';
+
+const server = withServer();
+const note = { text: 'Overflow scupper detail', x: 300, y: 400 };
+
+test('an opened document is read and searched offline, until the system removes its file', async () => {
+  const pdf = await makePdf(3, (page) => ({ texts: page === 2 ? [note] : [] }));
+  const { viewer: address } = await projectWith(server, { Manual: pdf });
+  let app = await launchSignedIn(await server.addUser(), address);
+  let viewer = await viewerOf('Manual');
+  expect((await viewer.open(3)).source.kind).toBe('link');
+  expect((await viewer.command('source')).source.kind).toBe('file');
+  await waitFor(async () => expect(await storedText()).toContain('"edition"'));
+  await app.unmountAsync();
+
+  setAirplaneMode(true);
+  app = await launchApp(address);
+  viewer = await viewerOf('Manual');
+  expect(bytesAt((await viewer.open(3)).source).equals(pdf)).toBe(true);
+  await type('Find in this document', 'scuppers');
+  expect(await viewer.command('reveal')).toMatchObject({ page: 2, rectangles: [{}] });
+  await app.unmountAsync();
+
+  purgeCache('.pdf');
+  await launchApp(address);
+  await (await viewerOf('Manual')).tell({ type: 'ready' });
+  expect(await screen.findByText('Not saved on this device')).toBeOnTheScreen();
+});
+
+test('signing out removes saved documents', async () => {
+  const { viewer } = await projectWith(server, { Manual: makePdf(1, () => ({ texts: [note] })) });
+  const app = await launchSignedIn(await server.addUser(), viewer);
+  await (await viewerOf('Manual')).open();
+  await waitFor(() => expect(cachedPdfs()).toHaveLength(1));
+  await app.unmountAsync();
+
+  await launchApp('/settings');
+  expect(await screen.findByText(/^1 document · \d+ KB of 500 MB$/)).toBeOnTheScreen();
+  await tap('Sign out');
+  await waitFor(() => expect(cachedPdfs()).toEqual([]));
+  expect(await storedText()).not.toContain('scupper');
+});
