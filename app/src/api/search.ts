@@ -21,6 +21,7 @@ function joinPages(data: InfiniteData<SearchReply>): SearchResults {
     items: itemsOf<SearchItem>(data),
     total: data.pages[0]?.total ?? null,
     totalIsCapped: data.pages[0]?.totalIsCapped ?? false,
+    coverage: data.pages[0]?.coverage ?? null,
     titleOnly: data.pages.some((page) => page.titleOnly),
   };
 }

@@ -9,8 +9,9 @@ import { useEffect } from 'react';
 import { useApi } from './session';
 import { openSocket } from './socket';
 
-/** An update in the feed means that its project or company has changed too. */
+/** An update in the feed changes its project or company too, and a brand every row's standing. */
 const alsoChanged: Partial<Record<Topic, string[]>> = {
+  brands: ['search', 'markers', 'follows'],
   feed: ['follows', 'projects', 'companies', 'brands'],
 };
 

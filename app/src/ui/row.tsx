@@ -7,17 +7,26 @@ import { Touchable, type TouchableProps } from './touchable';
 
 export interface RowProps extends Omit<TouchableProps, 'style'> {
   selected?: boolean;
+  /** What follows belongs to it, so it has no hairline. */
+  continues?: boolean;
   leading?: ReactNode;
   /** A chevron by default, on a link. */
   trailing?: ReactNode;
 }
 
 /** Lines of text over a hairline. With `href` or `url` it is a link, and with `onPress` a button. */
-export function Row({ selected, leading, trailing, children, ...props }: RowProps): ReactElement {
+export function Row({
+  selected,
+  continues,
+  leading,
+  trailing,
+  children,
+  ...props
+}: RowProps): ReactElement {
   const styles = useStyles();
   const chevron = props.href && <Icon glyph={ChevronRight} size={16} color="quietInk" />;
   const content = (
-    <View style={styles.row}>
+    <View style={[styles.row, continues && styles.continued]}>
       {leading}
       <View style={styles.lines}>{children}</View>
       {trailing === undefined ? chevron : trailing}
@@ -48,5 +57,6 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
+  continued: { borderBottomWidth: 0, paddingBottom: space.sm },
   lines: { flex: 1, gap: 2 },
 }));

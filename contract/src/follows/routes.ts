@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { instant } from '../api/fields';
 import { route } from '../api/route';
-import { target, targetSummary } from '../catalogue/target';
+import { target } from '../catalogue/target';
+import { lead } from '../search/lead';
 
-export const follow = target.extend({ createdAt: instant, target: targetSummary });
+export const follow = target.extend({ createdAt: instant, target: lead });
 export type Follow = z.infer<typeof follow>;
 
 export const followRoutes = {

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { route } from '../api/route';
-import { companySummary, projectSummary } from '../catalogue/records';
 import { targetType } from '../catalogue/vocabulary';
 import { point } from '../geography/distance';
+import { lead } from '../search/lead';
 import { searchRequest } from '../search/request';
 
 const { lat, lon } = point.shape;
@@ -27,7 +27,7 @@ export const marker = point.extend({
   /** Around all that it counts. */
   bounds: box,
   /** Null for a cluster. */
-  record: z.discriminatedUnion('kind', [projectSummary, companySummary]).nullable(),
+  record: lead.nullable(),
 });
 export type Marker = z.infer<typeof marker>;
 

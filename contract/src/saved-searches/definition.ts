@@ -29,9 +29,11 @@ function canonical(value: unknown): unknown {
     .sort(([a], [b]) => (a < b ? -1 : 1));
 }
 
+const wordsOf = (text = ''): string => text.trim().replace(/\s+/g, ' ').toLowerCase();
+
 /** The same for searches that differ only in case, spacing, sort or the order of filter values. */
 export function searchFingerprint({ kind, query, filters, near }: SearchDefinition): string {
-  const words = query.trim().replace(/\s+/g, ' ').toLowerCase();
   const centre = near && near !== 'me' ? [near.lat, near.lon] : near;
-  return JSON.stringify([kind, words, centre, canonical(filters)]);
+  const phrase = wordsOf(filters.phrase) || undefined;
+  return JSON.stringify([kind, wordsOf(query), centre, canonical({ ...filters, phrase })]);
 }

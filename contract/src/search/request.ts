@@ -3,6 +3,7 @@ import { calendarDate, cursor, text } from '../api/fields';
 import { companyType, currency, stage, targetType } from '../catalogue/vocabulary';
 import { point } from '../geography/distance';
 import { limits } from '../limits';
+import { documentFilters } from './document-filters';
 
 const amount = z.number().nonnegative();
 
@@ -17,7 +18,7 @@ export const valueFilter = z
   .refine(({ min = 0, max = Infinity }) => min <= max, 'The minimum is above the maximum');
 
 /** An empty list filters nothing, and a filter that does not apply to the kind is ignored. */
-export const filterFields = z.strictObject({
+export const filterFields = documentFilters.extend({
   stage: z.array(stage).max(20).optional(),
   buildingType: z.array(text(200)).max(100).optional(),
   companyType: z.array(companyType).max(20).optional(),
@@ -44,16 +45,16 @@ export type SearchFilters = z.infer<typeof searchFilters>;
 
 /**
  * Nearest, newest, next to bid (then those past, latest first), or largest within each currency.
- * Projects without the position, date or value come last.
+ * Projects without the position, date or value come last. By `deadline`, closed ones do.
  */
-export const searchSort = z.enum(['distance', 'updated', 'bidDate', 'value']);
+export const searchSort = z.enum(['distance', 'updated', 'bidDate', 'value', 'deadline']);
 export type SearchSort = z.infer<typeof searchSort>;
 
 export const searchRequest = z.object({
   kind: targetType.default('project'),
   query: text(limits.queryCharacters).default(''),
   filters: searchFilters.default({}),
-  /** By default `distance` when there is a centre, otherwise `updated`. */
+  /** By default `deadline` in a ready-made view, `distance` with a centre, otherwise `updated`. */
   sort: searchSort.optional(),
   limit: z.int().min(1).max(1000).default(50),
   cursor: cursor.optional(),

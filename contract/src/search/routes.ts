@@ -1,16 +1,30 @@
 import { z } from 'zod';
 import { route } from '../api/route';
-import { companySummary, projectSummary } from '../catalogue/records';
+import { companySummary } from '../catalogue/records';
+import { documentHit } from '../documents/routes';
+import { projectLead } from './lead';
 import { searchRequest } from './request';
 
 /** Null unless the search has a centre. */
 const distance = { distanceMeters: z.number().nullable() };
 
+const phraseEvidence = documentHit.extend({ documentTitle: z.string() });
+export type PhraseEvidence = z.infer<typeof phraseEvidence>;
+
 export const searchItem = z.discriminatedUnion('kind', [
-  projectSummary.extend(distance),
+  projectLead.extend({ ...distance, evidence: phraseEvidence.optional() }),
   companySummary.extend(distance),
 ]);
 export type SearchItem = z.infer<typeof searchItem>;
+
+/** What a search of documents rests on: `read` of the `projects` that match its other filters. */
+const coverage = z.object({
+  basis: z.enum(['specifications', 'documents']),
+  read: z.number(),
+  projects: z.number(),
+  projectsIsCapped: z.boolean(),
+});
+export type Coverage = z.infer<typeof coverage>;
 
 export const searchReply = z.object({
   items: z.array(searchItem),
@@ -21,6 +35,8 @@ export const searchReply = z.object({
   totalIsCapped: z.boolean(),
   /** Full-text search failed, so only titles or names were searched. */
   titleOnly: z.boolean(),
+  /** Comes with the total, when a filter asks about documents. */
+  coverage: coverage.nullable(),
 });
 export type SearchReply = z.infer<typeof searchReply>;
 
@@ -28,7 +44,7 @@ export const searchRoutes = {
   search: route({
     method: 'POST',
     path: '/search',
-    summary: 'Search projects or companies by keyword, filters and distance',
+    summary: 'Search projects or companies by keyword, filters, distance and what documents say',
     body: searchRequest,
     reply: searchReply,
   }),

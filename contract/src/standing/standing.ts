@@ -94,9 +94,14 @@ export type ProjectStanding = z.infer<typeof projectStanding>;
 /** What a row, a map card or a CSV says of a project: the team's section that matters most. */
 export const standingSummary = z.object({
   section: z.string().nullable(),
-  ours: z.object({ brand: z.string(), standing }),
+  /** Null in a section where only competitors are looked for. */
+  ours: z.object({ brand: z.string(), standing }).nullable(),
   /** The best placed of those that are specified. */
   competitor: z.object({ brand: z.string(), standing }).nullable(),
   closesOn: calendarDate.nullable(),
+  /** Requests had closed before the bid moved, so they only may have reopened. */
+  hadClosed: z.boolean(),
+  /** The section allows no substitutions. */
+  isClosed: z.boolean(),
 });
 export type StandingSummary = z.infer<typeof standingSummary>;

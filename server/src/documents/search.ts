@@ -39,7 +39,7 @@ async function pagesWith(db: Db, documents: ProjectDocument[], phrase: Phrase): 
   );
 }
 
-async function hitsOn(db: Db, pages: PageKey[], phrase: Phrase): Promise<DocumentHit[]> {
+export async function hitsOn(db: Db, pages: PageKey[], phrase: Phrase): Promise<DocumentHit[]> {
   const hits: DocumentHit[] = [];
   if (pages.length === 0) return hits;
   const sections = await db

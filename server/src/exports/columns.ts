@@ -2,6 +2,9 @@ import { nameOf } from '@leads/contract/catalogue/target';
 import { stageLabels, tradeLabels, type TargetType } from '@leads/contract/catalogue/vocabulary';
 import { formatClockTime } from '@leads/contract/dates/calendar';
 import type { Precision } from '@leads/contract/geography/distance';
+import { formatSectionNumber } from '@leads/contract/reading/sections';
+import { standingLabels } from '@leads/contract/standing/labels';
+import type { StandingSummary } from '@leads/contract/standing/standing';
 import type { ExportRow } from './rows';
 
 type Cell = string | number | null | undefined;
@@ -20,6 +23,10 @@ function only<Kind extends TargetType>(
 ): Column {
   const isOfKind = (row: ExportRow): row is Parameters<typeof cell>[0] => row.kind === kind;
   return { header, only: kind, cell: (row) => (isOfKind(row) ? cell(row) : null) };
+}
+
+function ofStanding(header: string, cell: (standing: StandingSummary) => Cell): Column {
+  return only('project', header, ({ standing }) => standing && cell(standing));
 }
 
 const precisionLabels: Record<Precision, string> = {
@@ -46,6 +53,19 @@ const columns: Column[] = [
     only('project', tradeLabels[role], ({ firms }) => firms?.[role]),
   ),
   only('project', 'Documents', ({ documentCount }) => documentCount),
+  // With a word in front, a spreadsheet keeps the leading zero of 08710.
+  ofStanding('Section', ({ section }) => section && `Section ${formatSectionNumber(section)}`),
+  ofStanding('Our brand', ({ ours }) => ours?.brand),
+  ofStanding('Our standing', ({ ours }) => ours && standingLabels[ours.standing]),
+  ofStanding('Competitor', ({ competitor }) => competitor?.brand),
+  ofStanding(
+    'Competitor standing',
+    ({ competitor }) => competitor && standingLabels[competitor.standing],
+  ),
+  ofStanding('Substitutions', ({ isClosed, hadClosed }) =>
+    isClosed ? 'Not allowed' : hadClosed ? 'Had closed before the bid moved' : null,
+  ),
+  ofStanding('Requests close', ({ closesOn }) => closesOn),
   only('company', 'Company type', ({ type }) => tradeLabels[type]),
   only('company', 'Phone', ({ phone }) => phone),
   only('company', 'Website', ({ website }) => website),

@@ -28,8 +28,12 @@ function attach(reply: FastifyReply, { download }: Route, name: string, content:
 export function serveExports(handle: Handle, context: Context): void {
   const { db } = context;
 
-  handle(routes.search, async ({ body, request, reply }) => {
-    const results = await search(context, { ...body, limit: limits.exportRows, withTotal: false });
+  handle(routes.search, async ({ user, body, request, reply }) => {
+    const results = await search(context, user.teamId, {
+      ...body,
+      limit: limits.exportRows,
+      withTotal: false,
+    });
     if (results.nextCursor) throw new Refusal('too_large', TOO_MANY);
     if (results.titleOnly) throw new Refusal('internal', INCOMPLETE);
     const rows = await toExportRows(db, publicAddress(context, request), results.items);
@@ -37,7 +41,7 @@ export function serveExports(handle: Handle, context: Context): void {
   });
 
   handle(routes.follows, async ({ user, request, reply }) => {
-    const targets = (await listFollows(db, user.id)).map(({ target }) => target);
+    const targets = (await listFollows(context, user)).map(({ target }) => target);
     const rows = await toExportRows(db, publicAddress(context, request), targets);
     return attach(reply, routes.follows, 'following.csv', toCsv(columnsOf(), rows));
   });

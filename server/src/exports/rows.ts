@@ -1,6 +1,6 @@
-import type { CompanySummary, ProjectSummary } from '@leads/contract/catalogue/records';
-import type { TargetSummary } from '@leads/contract/catalogue/target';
+import type { CompanySummary } from '@leads/contract/catalogue/records';
 import type { Role, TargetType } from '@leads/contract/catalogue/vocabulary';
+import type { Lead, ProjectLead } from '@leads/contract/search/lead';
 import { sql } from 'kysely';
 import type { Db } from '../database/schema';
 import { linkTo } from './links';
@@ -9,7 +9,7 @@ import { linkTo } from './links';
 type Firms = Partial<Record<Role, string>>;
 
 export type ExportRow = { link: string } & (
-  | (ProjectSummary & { firms?: Firms })
+  | (ProjectLead & { firms?: Firms })
   | (CompanySummary & { phone?: string | null; website?: string | null })
 );
 
@@ -34,11 +34,7 @@ async function findFirms(db: Db, projectIds: string[]): Promise<Map<string, Firm
 }
 
 /** Adds to each record what a list on screen leaves out and a CRM wants: whom to call. */
-export async function toExportRows(
-  db: Db,
-  origin: string,
-  records: TargetSummary[],
-): Promise<ExportRow[]> {
+export async function toExportRows(db: Db, origin: string, records: Lead[]): Promise<ExportRow[]> {
   const idsOf = (wanted: TargetType): string[] =>
     records.filter(({ kind }) => kind === wanted).map(({ id }) => id);
   const [firms, companies] = await Promise.all([

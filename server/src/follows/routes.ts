@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import type { Db } from '../database/schema';
 import type { Handle } from '../http/handle';
 import { Refusal } from '../refusal';
+import { withStandings } from '../search/leading-sections';
 import { publish } from '../sync/publish';
 
 async function publishFollows(db: Db, userId: string): Promise<void> {
@@ -39,7 +40,10 @@ export function follow(context: Context, userId: string, target: Target): Promis
   });
 }
 
-export async function listFollows(db: Db, userId: string): Promise<Follow[]> {
+export async function listFollows(
+  { db, clock }: Context,
+  { id: userId, teamId }: { id: string; teamId: string },
+): Promise<Follow[]> {
   const rows = await db
     .selectFrom('follows')
     .select(['targetType', 'targetId', 'createdAt'])
@@ -47,12 +51,15 @@ export async function listFollows(db: Db, userId: string): Promise<Follow[]> {
     .orderBy('createdAt', 'desc')
     .orderBy('targetId')
     .execute();
-  return withTargets(db, rows);
+  const follows = await withTargets(db, rows);
+  const targets = follows.map(({ target }) => target);
+  const leads = await withStandings(db, targets, { teamId, now: clock.now() });
+  return follows.map((one, index) => ({ ...one, target: leads[index] ?? one.target }));
 }
 
 export function serveFollows(handle: Handle, context: Context): void {
   handle(followRoutes.list, async ({ user }) => ({
-    items: await listFollows(context.db, user.id),
+    items: await listFollows(context, user),
   }));
 
   handle(followRoutes.follow, ({ user, params }) => follow(context, user.id, params));

@@ -1,3 +1,4 @@
+import type { TargetSummary } from '@leads/contract/catalogue/target';
 import type { TargetType } from '@leads/contract/catalogue/vocabulary';
 import type { Point } from '@leads/contract/geography/distance';
 import type { Marker, MarkersRequest } from '@leads/contract/map/routes';
@@ -5,7 +6,9 @@ import { sql } from 'kysely';
 import { findSummaries } from '../catalogue/summaries';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
-import { allOf, filterCondition, keywordCondition, type Condition } from '../search/conditions';
+import { allOf, keywordCondition, type Condition } from '../search/conditions';
+import { withStandings } from '../search/leading-sections';
+import { filterCondition } from '../search/matching';
 import { countCells, tables } from './cells';
 import { clusterCells, countOf } from './clusters';
 
@@ -17,7 +20,7 @@ async function recordsAt(
   kind: TargetType,
   matching: Condition,
   points: Point[],
-): Promise<NonNullable<Marker['record']>[]> {
+): Promise<TargetSummary[]> {
   if (points.length === 0) return [];
   const [lats, lons] = [points.map(({ lat }) => lat), points.map(({ lon }) => lon)];
   const { rows } = await sql<{ id: string }>`
@@ -29,12 +32,14 @@ async function recordsAt(
 
 export async function findMarkers(
   { db, clock }: Context,
+  teamId: string,
   request: MarkersRequest,
 ): Promise<Marker[]> {
   const { query, filters, viewport } = request;
   const kinds = [...new Set(request.kinds)];
+  const standpoint = { teamId, now: clock.now() };
   const matching = (kind: TargetType): Condition =>
-    allOf(filterCondition(kind, filters, clock.now()), keywordCondition(query));
+    allOf(filterCondition(kind, filters, standpoint), keywordCondition(query));
 
   const cells = await Promise.all(
     kinds.map((kind) => countCells(db, kind, matching(kind), viewport)),
@@ -51,6 +56,7 @@ export async function findMarkers(
       ),
     ),
   );
-  const recordAt = new Map(records.flat().map((record) => [keyOf(record), record]));
+  const leads = await withStandings(db, records.flat(), standpoint, filters);
+  const recordAt = new Map(leads.map((record) => [keyOf(record), record]));
   return clusters.map((cluster) => ({ ...cluster, record: recordAt.get(keyOf(cluster)) ?? null }));
 }

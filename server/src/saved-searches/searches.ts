@@ -14,6 +14,7 @@ import type { Db } from '../database/schema';
 import { Refusal } from '../refusal';
 import { sha256 } from '../secrets';
 import { publish } from '../sync/publish';
+import { recordBaseline, selectAlerts } from './alerts';
 
 type Routes = typeof savedSearchRoutes;
 
@@ -142,6 +143,12 @@ export async function saveSearch(
       )
       .execute();
     await enforceLimits(db, key.userId);
+    if (alertsOn && baseline === null) {
+      const alert = await selectAlerts(db)
+        .where((row) => row.and({ userId: key.userId, 'savedSearches.id': key.id }))
+        .executeTakeFirstOrThrow();
+      await recordBaseline(db, alert, context.clock.now());
+    }
     await publish(db, 'searches', [key.userId]);
   });
 }

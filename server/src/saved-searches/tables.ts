@@ -19,6 +19,13 @@ export interface SavedSearchTables {
   };
   /** Its other columns are read only by search conditions. */
   catalogueChanges: Target & { id: Generated<number>; importId: string | null };
+  /** With a null team, the change concerns every team. */
+  documentChanges: {
+    id: Generated<number>;
+    projectId: string;
+    teamId: string | null;
+    silent: boolean;
+  };
   /** What an alert must not report again. */
   alertMatches: { userId: string; searchId: string; targetId: string };
 }

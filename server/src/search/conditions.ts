@@ -77,7 +77,8 @@ function companyConditions({
   return [oneOf('type', companyType), buildingType?.length ? buildsType : undefined];
 }
 
-export function filterCondition(kind: TargetType, filters: SearchFilters, now: Date): Condition {
+/** The filters on a record's own fields. */
+export function recordCondition(kind: TargetType, filters: SearchFilters, now: Date): Condition {
   const { region, updatedWithinDays: days, near, radiusMeters } = filters;
   return allOf(
     ...(kind === 'project' ? projectConditions(filters) : companyConditions(filters)),

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
 import type { Handle } from '../http/handle';
+import { withEvidence } from './evidence';
 import { search } from './search';
 
 /** Hops along an index from each value to the next. `select distinct` would read every row. */
@@ -20,7 +21,12 @@ async function distinctValues(db: Db, tableName: string, columnName: string): Pr
 }
 
 export function serveSearch(handle: Handle, context: Context): void {
-  handle(searchRoutes.search, ({ body }) => search(context, body));
+  handle(searchRoutes.search, async ({ user, body }) => {
+    const reply = await search(context, user.teamId, body);
+    const { phrase } = body.filters;
+    if (!phrase || body.kind !== 'project') return reply;
+    return { ...reply, items: await withEvidence(context.db, reply.items, phrase) };
+  });
 
   handle(searchRoutes.options, async () => {
     const [buildingTypes, currencies, projectRegions, companyRegions] = await Promise.all([

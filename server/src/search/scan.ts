@@ -88,7 +88,9 @@ async function scanOutward(db: Db, scan: Scan, centre: Point): Promise<ScannedRo
 
 /** The first rows of one stretch of an order. */
 export function scanStretch(db: Db, scan: Scan): Promise<ScannedRow[]> {
-  if (scan.stretch.centre) return scanOutward(db, scan, scan.stretch.centre);
-  if (scan.keyword) return scanForKeyword(db, scan);
-  return firstRows(db, scan, sql.table(scan.table), allOf(scan.filters, remaining(scan)));
+  const { stretch, filters, keyword } = scan;
+  if (stretch.centre) return scanOutward(db, scan, stretch.centre);
+  if (keyword && !stretch.source) return scanForKeyword(db, scan);
+  const where = allOf(filters, keyword, remaining(scan));
+  return firstRows(db, scan, stretch.source ?? sql.table(scan.table), where);
 }

@@ -1,17 +1,22 @@
 import { id, instant } from '@leads/contract/api/fields';
 import { distanceMeters, type Point } from '@leads/contract/geography/distance';
 import { limits } from '@leads/contract/limits';
+import { asksDocuments } from '@leads/contract/search/document-filters';
+import type { Lead } from '@leads/contract/search/lead';
 import type { SearchRequest } from '@leads/contract/search/request';
 import type { SearchItem, SearchReply } from '@leads/contract/search/routes';
-import { sql } from 'kysely';
 import { z } from 'zod';
 import { findSummaries } from '../catalogue/summaries';
 import type { Context } from '../context';
 import { badCursor, decodeCursor, toPage } from '../database/cursor';
 import type { Db } from '../database/schema';
 import { Refusal } from '../refusal';
-import { allOf, filterCondition, keywordCondition, oneOf, titleCondition } from './conditions';
+import { allOf, keywordCondition, oneOf, recordCondition, titleCondition } from './conditions';
 import type { Condition } from './conditions';
+import { countUpTo } from './count';
+import { findCoverage } from './coverage';
+import { withStandings } from './leading-sections';
+import { filterCondition } from './matching';
 import { orderOf, type Stretch } from './orders';
 import { scanStretch, type Scan, type ScannedRow } from './scan';
 
@@ -48,37 +53,31 @@ async function scanOrder(
   return rows;
 }
 
-async function countPastCap(db: Db, { table, filters, keyword }: Matching): Promise<number> {
-  const { rows } = await sql<{ count: number }>`
-    select count(*) from (
-      select from ${sql.table(table)} where ${allOf(filters, keyword)} limit ${limits.exactTotal + 1}
-    ) as matches`.execute(db);
-  return rows[0]?.count ?? 0;
-}
-
-function withDistance(summary: Omit<SearchItem, 'distanceMeters'>, centre?: Point): SearchItem {
+function withDistance(summary: Lead, centre?: Point): SearchItem {
   const { lat, lon } = summary;
   const isPlaced = centre && lat !== null && lon !== null;
   return {
     ...summary,
     distanceMeters: isPlaced ? distanceMeters(centre, { lat, lon }) : null,
-  } as SearchItem;
+  };
 }
 
 async function searchWhere(
   { db, clock }: Context,
+  teamId: string,
   request: SearchRequest,
   keyword: Condition | undefined,
 ): Promise<Omit<SearchReply, 'titleOnly'>> {
   const { kind, filters, limit, withTotal } = request;
   const cursor = request.cursor ? decodeCursor(request.cursor, searchCursor) : undefined;
   const asOf = cursor ? new Date(cursor.asOf) : clock.now();
-  const order = orderOf(request, asOf);
+  const standpoint = { teamId, now: asOf };
+  const order = orderOf(request, standpoint);
   if (cursor) checkCursor(cursor, order);
 
   const matching: Matching = {
     table: kind === 'project' ? 'projects' : 'companies',
-    filters: filterCondition(kind, filters, asOf),
+    filters: filterCondition(kind, filters, standpoint),
     stage: kind === 'project' ? oneOf('stage', filters.stage) : undefined,
     radiusMeters: filters.radiusMeters,
     keyword,
@@ -88,29 +87,39 @@ async function searchWhere(
   const ids = page.items.map((row) => row.id);
 
   const isWholeResult = !cursor && !page.nextCursor;
-  const [summaries, count] = await Promise.all([
+  const [summaries, count, coverage] = await Promise.all([
     findSummaries(db, kind, ids),
-    withTotal && !isWholeResult ? countPastCap(db, matching) : ids.length,
+    withTotal && !isWholeResult
+      ? countUpTo(db, matching.table, allOf(matching.filters, keyword), limits.exactTotal + 1)
+      : ids.length,
+    withTotal && kind === 'project' && asksDocuments(filters)
+      ? findCoverage(db, filters, allOf(recordCondition(kind, filters, asOf), keyword))
+      : null,
   ]);
+  const records = ids.flatMap((id) => summaries.get(id) ?? []);
+  const leads = await withStandings(db, records, standpoint, filters);
   return {
-    items: ids
-      .flatMap((id) => summaries.get(id) ?? [])
-      .map((row) => withDistance(row, filters.near)),
+    items: leads.map((row) => withDistance(row, filters.near)),
     nextCursor: page.nextCursor,
     total: withTotal ? Math.min(count, limits.exactTotal) : null,
     totalIsCapped: count > limits.exactTotal,
+    coverage,
   };
 }
 
-export async function search(context: Context, request: SearchRequest): Promise<SearchReply> {
+export async function search(
+  context: Context,
+  teamId: string,
+  request: SearchRequest,
+): Promise<SearchReply> {
   const keyword = keywordCondition(request.query);
   try {
-    return { ...(await searchWhere(context, request, keyword)), titleOnly: false };
+    return { ...(await searchWhere(context, teamId, request, keyword)), titleOnly: false };
   } catch (err) {
     if (!keyword || err instanceof Refusal) throw err;
     // Only the code: the message can quote what was searched for.
     context.log.warn({ code: (err as { code?: string }).code }, 'Full-text search failed');
     const byTitle = titleCondition(request.kind, request.query);
-    return { ...(await searchWhere(context, request, byTitle)), titleOnly: true };
+    return { ...(await searchWhere(context, teamId, request, byTitle)), titleOnly: true };
   }
 }

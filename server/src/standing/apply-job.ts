@@ -6,6 +6,7 @@ import { lockProject } from '../documents/turn';
 import { isAmong } from '../intake/writing/bulk';
 import type { Job } from '../jobs/job';
 import { notifyJob } from '../notifications/notify-job';
+import { noteDocumentChange } from '../saved-searches/changes';
 import { publish } from '../sync/publish';
 import { rewriteForTeams, rewriteStandings } from './rewrite';
 
@@ -44,7 +45,8 @@ async function applyNextProject(tx: Transaction): Promise<boolean> {
   // Another worker has done it.
   if (!taken) return true;
   const teams = await db.selectFrom('brands').select('teamId').distinct().execute();
-  await rewriteStandings(tx, { projectId, teamIds: teams.map(({ teamId }) => teamId), ...taken });
+  await rewriteStandings(tx, { projectId, teamIds: teams.map(({ teamId }) => teamId) });
+  await noteDocumentChange(tx, { projectId, ...taken });
   await tellFollowers(tx, projectId);
   return true;
 }

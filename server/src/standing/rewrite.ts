@@ -3,14 +3,13 @@ import { listBrands } from '../brands/brands';
 import type { Transaction } from '../context';
 import { lockProject } from '../documents/turn';
 import { insertAll, isAmong } from '../intake/writing/bulk';
+import { noteDocumentChange } from '../saved-searches/changes';
 import { examine } from './examine';
 import { rowsOf } from './rules/rows';
 
 export interface Rewrite {
   projectId: string;
   teamIds: string[];
-  /** Nobody is to be told: it comes of a reindex, a silent import, or the team's own edit. */
-  silent: boolean;
 }
 
 const tables = [
@@ -48,17 +47,13 @@ export async function rewriteStandings(tx: Transaction, change: Rewrite): Promis
   if (closesOn) await db.insertInto('projectClosings').values({ projectId, closesOn }).execute();
 }
 
-/** After a team's own edit, which is silent unless it brings in news that was still waiting. */
+/** After a team's own edit, of which nobody is told. */
 export async function rewriteForTeams(
   tx: Transaction,
   projectId: string,
   teamIds: string[],
 ): Promise<void> {
   await lockProject(tx.db, projectId);
-  const waiting = await tx.db
-    .selectFrom('staleProjects')
-    .select('silent')
-    .where('projectId', '=', projectId)
-    .executeTakeFirst();
-  await rewriteStandings(tx, { projectId, teamIds, silent: waiting?.silent ?? true });
+  await rewriteStandings(tx, { projectId, teamIds });
+  await noteDocumentChange(tx, { projectId, teamIds, silent: true });
 }

@@ -34,6 +34,8 @@ export interface SectionRow {
   isClosed: boolean;
   /** The earliest day on which requests for substitution close. */
   closesOn: CalendarDate | null;
+  /** Requests had closed before the bid moved, so they only may have reopened. */
+  hadClosed: boolean;
 }
 
 /** What a document means for the team: "Addendum 1 approves York". */

@@ -8,7 +8,7 @@ import { Text } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
 import { opens, type ViewerBeside } from './place';
 
-function Snippet({ snippet, marks }: DocumentHit): ReactElement {
+export function Snippet({ snippet, marks }: DocumentHit): ReactElement {
   const styles = useStyles();
   return (
     <Text variant="detail" color="quietInk">

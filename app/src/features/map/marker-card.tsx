@@ -23,6 +23,7 @@ import { RecordRow } from './record-row';
 interface Props {
   marker: Marker;
   search: MapSearch;
+  onOpen?: () => void;
 }
 
 const chevron = <Icon glyph={ChevronRight} size={16} color="quietInk" />;
@@ -31,6 +32,7 @@ const chevron = <Icon glyph={ChevronRight} size={16} color="quietInk" />;
 export function MarkerCard({
   marker,
   search,
+  onOpen,
   onClose,
 }: Props & { onClose: () => void }): ReactElement {
   const styles = useStyles();
@@ -55,7 +57,12 @@ export function MarkerCard({
       <ScrollView key={keyOf(marker)} contentContainerStyle={styles.content}>
         {record ? (
           <>
-            <RecordRow record={record} centre={search.filters.near} trailing={chevron} />
+            <RecordRow
+              record={record}
+              centre={search.filters.near}
+              trailing={chevron}
+              onPress={onOpen}
+            />
             <View style={styles.foot}>
               <Text variant="detail" color="quietInk" style={styles.grow}>
                 {approximationOf(record) ?? record.address}
@@ -64,14 +71,14 @@ export function MarkerCard({
             </View>
           </>
         ) : (
-          <Members marker={marker} search={search} />
+          <Members marker={marker} search={search} onOpen={onOpen} />
         )}
       </ScrollView>
     </View>
   );
 }
 
-function Members({ marker, search }: Props): ReactElement {
+function Members({ marker, search, onOpen }: Props): ReactElement {
   const { near, radiusMeters: reach = Infinity } = search.filters;
   const { centre, radiusMeters } = circleAround(marker.bounds);
   const nearest = useNearest({
@@ -88,7 +95,13 @@ function Members({ marker, search }: Props): ReactElement {
           {items
             .filter(({ lat, lon }) => isInReach(lat, lon))
             .map((item) => (
-              <RecordRow key={item.kind + item.id} record={item} centre={near} trailing={chevron} />
+              <RecordRow
+                key={item.kind + item.id}
+                record={item}
+                centre={near}
+                trailing={chevron}
+                onPress={onOpen}
+              />
             ))}
           {nearest.hasMore && (
             <Button

@@ -21,8 +21,14 @@ interface Visit {
   chosen?: Marker;
 }
 
+interface Props {
+  search: MapSearch;
+  /** A record is being opened from its card. */
+  onOpen?: () => void;
+}
+
 /** Every match of a search, as pins and clusters, within its radius if it has one. */
-export function ResultsMap({ search }: { search: MapSearch }): ReactElement {
+export function ResultsMap({ search, onOpen }: Props): ReactElement {
   const { units } = useUser();
   const { near, radiusMeters } = search.filters;
   const circle = near && radiusMeters ? { centre: near, radiusMeters } : undefined;
@@ -77,7 +83,12 @@ export function ResultsMap({ search }: { search: MapSearch }): ReactElement {
         />
       )}
       {visit.chosen && (
-        <MarkerCard marker={visit.chosen} search={search} onClose={() => choose(undefined)} />
+        <MarkerCard
+          marker={visit.chosen}
+          search={search}
+          onOpen={onOpen}
+          onClose={() => choose(undefined)}
+        />
       )}
     </MapCanvas>
   );

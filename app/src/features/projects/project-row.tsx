@@ -1,5 +1,5 @@
 import { formatValueRange } from '@leads/contract/catalogue/money';
-import type { ProjectSummary } from '@leads/contract/catalogue/records';
+import type { ProjectLead } from '@leads/contract/search/lead';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinFacts } from '../../ui/format/line';
@@ -10,9 +10,10 @@ import { space } from '../../ui/theme';
 import { linkTo } from '../navigation/links';
 import { bidStatus } from './bid-status';
 import { StageMark } from './stage-mark';
+import { StandingLines } from './standing-lines';
 
 interface Props extends RowProps {
-  project: ProjectSummary;
+  project: ProjectLead;
   /** Leads the last line: a distance, or a firm's role. */
   note?: string;
 }
@@ -26,7 +27,7 @@ export function ProjectRow({ project, note, ...row }: Props): ReactElement {
       <Text variant="name" numberOfLines={2}>
         {project.title}
       </Text>
-      <View style={styles.standing}>
+      <View style={styles.facts}>
         <StageMark stage={project.stage} />
         {value && (
           <Text variant="detail" bold>
@@ -44,10 +45,11 @@ export function ProjectRow({ project, note, ...row }: Props): ReactElement {
           {last}
         </Text>
       )}
+      {project.standing && <StandingLines standing={project.standing} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  standing: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
 });

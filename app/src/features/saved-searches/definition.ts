@@ -1,5 +1,6 @@
-import type { Units } from '@leads/contract/accounts/account';
 import type { SearchDefinition } from '@leads/contract/saved-searches/definition';
+import { useBrands } from '../../api/brands';
+import { useUser } from '../../api/session';
 import { capitalised, joinFacts } from '../../ui/format/line';
 import { summariseFilters } from '../search/filter-summary';
 import { activeFilters, activeSort, nouns, type SearchState } from '../search/search-state';
@@ -24,14 +25,9 @@ export function toState({ near, ...search }: SearchDefinition): SearchState {
   return { ...search, filters: { ...search.filters, near: centre }, placeName: name };
 }
 
-/** "Bidding · Texas", or nothing. */
-export function describeFilters(search: SearchDefinition, units: Units): string {
-  return joinFacts(...summariseFilters(toState(search), units).map(({ label }) => label));
-}
-
-/** The query and the filters in one line. */
-export function describeSearch(search: SearchDefinition, units: Units): string {
-  return (
-    joinFacts(search.query, describeFilters(search, units)) || capitalised(nouns[search.kind][1])
-  );
+/** A search in words: its `filters` ("Bidding · Texas", or nothing), and the `whole` in one line. */
+export function useDescription(search: SearchDefinition): { filters: string; whole: string } {
+  const summaries = summariseFilters(toState(search), useUser().units, useBrands().data?.items);
+  const filters = joinFacts(...summaries.map(({ label }) => label));
+  return { filters, whole: joinFacts(search.query, filters) || capitalised(nouns[search.kind][1]) };
 }

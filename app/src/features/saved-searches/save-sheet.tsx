@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { errorMessage } from '../../api/errors';
 import { useDeleteSearch, useSaveSearch } from '../../api/saved-searches';
-import { useUser } from '../../api/session';
 import { newId } from '../../platform/ids';
 import { Button } from '../../ui/button';
 import { Checkbox } from '../../ui/checkbox';
@@ -16,7 +15,7 @@ import { TextField } from '../../ui/text-field';
 import { space } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { nouns } from '../search/search-state';
-import { describeSearch } from './definition';
+import { useDescription } from './definition';
 
 const SUGGESTED_CHARACTERS = 50;
 
@@ -28,7 +27,7 @@ interface Props {
 
 export function SaveSheet({ entry, onClose }: Props): ReactElement {
   const { search } = entry;
-  const description = describeSearch(search, useUser().units);
+  const description = useDescription(search).whole;
   const canAlert = search.near !== 'me';
   const [id] = useState(() => entry.id ?? newId());
   const [name, setName] = useState(

@@ -1,3 +1,4 @@
+import type { TargetType } from '@leads/contract/catalogue/vocabulary';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSearches, type Searches } from '../../api/saved-searches';
@@ -5,6 +6,7 @@ import { Button } from '../../ui/button';
 import { Columns } from '../../ui/columns';
 import { Section } from '../../ui/section';
 import { space } from '../../ui/theme';
+import { Opportunities } from '../search/opportunities';
 import { RecentRow, SavedRow } from './search-rows';
 
 const SHOWN_ON_SEARCH = 3;
@@ -33,11 +35,12 @@ export function SearchLists({ recent, saved }: Searches): ReactElement | false {
 }
 
 /** Ways into a search, shown until one is begun. Saved searches with news come first. */
-export function StartingPoints(): ReactElement {
+export function StartingPoints({ kind }: { kind: TargetType }): ReactElement {
   const { recent = [], saved = [] } = useSearches().data ?? {};
   const byNews = [...saved].sort((a, b) => b.newCount - a.newCount);
   return (
     <>
+      {kind === 'project' && <Opportunities />}
       <SearchLists
         recent={recent.slice(0, SHOWN_ON_SEARCH)}
         saved={byNews.slice(0, SHOWN_ON_SEARCH)}

@@ -9,7 +9,6 @@ import { View } from 'react-native';
 import { errorMessage } from '../../api/errors';
 import { useIsOnline } from '../../api/online';
 import { useDeleteSearch } from '../../api/saved-searches';
-import { useUser } from '../../api/session';
 import { IconButton } from '../../ui/button';
 import { formatCount } from '../../ui/format/count';
 import { capitalised, joinFacts } from '../../ui/format/line';
@@ -20,7 +19,7 @@ import { space, themedStyles } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { Touchable } from '../../ui/touchable';
 import { formatTotal } from '../search/total';
-import { describeFilters, describeSearch, toState } from './definition';
+import { toState, useDescription } from './definition';
 import { useRerun } from './runs';
 import { SaveSheet } from './save-sheet';
 
@@ -56,9 +55,9 @@ function SearchRow({ search, title, button, children }: RowProps): ReactElement 
 
 export function RecentRow({ entry }: { entry: RecentSearch }): ReactElement {
   const { id, search, lastCount, lastRunAt } = entry;
-  const { units } = useUser();
+  const description = useDescription(search);
   const remove = useDeleteSearch((error) => showToast(errorMessage(error)));
-  const title = search.query || describeSearch(search, units);
+  const title = search.query || description.whole;
   const total = Math.min(lastCount, limits.exactTotal);
   const label = `Delete recent search: ${title}`;
   return (
@@ -69,7 +68,7 @@ export function RecentRow({ entry }: { entry: RecentSearch }): ReactElement {
         button={<IconButton label={label} icon={X} onPress={() => remove(id)} />}
       >
         {joinFacts(
-          search.query && describeFilters(search, units),
+          search.query && description.filters,
           formatTotal(search.kind, { total, totalIsCapped: lastCount > total }),
           `${capitalised(formatRelativeInstant(lastRunAt))}, ${format(lastRunAt, 'h:mm a')}`,
         )}
@@ -80,7 +79,7 @@ export function RecentRow({ entry }: { entry: RecentSearch }): ReactElement {
 
 export function SavedRow({ entry }: { entry: SavedSearch }): ReactElement {
   const { search, name, alertsOn, newCount } = entry;
-  const description = describeSearch(search, useUser().units);
+  const description = useDescription(search).whole;
   const [isEditing, setIsEditing] = useState(false);
   const label = `Edit saved search: ${name}`;
   return (

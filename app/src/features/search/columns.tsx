@@ -11,8 +11,10 @@ import { formatDistance } from '../../ui/format/place';
 import { formatRelativeInstant, today } from '../../ui/format/time';
 import { Text } from '../../ui/text';
 import { bidStatus } from '../projects/bid-status';
+import { closingStatus } from '../projects/closing-status';
 import { StageMark } from '../projects/stage-mark';
-import { hasCentre, type SearchState } from './search-state';
+import { StandingMarks } from '../projects/standing-lines';
+import { hasCentre, sortChoices, type SearchState } from './search-state';
 
 export interface Column {
   title: string;
@@ -52,6 +54,27 @@ const bidDate: Column = {
         {bid?.isCountdown ? bid.text : formatDate(item.bidDate, today())}
       </Text>
     );
+  },
+};
+
+export const standing: Column = {
+  title: 'Standing',
+  width: 232,
+  cell: (item) =>
+    item.kind === 'project' && !!item.standing && <StandingMarks standing={item.standing} />,
+};
+
+const closing: Column = {
+  title: 'Requests close',
+  width: 152,
+  isFigure: true,
+  cell(item) {
+    const status = item.kind === 'project' && item.standing && closingStatus(item.standing);
+    return status ? (
+      <Text variant="detail" bold={status.isUrgent} color={status.color}>
+        {capitalised(status.short)}
+      </Text>
+    ) : null;
   },
 };
 
@@ -97,15 +120,27 @@ const updated: Column = {
   ),
 };
 
+/** Without room for both its columns, the standing goes under the name. */
+function projectColumns(state: SearchState, room: number, hasStandings: boolean): Column[] {
+  const basics = [stage, value, bidDate];
+  const sort = sortChoices(state).find((choice) => choice === 'deadline');
+  const all = [standing, ...basics, { ...closing, sort }];
+  return hasStandings && all.reduce((sum, { width }) => sum + width, 0) <= room ? all : basics;
+}
+
 /** The columns that fit beside the names. None, where a list would serve better. */
-export function columnsFor(state: SearchState, tableWidth: number): Column[] {
+export function columnsFor(
+  state: SearchState,
+  tableWidth: number,
+  hasStandings: boolean,
+): Column[] {
+  let room = tableWidth - NAME_WIDTH;
   const [essential, optional] =
     state.kind === 'project'
-      ? [[stage, value, bidDate], [documents]]
+      ? [projectColumns(state, room, hasStandings), [documents]]
       : [[trade, activeProjects], []];
   const all = [...essential, ...(hasCentre(state) ? [distance] : []), ...optional, updated];
   const byImportance = [...essential, ...all.filter(({ sort }) => sort), ...optional];
-  let room = tableWidth - NAME_WIDTH;
   const fitting = [...new Set(byImportance)].filter(({ width }) => (room -= width) >= 0);
   return fitting.length < essential.length ? [] : all.filter((column) => fitting.includes(column));
 }

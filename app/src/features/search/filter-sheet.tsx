@@ -1,5 +1,6 @@
 import { companyType, stage, stageLabels, tradeLabels } from '@leads/contract/catalogue/vocabulary';
 import { metersPer, radiusChoices } from '@leads/contract/geography/distance';
+import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSearch, useSearchOptions } from '../../api/search';
@@ -10,6 +11,7 @@ import { Question } from '../../ui/question';
 import { useSettled } from '../../ui/settled';
 import { Sheet } from '../../ui/sheet';
 import { Choices } from './choices';
+import { DocumentFilters, OpportunityFilter } from './document-filters';
 import { readDraft, toDraft, type FilterDraft } from './filter-draft';
 import { regionName } from './filter-summary';
 import { useLocatedSearch } from './near-me';
@@ -27,6 +29,7 @@ interface Props {
 
 export function FilterSheet({ state, onClose }: Props): ReactElement {
   const { units } = useUser();
+  const router = useRouter();
   const options = useSearchOptions();
   const { buildingTypes = [], regions = [], currencies = [] } = options.data ?? {};
   const [typed, setTyped] = useState(() => toDraft(state));
@@ -62,6 +65,8 @@ export function FilterSheet({ state, onClose }: Props): ReactElement {
   function obstacle(): string {
     if (lookup.isLoading) return 'Finding the place';
     if (device.problem || (place && !centre)) return 'Check the location';
+    if (errors.phrase) return 'Check the phrase';
+    if (errors.section) return 'Choose a section';
     if (errors.min ?? errors.max) return 'Check the value';
     return (errors.bidFrom ?? errors.bidTo) ? 'Check the bid dates' : 'Choose fewer filters';
   }
@@ -99,6 +104,16 @@ export function FilterSheet({ state, onClose }: Props): ReactElement {
         )
       }
     >
+      {state.kind === 'project' && (
+        <OpportunityFilter
+          draft={draft}
+          onChange={change}
+          onNeedsBrands={() => {
+            onClose(next);
+            router.push('/products');
+          }}
+        />
+      )}
       <PlaceFilter
         text={draft.place}
         matchedName={placeName}
@@ -117,6 +132,7 @@ export function FilterSheet({ state, onClose }: Props): ReactElement {
             chosen={draft.stage}
             onChange={(chosen) => change({ stage: chosen })}
           />
+          <DocumentFilters draft={draft} errors={hasPaused ? errors : {}} onChange={change} />
           <RangeFilters
             draft={draft}
             errors={hasPaused ? errors : {}}

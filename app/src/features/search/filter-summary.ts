@@ -1,8 +1,11 @@
 import type { Units } from '@leads/contract/accounts/account';
+import type { Brand } from '@leads/contract/brands/routes';
 import { formatValueRange } from '@leads/contract/catalogue/money';
 import { stageLabels, tradeLabels } from '@leads/contract/catalogue/vocabulary';
 import { formatDate } from '@leads/contract/dates/calendar';
+import { opportunityLabels } from '@leads/contract/search/document-filters';
 import type { SearchFilters } from '@leads/contract/search/request';
+import { standingLabels } from '@leads/contract/standing/labels';
 import { regionNames } from '@leads/places/regions';
 import { plural } from '../../ui/format/count';
 import { formatDistance } from '../../ui/format/place';
@@ -13,6 +16,21 @@ export interface FilterSummary {
   label: string;
   /** The same search, without this filter. */
   without: SearchState;
+}
+
+type ListFilter =
+  'stage' | 'companyType' | 'buildingType' | 'region' | 'section' | 'brand' | 'standing';
+
+export function brandName(id: string, brands: Brand[] | undefined): string {
+  if (!brands) return 'Brand';
+  return brands.find((brand) => brand.id === id)?.name ?? "A brand not on your team's list";
+}
+
+/** "Division 07", "Section 07 5…", "Section 07 55 00". */
+export function sectionLabel(prefix: string): string {
+  if (prefix.length === 2) return `Division ${prefix}`;
+  const pairs = prefix.slice(0, 6).replace(/\d\d(?=\d)/g, '$& ');
+  return `Section ${pairs}${prefix.length < 6 ? '…' : prefix.slice(6).replace(/^\d/, '.$&')}`;
 }
 
 export function regionName(code: string): string {
@@ -33,16 +51,20 @@ function valueLabel({ value }: SearchFilters): string | undefined {
 }
 
 /** Each active filter in words. */
-export function summariseFilters(state: SearchState, units: Units): FilterSummary[] {
+export function summariseFilters(
+  state: SearchState,
+  units: Units,
+  brands?: Brand[],
+): FilterSummary[] {
   const filters = activeFilters(state);
-  const { near, radiusMeters, updatedWithinDays: days } = filters;
+  const { near, radiusMeters, updatedWithinDays: days, opportunity, phrase } = filters;
 
   function one(label: string | 0 | undefined, removed: SearchFilters): FilterSummary[] {
     if (!label) return [];
     return [{ label, without: { ...state, filters: { ...state.filters, ...removed } } }];
   }
 
-  function each<Key extends 'stage' | 'companyType' | 'buildingType' | 'region'>(
+  function each<Key extends ListFilter>(
     key: Key,
     labelOf: (value: NonNullable<SearchFilters[Key]>[number]) => string,
   ): FilterSummary[] {
@@ -60,6 +82,11 @@ export function summariseFilters(state: SearchState, units: Units): FilterSummar
     filters: { ...state.filters, near: undefined, radiusMeters: undefined },
   };
   return [
+    ...one(opportunity && opportunityLabels[opportunity], { opportunity: undefined }),
+    ...one(phrase && `Documents say “${phrase}”`, { phrase: undefined }),
+    ...each('section', sectionLabel),
+    ...each('brand', (id) => brandName(id, brands)),
+    ...each('standing', (standing) => standingLabels[standing]),
     ...(place ? [{ label: `${reach} ${place}`, without: anywhere }] : []),
     ...each('stage', (stage) => stageLabels[stage]),
     ...each('companyType', (type) => tradeLabels[type]),

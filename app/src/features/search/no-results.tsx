@@ -1,7 +1,9 @@
+import { asksStanding } from '@leads/contract/search/document-filters';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { useHasOwnBrand } from './own-brands';
 import { activeFilters, nouns, type SearchState } from './search-state';
 
 interface Props {
@@ -11,6 +13,15 @@ interface Props {
 
 export function NoResults({ state, onChange }: Props): ReactElement {
   const [, many] = nouns[state.kind];
+  if (useHasOwnBrand() === false && asksStanding(activeFilters(state))) {
+    return (
+      <EmptyState
+        title="Which products are yours?"
+        message="List your brands and your competitors, and every specification is checked for them."
+        action={<Button label="Add your products" variant="filled" href="/products" />}
+      />
+    );
+  }
   if (state.nearMe || Object.values(activeFilters(state)).some(Boolean)) {
     return (
       <EmptyState

@@ -13,7 +13,8 @@ import { Text } from '../../ui/text';
 import { size, space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { linkTo } from '../navigation/links';
-import type { Column } from './columns';
+import { sectionName, StandingLines } from '../projects/standing-lines';
+import { standing as standingColumn, type Column } from './columns';
 
 interface HeadProps {
   /** Over the names. */
@@ -76,10 +77,13 @@ export function TableRow({ item, columns, distance, ...row }: TableRowProps): Re
   const { units } = useUser();
   const isProject = item.kind === 'project';
   const hasDistanceColumn = columns.some(({ sort }) => sort === 'distance');
+  const standing = isProject && item.standing;
+  const hasStandingColumn = columns.includes(standingColumn);
   const below = joinFacts(
     !hasDistanceColumn && distance,
     isProject && item.buildingType,
     formatTown(item),
+    standing && hasStandingColumn && sectionName(standing),
   );
   const cells = columns.map(({ title, width, isFigure, cell }) => {
     const content = cell(item, units);
@@ -113,6 +117,7 @@ export function TableRow({ item, columns, distance, ...row }: TableRowProps): Re
           {below}
         </Text>
       )}
+      {standing && !hasStandingColumn && <StandingLines standing={standing} />}
     </Row>
   );
 }

@@ -1,15 +1,12 @@
 import type { SearchItem } from '@leads/contract/search/routes';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../api/online';
 import { useSearch, useSearchOptions } from '../../api/search';
-import { useUser } from '../../api/session';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { ErrorState } from '../../ui/error-state';
-import { formatDistance } from '../../ui/format/place';
-import { insteadOfLink } from '../../ui/instead-of-link';
 import { useGutter } from '../../ui/layout';
 import { LongList, type LongListRef } from '../../ui/long-list';
 import { Notice } from '../../ui/notice';
@@ -18,14 +15,15 @@ import { useShortcuts } from '../../ui/shortcuts';
 import { Skeleton } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
-import { CompanyRow } from '../companies/company-row';
-import { ProjectRow } from '../projects/project-row';
 import { useRemember } from '../saved-searches/runs';
 import { StartingPoints } from '../saved-searches/search-lists';
+import { Basis } from './basis';
 import { columnsFor } from './columns';
 import { useLocatedSearch } from './near-me';
 import { NoResults } from './no-results';
-import { TableHead, TableRow } from './result-table';
+import { PhraseOffer } from './phrase-offer';
+import { ResultRow } from './result-row';
+import { TableHead } from './result-table';
 import { activeSort, isBlank, type SearchState } from './search-state';
 import { formatTotal } from './total';
 
@@ -39,13 +37,13 @@ interface Props {
 }
 
 export function Results({ state, onChange, table }: Props): ReactElement {
-  const { units } = useUser();
   const gutter = useGutter();
   const margins = { paddingHorizontal: gutter };
   const { search, device } = useLocatedSearch(state);
   const query = useSearch(search);
   const { data, isPlaceholderData: isOutdated } = query;
-  const columns = table ? columnsFor(state, table.width - 2 * gutter) : [];
+  const hasStandings = !!data?.items.some((item) => item.kind === 'project' && item.standing);
+  const columns = table ? columnsFor(state, table.width - 2 * gutter, hasStandings) : [];
 
   const isOnline = useIsOnline();
   const remember = useRemember();
@@ -70,24 +68,15 @@ export function Results({ state, onChange, table }: Props): ReactElement {
   }
 
   function renderItem({ item }: { item: SearchItem }): ReactElement {
-    const row = {
-      selected: item.id === table?.openId,
-      onPress(event: GestureResponderEvent) {
-        if (isOnline) remember(state);
-        if (table) insteadOfLink(() => table.onOpen(item.id))(event);
-      },
-    };
-    const meters = item.distanceMeters;
-    const note = meters === null ? undefined : formatDistance(meters, units);
     return (
       <View style={margins}>
-        {columns.length > 0 ? (
-          <TableRow item={item} columns={columns} distance={note} {...row} />
-        ) : item.kind === 'project' ? (
-          <ProjectRow project={item} note={note} {...row} />
-        ) : (
-          <CompanyRow company={item} note={note} {...row} />
-        )}
+        <ResultRow
+          item={item}
+          columns={columns}
+          phrase={state.filters.phrase}
+          beside={table}
+          onUse={() => isOnline && remember(state)}
+        />
       </View>
     );
   }
@@ -113,7 +102,7 @@ export function Results({ state, onChange, table }: Props): ReactElement {
       {isOutdated ? 'Searching…' : formatTotal(state.kind, data)}
     </Text>
   );
-  const startingPoints = isBlank(state) && <StartingPoints />;
+  const startingPoints = isBlank(state) && <StartingPoints kind={state.kind} />;
   const mixesCurrencies =
     activeSort(state) === 'value' && !state.filters.value && currencies.length > 1;
   const retry = <Button label="Retry" variant="plain" onPress={loadMore} />;
@@ -136,6 +125,10 @@ export function Results({ state, onChange, table }: Props): ReactElement {
           />
         </View>
       )}
+      <View style={margins}>
+        {isOnline && <PhraseOffer state={state} onChange={onChange} />}
+        {data.coverage && <Basis filters={state.filters} coverage={data.coverage} />}
+      </View>
       {data.items.length === 0 ? (
         <NoResults state={state} onChange={onChange} />
       ) : (

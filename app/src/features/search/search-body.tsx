@@ -1,7 +1,10 @@
+import { asksDocuments } from '@leads/contract/search/document-filters';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../ui/theme';
 import { ResultsMap } from '../map/results-map';
+import { useRemember } from '../saved-searches/runs';
+import { MapBasis } from './basis';
 import { useLocatedSearch } from './near-me';
 import { Results } from './results';
 
@@ -16,10 +19,21 @@ export function SearchBody({
 }: ComponentProps<typeof Results>): ReactElement {
   const styles = useStyles();
   const { search } = useLocatedSearch(state);
+  const remember = useRemember();
   const map = state.view === 'map' && search && (
-    <ResultsMap search={{ kinds: [search.kind], query: search.query, filters: search.filters }} />
+    <ResultsMap
+      search={{ kinds: [search.kind], query: search.query, filters: search.filters }}
+      onOpen={() => remember(state)}
+    />
   );
-  if (!table) return map || <Results state={state} onChange={onChange} />;
+  if (!table && !map) return <Results state={state} onChange={onChange} />;
+  if (!table)
+    return (
+      <>
+        {search && asksDocuments(search.filters) && <MapBasis search={search} />}
+        {map}
+      </>
+    );
 
   // Beside an open result, a small window has room for the list alone.
   const shownMap = table.width >= LEAST_WIDTH_FOR_BOTH && map;

@@ -1,6 +1,7 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useBrands } from '../../api/brands';
 import { useIsOnline } from '../../api/online';
 import { useUser } from '../../api/session';
 import { Button } from '../../ui/button';
@@ -37,7 +38,7 @@ export function SearchControls({ state, onChange }: Props): ReactElement {
     onChange(next);
     if (!isOffline) submitSearch(next);
   }
-  const filters = summariseFilters(state, useUser().units);
+  const filters = summariseFilters(state, useUser().units, useBrands().data?.items);
   const chips = filters.map(({ label, without }) => (
     <RemovableChip key={label} label={label} onRemove={() => onChange(without)} />
   ));

@@ -30,6 +30,11 @@ export function toParams(state: SearchState): Record<string, string | undefined>
   return {
     kind: state.kind === 'company' ? 'company' : undefined,
     q: state.query || undefined,
+    work: filters.opportunity,
+    says: filters.phrase,
+    section: joinList(filters.section),
+    brand: joinList(filters.brand),
+    standing: joinList(filters.standing),
     stage: joinList(filters.stage),
     type: joinList(filters.buildingType),
     trade: joinList(filters.companyType),
@@ -54,6 +59,11 @@ export function parseParams(params: Params): SearchState {
   const get = (key: string): string | undefined => [params[key]].flat()[0] || undefined;
   const [lat, lon] = get('near')?.split(',').map(toNumber) ?? [];
   const parts: [keyof SearchFilters, unknown][] = [
+    ['opportunity', get('work')],
+    ['phrase', get('says')],
+    ['section', splitList(get('section'))],
+    ['brand', splitList(get('brand'))],
+    ['standing', splitList(get('standing'))],
     ['stage', splitList(get('stage'))],
     ['buildingType', splitList(get('type'))],
     ['companyType', splitList(get('trade'))],

@@ -1,5 +1,6 @@
 import type { TargetType } from '@leads/contract/catalogue/vocabulary';
 import type { Point } from '@leads/contract/geography/distance';
+import { asksStanding } from '@leads/contract/search/document-filters';
 import type { SearchFilters, SearchSort } from '@leads/contract/search/request';
 import type { Search } from '../../api/search';
 
@@ -26,6 +27,7 @@ export const sortLabels: Record<SearchSort, string> = {
   updated: 'Recently updated',
   bidDate: 'Soonest bid',
   value: 'Highest value',
+  deadline: 'Next deadline',
 };
 
 /** The filters that apply to the kind. */
@@ -51,7 +53,10 @@ export function hasCentre({ filters, nearMe }: SearchState): boolean {
 export function sortChoices(state: SearchState): SearchSort[] {
   const choices: SearchSort[] =
     state.kind === 'project' ? ['updated', 'bidDate', 'value'] : ['updated'];
-  return hasCentre(state) ? ['distance', ...choices] : choices;
+  if (hasCentre(state)) choices.unshift('distance');
+  const filters = activeFilters(state);
+  if (filters.opportunity) return ['deadline', ...choices];
+  return asksStanding(filters) ? [...choices, 'deadline'] : choices;
 }
 
 export function activeSort(state: SearchState): SearchSort {

@@ -1,6 +1,7 @@
 export const search = `
 create index on projects using gin (search);
 create index on projects (updated_at, id);
+create index on projects (updated_at, id) where document_count > 0;
 create index on projects (stage, updated_at, id);
 create index on projects (region, updated_at);
 create index on projects (building_type, updated_at);

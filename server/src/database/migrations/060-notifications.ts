@@ -19,6 +19,13 @@ create table catalogue_changes (
 );
 create index on catalogue_changes (import_id);
 
+create table document_changes (
+  id bigint generated always as identity primary key,
+  project_id identifier not null,
+  team_id identifier,
+  silent boolean not null
+);
+
 create table alert_matches (
   user_id identifier not null,
   search_id identifier not null,

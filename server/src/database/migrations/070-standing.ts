@@ -68,6 +68,7 @@ create table team_sections (
   names_anyone boolean not null,
   is_closed boolean not null,
   closes_on date,
+  had_closed boolean not null default false,
   unique nulls not distinct (team_id, project_id, section)
 );
 create index on team_sections (project_id);

@@ -34,6 +34,7 @@ function sectionRow(
     ),
     isClosed: found?.substitutions === 'closed',
     closesOn: (found ?? project).closings[0]?.closesOn ?? null,
+    hadClosed: Boolean((found ?? project).closings[0]?.closedBeforeMove),
   };
 }
 

@@ -1,0 +1,33 @@
+import { asksStanding } from '@leads/contract/search/document-filters';
+import type { SearchFilters } from '@leads/contract/search/request';
+import type { Coverage } from '@leads/contract/search/routes';
+import { sql } from 'kysely';
+import type { Db } from '../database/schema';
+import { allOf, type Condition } from './conditions';
+import { countUpTo } from './count';
+import { isIndexed } from './document-conditions';
+
+const MOST_COUNTED = 10_000;
+
+/** Of the projects that `inScope` leaves, how many have what the document filters look through. */
+export async function findCoverage(
+  db: Db,
+  filters: SearchFilters,
+  inScope: Condition,
+): Promise<Coverage> {
+  const needsSections = asksStanding(filters) || Boolean(filters.section?.length);
+  const hasSections: Condition = sql`exists (
+    select from document_sections where document_id = documents.id)`;
+  const isRead: Condition = sql`id in (select project_id from documents
+    where ${allOf(isIndexed, needsSections ? hasSections : undefined)})`;
+  const [read, projects] = await Promise.all([
+    countUpTo(db, 'projects', allOf(inScope, isRead), null),
+    countUpTo(db, 'projects', inScope, MOST_COUNTED + 1),
+  ]);
+  return {
+    basis: needsSections ? 'specifications' : 'documents',
+    read,
+    projects: Math.min(projects, MOST_COUNTED),
+    projectsIsCapped: projects > MOST_COUNTED,
+  };
+}

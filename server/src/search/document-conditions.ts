@@ -1,0 +1,86 @@
+import {
+  asksDocuments,
+  asksStanding,
+  type DocumentFilters,
+  type Opportunity,
+} from '@leads/contract/search/document-filters';
+import { specifiedStandings } from '@leads/contract/standing/standing';
+import { parsePhrase } from '@leads/contract/text/phrase';
+import { sql } from 'kysely';
+import { allOf, oneOf, type Condition } from './conditions';
+import { toTsquery } from './tsvector';
+
+export const isIndexed: Condition = sql`documents.state in ('ready', 'partly_readable')`;
+export const weAreSpecified: Condition = sql`our_standing in (${sql.join(specifiedStandings)})`;
+
+/** Over `team_sections`. Our absence counts only from a section that was read whole. */
+const opportunities: Record<Opportunity, Condition> = {
+  specified: weAreSpecified,
+  competitor: sql`is_readable and our_standing in ('not_named', 'rejected')
+    and competitor_standing is not null`,
+  unnamed: sql`is_readable and our_standing = 'not_named' and not names_anyone`,
+};
+
+/** The older 08710 is today's 08 71 00. Both start with the same five digits, which an index finds. */
+function startsWithAny(column: string, prefixes: string[] | undefined): Condition | undefined {
+  if (!prefixes?.length) return undefined;
+  const number = sql`${sql.ref(column)} collate "C"`;
+  const tests = prefixes.map(
+    (prefix) => sql`${number} like ${`${prefix.slice(0, 5)}%`}
+      and rpad(replace(${number}, '.', ''), ${Math.max(6, prefix.length)}, '0') like ${`${prefix}%`}`,
+  );
+  return sql.join(tests, sql` or `) as Condition;
+}
+
+/** Over `document_passages`, joined to `documents`. */
+export function passageCondition(phrase: string): Condition {
+  const parsed = parsePhrase(phrase);
+  return allOf(
+    sql`document_passages.document_id = documents.id`,
+    sql`document_passages.project_id = documents.project_id`,
+    isIndexed,
+    parsed.readings.length > 0
+      ? sql`document_passages.search @@ ${toTsquery(parsed)}::tsquery`
+      : sql`false`,
+  );
+}
+
+/** Over `team_standings`: the chosen brands, in the `team_sections` row at hand. */
+export function brandCondition({ brand = [], standing }: DocumentFilters): Condition {
+  return allOf(
+    sql`team_standings.team_id = team_sections.team_id`,
+    sql`team_standings.project_id = team_sections.project_id`,
+    sql`team_standings.section is not distinct from team_sections.section`,
+    oneOf('brand_id', brand) ?? sql`false`,
+    oneOf('standing', standing) ?? sql`standing not in ('not_named', 'unknown')`,
+  );
+}
+
+/** Over `team_sections`: those of the team's sections that the filters ask for. */
+export function sectionCondition(filters: DocumentFilters, teamId: string): Condition {
+  const { section, brand, standing, opportunity } = filters;
+  return allOf(
+    sql`team_sections.team_id = ${teamId}`,
+    startsWithAny('team_sections.section', section),
+    opportunity && opportunities[opportunity],
+    brand?.length
+      ? sql`exists (select from team_standings where ${brandCondition(filters)})`
+      : oneOf('our_standing', standing),
+  );
+}
+
+/** Over `projects`. Nothing if no filter asks about documents. */
+export function documentCondition(filters: DocumentFilters, teamId: string): Condition | undefined {
+  if (!asksDocuments(filters)) return undefined;
+  const { phrase, section } = filters;
+  const numbered = startsWithAny('number', section);
+  const hasSection: Condition | undefined = asksStanding(filters)
+    ? sql`id in (select project_id from team_sections where ${sectionCondition(filters, teamId)})`
+    : numbered && sql`id in (select project_id from document_sections where ${numbered})`;
+  if (!phrase) return hasSection;
+  // The count lets a common phrase be found by walking the newest projects that have documents.
+  const saysPhrase: Condition = sql`document_count > 0 and id in (
+    select project_id from documents
+    where exists (select from document_passages where ${passageCondition(phrase)}))`;
+  return allOf(hasSection, saysPhrase);
+}
