@@ -9,6 +9,8 @@
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
     <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <link rel="manifest" href="/manifest.json" />
     <style>
       /* Shown before any script has run, so these repeat `ground` and `accent` from the theme. */
       :root {
