@@ -26,6 +26,9 @@ function boundary(name, allowed, { files = `${name}/**`, alsoForbid = [] } = {})
   return { files: [files], rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
 
+const notInHermes = 'Hermes lacks this, which neither Jest nor a browser shows.';
+const hermesIntl = ['Collator', 'DateTimeFormat', 'NumberFormat'];
+
 const sharedWithApp = ['contract', 'places'];
 
 export default defineConfig(
@@ -57,6 +60,18 @@ export default defineConfig(
     },
   },
   { files: ['app/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['{app,contract,places}/src/**'],
+    ignores: [...tests, '**/*.web.*'],
+    rules: {
+      'no-restricted-globals': ['error', { name: 'crypto', message: notInHermes }],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: notInHermes },
+        { object: 'Intl', allowProperties: hermesIntl, message: notInHermes },
+      ],
+    },
+  },
   boundary('contract', []),
   boundary('places', ['contract']),
   boundary('spec-reader', ['contract']),

@@ -1,7 +1,6 @@
 import { calendarDateOf, startOf } from '@leads/contract/dates/calendar';
-import DateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { SystemPicker } from './system-picker';
 
 interface Props {
   date: string;
@@ -12,11 +11,10 @@ interface Props {
 /** A calendar in place on iOS, and a dialog on Android. */
 export function DatePicker({ date, onPick, onDismiss }: Props): ReactElement {
   return (
-    <DateTimePicker
+    <SystemPicker
       mode="date"
-      display={Platform.OS === 'ios' ? 'inline' : 'default'}
       value={startOf(date)}
-      onValueChange={(_, picked) => onPick(calendarDateOf(picked))}
+      onPick={(picked) => onPick(calendarDateOf(picked))}
       onDismiss={onDismiss}
     />
   );

@@ -1,7 +1,7 @@
 import { useRouter, type Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { useDocumentTitle } from './document-title';
@@ -33,8 +33,10 @@ export function Screen({
   const isDesktop = useIsDesktop();
   useDocumentTitle(documentTitle);
   return (
-    <View
+    <KeyboardAvoidingView
       role="main"
+      // Drawn edge to edge, an Android window no longer shrinks for the keyboard.
+      behavior={Platform.OS === 'android' ? 'padding' : undefined}
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       <View
@@ -58,7 +60,7 @@ export function Screen({
         {actions}
       </View>
       {children}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

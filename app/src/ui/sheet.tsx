@@ -25,10 +25,24 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
   const insets = useSafeAreaInsets();
   const gutter = { paddingHorizontal: useGutter() };
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, isDesktop && styles.centred, { paddingTop: insets.top + space.xl }]}
+        style={[
+          styles.scrim,
+          isDesktop && styles.centred,
+          {
+            paddingTop: insets.top + space.xl,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
       >
         <View
           style={StyleSheet.absoluteFill}
