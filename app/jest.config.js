@@ -3,6 +3,7 @@ const publishedUntransformed = [
   '@react-native',
   'expo',
   '@expo',
+  '@sentry/react-native',
   '@shopify/flash-list',
   'standard-navigation',
   'nanoid',

@@ -1,2 +1,3 @@
 import './no-eval';
 import 'expo-router/entry';
+import './features/crash-reports/start';

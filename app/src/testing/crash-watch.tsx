@@ -2,9 +2,15 @@ import { Component, type PropsWithChildren } from 'react';
 
 const crashes = [];
 
+// The app's own error boundaries pass on what they catch.
+ErrorUtils.setGlobalHandler((error) => crashes.push(error));
+
+/** For a test that expects some. */
+export const takeCrashes = () => crashes.splice(0);
+
 // The test renderer only warns of a crash, and a test that has seen what it wanted would pass.
 afterEach(() => {
-  const [crash] = crashes.splice(0);
+  const [crash] = takeCrashes();
   if (crash) throw crash;
 });
 

@@ -27,6 +27,7 @@ const open = [
   '/auth/sso/finish',
   '/auth/sso/start',
   '/auth/sso/{id}/callback',
+  '/crash-reports/settings',
   '/documents/{id}/file',
 ];
 

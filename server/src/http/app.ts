@@ -12,6 +12,7 @@ import {
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { shareFilesAcrossOrigins } from '../documents/cross-origin';
+import { serveAssociations } from '../phones/associations';
 import { Refusal } from '../refusal';
 import { serveSync } from '../sync/socket';
 import { guardRoutes } from './access';
@@ -79,7 +80,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   app.addContentTypeParser('application/octet-stream', (_request, _body, done) => done(null));
 
   closePromptly(app);
-  await addSecurityHeaders(app, context.settings.map.origins);
+  await addSecurityHeaders(app, context.settings);
   await shareFilesAcrossOrigins(app);
   await app.register(cookie);
   await describeApi(app);
@@ -93,6 +94,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   const handle = createHandle(app);
   for (const serve of features) serve(handle, context);
   await serveSync(app, context);
+  serveAssociations(app, context.settings.phoneApps);
   await serveWebApp(app);
   return app;
 }

@@ -3,6 +3,7 @@ import { serveAccounts } from '../accounts/routes';
 import { serveBrands } from '../brands/routes';
 import { serveCatalogue } from '../catalogue/routes';
 import type { Context } from '../context';
+import { serveCrashReports } from '../crash-reports/routes';
 import { serveDocumentOperations } from '../documents/operator-routes';
 import { serveDocuments } from '../documents/routes';
 import { serveExports } from '../exports/routes';
@@ -35,6 +36,7 @@ export const features: ((handle: Handle, context: Context) => void)[] = [
   serveCatalogue,
   serveSearch,
   serveExports,
+  serveCrashReports,
   serveMap,
   serveFollows,
   serveUpdates,

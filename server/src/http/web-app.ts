@@ -4,11 +4,13 @@ import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { distPath } from '../dist-path';
+import type { Settings } from '../settings';
 
 export async function addSecurityHeaders(
   app: FastifyInstance,
-  mapOrigins: string[],
+  { map, sentryDsn }: Settings,
 ): Promise<void> {
+  const sentryOrigins = sentryDsn ? [new URL(sentryDsn).origin] : [];
   await app.register(helmet, {
     // Phones on a LAN use plain HTTP; a proxy that adds TLS adds its own policy.
     strictTransportSecurity: false,
@@ -16,7 +18,7 @@ export async function addSecurityHeaders(
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'"],
-        connectSrc: ["'self'", ...mapOrigins],
+        connectSrc: ["'self'", ...map.origins, ...sentryOrigins],
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
         baseUri: ["'none'"],
