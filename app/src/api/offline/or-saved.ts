@@ -23,7 +23,7 @@ export async function orSaved<T>(
         if (answer === undefined) throw error;
         return answer;
       });
-      const impatient = new Promise((wake) => {
+      const impatient = new Promise<void>((wake) => {
         timer = setTimeout(wake, onlineManager.isOnline() ? PATIENCE_MS : 0);
       }).then(async () => (await read()) ?? asked);
       return Promise.race([asked, impatient]);
