@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Db } from '../database/schema';
 import { allOf, type Condition } from './conditions';
 import { countUpTo } from './count';
-import { isIndexed } from './document-conditions';
+import { hasDocuments, isIndexed } from './document-conditions';
 
 const MOST_COUNTED = 10_000;
 
@@ -18,7 +18,7 @@ export async function findCoverage(
   const needsSections = asksStanding(filters) || Boolean(filters.section?.length);
   const hasSections: Condition = sql`exists (
     select from document_sections where document_id = documents.id)`;
-  const isRead: Condition = sql`id in (select project_id from documents
+  const isRead: Condition = sql`${hasDocuments} and id in (select project_id from documents
     where ${allOf(isIndexed, needsSections ? hasSections : undefined)})`;
   const [read, projects] = await Promise.all([
     countUpTo(db, 'projects', allOf(inScope, isRead), null),

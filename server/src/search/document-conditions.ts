@@ -10,6 +10,8 @@ import { sql } from 'kysely';
 import { allOf, oneOf, type Condition } from './conditions';
 import { toTsquery } from './tsvector';
 
+/** Few projects have any, and those have an index of their own. */
+export const hasDocuments: Condition = sql`document_count > 0`;
 export const isIndexed: Condition = sql`documents.state in ('ready', 'partly_readable')`;
 export const weAreSpecified: Condition = sql`our_standing in (${sql.join(specifiedStandings)})`;
 
@@ -69,18 +71,23 @@ export function sectionCondition(filters: DocumentFilters, teamId: string): Cond
   );
 }
 
+/** Over `projects`. */
+export function phraseCondition(phrase: string): Condition {
+  return sql`${hasDocuments} and id in (
+    select project_id from documents
+    where exists (select from document_passages where ${passageCondition(phrase)}))`;
+}
+
 /** Over `projects`. Nothing if no filter asks about documents. */
 export function documentCondition(filters: DocumentFilters, teamId: string): Condition | undefined {
   if (!asksDocuments(filters)) return undefined;
   const { phrase, section } = filters;
   const numbered = startsWithAny('number', section);
-  const hasSection: Condition | undefined = asksStanding(filters)
-    ? sql`id in (select project_id from team_sections where ${sectionCondition(filters, teamId)})`
-    : numbered && sql`id in (select project_id from document_sections where ${numbered})`;
-  if (!phrase) return hasSection;
-  // The count lets a common phrase be found by walking the newest projects that have documents.
-  const saysPhrase: Condition = sql`document_count > 0 and id in (
-    select project_id from documents
-    where exists (select from document_passages where ${passageCondition(phrase)}))`;
-  return allOf(hasSection, saysPhrase);
+  return allOf(
+    phrase ? phraseCondition(phrase) : undefined,
+    asksStanding(filters)
+      ? sql`id in (select project_id from team_sections where ${sectionCondition(filters, teamId)})`
+      : numbered &&
+          sql`${hasDocuments} and id in (select project_id from document_sections where ${numbered})`,
+  );
 }

@@ -9,15 +9,15 @@ type FirstPage = Pick<PhraseEvidence, 'documentId' | 'documentTitle' | 'page'> &
   projectId: string;
 };
 
-/** Gives each project the first page that has the phrase, from its specification if that does. */
-export async function withEvidence(
+/** For each project that has the phrase, its first page: from the specification, if that has it. */
+export async function firstPagesWith(
   db: Db,
-  items: SearchItem[],
+  projects: { id: string }[],
   phrase: string,
-): Promise<SearchItem[]> {
+): Promise<FirstPage[]> {
   const { rows } = await sql<FirstPage>`
     select wanted.id as project_id, found.*
-    from unnest(${items.map(({ id }) => id)}::text[]) as wanted (id), lateral (
+    from unnest(${projects.map(({ id }) => id)}::text[]) as wanted (id), lateral (
       select documents.id as document_id, title as document_title, page
       from (
         select * from documents where project_id = wanted.id collate "C"
@@ -27,6 +27,15 @@ export async function withEvidence(
       ) as earliest
       order by type <> 'specification', issued_at, documents.id limit 1
     ) as found`.execute(db);
+  return rows;
+}
+
+export async function withEvidence(
+  db: Db,
+  items: SearchItem[],
+  phrase: string,
+): Promise<SearchItem[]> {
+  const rows = await firstPagesWith(db, items, phrase);
   const hits = await hitsOn(db, rows, parsePhrase(phrase));
   const hitIn = new Map(hits.map((hit) => [hit.documentId, hit]));
   const evidence = new Map(

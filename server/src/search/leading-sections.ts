@@ -23,9 +23,11 @@ export function leadingSections(
   now: Date,
 ): RawBuilder<unknown> {
   const today = earliestCurrentDate(now);
+  // "offset 0" keeps the planner from reading every project to find a team's few thousand.
   return sql`(
     select distinct on (project_id) ${columns}, deadline, is_over
-    from team_sections join projects on projects.id = project_id,
+    from team_sections,
+      lateral (select * from projects where id = project_id offset 0) as projects,
       lateral (select case when ${weAreSpecified} and (is_closed or closes_on < ${today})
         then bid_date else coalesce(closes_on, bid_date) end as deadline) as due,
       lateral (select (stage not in ('planning', 'design', 'bidding') or deadline < ${today}

@@ -2,6 +2,8 @@ import { EARTH_RADIUS_METERS, type Point } from '@leads/contract/geography/dista
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../database/schema';
 import { allOf, type Condition } from './conditions';
+import { hasDocuments, phraseCondition } from './document-conditions';
+import { firstPagesWith } from './evidence';
 import { within } from './geography';
 import type { Stretch } from './orders';
 
@@ -10,6 +12,8 @@ export interface Scan {
   stretch: Stretch;
   filters: Condition;
   keyword?: Condition;
+  /** What a project's documents must say. It is not among `filters`. */
+  phrase?: string;
   /** The one filter that has an index in sort order. */
   stage?: Condition;
   radiusMeters?: number;
@@ -25,6 +29,7 @@ export interface ScannedRow {
 }
 
 const WINDOW_ROWS = 4000;
+const TRIES_PER_PHRASE_ROW = 4;
 const FIRST_RING_METERS = 400;
 const HALF_WAY_ROUND_METERS = Math.PI * EARTH_RADIUS_METERS;
 
@@ -86,11 +91,33 @@ async function scanOutward(db: Db, scan: Scan, centre: Point): Promise<ScannedRo
   }
 }
 
-/** The first rows of one stretch of an order. */
-export function scanStretch(db: Db, scan: Scan): Promise<ScannedRow[]> {
+function scanRecords(db: Db, scan: Scan): Promise<ScannedRow[]> {
   const { stretch, filters, keyword } = scan;
   if (stretch.centre) return scanOutward(db, scan, stretch.centre);
   if (keyword && !stretch.source) return scanForKeyword(db, scan);
   const where = allOf(filters, keyword, remaining(scan));
   return firstRows(db, scan, stretch.source ?? sql.table(scan.table), where);
+}
+
+/** A common phrase is on too many pages to check them all, so try the first projects in order. */
+async function scanForPhrase(db: Db, scan: Scan, phrase: string): Promise<ScannedRow[]> {
+  const { filters, limit } = scan;
+  const tries = limit * TRIES_PER_PHRASE_ROW;
+  const tried = await scanRecords(db, {
+    ...scan,
+    filters: allOf(filters, hasDocuments),
+    limit: tries,
+  });
+  const found = new Set(
+    (await firstPagesWith(db, tried, phrase)).map(({ projectId }) => projectId),
+  );
+  if (found.size >= limit || tried.length < tries) {
+    return tried.filter(({ id }) => found.has(id)).slice(0, limit);
+  }
+  return scanRecords(db, { ...scan, filters: allOf(filters, phraseCondition(phrase)) });
+}
+
+/** The first rows of one stretch of an order. */
+export function scanStretch(db: Db, scan: Scan): Promise<ScannedRow[]> {
+  return scan.phrase ? scanForPhrase(db, scan, scan.phrase) : scanRecords(db, scan);
 }

@@ -77,7 +77,8 @@ async function searchWhere(
 
   const matching: Matching = {
     table: kind === 'project' ? 'projects' : 'companies',
-    filters: filterCondition(kind, filters, standpoint),
+    filters: filterCondition(kind, { ...filters, phrase: undefined }, standpoint),
+    phrase: kind === 'project' ? filters.phrase : undefined,
     stage: kind === 'project' ? oneOf('stage', filters.stage) : undefined,
     radiusMeters: filters.radiusMeters,
     keyword,
@@ -90,7 +91,12 @@ async function searchWhere(
   const [summaries, count, coverage] = await Promise.all([
     findSummaries(db, kind, ids),
     withTotal && !isWholeResult
-      ? countUpTo(db, matching.table, allOf(matching.filters, keyword), limits.exactTotal + 1)
+      ? countUpTo(
+          db,
+          matching.table,
+          allOf(filterCondition(kind, filters, standpoint), keyword),
+          limits.exactTotal + 1,
+        )
       : ids.length,
     withTotal && kind === 'project' && asksDocuments(filters)
       ? findCoverage(db, filters, allOf(recordCondition(kind, filters, asOf), keyword))
