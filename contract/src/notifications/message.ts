@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { id } from '../api/fields';
 import { updateKind } from '../catalogue/vocabulary';
 
-export const notificationType = z.enum([...updateKind.options, 'search_alert', 'share']);
+export const notificationType = z.enum([
+  ...updateKind.options,
+  'requests_closing',
+  'search_alert',
+  'share',
+]);
 export type NotificationType = z.infer<typeof notificationType>;
 
 /** What a tap opens. A `search` is a saved search; `today` has an empty id. */

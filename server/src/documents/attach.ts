@@ -6,7 +6,8 @@ import type { StoredFile } from '@leads/contract/files/operator-routes';
 import type { Transaction } from '../context';
 import { storeReading } from '../reading/store-reading';
 import { found } from '../refusal';
-import { recordUpdates } from '../updates/record';
+import { markProjectsStale } from '../standing/stale';
+import { detachUpdates, recordUpdates } from '../updates/record';
 import { recountDocuments } from './count';
 import { indexDocumentJob } from './index-job';
 import { refuseOversizedPdf } from './size-limit';
@@ -90,6 +91,7 @@ async function keepFile(
     .where('id', '=', id)
     .execute();
   await touchProject(tx, known.projectId, now);
+  await markProjectsStale(tx, [known.projectId], { silent: true });
   return { id, outcome: 'updated' };
 }
 
@@ -118,6 +120,7 @@ export async function attachDocument(
   if (known) {
     await tx.db.updateTable('documents').set(row).where('id', '=', id).execute();
     await deletePages(tx.db, id);
+    await detachUpdates(tx.db, known);
     await touchProject(tx, known.projectId, now);
     await storeReading(tx, {
       projectId: known.projectId,
@@ -142,6 +145,7 @@ export async function attachDocument(
         projectId,
         kind: 'new_document',
         summary,
+        documentId: id,
         importId,
         createdAt: now,
       },

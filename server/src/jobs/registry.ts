@@ -6,6 +6,7 @@ import { ocrJob } from '../documents/ocr-job';
 import { importJob } from '../intake/import-job';
 import { notifyJob } from '../notifications/notify-job';
 import { applyStandingJob } from '../standing/apply-job';
+import { remindJob } from '../standing/remind-job';
 import type { Job } from './job';
 
 export const jobs: Job[] = [
@@ -18,4 +19,5 @@ export const jobs: Job[] = [
   ocrJob,
   notifyJob,
   applyStandingJob,
+  remindJob,
 ];

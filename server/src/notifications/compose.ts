@@ -2,7 +2,11 @@ import type { Target } from '@leads/contract/catalogue/target';
 import type { TargetType, UpdateKind } from '@leads/contract/catalogue/vocabulary';
 import type { Notification } from '@leads/contract/notifications/message';
 
-export type UpdateEvent = Target & { type: UpdateKind; targetName: string; summary: string };
+export type UpdateEvent = Target & {
+  type: UpdateKind | 'requests_closing';
+  targetName: string;
+  summary: string;
+};
 export type ShareEvent = Target & {
   type: 'share';
   shareId: string;

@@ -9,10 +9,24 @@ import { quietUntil } from './quiet-hours';
 
 type Loggable = Event & { updateId?: number; shareId?: string };
 
-/** Rows whose import has ended and been matched against alerts, and whose quiet hours are over. */
+/** One import is one message, so all that it has for a user waits together. */
+const burst = sql`outbox.user_id, coalesce(outbox.import_id, outbox.id::text)`;
+
+/** Drawings can be in OCR for hours, so only a scanned addendum is waited for. */
+const awaitingDocuments = sql`
+  select ${burst} from outbox
+  join updates on updates.id = update_id join documents on documents.id = updates.document_id
+  where state = 'queued' or (awaits_ocr and type = 'addendum')
+    or documents.project_id in (select project_id from stale_projects)`;
+
+/**
+ * Rows whose import has ended and been matched against alerts, whose documents have been read, and
+ * whose quiet hours are over.
+ */
 function selectDue(db: Db, now: Date): SelectQueryBuilder<Tables, 'outbox', object> {
   return db.selectFrom('outbox').where(sql<boolean>`
     (held_until is null or held_until <= ${now})
+    and (${burst}) not in (${awaitingDocuments})
     and not exists (select from imports where id = outbox.import_id and finished_at is null)
     and not exists (select from catalogue_changes where import_id = outbox.import_id)`);
 }
@@ -56,7 +70,7 @@ async function notifyUser(db: Db, userId: string, now: Date): Promise<Date | und
   const account = await selectAccounts(db).where('users.id', '=', userId).executeTakeFirstOrThrow();
   const isWanted = ({ type }: Event): boolean =>
     account.subscriptionStatus === 'active' && !settings.mutedTypes.includes(type);
-  const { shares, news } = await describeEvents(db, ids);
+  const { shares, news } = await describeEvents(db, account.teamId, ids);
   const isDigest = rows.some((row) => row.heldUntil !== null);
   const groups: Loggable[][] = isDigest
     ? [[...shares, ...news]]

@@ -1,17 +1,18 @@
 import { sql } from 'kysely';
 import { targetName } from '../catalogue/targets';
 import type { Db } from '../database/schema';
+import { summaryFor } from '../updates/summary';
 import type { AlertEvent, ShareEvent, UpdateEvent } from './compose';
 
 export interface Events {
   shares: ShareEvent[];
-  news: (AlertEvent | (UpdateEvent & { updateId: number }))[];
+  news: (AlertEvent | (UpdateEvent & { updateId?: number }))[];
 }
 
 /** What these outbox rows are about, as it stands now: a share may have been edited or read. */
-export async function describeEvents(db: Db, outboxIds: number[]): Promise<Events> {
+export async function describeEvents(db: Db, teamId: string, outboxIds: number[]): Promise<Events> {
   const rows = db.selectFrom('outbox').where(sql<boolean>`outbox.id = any(${outboxIds})`);
-  const [shares, alerts, updates] = await Promise.all([
+  const [shares, alerts, updates, reminders] = await Promise.all([
     rows
       .innerJoin('shares', 'shares.id', 'shareId')
       .innerJoin('users', 'users.id', 'fromUserId')
@@ -32,9 +33,20 @@ export async function describeEvents(db: Db, outboxIds: number[]): Promise<Event
       .execute(),
     rows
       .innerJoin('updates', 'updates.id', 'updateId')
-      .select(['kind as type', 'updates.id as updateId', 'summary'])
+      .select([
+        'kind as type',
+        'updates.id as updateId',
+        summaryFor('updates', teamId).as('summary'),
+      ])
       .select(['targetType', 'targetId', targetName('updates').as('targetName')])
       .orderBy('updates.id')
+      .execute(),
+    rows
+      .innerJoin('reminders', 'reminders.id', 'reminderId')
+      .innerJoin('projects', 'projects.id', 'reminders.projectId')
+      .select([sql.lit('requests_closing' as const).as('type'), 'summary', 'title as targetName'])
+      .select([sql.lit('project' as const).as('targetType'), 'projects.id as targetId'])
+      .orderBy('closesOn')
       .execute(),
   ]);
   const labelled = alerts.map(({ definition: { kind, query }, name, ...alert }) => ({
@@ -42,5 +54,5 @@ export async function describeEvents(db: Db, outboxIds: number[]): Promise<Event
     kind,
     label: query.trim() || name,
   }));
-  return { shares, news: [...labelled, ...updates] };
+  return { shares, news: [...reminders, ...labelled, ...updates] };
 }

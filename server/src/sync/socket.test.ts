@@ -1,39 +1,19 @@
-import { once } from 'node:events';
 import { accountOperatorRoutes } from '@leads/contract/accounts/operator-routes';
 import { accountRoutes } from '@leads/contract/accounts/routes';
 import { noteRoutes } from '@leads/contract/notes/routes';
 import { savedSearchRoutes } from '@leads/contract/saved-searches/routes';
-import { SYNC_PATH } from '@leads/contract/sync/messages';
 import { sql } from 'kysely';
-import { expect, onTestFinished, test } from 'vitest';
-import { WebSocket } from 'ws';
+import { expect, test } from 'vitest';
 import { follow, newProjectTarget, share } from '../testing/activity';
 import { useServer } from '../testing/server';
 import { recordUpdates } from '../updates/record';
 import { publish } from './publish';
+import * as sockets from './testing/client';
 
 const server = useServer();
 
-async function open(greeting) {
-  const socket = new WebSocket(server.url.replace('http', 'ws') + SYNC_PATH);
-  onTestFinished(() => socket.terminate());
-  const heard = [];
-  socket.on('message', (data) => {
-    const { type, topic } = JSON.parse(data);
-    if (type !== 'heartbeat') heard.push(topic ?? type);
-  });
-  const closed = once(socket, 'close').then(([code]) => code);
-  await once(socket, 'open');
-  socket.send(greeting);
-  return { heard, closed };
-}
-
-async function connect(user) {
-  const client = await open(JSON.stringify({ accessToken: await user.accessToken() }));
-  await expect.poll(() => client.heard).toEqual(['ready']);
-  client.heard.length = 0;
-  return client;
-}
+const open = (greeting) => sockets.open(server, greeting);
+const connect = (user) => sockets.connect(server, user);
 
 test('each change reaches its owners and nobody else', async () => {
   const ana = await server.signUp();

@@ -1,6 +1,6 @@
 import type { Insertable } from 'kysely';
 import type { Transaction } from '../context';
-import type { Tables } from '../database/schema';
+import type { Db, Tables } from '../database/schema';
 import { notifyFollowers } from '../notifications/outbox';
 
 export type NewUpdate = Insertable<Tables['updates']>;
@@ -21,4 +21,17 @@ export async function recordUpdates(tx: Transaction, updates: NewUpdate[]): Prom
       inserted.map(({ id }) => id),
     );
   }
+}
+
+/** What a replacement says is no part of the Updates that announced the files before it. */
+export async function detachUpdates(
+  db: Db,
+  document: { id: string; projectId: string },
+): Promise<void> {
+  const { id: documentId, projectId: targetId } = document;
+  await db
+    .updateTable('updates')
+    .set({ documentId: null })
+    .where((eb) => eb.and({ targetType: 'project', targetId, documentId }))
+    .execute();
 }

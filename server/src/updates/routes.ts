@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import { decodeCursor, toPage } from '../database/cursor';
 import type { Db } from '../database/schema';
 import type { Handle } from '../http/handle';
+import { summaryFor } from './summary';
 
 const PAGE_SIZE = 50;
 const position = z.tuple([instant, z.int()]);
@@ -14,6 +15,7 @@ const position = z.tuple([instant, z.int()]);
 /** Takes each target's newest from its own index range, so a long history costs nothing. */
 async function listUpdates(
   db: Db,
+  teamId: string,
   targets: RawBuilder<unknown>,
   cursor: string | undefined,
 ): Promise<UpdatePage> {
@@ -22,7 +24,8 @@ async function listUpdates(
     : sql`true`;
   const newest = sql`order by created_at desc, id desc limit ${PAGE_SIZE + 1}`;
   const { rows } = await sql<Update>`
-    select page.id::text, target_type, target_id, project_id, kind, summary, created_at,
+    select page.id::text, target_type, target_id, project_id, kind, created_at,
+      ${summaryFor('page', teamId)} as summary,
       ${targetName('page')} as target_name
     from (
       select own.* from (${targets}) as targets (target_type, target_id), lateral (
@@ -39,10 +42,15 @@ async function listUpdates(
 export function serveUpdates(handle: Handle, { db }: Context): void {
   handle(updateRoutes.feed, ({ user, query }) => {
     const followed = sql`select target_type, target_id from follows where user_id = ${user.id}`;
-    return listUpdates(db, followed, query.cursor);
+    return listUpdates(db, user.teamId, followed, query.cursor);
   });
 
-  handle(updateRoutes.projectHistory, ({ params, query }) =>
-    listUpdates(db, sql`select 'project'::text, ${params.id}::identifier`, query.cursor),
+  handle(updateRoutes.projectHistory, ({ user, params, query }) =>
+    listUpdates(
+      db,
+      user.teamId,
+      sql`select 'project'::text, ${params.id}::identifier`,
+      query.cursor,
+    ),
   );
 }

@@ -11,6 +11,8 @@ export interface UpdateTables {
     projectId: string;
     kind: UpdateKind;
     summary: string;
+    /** Each team is told what this document means for it, in place of the summary. */
+    documentId: string | null;
     importId: string | null;
     createdAt: Instant;
   };

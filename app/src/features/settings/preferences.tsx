@@ -20,6 +20,7 @@ const typeLabels: Record<NotificationType, string> = {
   new_bidder: 'New bidders',
   bid_date_change: 'Bid date changes',
   new_project_for_company: "A company's new projects",
+  requests_closing: 'Substitution deadlines',
   search_alert: 'Search alerts',
   share: 'Shares from your team',
 };

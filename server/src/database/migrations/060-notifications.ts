@@ -34,16 +34,26 @@ create table alert_matches (
   foreign key (user_id, search_id) references saved_searches on delete cascade
 );
 
+create table reminders (
+  id bigint generated always as identity primary key,
+  user_id identifier not null references users on delete cascade,
+  project_id identifier not null references projects on delete cascade,
+  closes_on date not null,
+  summary text not null,
+  unique (user_id, project_id, closes_on)
+);
+
 create table outbox (
   id bigint generated always as identity primary key,
   user_id identifier not null references users on delete cascade,
   update_id bigint references updates on delete cascade,
   share_id identifier references shares on delete cascade,
+  reminder_id bigint references reminders on delete cascade,
   search_id identifier,
   match_id identifier,
   import_id identifier,
   held_until timestamptz(3),
-  check (num_nonnulls(update_id, share_id, search_id) = 1),
+  check (num_nonnulls(update_id, share_id, reminder_id, search_id) = 1),
   unique (update_id, user_id),
   unique (share_id),
   unique (user_id, search_id, match_id),

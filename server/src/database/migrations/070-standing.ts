@@ -87,6 +87,8 @@ create table project_closings (
 );
 create index on project_closings (closes_on);
 
+alter table updates add document_id identifier;
+
 create index on document_mentions ((lower(manufacturer) collate "C"));
 create index on document_sections ((number collate "C"));
 `;

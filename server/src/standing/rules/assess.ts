@@ -94,7 +94,7 @@ function standingsOf(sought: Sought, project: Conformed, text: RunningText): Bra
     const placed = namings.filter((naming) => naming.section === number);
     const found =
       verdict(placed, withoutPagesOf(placed, text.inSection(section, matcher))) ??
-      verdict([], doubts);
+      verdict([], [...text.byFirstWord(section, brand.name), ...doubts]);
     const absent = { standing: isReadable ? 'not_named' : 'unknown', documentId, page } as const;
     return { ...itemOf(brand, number), ...(found ?? absent) };
   });

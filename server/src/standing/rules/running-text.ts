@@ -1,4 +1,9 @@
-import { wordsOf, type BrandMatcher, type Word } from '@leads/contract/reading/brand-match';
+import {
+  brandMatcher,
+  wordsOf,
+  type BrandMatcher,
+  type Word,
+} from '@leads/contract/reading/brand-match';
 import { lineAt, sectionAt } from '@leads/contract/reading/sections';
 import type { Span } from '@leads/contract/text/phrase';
 import {
@@ -6,6 +11,7 @@ import {
   sourceOf,
   type Conformed,
   type ConformedSection,
+  type Copy,
   type Layered,
   type Naming,
 } from './conform';
@@ -20,6 +26,8 @@ export interface PageRange {
 /** Finds names that the reader did not place, once a page. */
 export interface RunningText {
   inSection(section: ConformedSection, brand: BrandMatcher): Naming[];
+  /** "Carlisle" alone, for Carlisle SynTec, unless the section also uses it as an ordinary word. */
+  byFirstWord(section: ConformedSection, name: string): Naming[];
   /** In an addendum's own text, on drawings, and in documents that have no sections. */
   outsideSections(brand: BrandMatcher): Naming[];
 }
@@ -85,12 +93,23 @@ function find(
 export function runningText({ documents }: Conformed, texts: PageText[]): RunningText {
   const pages = texts.map((page) => ({ ...page, words: wordsOf(page.text) }));
   const pagesOf = ({ id }: Layered): Page[] => pages.filter(({ documentId }) => documentId === id);
+  const pagesIn = ({ document, extent }: Copy): Page[] =>
+    pagesOf(document).filter(({ page }) => covers(extent, page));
+  const inSection: RunningText['inSection'] = ({ number, copies }, brand) =>
+    copies.flatMap((copy) => find(brand, copy.document, pagesIn(copy), number));
+
   return {
-    inSection: ({ number, copies }, brand) =>
-      copies.flatMap(({ document, extent }) => {
-        const covered = pagesOf(document).filter(({ page }) => covers(extent, page));
-        return find(brand, document, covered, number);
-      }),
+    inSection,
+    byFirstWord(section, name) {
+      const [first, second] = wordsOf(name).map(({ folded }) => folded);
+      if (!first || !second || !brandMatcher({ name, aliases: [] }).isNamedBy(first)) return [];
+      const isOrdinary = section.copies
+        .flatMap(pagesIn)
+        .some(({ text, words }) =>
+          words.some(({ folded, start }) => folded === first && text.startsWith(first, start)),
+        );
+      return isOrdinary ? [] : inSection(section, brandMatcher({ name: first, aliases: [] }));
+    },
     outsideSections: (brand) =>
       documents
         .filter(hasLooseText)
