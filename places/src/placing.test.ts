@@ -155,3 +155,11 @@ test("a region's name in the town column is not a namesake elsewhere", () => {
   const placement = place({ town: 'Niagara', county: 'Niagara', region: 'ON' });
   expect(kmFrom({ lat: 43.1, lon: -79.2 }, placement)).toBeLessThan(20);
 });
+
+test("a hamlet far outside the record's county is not taken for the town of that name", () => {
+  const record = { town: 'Lincoln', county: 'Niagara', region: 'ON' };
+  const lincoln = { lat: 43.16, lon: -79.42 };
+  expect(kmFrom(lincoln, place(record))).toBeLessThan(30);
+  expect(place({ ...record, ...lincoln }).warnings).toEqual([]);
+  expect(place({ ...record, town: 'Ottawa' })).toMatchObject({ town: 'Ottawa', warnings: [] });
+});

@@ -1,6 +1,6 @@
 import { distanceMeters, type Point } from '@leads/contract/geography/distance';
 import { agree, nearest } from './agreement';
-import { findTowns, type Town, type Zip } from './gazetteer';
+import { findCounty, findTowns, type Town, type Zip } from './gazetteer';
 import { townKey } from './names';
 import { isProvince } from './regions';
 
@@ -22,6 +22,7 @@ export interface TownMatch {
 export const FAR_FROM_TOWN_METERS = 50_000;
 /** With no region to go by, "Houston" is the one in Texas, but "Springfield" is anyone's guess. */
 const DOMINANCE = 10;
+const HAMLET_POPULATION = 1000;
 
 const TITLE = /^(?:city|town|village|district|municipality|borough) of /i;
 const VICINITY = /^(?:near|greater|metro|downtown) | (?:area|region|vicinity)$/gi;
@@ -41,18 +42,20 @@ function choose(name: string, { region, county, zip, point }: Clues): Town | und
   );
 }
 
+/** Whether the record's county shows that it means another place of the town's name. */
+function isNamesake(town: Town, { region, county, zip }: Clues): boolean {
+  if (!region || !county || !town.county || town.county === county) return false;
+  // "Niagara" in the region of Niagara is that region, not Toronto's neighbourhood.
+  if (townKey(town.name) === county && isProvince(region)) return true;
+  if (zip || town.population > HAMLET_POPULATION) return false;
+  const centre = findCounty(county, region);
+  return centre !== undefined && distanceMeters(centre, town) > FAR_FROM_TOWN_METERS;
+}
+
 /** The town that a text names, or else the first that it mentions. */
 export function matchTown(text: string, clues: Clues): TownMatch | null {
   const named = choose(text, clues) ?? choose(text.replace(TITLE, ''), clues);
-  // "Niagara" in the region of Niagara is that region, not Toronto's neighbourhood.
-  if (
-    named?.county &&
-    named.county !== clues.county &&
-    townKey(text) === clues.county &&
-    clues.region &&
-    isProvince(clues.region)
-  )
-    return null;
+  if (named && isNamesake(named, clues)) return null;
   if (named) return { town: named, isExact: true };
   if (!clues.region) return null;
   // A hyphen may be part of a name, so the parts between commas get their turn first.
