@@ -51,6 +51,8 @@ project:
 firms:
   - role: owner
     name: { column: DEVELOPER, split: [/, "\n"] }
-    phone: { column: TELEPHONE, split: [Toll Free, "\n"], optional: true }
+    # A number with a name after it is somebody else's, usually the town hall's.
+    phone:
+      { column: TELEPHONE, split: [Toll Free, "\n"], matching: '^\W*\d[^a-z$]+$', optional: true }
   - role: architect
     name: { column: ARCHITECT, split: [/, "\n"] }

@@ -5,7 +5,9 @@ idPrefix: on-
 key: [Category, Community, Project, Address, Description, Result]
 
 project:
-  title: Project
+  title:
+    - Project
+    - { column: [Category, Community], join: ' project in ' }
   description: { column: [Description, Result], join: "\n" }
   stage:
     column: Status

@@ -28,6 +28,8 @@ export const documentOperatorRoutes = {
     access: 'operator',
     params: idParams,
     body: z.object({
+      /** The document that has this id is corrected or replaced. */
+      id: id.optional(),
       hash: fileHash,
       type: documentType,
       title: text(500).trim().min(1, 'A title is needed'),

@@ -15,8 +15,8 @@ export const conventions = z.object({
 export type Conventions = z.infer<typeof conventions>;
 
 /** For each document's `fileUrl`: the file that was uploaded for it, or why none was. */
-const uploads = z.record(
-  text(2000),
+export const uploads = z.record(
+  z.string(),
   z.union([z.object({ hash: fileHash }), z.object({ failure: text(500) })]),
 );
 export type Uploads = z.infer<typeof uploads>;
@@ -28,7 +28,8 @@ const importRequest = z.object({
   mapping: z.object({ name: text(100).min(1), yaml: text(500_000) }).optional(),
   ...conventions.shape,
   dryRun: z.boolean().default(false),
-  uploads: uploads.default({}),
+  /** A stored JSON file of `uploads`, since thousands of them outgrow a request. */
+  uploadsHash: fileHash.optional(),
 });
 export type ImportRequest = z.infer<typeof importRequest>;
 

@@ -1,3 +1,4 @@
+import { getSystemErrorMap } from 'node:util';
 import { Command } from 'commander';
 import { version } from '../../../package.json';
 import { addTeamCommands, addUserCommands } from '../accounts/commands';
@@ -27,11 +28,18 @@ const program = new Command('leads')
   .showHelpAfterError('(add --help for usage)');
 for (const add of commands) add(program);
 
+/** A refusal or a failed system call explains itself; a fault needs its stack. */
+function explain(error: unknown): string | undefined {
+  if (error instanceof Refusal) return error.message;
+  if (!(error instanceof Error && 'syscall' in error)) return undefined;
+  const { path, errno = 0 } = error as NodeJS.ErrnoException;
+  const [, reason] = getSystemErrorMap().get(errno) ?? [];
+  return path && reason ? `${path}: ${reason}` : error.message;
+}
+
 try {
   await program.parseAsync();
 } catch (error) {
-  // A failed system call (no such file, connection refused) explains itself; a fault needs its stack.
-  const explainsItself = error instanceof Refusal || (error instanceof Error && 'syscall' in error);
-  console.error(explainsItself ? error.message.split('\n').map(printable).join('\n') : error);
+  console.error(explain(error)?.split('\n').map(printable).join('\n') ?? error);
   process.exitCode = 1;
 }

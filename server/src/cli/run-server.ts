@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net';
 import type { Clock, Context } from '../context';
 import { buildApp } from '../http/app';
 import { openInstallation } from '../installation';
+import { resumeImports } from '../intake/imports';
 import { createLog } from '../log';
 import { Refusal } from '../refusal';
 import type { Settings } from '../settings';
@@ -32,6 +33,8 @@ export async function runServer(settings: Settings, hooks: ServerHooks): Promise
   });
   const { context } = installation;
   try {
+    // The embedded database's queue restarts its own jobs.
+    if (settings.databaseUrl) await resumeImports(context);
     await hooks.prepare?.(context);
     const app = await buildApp(context);
     await app

@@ -83,6 +83,16 @@ async function attachAll(
   return { documents: documents.filter(({ indexed }) => indexed), rejected };
 }
 
+type Attached = AttachReport['documents'][number];
+
+/** What the operator states wins over what a known file was first given. */
+async function correct({ call }: Operator, known: Attached, details: Details): Promise<Attached> {
+  const { id, projectId, hash } = known;
+  const { type = known.type, title = known.title, issued: issuedAt = known.issuedAt } = details;
+  const body = { id, hash, type, title, issuedAt };
+  return { ...known, ...body, ...(await call(routes.attach, { params: { id: projectId }, body })) };
+}
+
 export async function attachFiles(
   operator: Operator,
   projectId: string,
@@ -93,7 +103,12 @@ export async function attachFiles(
     throw new Refusal('not_found', `No project has the id ${projectId}`);
   }
   const pdfs = files.map((file) => ({ projectId, file, type: inferType(basename(file)) }));
-  return { ...(await attachAll(operator, pdfs, details)), unmatchedFolders: [] };
+  const { documents, rejected } = await attachAll(operator, pdfs, details);
+  for (const [index, document] of documents.entries()) {
+    if (document.outcome === 'unchanged')
+      documents[index] = await correct(operator, document, details);
+  }
+  return { documents, rejected, unmatchedFolders: [] };
 }
 
 export async function attachFolder(

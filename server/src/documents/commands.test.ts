@@ -57,6 +57,17 @@ test('options override the file name', async () => {
   ]);
 });
 
+test('attaching a known file with an option corrects that detail alone', async () => {
+  const project = await addProject(server);
+  const file = (await folderOf('scan.pdf'))('scan.pdf');
+  await server.leads(['attach', project, file, '--title', 'Bulletin', '--issued', '2027-02-28']);
+  const { stdout } = await server.leads(['attach', project, file, '--type', 'addendum']);
+  expect(stdout).toContain('Corrected Bulletin');
+  expect(await listDocuments(server.db, project)).toMatchObject([
+    { type: 'addendum', issuedAt: '2027-02-28', title: 'Bulletin' },
+  ]);
+});
+
 test('bad files are reported with their reasons while the good one loads', async () => {
   const project = await addProject(server);
   const names = ['corrupt.pdf', 'huge.pdf', 'good.pdf'];

@@ -38,7 +38,8 @@ function describe(document: AttachReport['documents'][number]): string {
   const unreadable =
     unreadablePages.length > 0 ? `, ${unreadablePages.length} without readable text` : '';
   const ocr = document.awaitsOcr ? ', queued for OCR' : '';
-  return `Attached ${title} to ${projectId} (${documentTypeLabels[type]}, ${pages}${unreadable}${ocr}), with id ${id}`;
+  const done = document.outcome === 'updated' ? `Corrected ${title} in` : `Attached ${title} to`;
+  return `${done} ${projectId} (${documentTypeLabels[type]}, ${pages}${unreadable}${ocr}), with id ${id}`;
 }
 
 function print(report: AttachReport, options: OutputOptions): void {
@@ -46,9 +47,10 @@ function print(report: AttachReport, options: OutputOptions): void {
   for (const name of unmatchedFolders)
     console.error(printable(`Skipped the folder ${name}: no project has that id`));
   for (const { file, message } of rejected) console.error(printable(`${file}: ${message}`));
-  const added = documents.filter(({ outcome }) => outcome !== 'unchanged');
+  const changed = documents.filter(({ outcome }) => outcome !== 'unchanged');
+  const added = changed.filter(({ outcome }) => outcome === 'created');
   printResult(options, report, [
-    ...added.map(describe),
+    ...changed.map(describe),
     `${added.length} attached, ${documents.length - added.length} already there, ${rejected.length} failed`,
   ]);
 }

@@ -4,6 +4,7 @@ import { isProvince } from '@leads/places/regions';
 import type { Selectable } from 'kysely';
 import { projectSearchVector } from '../catalogue/search-text';
 import type { Tables } from '../database/schema';
+import { quote } from './bad-record';
 import { firmKey } from './firm-names';
 import type { FirmRecord, RecordOf } from './records';
 import type { StreetAddress } from './streets';
@@ -41,8 +42,9 @@ export interface CompanyDraft extends StreetAddress {
 function locate(record: Whereabouts, warn: Warn): StreetAddress {
   const { town, region, lat, lon, precision, streetKey, warnings } = place(record);
   warnings.forEach(warn);
-  if (precision === null && (record.address || record.town)) {
-    warn('Its address and town are not known places, so they give no position on the map');
+  const written = [record.address, record.town].filter(Boolean).join(', ');
+  if (precision === null && written) {
+    warn(`${quote(written)} is not a known place, so it gives no position on the map`);
   }
   return {
     position: { address: record.address ?? '', town, region, lat, lon, precision },

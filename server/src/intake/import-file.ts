@@ -44,7 +44,7 @@ function formatOf(path: string): ListFormat {
 }
 
 /** Progress goes to standard error, once the import proves not to be instant. */
-export async function waitForReport(status: () => Promise<ImportStatus>): Promise<ImportReport> {
+async function waitForReport(status: () => Promise<ImportStatus>): Promise<ImportReport> {
   const bar = new SingleBar({
     format: 'Importing {bar} {percentage}% ({records} records)',
     clearOnComplete: true,
@@ -95,11 +95,11 @@ export async function importFile(
   refuseOversizedList(format, stats.size);
   const mapping =
     options.mapping === undefined ? undefined : await readMappingFile(options.mapping);
-  const uploads =
-    format === 'json' && !mapping ? await uploadDocuments(operator, path, options) : {};
+  const uploadsHash =
+    format === 'json' && !mapping ? await uploadDocuments(operator, path, options) : undefined;
   const { hash } = await uploadFile(operator, path);
   const params = await operator.call(intakeOperatorRoutes.start, {
-    body: { ...options, hash, format, mapping, uploads },
+    body: { ...options, hash, format, mapping, uploadsHash },
   });
   const report = await waitForReport(() => operator.call(intakeOperatorRoutes.status, { params }));
   await reportUnreadableDocuments(operator, report);

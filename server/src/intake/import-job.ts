@@ -1,4 +1,5 @@
-import type { Uploads } from '@leads/contract/intake/operator-routes';
+import { readFile } from 'node:fs/promises';
+import { uploads } from '@leads/contract/intake/operator-routes';
 import { subDays } from 'date-fns/subDays';
 import { sql } from 'kysely';
 import type { Context } from '../context';
@@ -6,7 +7,6 @@ import type { Db } from '../database/schema';
 import type { Job } from '../jobs/job';
 import { notifyJob } from '../notifications/notify-job';
 import { Refusal } from '../refusal';
-
 import { parseMapping } from './mapping/mapping';
 import { readAhead } from './read-ahead';
 import { forgetKeys } from './writing/keys';
@@ -15,9 +15,11 @@ import { writeBatch } from './writing/write-batch';
 
 const PROBLEMS_KEPT_DAYS = 7;
 
-async function findUploads({ files }: Context, uploads: Uploads): Promise<Run['files']> {
+async function findUploads({ files }: Context, hash: string | undefined): Promise<Run['files']> {
   const found: Run['files'] = new Map();
-  for (const [fileUrl, upload] of Object.entries(uploads)) {
+  if (!hash) return found;
+  const json = await files.withLocalPath(hash, (path) => readFile(path, 'utf8'));
+  for (const [fileUrl, upload] of Object.entries(uploads.parse(JSON.parse(json)))) {
     const file = 'hash' in upload ? await files.find(upload.hash) : upload;
     if (file) found.set(fileUrl, file);
   }
@@ -68,7 +70,7 @@ async function load(context: Context, importId: string, stopping: AbortSignal): 
     isSilent,
     isDryRun: request.dryRun,
     sourceTitle: request.mapping && parseMapping(request.mapping).title,
-    files: await findUploads(context, request.uploads),
+    files: await findUploads(context, request.uploadsHash),
   };
   await context.files.withLocalPath(request.hash, async (path) => {
     for await (const batch of readAhead({ path, request, cursor })) {

@@ -276,3 +276,22 @@ test('a file that cannot be read ends its import with the cause', async () => {
   );
   await expect(loadList(['Job'], 'ohio')).rejects.toThrow(/texas-tdlr/);
 });
+
+test('a file may name more documents than one request could', async () => {
+  const documents = Array.from({ length: 1000 }, (_, n) => ({
+    projectId: 'many',
+    type: 'plan',
+    title: 'Plans',
+    fileUrl: `${'folder/'.repeat(160)}${n}.pdf`,
+  }));
+  const report = await load({ projects: [project('many')], documents });
+  expect(report).toMatchObject({ projects: { created: 1 }, rejectedCount: 1000 });
+  expect(report.rejected.at(-1).message).toMatch(/999.pdf: No such file$/);
+});
+
+test('a missing file is reported in plain words', async () => {
+  expect(await server.leads(['import', 'absent.csv'])).toMatchObject({
+    status: 1,
+    stderr: 'absent.csv: no such file or directory\n',
+  });
+});

@@ -30,6 +30,7 @@ export async function startImport(
 ): Promise<{ id: string }> {
   const { sizeBytes } = found(await context.files.find(request.hash), 'file');
   refuseOversizedList(request.format, sizeBytes);
+  if (request.uploadsHash) found(await context.files.find(request.uploadsHash), 'file');
   const source = request.mapping ? parseMapping(request.mapping).name : null;
   return context.transaction(async ({ db, enqueue }) => {
     const interrupted = await db
@@ -52,6 +53,19 @@ export async function startImport(
     }
     await enqueue(importJob, { id });
     return { id };
+  });
+}
+
+/**
+ * A shared queue takes a crashed job for dead only when it expires. If another server is still
+ * working one of these, no harm is done: each batch is written once.
+ */
+export function resumeImports({ transaction }: Context): Promise<void> {
+  return transaction(async ({ db, enqueue }) => {
+    const unfinished = db.selectFrom('imports').select('id').where('finishedAt', 'is', null);
+    for (const { id } of await unfinished.orderBy('startedAt').execute()) {
+      await enqueue(importJob, { id });
+    }
   });
 }
 

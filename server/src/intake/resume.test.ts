@@ -2,8 +2,9 @@ import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { intakeOperatorRoutes } from '@leads/contract/intake/operator-routes';
 import { sql } from 'kysely';
-import { expect, inject, onTestFinished, test } from 'vitest';
+import { expect, inject, onTestFinished, test, vi } from 'vitest';
 import { createApiClient } from '../cli/api-client';
 import { openDatabase } from '../database/open';
 import { createLog } from '../log';
@@ -38,7 +39,16 @@ async function contentsOf(env) {
   return contents;
 }
 
-async function importSecondList({ crashes }) {
+async function serve(env) {
+  const server = spawnLeads(['serve'], env);
+  const exited = once(server, 'exit');
+  const kill = () => (server.kill('SIGKILL'), exited);
+  onTestFinished(kill);
+  const [line] = await once(createInterface(server.stdout), 'line');
+  return { kill, ...createApiClient(/http\S+/.exec(line)[0], OPERATOR_KEY) };
+}
+
+async function importSecondList(resumedBy) {
   const store = await copyStore(inject('template'));
   const env = {
     ...store.env,
@@ -46,12 +56,8 @@ async function importSecondList({ crashes }) {
     LEADS_LOG_LEVEL: 'warn',
     LEADS_OPERATOR_KEY: OPERATOR_KEY,
   };
-  const server = spawnLeads(['serve'], env);
-  const exited = once(server, 'exit');
-  const kill = () => (server.kill('SIGKILL'), exited);
-  onTestFinished(() => kill().then(store.remove));
-  const [line] = await once(createInterface(server.stdout), 'line');
-  const { call } = createApiClient(/http\S+/.exec(line)[0], OPERATOR_KEY);
+  onTestFinished(store.remove);
+  const { call, kill } = await serve(env);
 
   const [file, mapping] = ['list.csv', 'jobs.yaml'].map((name) => join(env.LEADS_DATA_DIR, name));
   await writeFile(mapping, MAPPING);
@@ -59,27 +65,37 @@ async function importSecondList({ crashes }) {
   await importFile({ call }, file, { mapping });
   await writeFile(file, list(ROWS, 'bidding'));
 
+  let params;
   async function callUntilMidway(route, input) {
     const reply = await call(route, input);
+    params = input.params;
     if (reply.records > 0) await kill();
     return reply;
   }
-  let report;
-  if (crashes) {
-    await expect(importFile({ call: callUntilMidway }, file, { mapping })).rejects.toThrow(
+  const crash = () =>
+    expect(importFile({ call: callUntilMidway }, file, { mapping })).rejects.toThrow(
       /does not answer/,
     );
-    report = (await runLeads(['import', file, '--mapping', mapping, '--json'], { env })).json();
-  } else {
-    report = await importFile({ call }, file, { mapping });
-    await kill();
-  }
-  return { report, ...(await contentsOf(env)) };
+  const ways = {
+    nothing: () => importFile({ call }, file, { mapping }).finally(kill),
+    async command() {
+      await crash();
+      return (await runLeads(['import', file, '--mapping', mapping, '--json'], { env })).json();
+    },
+    async restart() {
+      await crash();
+      const restarted = await serve(env);
+      const report = async () =>
+        (await restarted.call(intakeOperatorRoutes.status, { params })).report;
+      return vi.waitUntil(report, { timeout: 150_000, interval: 100 }).finally(restarted.kill);
+    },
+  };
+  return { report: await ways[resumedBy](), ...(await contentsOf(env)) };
 }
 
-test('an import resumed after kill -9 equals one that was not interrupted', async () => {
-  const [whole, resumed] = await Promise.all(
-    [false, true].map((crashes) => importSecondList({ crashes })),
+test('an import resumed after kill -9, by the command or by a restart, equals a whole one', async () => {
+  const [whole, ...resumed] = await Promise.all(
+    ['nothing', 'command', 'restart'].map(importSecondList),
   );
   expect(whole.report).toMatchObject({
     projects: { created: ROWS - 20, updated: 20 },
@@ -88,5 +104,5 @@ test('an import resumed after kill -9 equals one that was not interrupted', asyn
   });
   expect(whole.updates).toHaveLength(ROWS);
   expect(whole.keys).toEqual([]);
-  expect(resumed).toEqual(whole);
+  expect(resumed).toEqual([whole, whole]);
 }, 180_000);

@@ -1,5 +1,7 @@
 import { realpath } from 'node:fs/promises';
 import { dirname, isAbsolute, relative, resolve, sep } from 'node:path';
+import { Readable } from 'node:stream';
+import { fileOperatorRoutes } from '@leads/contract/files/operator-routes';
 import type { Uploads } from '@leads/contract/intake/operator-routes';
 import type { Operator } from '../cli/operator';
 import { uploadPdf } from '../documents/upload-pdf';
@@ -20,12 +22,15 @@ async function resolveInside(folder: string, fileUrl: string): Promise<string> {
   return confine(linkTarget);
 }
 
-/** Sends the PDFs that a JSON file names. A dry run only looks for them. */
+/**
+ * Sends the PDFs that a JSON file names. A dry run only looks for them.
+ * @returns The hash of the stored list of them, if there are any.
+ */
 export async function uploadDocuments(
   operator: Operator,
   path: string,
   { encoding, dryRun }: { encoding?: string; dryRun?: boolean },
-): Promise<Uploads> {
+): Promise<string | undefined> {
   const { documents = [] } = await readBundle({ path, encoding });
   const folder = await realpath(dirname(path));
   const uploads = new Map<string, Uploads[string]>();
@@ -41,5 +46,7 @@ export async function uploadDocuments(
       uploads.set(fileUrl, { failure: error.message });
     }
   }
-  return Object.fromEntries(uploads);
+  if (uploads.size === 0) return undefined;
+  const file = Readable.from(Buffer.from(JSON.stringify(Object.fromEntries(uploads))));
+  return (await operator.call(fileOperatorRoutes.upload, { file })).hash;
 }

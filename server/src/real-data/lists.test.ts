@@ -63,6 +63,13 @@ describe('British Columbia', () => {
     });
   });
 
+  test("no developer has the town hall's phone number", async () => {
+    const firms = server.db.selectFrom('companies').select('phone').where('region', '=', 'BC');
+    const phones = (await firms.execute()).flatMap(({ phone }) => phone ?? []);
+    expect(phones.length).toBeGreaterThan(200);
+    expect(phones.filter((phone) => /[a-z]/i.test(phone))).toEqual([]);
+  });
+
   test('importing a quarter again changes nothing', () => {
     for (const [first, again] of [quarters.slice(0, 2), quarters.slice(2)]) {
       expect(again.report.projects).toMatchObject({ created: 0, updated: 0 });
@@ -100,8 +107,7 @@ test('every Ontario row is loaded or reported', async () => {
   expect(repeats(report)).toHaveLength(1);
   expect(report.projects.created + report.rejected.length).toBe(4290 - 1);
   expect(report.rejected.length).toBeLessThan(20);
-  const others = report.rejected.filter(({ message }) => !message.includes('same id or key'));
-  expect(others).toMatchObject([212, 316, 329].map((row) => ({ row, column: 'Project' })));
+  expect(report.rejected.filter(({ message }) => !message.includes('same id or key'))).toEqual([]);
   const projects = await projectsOf('on');
   expect(projects.filter(({ valueMin }) => valueMin === 0)).toEqual([]);
   expect(projects.filter(({ lat }) => lat !== null).length).toBeGreaterThan(4200);

@@ -9,7 +9,7 @@ const MONTHS =
     ' ',
   );
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
-const TIME_AFTER_DATE = /(?<=\d)(?:t|,? )\d{1,2}:\d\d.*$/;
+const TIME_AFTER_DATE = /(?<=\d)(?:t|,? (?:at )?)(\d{1,2}(?::\d\d| ?[ap]\.?m\b).*)$/;
 const PACKED = /^(\d{4})(\d\d)(\d\d)$/;
 const TIME = /^(?:\d{4}-\d\d-\d\d[t ])?(\d{1,2})(?::(\d\d)(?::[\d.]+z?)?)? ?(?:([ap])\.?m\.?)?$/;
 
@@ -60,4 +60,12 @@ export function parseTime(cell: string): string {
   }
   const hour = half ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : Number(hours);
   return `${twoDigits(hour)}:${minutes ?? '00'}`;
+}
+
+/** Midnight stands for no time, and a time with a zone or an offset may not be the local one. */
+export function timeAfterDate(cell: string): string | undefined {
+  const written = TIME_AFTER_DATE.exec(cell.toLowerCase())?.[1];
+  if (!written || written.endsWith('z') || !TIME.test(written)) return undefined;
+  const time = parseTime(written);
+  return time === '00:00' ? undefined : time;
 }

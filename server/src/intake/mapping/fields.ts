@@ -1,7 +1,7 @@
 import type { Conventions } from '@leads/contract/intake/operator-routes';
 import { BadRecord, quote } from '../bad-record';
 import { columnKey, type Cell } from '../reading/header';
-import { parseDate, parseTime } from './dates';
+import { parseDate, parseTime, timeAfterDate } from './dates';
 import type { Rule } from './mapping';
 import { parseAmount, parseDegrees, type DecimalMark } from './numbers';
 
@@ -27,8 +27,19 @@ function tidy(text: string, keepsLines: boolean): string {
 
 const valueKey = (cell: Cell): string => tidy(String(cell), false).toLowerCase();
 
+/** What people and spreadsheets write for "nothing here". */
+const PLACEHOLDER =
+  /^(?:#?n\/a|n\.a\.|t\.?b\.?[acd]\.?|to be (?:announced|confirmed|determined)|unknown|none|null|[-–—?]+)$/i;
+/** A row cannot do without these, so they are taken as written. */
+const LITERAL_FIELDS = ['id', 'key', 'title', 'stage'];
+
 /** Spreadsheets take a code for a number, and write 4893 as 4893.0 or 4,893. */
 function asCode(text: string): string {
+  if (/^\d[.,]\d+e\+\d+$/i.test(text)) {
+    throw new BadRecord(
+      `${quote(text)} is a code that a spreadsheet has rounded. Import the original file, or format the column as text`,
+    );
+  }
   const whole = /^(\d+|\d{1,3}(?:,\d{3})+)(?:\.00?)?$/.exec(text)?.[1];
   return whole?.replaceAll(',', '') ?? text;
 }
@@ -46,6 +57,8 @@ function parserOf(field: string, { unit = 1 }: Rule, layout: Layout): (cell: Cel
       return (cell) => parseDate(String(cell), layout.dateOrder);
     case 'bidTime':
       return (cell) => parseTime(String(cell));
+    case 'timeAfterDate':
+      return (cell) => timeAfterDate(String(cell)) ?? '';
     case 'stage':
       return (cell) => valueKey(cell).replace(/[ -]/, '_').replace('canceled', 'cancelled');
     case 'id':
@@ -61,12 +74,16 @@ function parserOf(field: string, { unit = 1 }: Rule, layout: Layout): (cell: Cel
 
 /** The cells that a rule names, joined and split as it says. */
 function sourceOf(field: string, rule: Rule, { positions }: Layout): FieldReader {
-  const { column = [], join = ' ', constant, split = [] } = rule;
+  const { column = [], join = ' ', constant, split = [], matching } = rule;
   if (constant !== undefined) return () => [constant];
   const places = column.flatMap((name) => positions.get(columnKey(name)) ?? []);
   const keepsLines = field === 'description';
+  const dropsPlaceholders = !rule.values && !LITERAL_FIELDS.includes(field);
+  const isFilled = (part: Cell): boolean =>
+    part !== '' && !(dropsPlaceholders && PLACEHOLDER.test(String(part).trim()));
   return (cells) => {
-    let parts = places.map((place) => cells[place] ?? '');
+    // Before the split too, or "N/A" would name the firms "N" and "A".
+    let parts = places.map((place) => cells[place] ?? '').filter(isFilled);
     for (const separator of split) {
       parts = parts.flatMap<Cell>((part) =>
         typeof part === 'string' ? part.split(separator) : part,
@@ -74,7 +91,7 @@ function sourceOf(field: string, rule: Rule, { positions }: Layout): FieldReader
     }
     parts = parts
       .map((part) => (typeof part === 'string' ? tidy(part, keepsLines) : part))
-      .filter((part) => part !== '');
+      .filter((part) => isFilled(part) && (matching?.test(String(part)) ?? true));
     return places.length > 1 && parts.length > 1 ? [parts.join(join)] : parts;
   };
 }

@@ -10,6 +10,15 @@ const oneOrMore = <Item extends z.ZodType>(item: Item): z.ZodType<z.output<Item>
 
 const name = text(200).min(1);
 
+const pattern = z.string().transform((source, { addIssue }) => {
+  try {
+    return new RegExp(source, 'i');
+  } catch (error) {
+    addIssue((error as SyntaxError).message);
+    return z.NEVER;
+  }
+});
+
 const ruleOptions = z
   .strictObject({
     column: oneOrMore(name).optional(),
@@ -18,6 +27,7 @@ const ruleOptions = z
     optional: z.stringbool().optional(),
     unknown: oneOrMore(z.string()).optional(),
     split: oneOrMore(z.string().min(1)).optional(),
+    matching: pattern.optional(),
     values: z.record(z.string(), z.string()).optional(),
     unit: z.coerce.number().positive().optional(),
   })

@@ -42,7 +42,8 @@ function validateAs<Shape extends AnyObjectSchema>(
     return validate(shape, values);
   } catch (error) {
     if (!(error instanceof BadRecord && error.column)) throw error;
-    const rules = fields[error.column] ?? (error.column.startsWith('value') ? fields.value : []);
+    const isFromValue = error.column.startsWith('value') && values[error.column] === values.value;
+    const rules = fields[isFromValue ? 'value' : error.column];
     throw new BadRecord(error.message, columnOf(rules?.at(-1)) ?? error.column);
   }
 }
@@ -72,11 +73,15 @@ function compileFirms(
 
 /** @returns A function that throws `BadRecord` for a row that it cannot read. */
 export function compileMapping(mapping: Mapping, layout: Layout): (cells: Cell[]) => MappedRow {
-  const readProject = compileFields(mapping.project, layout);
+  const readProject = compileFields(
+    { ...mapping.project, timeAfterDate: mapping.project.bidDate },
+    layout,
+  );
   const readKey = mapping.key && compileKey(mapping.key, layout);
   const firmReaders = mapping.firms.map((firm) => compileFirms(firm, layout));
   return (cells) => {
-    const values = readProject(cells);
+    const { timeAfterDate, ...values } = readProject(cells);
+    if (timeAfterDate) values.bidTime ??= timeAfterDate;
     const id = readKey ? readKey(cells) : values.id;
     if (id !== undefined) values.id = `${mapping.idPrefix}${id}`;
     if (values.value !== undefined) {

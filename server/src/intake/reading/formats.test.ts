@@ -6,6 +6,7 @@ import { zipSync } from 'fflate';
 import { afterAll, expect, test } from 'vitest';
 import { readBatches } from '../batches';
 import { refuseOversizedList } from '../size-limit';
+import { toCell } from './workbook';
 
 const folder = mkdtempSync(join(tmpdir(), 'leads-lists-'));
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -13,13 +14,14 @@ afterAll(() => rmSync(folder, { recursive: true }));
 async function read(contents, request = {}) {
   const path = join(folder, randomUUID());
   writeFileSync(path, contents);
-  const result = { projects: [], rejected: [], warnings: [] };
+  const result = { projects: [], firms: [], rejected: [], warnings: [] };
   for await (const batch of readBatches({
     path,
     request: { format: 'csv', ...request },
     cursor: 0,
   })) {
     result.projects.push(...batch.items.map(({ draft }) => draft.fresh));
+    result.firms.push(...batch.items.flatMap(({ draft }) => draft.firms));
     result.rejected.push(...batch.rejected);
     result.warnings.push(...batch.warnings);
   }
@@ -142,5 +144,54 @@ project:
       { row: 5, column: 'Cost' },
       { row: 6, column: 'Cost' },
     ],
+  });
+});
+
+test('a placeholder is a blank cell, and never a firm', async () => {
+  const yaml = `
+project: { id: No, title: Name, stage: { constant: design }, value: Cost, bidDate: Bids }
+firms: [{ role: owner, name: { column: Owner, split: / } }]`;
+  const rows = 'No,Name,Cost,Bids,Owner\n1,TBD,#N/A,T.B.D.,N/A\n2,Gym,-,unknown,Lee / TBA';
+  expect(await read(rows, { mapping: { name: 'town', yaml } })).toMatchObject({
+    projects: [{ title: 'TBD', valueMin: null, bidDate: null }, { title: 'Gym' }],
+    firms: [{ name: 'Lee' }],
+    rejected: [],
+  });
+});
+
+test('a rule takes only the cells that match its pattern', async () => {
+  const mappingWith = (pattern) => ({
+    name: 'town',
+    yaml: `
+project: { id: No, title: No, stage: { constant: design } }
+firms: [{ role: owner, name: Owner, phone: { column: Phone, matching: '${pattern}' } }]`,
+  });
+  const rows = 'No,Owner,Phone\n1,Lee,555-0100\n2,Kim,555-0101 (City hall)';
+  const { firms } = await read(rows, { mapping: mappingWith('^[^a-z]+$') });
+  expect(firms.map(({ phone }) => phone)).toEqual(['555-0100', null]);
+  await expect(read(rows, { mapping: mappingWith('(') })).rejects.toThrow('regular expression');
+});
+
+test.each([
+  ['23 Mar 2027 2:30 PM', '', '14:30'],
+  ['23 Mar 2027 at 2 p.m.', '', '14:00'],
+  ['23 Mar 2027 2:30 PM', '10:00', '10:00'],
+  [toCell(new Date('2027-03-23T13:59:59.999Z')), '', '14:00'],
+  [toCell(new Date('2027-03-23')), '', null],
+  ['2027-03-23T19:00:00Z', '', null],
+])('the bid date %s, beside the time "%s", gives the time %s', async (date, time, bidTime) => {
+  const { projects } = await read(`id,title,stage,bidDate,bidTime\na,Gym,design,${date},${time}`);
+  expect(projects).toMatchObject([{ bidDate: '2027-03-23', bidTime }]);
+});
+
+test('a rounded id, a bad value and an unknown town are each named as the file has them', async () => {
+  const rows =
+    'id,title,stage,value,town\n1.23457E+11,Gym,design\nb,Gym,design,-5\nc,Gym,design,,Zzyx';
+  expect(await read(rows)).toMatchObject({
+    rejected: [
+      { column: 'id', message: expect.stringContaining('has rounded') },
+      { column: 'value' },
+    ],
+    warnings: [{ row: 4, message: expect.stringContaining('"Zzyx" is not a known place') }],
   });
 });

@@ -33,9 +33,15 @@ async function readSheets(path: string): Promise<Sheet[]> {
   }
 }
 
+/** A workbook's times have no zone, and are fractions of a day: 14:00 may come as 13:59:59.999. */
+function wallClock(date: Date): string {
+  const rounded = new Date(Math.round(date.getTime() / 1000) * 1000);
+  return rounded.toJSON()?.replace('.000Z', '') ?? String(date);
+}
+
 export function toCell(value: unknown): Cell {
   if (typeof value === 'string' || typeof value === 'number') return value;
-  if (value instanceof Date) return value.toJSON();
+  if (value instanceof Date) return wallClock(value);
   return value == null ? '' : JSON.stringify(value);
 }
 
