@@ -1,9 +1,8 @@
 import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import type { Logger } from 'pino';
 import { systemClock, type Clock, type Context } from './context';
 import { openDatabase } from './database/open';
-import { createFolderStore } from './files/folder-store';
+import { openFileStore } from './files/open-store';
 import { openJobQueue, type Duty } from './jobs/queue';
 import { jobs } from './jobs/registry';
 import { loadSecrets } from './secrets';
@@ -31,7 +30,7 @@ export async function openInstallation(options: InstallationOptions): Promise<In
     const queue = await openJobQueue({ database, jobs, duty, log });
     const context: Context = {
       db: database.db,
-      files: createFolderStore(join(settings.dataDir, 'files')),
+      files: await openFileStore(settings),
       secrets: { ...secrets, operatorKey: settings.operatorKey ?? secrets.operatorKey },
       transaction: queue.transaction,
       listen: database.pool.listen,

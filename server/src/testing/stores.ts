@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import pg from 'pg';
+import { emptyBucket } from '../files/testing/bucket';
 
 async function administer(statement) {
   const client = new pg.Client(process.env.TEST_DATABASE_URL);
@@ -17,13 +18,13 @@ export async function createNativeDatabase(template = 'template0') {
   return { name, url: url.href, drop: () => administer(`drop database ${name} with (force)`) };
 }
 
-/** An empty, migrated store: native when TEST_DATABASE_URL is set, otherwise embedded. */
+/** An empty, migrated store: native with TEST_DATABASE_URL, and in a bucket with TEST_S3_URL. */
 export async function copyStore({ scratch, dataDir, databaseName }) {
   const copy = mkdtempSync(join(scratch, 'store-'));
   cpSync(dataDir, copy, { recursive: true });
   const native = databaseName ? await createNativeDatabase(databaseName) : undefined;
   return {
-    env: { LEADS_DATA_DIR: copy, DATABASE_URL: native?.url ?? '' },
+    env: { LEADS_DATA_DIR: copy, DATABASE_URL: native?.url ?? '', ...emptyBucket() },
     async remove() {
       await native?.drop();
       rmSync(copy, { recursive: true, force: true });
