@@ -19,6 +19,8 @@ export default defineConfig({
       args: ['--disable-site-isolation-trials'],
     },
     screenshot: 'only-on-failure',
+    // `page.route` does not see what a service worker answers.
+    serviceWorkers: 'block',
     locale: 'en-US',
   },
   projects: [

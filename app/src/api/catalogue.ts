@@ -4,9 +4,12 @@ import { catalogueRoutes } from '@leads/contract/catalogue/routes';
 import {
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { savedContact } from './offline/saved-contact';
 import { byCursor, itemsOf } from './paging';
 import { savedOnDevice } from './query-cache';
 import { useApi } from './session';
@@ -53,8 +56,12 @@ export function useCompanyProjects(
 
 export function useContact(id: string): UseQueryResult<ContactDetail> {
   const api = useApi();
+  const queryClient = useQueryClient();
+  const saved = useMemo(() => savedContact(queryClient, id), [queryClient, id]);
   return useQuery({
     queryKey: ['contacts', id],
+    initialData: saved?.contact,
+    initialDataUpdatedAt: saved?.savedAt,
     queryFn: ({ signal }) => api.call(catalogueRoutes.contact, { params: { id }, signal }),
     ...savedOnDevice,
   });

@@ -1,15 +1,23 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
-import { deviceStore } from '../platform/device-store';
+import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
+import { keptFiles } from '../platform/device-files';
+import { stringHash } from './string-hash';
+import { wipeUserFolders } from './user-folders';
 
 export const SAVED_FOR_MS = 14 * 24 * 60 * 60 * 1000;
 
-/** Android cannot read back a stored value over 2 MB. */
-const MAX_SAVED_CHARACTERS = 1_500_000;
+const ROOT = 'queries';
+/** Answers are spread over files, so that saving one does not write them all. */
+const FILE_COUNT = 64;
+export const CHARACTERS_PER_FILE = 500_000;
 /** Raise this when a saved reply changes its shape. */
-const FORMAT = '1';
-const KEY_PREFIX = 'queries/';
+const FORMAT = 1;
+const SAVE_DELAY_MS = 500;
+
+interface SavedAnswer {
+  key: QueryKey;
+  data: unknown;
+  savedAt: number;
+}
 
 /**
  * Spread into a query's options to keep its answer on the device. No other query is kept, and one
@@ -33,63 +41,93 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+/** Keeps an answer that no query has asked for yet. */
+export function saveAnswer(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  data: unknown,
+  updatedAt = Date.now(),
+): void {
+  const options = queryClient.defaultQueryOptions({ queryKey, ...savedOnDevice });
+  queryClient
+    .getQueryCache()
+    .build(queryClient, options)
+    .setData(data, { updatedAt, manual: true });
+}
+
+const fileOf = ({ queryHash }: Query): number => stringHash(queryHash) % FILE_COUNT;
+const hasExpired = (savedAt: number): boolean => Date.now() - savedAt >= SAVED_FOR_MS;
+
+/** The newest answers that fit and have not expired, without the failures that followed them. */
+function serialize(queries: Query[]): string {
+  let room = CHARACTERS_PER_FILE;
+  const answers = queries
+    .filter(({ state }) => state.data !== undefined && !hasExpired(state.dataUpdatedAt))
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .map(({ queryKey: key, state }) =>
+      JSON.stringify({ key, data: state.data, savedAt: state.dataUpdatedAt } satisfies SavedAnswer),
+    )
+    .filter(({ length }) => length <= room && (room -= length) >= 0);
+  return `{"format":${FORMAT},"answers":[${answers.join()}]}`;
+}
+
+async function readAnswers(path: string): Promise<SavedAnswer[]> {
+  const text = (await keptFiles.read(path)) ?? '{}';
+  const saved = JSON.parse(text) as { format?: number; answers: SavedAnswer[] };
+  return saved.format === FORMAT ? saved.answers : [];
+}
+
+function saveChanges(
+  queryClient: QueryClient,
+  pathOf: (file: number) => string,
+  closed: AbortSignal,
+): void {
+  const cache = queryClient.getQueryCache();
+  const changed = new Set<number>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function save(): Promise<void> {
+    timer = undefined;
+    const files = new Map([...changed].map((file) => [file, [] as Query[]]));
+    changed.clear();
+    for (const query of cache.getAll()) {
+      if (query.meta?.savedOnDevice) files.get(fileOf(query))?.push(query);
+    }
+    for (const [file, queries] of files) {
+      // A save can fall due after the wipe.
+      if (closed.aborted) return;
+      await keptFiles.write(pathOf(file), serialize(queries)).catch(() => changed.add(file));
+    }
+  }
+
+  const stop = cache.subscribe((event) => {
+    const isAnswer = event.type === 'updated' && event.action.type === 'success';
+    if (!(isAnswer || event.type === 'removed') || !event.query.meta?.savedOnDevice) return;
+    changed.add(fileOf(event.query));
+    timer ??= setTimeout(() => void save(), SAVE_DELAY_MS);
+  });
+  closed.addEventListener('abort', stop);
+}
+
 /** Fills `queryClient` with what was saved for the user, then saves its changes until `closed`. */
 export async function restoreQueries(
   queryClient: QueryClient,
   userId: string,
   closed: AbortSignal,
 ): Promise<void> {
-  const [stopSaving, restored] = persistQueryClient({
-    queryClient,
-    persister: createAsyncStoragePersister({
-      key: KEY_PREFIX + userId,
-      storage: {
-        getItem: (key) => deviceStore.getItem(key),
-        removeItem: (key) => deviceStore.removeItem(key),
-        // Saves are throttled, so one can fall due after the wipe.
-        setItem: (key, value) => (closed.aborted ? undefined : deviceStore.setItem(key, value)),
-      },
-      serialize: (saved) => JSON.stringify(withinBounds(saved)),
-      deserialize: (text) => withinBounds(JSON.parse(text) as PersistedClient),
-    }),
-    buster: FORMAT,
-    maxAge: SAVED_FOR_MS,
-    hydrateOptions: { defaultOptions: { queries: { gcTime: SAVED_FOR_MS } } },
-    dehydrateOptions: {
-      // Not by status, since a failed refetch must not cost the answer that it was to replace.
-      shouldDehydrateQuery: ({ meta, state }) => !!meta?.savedOnDevice && state.data !== undefined,
-      shouldDehydrateMutation: () => false,
-    },
-  });
-  closed.addEventListener('abort', stopSaving);
-  // An unreadable cache is as good as an empty one.
-  await restored.catch(() => undefined);
-  await queryClient.invalidateQueries({ refetchType: 'none' });
-}
-
-export async function wipeSavedQueries(exceptUserId?: string): Promise<void> {
-  for (const key of await deviceStore.getAllKeys()) {
-    if (key.startsWith(KEY_PREFIX) && key.slice(KEY_PREFIX.length) !== exceptUserId) {
-      await deviceStore.removeItem(key);
-    }
+  const pathOf = (file: number): string => `${ROOT}/${userId}/${file}.json`;
+  // An unreadable file is as good as an empty one.
+  const files = await Promise.all(
+    Array.from({ length: FILE_COUNT }, (_, file) => readAnswers(pathOf(file)).catch(() => [])),
+  );
+  if (closed.aborted) return;
+  for (const { key, data, savedAt } of files.flat()) {
+    if (!hasExpired(savedAt)) saveAnswer(queryClient, key, data, savedAt);
   }
+  await queryClient.invalidateQueries({ refetchType: 'none' });
+  saveChanges(queryClient, pathOf, closed);
 }
 
-/** The newest answers that fit and have not expired, without the failures that followed them. */
-function withinBounds(saved: PersistedClient): PersistedClient {
-  let room = MAX_SAVED_CHARACTERS;
-  const queries = saved.clientState.queries
-    .filter(({ state }) => Date.now() - state.dataUpdatedAt < SAVED_FOR_MS)
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .map((query) => ({
-      ...query,
-      state: { ...query.state, status: 'success' as const, error: null, fetchFailureReason: null },
-    }))
-    .filter((query) => {
-      const size = JSON.stringify(query).length;
-      if (size > room) return false;
-      room -= size;
-      return true;
-    });
-  return { ...saved, clientState: { mutations: [], queries } };
+export function wipeSavedQueries(exceptUserId?: string): Promise<void> {
+  return wipeUserFolders(keptFiles, ROOT, exceptUserId);
 }

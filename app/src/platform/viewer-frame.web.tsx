@@ -18,7 +18,9 @@ export function ViewerFrame({ ref, title, onEvent, onFailure }: ViewerFrameProps
   }));
 
   useEffect(() => {
-    function onMessage({ source, data }: MessageEvent): void {
+    function onMessage({ source, origin, data }: MessageEvent): void {
+      // Without the app's origin, a PDF that broke out of PDF.js could not reach the sign-in.
+      if (origin !== 'null' && !__DEV__) return;
       const event = source === frame.current?.contentWindow && readViewerEvent(data);
       if (!event) return;
       setHasSpoken(true);
@@ -39,8 +41,8 @@ export function ViewerFrame({ ref, title, onEvent, onFailure }: ViewerFrameProps
       ref={frame}
       title={title}
       src={viewerPage().uri}
-      // Without the app's origin, a PDF that broke out of PDF.js could not reach the sign-in.
-      sandbox="allow-scripts"
+      // The server's header takes the origin away. If this did, the service worker would be skipped.
+      sandbox="allow-scripts allow-same-origin"
       onLoad={() => setIsLoaded(true)}
       style={style}
     />

@@ -34,16 +34,18 @@ export function Chip({ label, selected, onPress }: ChipProps): ReactElement {
 
 interface RemovableChipProps {
   label: string;
+  disabled?: boolean;
   onRemove: () => void;
 }
 
-export function RemovableChip({ label, onRemove }: RemovableChipProps): ReactElement {
+export function RemovableChip({ label, disabled, onRemove }: RemovableChipProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={`Remove filter: ${label}`}
+      disabled={disabled}
       onPress={onRemove}
-      style={styles.target}
+      style={[styles.target, disabled && styles.disabled]}
       activeStyle={styles.dimmed}
     >
       <View style={[styles.chip, styles.removable]}>
@@ -87,5 +89,6 @@ const useStyles = themedStyles((colors) => ({
   label: { flexShrink: 1 },
   selected: { backgroundColor: colors.ink, borderColor: colors.ink },
   removable: { backgroundColor: colors.wash, borderColor: colors.rule },
+  disabled: { opacity: 0.4 },
   dimmed: { opacity: 0.75 },
 }));

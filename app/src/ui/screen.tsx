@@ -1,4 +1,4 @@
-import { useRouter, type Href } from 'expo-router';
+import { useIsFocused, useRouter, type Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { useDocumentTitle } from './document-title';
 import { useGutter, useIsDesktop } from './layout';
+import { OfflineBanner } from './offline-banner';
 import { Text } from './text';
 import { size, space, themedStyles } from './theme';
 
@@ -31,6 +32,7 @@ export function Screen({
   const { top, left, right } = useSafeAreaInsets();
   const gutter = useGutter();
   const isDesktop = useIsDesktop();
+  const isFocused = useIsFocused();
   useDocumentTitle(documentTitle);
   return (
     <KeyboardAvoidingView
@@ -59,6 +61,9 @@ export function Screen({
         </Text>
         {actions}
       </View>
+      {isFocused && (
+        <OfflineBanner style={{ marginHorizontal: gutter, marginVertical: space.sm }} />
+      )}
       {children}
     </KeyboardAvoidingView>
   );

@@ -8,6 +8,7 @@ interface Props<T> {
   label: string;
   options: readonly { value: T; label: string }[];
   value: T;
+  disabled?: boolean;
   onChange: (value: T) => void;
 }
 
@@ -16,17 +17,19 @@ export function Segmented<T extends string>({
   label,
   options,
   value,
+  disabled,
   onChange,
 }: Props<T>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="group" aria-label={label} style={styles.group}>
+    <View role="group" aria-label={label} style={[styles.group, disabled && styles.disabled]}>
       {options.map((option) => {
         const selected = option.value === value;
         return (
           <Touchable
             key={option.value}
             aria-pressed={selected}
+            disabled={disabled}
             accessibilityState={{ selected }}
             onPress={() => onChange(option.value)}
             style={[styles.segment, selected && styles.selected]}
@@ -54,5 +57,6 @@ const useStyles = themedStyles((colors) => ({
     outlineOffset: 2,
   },
   selected: { borderColor: colors.ink },
+  disabled: { opacity: 0.4 },
   dimmed: { opacity: 0.75 },
 }));

@@ -13,6 +13,7 @@ import { serveIntake } from '../intake/routes';
 import { serveMap } from '../map/routes';
 import { serveNotes } from '../notes/routes';
 import { serveNotifications } from '../notifications/routes';
+import { serveOffline } from '../offline/routes';
 import { serveSavedSearches } from '../saved-searches/routes';
 import { serveSearch } from '../search/routes';
 import { serveUserSettings } from '../settings/routes';
@@ -40,6 +41,7 @@ export const features: ((handle: Handle, context: Context) => void)[] = [
   serveMap,
   serveFollows,
   serveUpdates,
+  serveOffline,
   serveNotes,
   serveShares,
   serveTeam,

@@ -39,6 +39,15 @@ async function listUpdates(
   return toPage(rows, PAGE_SIZE, ({ createdAt, id }) => [createdAt, Number(id)]);
 }
 
+export function listProjectHistory(
+  db: Db,
+  teamId: string,
+  id: string,
+  cursor?: string,
+): Promise<UpdatePage> {
+  return listUpdates(db, teamId, sql`select 'project'::text, ${id}::identifier`, cursor);
+}
+
 export function serveUpdates(handle: Handle, { db }: Context): void {
   handle(updateRoutes.feed, ({ user, query }) => {
     const followed = sql`select target_type, target_id from follows where user_id = ${user.id}`;
@@ -46,11 +55,6 @@ export function serveUpdates(handle: Handle, { db }: Context): void {
   });
 
   handle(updateRoutes.projectHistory, ({ user, params, query }) =>
-    listUpdates(
-      db,
-      user.teamId,
-      sql`select 'project'::text, ${params.id}::identifier`,
-      query.cursor,
-    ),
+    listProjectHistory(db, user.teamId, params.id, query.cursor),
   );
 }

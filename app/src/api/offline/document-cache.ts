@@ -19,7 +19,7 @@ import {
   type Shelf,
 } from './shelf';
 
-const RETRY_MS = 30_000;
+export const RETRY_MS = 30_000;
 const SUBJECT = 'documents';
 
 export interface CacheState {

@@ -1,8 +1,9 @@
 import type { ProjectDocument } from '@leads/contract/documents/document';
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager, useQuery } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
-import { useDocumentCache } from '../session';
-import type { CacheState } from './document-cache';
+import { useApi, useDocumentCache } from '../session';
+import { RETRY_MS, type CacheState } from './document-cache';
+import { fetchAhead } from './fetch-ahead';
 import { isSameFile } from './shelf';
 
 export function useCacheState(): CacheState {
@@ -18,6 +19,16 @@ export function useIsSaved(document: ProjectDocument): boolean {
     () =>
       !!cache.current().cached?.some((each) => each.hasFile && isSameFile(each.document, document)),
   );
+}
+
+/** A query under `follows`, so that it runs again whenever they or anything followed changes. */
+export function useFetchAhead(): void {
+  const api = useApi();
+  useQuery({
+    queryKey: ['follows', 'ahead'],
+    queryFn: ({ client, signal }) => fetchAhead(api, client, signal).then(() => null),
+    refetchInterval: ({ state }) => state.status === 'error' && RETRY_MS,
+  });
 }
 
 /** Goes on with downloads at launch, and on a return to the foreground or to the network. */

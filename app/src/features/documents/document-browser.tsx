@@ -9,6 +9,7 @@ import { QueryView } from '../../ui/query-view';
 import { Page } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { space, themedStyles } from '../../ui/theme';
+import { DownloadAll } from '../offline/download-all';
 import { DocumentList } from './document-list';
 import { HitList } from './hit-list';
 import { KeywordBox } from './keyword-box';
@@ -43,8 +44,17 @@ export function DocumentBrowser({ projectId, query, onSearch, beside }: Props): 
               const message = 'Specifications, plans and addenda appear here as they are issued.';
               return <EmptyState icon={Files} title="No documents yet" message={message} />;
             }
-            if (!hasQuery) return <DocumentList documents={all} beside={beside} />;
-            return <HitList projectId={projectId} query={query} documents={all} beside={beside} />;
+            if (hasQuery) {
+              return (
+                <HitList projectId={projectId} query={query} documents={all} beside={beside} />
+              );
+            }
+            return (
+              <>
+                <DownloadAll projectId={projectId} documents={all} />
+                <DocumentList documents={all} beside={beside} />
+              </>
+            );
           }}
         </QueryView>
       </Page>

@@ -5,8 +5,11 @@ import {
 } from '@leads/contract/documents/document';
 import { formatDate } from '@leads/contract/dates/calendar';
 import { Fragment, type ReactElement } from 'react';
+import { useIsSaved } from '../../api/offline/hooks';
+import { useIsOnline } from '../../api/online';
 import { plural } from '../../ui/format/count';
 import { joinFacts } from '../../ui/format/line';
+import { formatSize } from '../../ui/format/size';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
@@ -27,13 +30,20 @@ interface RowProps {
 }
 
 export function DocumentRow({ document, beside }: RowProps): ReactElement {
-  const { id, title, issuedAt, pageCount, state } = document;
+  const { id, title, issuedAt, pageCount, sizeBytes, state } = document;
+  const isSaved = useIsSaved(document);
+  const isOnline = useIsOnline();
   const caveat = searchCaveat(document);
   return (
     <Row {...opens({ documentId: id }, beside)} selected={beside?.documentId === id}>
       <Text variant="name">{title}</Text>
       <Text variant="detail" color="quietInk">
-        {joinFacts(formatDate(issuedAt), pageCount !== null && plural(pageCount, 'page'))}
+        {joinFacts(
+          formatDate(issuedAt),
+          pageCount !== null && plural(pageCount, 'page'),
+          formatSize(sizeBytes),
+          isSaved ? 'Saved' : !isOnline && 'Not saved',
+        )}
       </Text>
       {!!caveat && (
         <Text variant="detail" color={caveatColors[state]}>

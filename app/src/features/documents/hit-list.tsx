@@ -24,7 +24,8 @@ interface Props {
 }
 
 function Summary({ results, query }: { results: DocumentHits; query: string }): ReactElement {
-  const { total, titleOnly, asPrefix } = results;
+  const { total, titleOnly, asPrefix, searched } = results;
+  const scope = searched ? ' in saved documents' : '';
   if (titleOnly) {
     const message =
       'Searching inside documents is not working just now. Only titles were searched.';
@@ -32,18 +33,23 @@ function Summary({ results, query }: { results: DocumentHits; query: string }): 
   }
   if (total === 0) {
     const message = 'Words are matched side by side, as a phrase. Try fewer, or another spelling.';
-    return <EmptyState icon={SearchX} title={`No pages with “${query}”`} message={message} />;
+    return (
+      <EmptyState icon={SearchX} title={`No pages with “${query}”${scope}`} message={message} />
+    );
   }
   return (
     <Text variant="detail" color="quietInk" role="status">
-      {`${plural(total, 'page')} with “${query}${asPrefix ? '…' : ''}”`}
+      {`${plural(total, 'page')} with “${query}${asPrefix ? '…' : ''}”${scope}`}
     </Text>
   );
 }
 
 export function HitList({ projectId, query, documents, beside }: Props): ReactElement {
   const search = useDocumentSearch(projectId, query, documents);
-  const unseen = documents.filter(searchCaveat);
+  const searched = search.data?.searched;
+  const unseen = documents.filter(
+    (document) => searchCaveat(document) || (searched && !searched.includes(document.id)),
+  );
 
   function hitsIn(document: ProjectDocument, results: DocumentHits): ReactElement | null {
     const hits = results.hits.filter(({ documentId }) => documentId === document.id);

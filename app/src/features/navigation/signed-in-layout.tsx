@@ -1,22 +1,22 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDownloads } from '../../api/offline/hooks';
 import { useSettingsUpkeep } from '../../api/settings';
 import { useSync } from '../../api/sync';
 import { useIsDesktop } from '../../ui/layout';
 import { useNotifications } from '../notifications/use-notifications';
+import { OfflineUpkeep } from '../offline/upkeep';
 import { Sidebar } from './sidebar';
 import { TabLinksProvider } from './tab-links';
 
 /** Detail screens are pushed over the tabs: over the tab bar too, but beside the sidebar. */
 export function SignedInLayout(): ReactElement {
   useSync();
-  useDownloads();
   useSettingsUpkeep();
   useNotifications();
   return (
     <TabLinksProvider>
+      <OfflineUpkeep />
       <View style={styles.layout}>
         {useIsDesktop() && <Sidebar />}
         <View style={styles.screens}>

@@ -9,7 +9,6 @@ import { useIsOnline } from '../../api/online';
 import { useUser } from '../../api/session';
 import { EmptyState } from '../../ui/empty-state';
 import { useGutter, useIsDesktop } from '../../ui/layout';
-import { OfflineBanner } from '../../ui/offline-banner';
 import { Page, Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
 import { Text } from '../../ui/text';
@@ -36,7 +35,6 @@ export function NearbyScreen(): ReactElement {
   return (
     <Screen title="Nearby">
       <Page>
-        <OfflineBanner />
         <EmptyState
           icon={CloudOff}
           title="Nearby needs a connection"

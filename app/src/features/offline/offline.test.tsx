@@ -1,9 +1,10 @@
 import { projectWith } from '@leads/acceptance/testing/documents';
 import { makePdf } from '@leads/acceptance/testing/pdfs';
+import { followRoutes } from '@leads/contract/follows/routes';
 import { screen, waitFor } from '@testing-library/react-native';
 import { launchApp, launchSignedIn, tap, type } from '../../testing/app';
 import { cachedPdfs, purgeCache } from '../../testing/files';
-import { setAirplaneMode } from '../../testing/network';
+import { network, setAirplaneMode } from '../../testing/network';
 import { withServer } from '../../testing/server';
 import { storedText } from '../../testing/storage';
 import { bytesAt, viewerOf } from '../../testing/viewer';
@@ -47,4 +48,38 @@ test('signing out removes saved documents', async () => {
   await tap('Sign out');
   await waitFor(() => expect(cachedPdfs()).toEqual([]));
   expect(await storedText()).not.toContain('scupper');
+});
+
+test('follows are fetched ahead in batches, only once, and show at a launch on a weak signal', async () => {
+  const user = await server.addUser();
+  const projects = Array.from({ length: 25 }, (_, index) => ({
+    id: `${user.id}-${index}`,
+    title: `Library ${index}`,
+    stage: 'bidding',
+    address: 'Kenai, AK',
+    description: `Reading room ${index}.`,
+  }));
+  await server.load({ projects });
+  for (const { id } of projects) {
+    await user.call(followRoutes.follow, { params: { targetType: 'project', targetId: id } });
+  }
+  const count = (end) => network.requests.filter((path) => path.endsWith(end)).length;
+
+  let app = await launchSignedIn(user, '/settings');
+  await waitFor(async () => {
+    expect((await storedText()).match(/"key":\["offline"/g)).toHaveLength(25);
+  });
+  await app.unmountAsync();
+  expect(count('/bundles')).toBe(2);
+
+  network.requests = [];
+  app = await launchApp('/settings');
+  // The second is asked for when the socket connects, after the first has been dealt with.
+  await waitFor(() => expect(count('/versions')).toBeGreaterThan(1));
+  await app.unmountAsync();
+  expect(count('/bundles')).toBe(0);
+
+  network.intercept = () => new Promise(() => undefined);
+  await launchApp(`/projects/${projects[0].id}`);
+  expect(await screen.findByText('Reading room 0.')).toBeOnTheScreen();
 });

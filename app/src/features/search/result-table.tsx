@@ -21,10 +21,17 @@ interface HeadProps {
   title: ReactElement;
   columns: Column[];
   sort: SearchSort;
+  disabled: boolean;
   onSort: (sort: SearchSort) => void;
 }
 
-export function TableHead({ title, columns, sort: current, onSort }: HeadProps): ReactElement {
+export function TableHead({
+  title,
+  columns,
+  sort: current,
+  disabled,
+  onSort,
+}: HeadProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.head}>
@@ -49,6 +56,7 @@ export function TableHead({ title, columns, sort: current, onSort }: HeadProps):
             key={title}
             aria-label={`Sort by ${title.toLowerCase()}`}
             aria-pressed={isCurrent}
+            disabled={disabled}
             onPress={() => onSort(sort)}
             style={style}
           >

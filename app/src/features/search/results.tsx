@@ -140,6 +140,7 @@ export function Results({ state, onChange, table }: Props): ReactElement {
                 title={total}
                 columns={columns}
                 sort={activeSort(state)}
+                disabled={!isOnline}
                 onSort={(sort) => onChange({ ...state, sort })}
               />
             </View>

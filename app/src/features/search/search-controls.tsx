@@ -7,7 +7,6 @@ import { useUser } from '../../api/session';
 import { Button } from '../../ui/button';
 import { RemovableChip } from '../../ui/chip';
 import { useGutter, useIsDesktop } from '../../ui/layout';
-import { Notice } from '../../ui/notice';
 import { Segmented } from '../../ui/segmented';
 import { space, themedStyles } from '../../ui/theme';
 import { useSubmitSearch } from '../saved-searches/runs';
@@ -40,15 +39,15 @@ export function SearchControls({ state, onChange }: Props): ReactElement {
   }
   const filters = summariseFilters(state, useUser().units, useBrands().data?.items);
   const chips = filters.map(({ label, without }) => (
-    <RemovableChip key={label} label={label} onRemove={() => onChange(without)} />
+    <RemovableChip
+      key={label}
+      label={label}
+      disabled={isOffline}
+      onRemove={() => onChange(without)}
+    />
   ));
   return (
     <View>
-      {isOffline && (
-        <View style={[styles.banner, { marginHorizontal: gutter }]}>
-          <Notice tone="warning" message="Offline — showing saved data" />
-        </View>
-      )}
       <View style={[styles.bar, { marginHorizontal: gutter }]}>
         <View style={styles.keyword}>
           <KeywordField
@@ -85,9 +84,14 @@ export function SearchControls({ state, onChange }: Props): ReactElement {
           label="Search for"
           options={kinds}
           value={state.kind}
+          disabled={isOffline}
           onChange={(kind) => onChange({ ...state, kind })}
         />
-        <SortButton state={state} onSort={(sort) => onChange({ ...state, sort })} />
+        <SortButton
+          state={state}
+          disabled={isOffline}
+          onSort={(sort) => onChange({ ...state, sort })}
+        />
       </View>
       {isFiltering && (
         <FilterSheet
@@ -104,7 +108,6 @@ export function SearchControls({ state, onChange }: Props): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.sm },
-  banner: { marginTop: space.sm },
   keyword: { flexGrow: 1, flexBasis: 160 },
   filters: { paddingHorizontal: space.md },
   chips: { flexDirection: 'row', columnGap: space.sm, paddingTop: space.xs },

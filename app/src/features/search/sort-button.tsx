@@ -13,10 +13,11 @@ import { activeSort, sortChoices, sortLabels, type SearchState } from './search-
 
 interface Props {
   state: SearchState;
+  disabled: boolean;
   onSort: (sort: SearchSort) => void;
 }
 
-export function SortButton({ state, onSort }: Props): ReactElement | null {
+export function SortButton({ state, disabled, onSort }: Props): ReactElement | null {
   const [isOpen, setIsOpen] = useState(false);
   const current = activeSort(state);
   const choices = sortChoices(state);
@@ -28,6 +29,7 @@ export function SortButton({ state, onSort }: Props): ReactElement | null {
         aria-label={`Sort: ${sortLabels[current]}`}
         icon={ArrowUpDown}
         variant="plain"
+        disabled={disabled}
         onPress={() => setIsOpen(true)}
         style={styles.button}
       />

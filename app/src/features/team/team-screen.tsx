@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useUser } from '../../api/session';
 import { useShares } from '../../api/shares';
 import { useGutter, useIsDesktop } from '../../ui/layout';
-import { OfflineBanner } from '../../ui/offline-banner';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
 import { size } from '../../ui/theme';
@@ -39,7 +38,6 @@ export function TeamScreen(): ReactElement {
     <View style={styles.split}>
       <Screen title="Team">
         <View style={{ paddingHorizontal: useGutter() }}>
-          <OfflineBanner />
           <Segmented
             label="Show"
             options={views}
