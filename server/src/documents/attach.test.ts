@@ -196,11 +196,13 @@ describe('indexing', () => {
     expect(await user.call(documentRoutes.get, { params: { id } })).toMatchObject({
       state: 'failed',
     });
+    expect((await stateOf(projectId)).updates).toHaveLength(0);
     expect(await addDocument(server, projectId, ['Slate'])).toMatchObject({
       id,
       state: 'ready',
       failure: null,
     });
     expect(await pagesWith(user, projectId, 'slate')).toEqual([1]);
+    expect((await stateOf(projectId)).updates).toHaveLength(1);
   });
 });

@@ -55,6 +55,27 @@ async function touchProject({ db }: Transaction, id: string, now: Date): Promise
   await recountDocuments(db, id);
 }
 
+async function announce(
+  tx: Transaction,
+  { id, projectId, title }: Pick<DocumentRow, 'id' | 'projectId' | 'title'>,
+  news: 'New' | 'Revised',
+  { now, importId, silent }: AttachOptions,
+): Promise<void> {
+  if (silent) return;
+  await recordUpdates(tx, [
+    {
+      targetType: 'project',
+      targetId: projectId,
+      projectId,
+      kind: 'new_document',
+      summary: `${news} document: ${title}`,
+      documentId: id,
+      importId,
+      createdAt: now,
+    },
+  ]);
+}
+
 /** A queued document gets another job too, since a command works only the jobs that it enqueues. */
 async function resumeIndexing(
   tx: Transaction,
@@ -78,11 +99,14 @@ async function keepFile(
   tx: Transaction,
   known: DocumentRow,
   document: NewDocument,
-  { now, silent = false }: AttachOptions,
+  options: AttachOptions,
 ): Promise<Attachment> {
-  const { id } = known;
+  const { now, silent = false } = options;
+  const { id, projectId } = known;
   const { type, title, issuedAt = known.issuedAt } = document;
   await resumeIndexing(tx, known, silent);
+  // Its first announcement was withdrawn when it failed.
+  if (known.state === 'failed') await announce(tx, { id, projectId, title }, 'New', options);
   const isSame = type === known.type && title === known.title && issuedAt === known.issuedAt;
   if (isSame || document.id !== id) return { id, outcome: 'unchanged' };
   await tx.db
@@ -90,8 +114,8 @@ async function keepFile(
     .set({ type, title, issuedAt })
     .where('id', '=', id)
     .execute();
-  await touchProject(tx, known.projectId, now);
-  await markProjectsStale(tx, [known.projectId], { silent: true });
+  await touchProject(tx, projectId, now);
+  await markProjectsStale(tx, [projectId], { silent: true });
   return { id, outcome: 'updated' };
 }
 
@@ -103,8 +127,9 @@ async function keepFile(
 export async function attachDocument(
   tx: Transaction,
   document: NewDocument,
-  { now, importId, silent = false }: AttachOptions,
+  options: AttachOptions,
 ): Promise<Attachment> {
+  const { now, silent = false } = options;
   const { projectId, type, title, hash, sizeBytes, issuedAt = calendarDateOf(now) } = document;
   refuseOversizedPdf(sizeBytes);
   // The lock makes two attachments of one file take turns.
@@ -112,7 +137,7 @@ export async function attachDocument(
 
   const known = await findKnown(tx, document);
   if (known?.hash === hash && known.projectId === projectId)
-    return keepFile(tx, known, document, { now, silent });
+    return keepFile(tx, known, document, options);
 
   const id = document.id ?? randomUUID();
   const revision = (known?.revision ?? 0) + 1;
@@ -136,20 +161,7 @@ export async function attachDocument(
   }
   await touchProject(tx, projectId, now);
   await tx.enqueue(indexDocumentJob, { id, revision, silent });
-  if (!silent) {
-    const summary = `${known?.projectId === projectId ? 'Revised' : 'New'} document: ${title}`;
-    await recordUpdates(tx, [
-      {
-        targetType: 'project',
-        targetId: projectId,
-        projectId,
-        kind: 'new_document',
-        summary,
-        documentId: id,
-        importId,
-        createdAt: now,
-      },
-    ]);
-  }
+  const isRevision = known?.projectId === projectId && known.state !== 'failed';
+  await announce(tx, { id, projectId, title }, isRevision ? 'Revised' : 'New', options);
   return { id, outcome: known ? 'updated' : 'created' };
 }

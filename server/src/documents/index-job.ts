@@ -3,6 +3,7 @@ import type { Job } from '../jobs/job';
 import { spreadOverThreads } from '../reading/spread';
 import { inReaderThread, READER_THREADS } from '../reading/threads';
 import { markProjectsStale } from '../standing/stale';
+import { withdrawUpdates } from '../updates/record';
 import { recountDocuments } from './count';
 import { ocrJob } from './ocr-job';
 import { settle } from './settle';
@@ -40,6 +41,7 @@ function fail({ write }: Turn, failure: string): Promise<void> {
       return void (await document.set({ failure, reindexing: false }).execute());
     await document.set({ failure, state: 'failed' }).execute();
     await deletePages(db, id);
+    await withdrawUpdates(db, { id, projectId });
     await recountDocuments(db, projectId);
     await markProjectsStale(tx, [projectId], { silent: true });
   });

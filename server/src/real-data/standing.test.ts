@@ -60,6 +60,13 @@ test('GAF is not named against Carlisle and Firestone, and requests close on 9 M
   ]);
 });
 
+test('no section is closed, though 01 01 00 explains the words "No Substitution"', () => {
+  expect(sectionOf(seen.atFirst, '010100').substitutions).toBe('allowed');
+  expect(seen.atFirst.sections.filter(({ substitutions }) => substitutions === 'closed')).toEqual(
+    [],
+  );
+});
+
 test("the addenda leave GAF not named, and the second gives another bid date than the project's", () => {
   expect(inBrief(seen.withAddenda.items)).toContain('075500 GAF not_named 92');
   expect(seen.withAddenda.otherBidDate).toMatchObject({

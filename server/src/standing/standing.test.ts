@@ -29,6 +29,8 @@ const approval = [
 const roofer = (ours = 'Corvane') => seller(server, ['07 55 00'], ours, 'Veltrane');
 const followProject = (user, targetId) => follow(user, { targetType: 'project', targetId });
 const bodiesFor = async (user) => (await notificationsOf(user)).map(({ body }) => body);
+const feedOf = async (user) =>
+  (await user.call(updateRoutes.feed)).items.map(({ summary }) => summary);
 
 async function roofingJob(fields = {}) {
   const id = await addProject(server, fields);
@@ -151,22 +153,25 @@ test('each team is told once what a document means for it, and nothing on a rein
   );
 
   const expected = [['Addendum 1 approves Corvane'], ['New document: Addendum 1']];
-  const feedOf = async (user) =>
-    (await user.call(updateRoutes.feed)).items.map(({ summary }) => summary);
   expect(await Promise.all(users.map(bodiesFor))).toEqual(expected);
   expect(await Promise.all(users.map(feedOf))).toEqual(expected);
 });
 
-test('a document that cannot be read is still announced, and puts "not named" in doubt', async () => {
+test('a damaged addendum is no news, and puts "not named" in doubt until a sound one comes', async () => {
   const { id } = await roofingJob();
-  const user = await roofer();
+  const user = await roofer('Ardmoor');
   await followProject(user, id);
-  await addDocument(server, id, Buffer.from('%PDF-1.7 broken'), {
-    type: 'addendum',
-    title: 'Addendum 1',
-  });
-  expect(await storedFor(user, id)).toMatchObject([{ ourStanding: 'unknown', isReadable: false }]);
+  const addendum = { type: 'addendum', title: 'Addendum 1' } as const;
+  for (const attempt of ['first', 'second']) {
+    await addDocument(server, id, Buffer.from('%PDF-1.7 broken'), addendum);
+    expect(await storedFor(user, id), attempt).toMatchObject([{ ourStanding: 'unknown' }]);
+    expect([await bodiesFor(user), await feedOf(user)], attempt).toEqual([[], []]);
+  }
+
+  await addDocument(server, id, [approval], addendum);
+  expect(await storedFor(user, id)).toMatchObject([{ ourStanding: 'not_named' }]);
   expect(await bodiesFor(user)).toEqual(['New document: Addendum 1']);
+  expect(await feedOf(user)).toEqual(['New document: Addendum 1']);
 });
 
 test('followers are reminded once before requests close, and again if the date moves', async () => {

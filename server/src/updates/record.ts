@@ -1,4 +1,4 @@
-import type { Insertable } from 'kysely';
+import { sql, type Insertable, type RawBuilder } from 'kysely';
 import type { Transaction } from '../context';
 import type { Db, Tables } from '../database/schema';
 import { notifyFollowers } from '../notifications/outbox';
@@ -23,15 +23,20 @@ export async function recordUpdates(tx: Transaction, updates: NewUpdate[]): Prom
   }
 }
 
+interface Announced {
+  id: string;
+  projectId: string;
+}
+
+const announces = ({ id, projectId }: Announced): RawBuilder<boolean> =>
+  sql`target_type = 'project' and target_id = ${projectId} and document_id = ${id}`;
+
+/** A file that cannot be opened is no news. Its notifications, which were waiting, go with it. */
+export async function withdrawUpdates(db: Db, document: Announced): Promise<void> {
+  await db.deleteFrom('updates').where(announces(document)).execute();
+}
+
 /** What a replacement says is no part of the Updates that announced the files before it. */
-export async function detachUpdates(
-  db: Db,
-  document: { id: string; projectId: string },
-): Promise<void> {
-  const { id: documentId, projectId: targetId } = document;
-  await db
-    .updateTable('updates')
-    .set({ documentId: null })
-    .where((eb) => eb.and({ targetType: 'project', targetId, documentId }))
-    .execute();
+export async function detachUpdates(db: Db, document: Announced): Promise<void> {
+  await db.updateTable('updates').set({ documentId: null }).where(announces(document)).execute();
 }

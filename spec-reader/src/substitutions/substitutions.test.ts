@@ -100,6 +100,11 @@ test.each([
   ['A. Locks: Zorvex (no substitution).\nB. Hinges: Tollan or equal.', 'allowed'],
   ['A. Substitutions: Not permitted.\nB. Screws: Tollan or equal.', 'closed'],
   ['A. Locks: Zorvex, no substitutions.', 'closed'],
+  ['A. Names set the quality, unless otherwise noted as "No Substitution".', 'unstated'],
+  ['A. The words “no substitutions” restrict a product to its maker.', 'unstated'],
+  ['A. Unless noted otherwise, provide Zorvex, no substitutions.', 'closed'],
+  ['A. Products of alternate manufacturers will be considered.', 'allowed'],
+  ['A. No other manufacturers will be considered. Zorvex is the sole source.', 'closed'],
   ['A. Thickness: Greater than or equal to 2 inches.', 'unstated'],
 ])('a section that says %j is %s', (text, policy) => {
   expect(readProducts(text).sections[0].substitutions).toBe(policy);

@@ -30,6 +30,7 @@ export const POLICIES: [SubstitutionPolicy, RegExp][] = [
       'or equivalent(?=[.,;)]|$| by| from| product| manufacturer)',
       '^approved (?:equal|equivalent|substitute)',
       'comparable products?',
+      '(?<!\\bno\\b[^.]{0,60})(?:alternate|other) manufacturers (?:will|may) be considered',
       '(?:manufacturers|products)\\b[^.]{0,90}\\bnot limited to',
       'available manufacturers',
       'other than the approved manufacturer',
@@ -45,6 +46,12 @@ export const POLICIES: [SubstitutionPolicy, RegExp][] = [
     ),
   ],
 ];
+
+/** Says what "no substitution" means where it is written, and so closes nothing itself. */
+export const TERM_DISCUSSED = anyOf(
+  '(?:unless|except where|except when)(?: [a-z]+){1,6} ["“\']?(?:no substitut\\w+|sole[- ]source)',
+  '(?:words?|phrase|term|notation|followed by) ["“\'](?:no substitut\\w+|sole[- ]source)',
+);
 
 export const ABOUT_SUBSTITUTION = anyOf(
   'substit\\w+',

@@ -46,6 +46,16 @@ const NUMBER_IN_TITLE = /addend\p{L}*\D{0,8}(\d{1,3})\b/iu;
 /** Divisions 00 and 01 bind every section. */
 const GENERAL_SECTION = /^0[01]/;
 
+/** A damaged file stops casting doubt once a sound one has come under its title. */
+function withoutReplaced(documents: ReadDocument[]): ReadDocument[] {
+  const sound = documents.filter(({ state }) => state !== 'failed');
+  return documents.filter(
+    (one) =>
+      sound.includes(one) ||
+      !sound.some(({ type, title }) => type === one.type && title === one.title),
+  );
+}
+
 function inLayers(documents: ReadDocument[]): Layered[] {
   const isAddendum = ({ type, addendumNumber }: ReadDocument): boolean =>
     type === 'addendum' || addendumNumber !== null;
@@ -103,7 +113,7 @@ function otherBidDate(documents: Layered[], bidDate: string | null): Conformed['
 }
 
 export function conform(dossier: Dossier): Conformed {
-  const documents = inLayers(dossier.documents);
+  const documents = inLayers(withoutReplaced(dossier.documents));
   const copies = copiesInForce(documents);
 
   function inForce<Item extends Placed>(document: Layered, items: Item[]): Item[] {
