@@ -28,6 +28,8 @@ const importRequest = z.object({
   mapping: z.object({ name: text(100).min(1), yaml: text(500_000) }).optional(),
   ...conventions.shape,
   dryRun: z.boolean().default(false),
+  /** Records no Updates and sets off no alerts, like a source's first import. */
+  silent: z.boolean().optional(),
   /** A stored JSON file of `uploads`, since thousands of them outgrow a request. */
   uploadsHash: fileHash.optional(),
 });

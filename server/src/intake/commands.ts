@@ -43,6 +43,7 @@ export function addImportCommand(program: Command): void {
     .argument('<file>')
     .option('--mapping <name-or-file>', "how to read a publisher's list")
     .option('--dry-run', 'report what would happen, and change nothing')
+    .option('--silent', 'record no Updates and set off no alerts, as for a first load')
     .option('--encoding <name>', 'of a file that is not UTF-8, such as windows-1252')
     .addOption(
       new Option('--date-order <order>', 'how to read 03/04/2027').choices(

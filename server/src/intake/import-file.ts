@@ -21,6 +21,7 @@ export interface ImportOptions extends Conventions {
   /** A shipped mapping's name, or a YAML file's path. */
   mapping?: string;
   dryRun?: boolean;
+  silent?: boolean;
 }
 
 const formats: Record<string, ListFormat> = {

@@ -44,7 +44,7 @@ export async function startImport(
     if (!interrupted) {
       const projects = { created: 0, updated: 0, unchanged: 0 };
       const tally = { projects, documents: [], rejectedCount: 0, warningCount: 0 };
-      const isSilent = source !== null && (await isNewSource(db, source));
+      const isSilent = request.silent || (source !== null && (await isNewSource(db, source)));
       const startedAt = context.clock.now();
       await db
         .insertInto('imports')

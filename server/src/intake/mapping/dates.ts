@@ -40,6 +40,9 @@ export function parseDate(cell: string, order: Order | undefined): string {
       : ['mdy', 'dmy'];
   const readings = parts.length === 3 ? orders.flatMap((each) => inOrder(parts, each) ?? []) : [];
   const [date, other = date] = readings;
+  if (/^\d{5}$/.test(text)) {
+    throw new BadRecord(`${quote(cell)} is a spreadsheet's day number. Format the column as dates`);
+  }
   if (date === undefined) {
     throw new BadRecord(
       `${quote(cell)} is not a real date${order ? ` in ${order} order` : ', like 2027-03-23'}`,

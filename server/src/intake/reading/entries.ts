@@ -9,7 +9,7 @@ import { shapes, tableNames, validate } from '../records';
 import type { FirmRecord, RecordOf, TableName } from '../records';
 import { readCsv } from './csv';
 import { columnKey, type Cell, type Table } from './header';
-import { parseLine, readBundle, readLines } from './json';
+import { parseLine, readBundle, readLines, tableOf } from './json';
 import { readSheet, toCell } from './workbook';
 
 export interface Reading {
@@ -138,10 +138,23 @@ export async function* readEntries(path: string, request: ImportRequest): AsyncG
     yield* tableEntries(sheet, mapping, (row) => row / sheet.rows.length);
   } else if (request.format === 'jsonl') {
     let row = 0;
+    // An unreadable line is reported under the table of the one before it.
+    let table: TableName = 'projects';
     for await (const line of readLines(file)) {
       row += 1;
-      const read = (): Reading => readRecord('projects', parseLine(line));
-      if (line.trim()) yield { table: 'projects', row, progress: bytesRead / size, read };
+      if (!line.trim()) continue;
+      let read: Entry['read'];
+      try {
+        const given = parseLine(line);
+        const own: TableName = request.mapping ? table : tableOf(given);
+        read = () => readRecord(own, given);
+        table = own;
+      } catch (error) {
+        read = () => {
+          throw error;
+        };
+      }
+      yield { table, row, progress: bytesRead / size, read };
     }
   } else {
     const bundle = await readBundle(file);

@@ -184,13 +184,14 @@ test.each([
   expect(projects).toMatchObject([{ bidDate: '2027-03-23', bidTime }]);
 });
 
-test('a rounded id, a bad value and an unknown town are each named as the file has them', async () => {
+test('a rounded id, a bad value, a day number and an unknown town are each named as the file has them', async () => {
   const rows =
-    'id,title,stage,value,town\n1.23457E+11,Gym,design\nb,Gym,design,-5\nc,Gym,design,,Zzyx';
+    'id,title,stage,value,town,bidDate\n1.23457E+11,Gym,design\nb,Gym,design,-5\nc,Gym,design,,Zzyx\nd,Gym,design,,,46469';
   expect(await read(rows)).toMatchObject({
     rejected: [
       { column: 'id', message: expect.stringContaining('has rounded') },
       { column: 'value' },
+      { column: 'bidDate', message: expect.stringContaining('day number') },
     ],
     warnings: [{ row: 4, message: expect.stringContaining('"Zzyx" is not a known place') }],
   });

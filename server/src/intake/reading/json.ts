@@ -46,6 +46,19 @@ export async function* readLines(file: TextFile): AsyncGenerator<string> {
   yield unfinished;
 }
 
+const lineTables: readonly unknown[] = tableNames.filter((name) => name !== 'documents');
+
+/** A line is a project unless its `table` says otherwise. */
+export function tableOf(line: unknown): TableName {
+  const { table = 'projects' } = (line ?? {}) as { table?: unknown };
+  if (lineTables.includes(table)) return table as TableName;
+  const message =
+    table === 'documents'
+      ? 'Name documents in a .json file, or use leads attach'
+      : `${quote(table)} is not one of ${lineTables.join(', ')}`;
+  throw new BadRecord(message, 'table');
+}
+
 export function parseLine(line: string): unknown {
   try {
     return JSON.parse(line);
