@@ -36,6 +36,7 @@ test('a followed project changes, and the rep sees it live, is told, and opens i
 
   const feed = page.getByRole('region', { name: 'Updates' });
   await expect(feed.getByRole('link')).toHaveText([
+    'Add brands',
     /Wrenfield Library.*Bids in 5 days/,
     /Wrenfield Library.*Stage moved from Design to Bidding/,
   ]);

@@ -47,7 +47,6 @@ export function useSuggestions({
     queryKey: ['suggestions', body],
     queryFn: ({ signal }) => api.call(brandRoutes.suggest, { body, signal }),
     enabled: name !== '',
-    placeholderData: keepPreviousData,
   });
 }
 

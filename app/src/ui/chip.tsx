@@ -34,15 +34,22 @@ export function Chip({ label, selected, onPress }: ChipProps): ReactElement {
 
 interface RemovableChipProps {
   label: string;
+  /** What a screen reader calls it. */
+  noun?: string;
   disabled?: boolean;
   onRemove: () => void;
 }
 
-export function RemovableChip({ label, disabled, onRemove }: RemovableChipProps): ReactElement {
+export function RemovableChip({
+  label,
+  noun = 'filter',
+  disabled,
+  onRemove,
+}: RemovableChipProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
-      aria-label={`Remove filter: ${label}`}
+      aria-label={`Remove ${noun}: ${label}`}
       disabled={disabled}
       onPress={onRemove}
       style={[styles.target, disabled && styles.disabled]}

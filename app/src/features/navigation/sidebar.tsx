@@ -1,12 +1,14 @@
+import { usePathname } from 'expo-router';
+import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUser } from '../../api/session';
-import { Icon } from '../../ui/icon';
+import { Icon, type Glyph } from '../../ui/icon';
 import { insteadOfLink } from '../../ui/instead-of-link';
 import { Text } from '../../ui/text';
 import { radius, size, space, themedStyles } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { Touchable, type TouchableProps } from '../../ui/touchable';
 import { useSearchShortcut } from './search-shortcut';
 import { TabBadge } from './tab-badge';
 import { useOpenTab, useTabLinks } from './tab-links';
@@ -16,6 +18,7 @@ export function Sidebar(): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const user = useUser();
   const openTab = useOpenTab();
+  const isOnProducts = usePathname() === '/products';
   useSearchShortcut(() => openTab('search'));
   return (
     <View
@@ -27,21 +30,19 @@ export function Sidebar(): ReactElement {
         Project Leads
       </Text>
       {useTabLinks().map(({ name, label, icon, href, isCurrent, useBadge }) => (
-        <Touchable
+        <SidebarLink
           key={name}
+          label={label}
+          icon={icon}
           href={href}
           onPress={insteadOfLink(() => openTab(name))}
-          aria-current={isCurrent ? 'page' : undefined}
-          style={[styles.tab, isCurrent && styles.current]}
-          activeStyle={styles.current}
+          isCurrent={isCurrent && !isOnProducts}
         >
-          <Icon glyph={icon} size={18} color={isCurrent ? 'accent' : 'quietInk'} />
-          <Text variant="label" color={isCurrent ? 'accent' : 'ink'}>
-            {label}
-          </Text>
           {useBadge && <TabBadge useCount={useBadge} style={styles.badge} />}
-        </Touchable>
+        </SidebarLink>
       ))}
+      <View style={styles.rule} />
+      <SidebarLink label="Our products" icon={Package} href="/products" isCurrent={isOnProducts} />
       <View style={styles.user}>
         <Text variant="detail" bold numberOfLines={1}>
           {user.displayName}
@@ -51,6 +52,30 @@ export function Sidebar(): ReactElement {
         </Text>
       </View>
     </View>
+  );
+}
+
+interface LinkProps extends Pick<TouchableProps, 'href' | 'onPress' | 'children'> {
+  label: string;
+  icon: Glyph;
+  isCurrent: boolean;
+}
+
+function SidebarLink({ label, icon, isCurrent, children, ...link }: LinkProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      {...link}
+      aria-current={isCurrent ? 'page' : undefined}
+      style={[styles.tab, isCurrent && styles.current]}
+      activeStyle={styles.current}
+    >
+      <Icon glyph={icon} size={18} color={isCurrent ? 'accent' : 'quietInk'} />
+      <Text variant="label" color={isCurrent ? 'accent' : 'ink'}>
+        {label}
+      </Text>
+      {children}
+    </Touchable>
   );
 }
 
@@ -72,6 +97,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.md,
     borderRadius: radius.control,
   },
+  rule: { margin: space.md, borderTopWidth: 1, borderColor: colors.rule },
   badge: { marginLeft: 'auto' },
   current: { backgroundColor: colors.ground },
   user: { marginTop: 'auto', paddingHorizontal: space.md, paddingVertical: space.lg },

@@ -18,6 +18,7 @@ import { Page } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { ProjectStanding } from '../standing/project-standing';
 import { ProjectHistory } from '../updates/project-history';
 import { MiniMap } from '../map/mini-map';
 import { AddressFact } from './address-fact';
@@ -61,6 +62,7 @@ function Details({ project }: { project: ProjectDetail }): ReactElement {
         </View>
       </Masthead>
       <TargetActions subject={project} />
+      <ProjectStanding project={project} />
       <Columns
         first={
           <>

@@ -10,6 +10,7 @@ import { space } from '../../ui/theme';
 import { PasswordSettings } from '../accounts/password-settings';
 import { SignOutButton } from '../accounts/sign-out-button';
 import { CacheSettings } from '../offline/cache-settings';
+import { ProductsLink } from '../brands/products-link';
 import { Preferences } from './preferences';
 
 export function SettingsScreen(): ReactElement {
@@ -18,7 +19,12 @@ export function SettingsScreen(): ReactElement {
     <Screen title="Settings">
       <Page wide>
         <Columns
-          first={<Preferences />}
+          first={
+            <>
+              <ProductsLink />
+              <Preferences />
+            </>
+          }
           second={
             <>
               <Section title="Account">

@@ -26,10 +26,12 @@ interface Props {
   relation?: Relation;
   /** Said before the standing: "GAF not named". */
   brand?: string;
+  /** Said after it: "for insulation". */
+  purpose?: string;
 }
 
 /** Round, where a stage is square, and filled only when the documents name the brand. */
-export function StandingMark({ standing, relation, brand }: Props): ReactElement {
+export function StandingMark({ standing, relation, brand, purpose }: Props): ReactElement {
   const color = standingColor(standing, relation);
   const ink = useColors()[color];
   const isAbsent = standing === 'not_named' || standing === 'unknown';
@@ -39,13 +41,14 @@ export function StandingMark({ standing, relation, brand }: Props): ReactElement
       <View style={[styles.dot, { borderColor: ink }, !isAbsent && { backgroundColor: ink }]} />
       <Text variant="detail" bold color={color} style={styles.word}>
         {brand ? `${brand} ${label.toLowerCase()}` : label}
+        {!!purpose && <Text variant="detail">{` ${purpose}`}</Text>}
       </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  mark: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
-  dot: { width: 9, height: 9, borderRadius: 5, borderWidth: 1.5 },
+  mark: { flexDirection: 'row', gap: 6, flexShrink: 1 },
+  dot: { width: 9, height: 9, marginTop: 5, borderRadius: 5, borderWidth: 1.5 },
   word: { flexShrink: 1 },
 });

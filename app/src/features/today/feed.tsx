@@ -13,6 +13,7 @@ import { QueryView } from '../../ui/query-view';
 import { SectionHead } from '../../ui/section';
 import { Skeleton } from '../../ui/skeleton';
 import { space, useColors } from '../../ui/theme';
+import { ProductsPrompt } from '../brands/products-prompt';
 import { PermissionPrompt } from '../notifications/permission-prompt';
 import { biddingSoon, byDay, dayTitle, type Story } from './agenda';
 import { BiddingSoon } from './bidding-soon';
@@ -68,6 +69,7 @@ export function Feed({ isRefreshing, onRefresh }: Props): ReactElement {
       ListHeaderComponent={
         <View style={margins}>
           {!!follows.data?.length && <PermissionPrompt />}
+          <ProductsPrompt />
           <BiddingSoon projects={biddingSoon(follows.data ?? [], today())} />
         </View>
       }

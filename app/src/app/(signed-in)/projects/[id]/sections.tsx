@@ -1,0 +1,1 @@
+export { SectionsScreen as default } from '../../../../features/standing/sections-screen';

@@ -1,0 +1,26 @@
+import type { Evidence } from '@leads/contract/standing/standing';
+
+/** Headings that name no product, as an addendum's "01-02 Plan Holder Question" does not. */
+const NO_PURPOSE =
+  /^\d+[-.]\d|\b(?:questions?|clarifications?|manufacturers?)\b|^(?:general|products?|materials?)$/i;
+/** In a heading that is all capitals, what is no ordinary word. */
+const ACRONYM = /^(?:[^AEIOUY]+|.*\d.*|ADA|CMU|EIFS|EPDM|EPS|HVAC|LED|RTUS?|TPO|VAV)$/;
+
+/** A heading as it reads inside a sentence: "EPDM SHEET" and "EPDM Sheet" give "EPDM sheet". */
+function inSentence(heading: string): string {
+  const isShouted = heading === heading.toUpperCase();
+  return heading.replace(/[\p{L}\p{N}]+/gu, (word) =>
+    (isShouted ? ACRONYM.test(word) : !/^\p{Lu}\p{Ll}+$/u.test(word)) ? word : word.toLowerCase(),
+  );
+}
+
+function purposeOf({ article, product }: Evidence): string | null {
+  if (!article) return null;
+  return NO_PURPOSE.test(article) ? product : inSentence(article.replace(/[\s:.–-]+$/, ''));
+}
+
+/** "for recovery board, insulation". Nothing when any naming is for the section as a whole. */
+export function namedFor(namings: Evidence[]): string | undefined {
+  const purposes = new Set(namings.map(purposeOf));
+  return purposes.size === 0 || purposes.has(null) ? undefined : `for ${[...purposes].join(', ')}`;
+}

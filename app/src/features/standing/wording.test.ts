@@ -1,0 +1,77 @@
+import { listings } from './makers';
+import { namedFor } from './purpose';
+import { arithmetic, history, keyWords, statusOf } from './requests';
+
+const rule = (fields = {}) => ({
+  anchor: 'before_bid',
+  days: 14,
+  unit: 'calendar',
+  closesOn: '2031-03-11',
+  closedBeforeMove: null,
+  ...fields,
+});
+
+test.each([
+  ['2031-02-20', 'close in 19 days', 'ink'],
+  ['2031-03-05', 'close in 6 days', 'warning'],
+  ['2031-03-11', 'close today', 'warning'],
+  ['2031-03-12', 'closed 11 Mar', 'quietInk'],
+])('on %s, requests due on 11 March %s', (today, text, color) => {
+  expect(statusOf(rule(), today)).toEqual({ text, color });
+});
+
+test('requests that had closed before the bid moved only may have reopened', () => {
+  const moved = rule({ closedBeforeMove: { closesOn: '2031-02-18', bidDate: '2031-03-04' } });
+  const dates = 'Had closed on 18 Feb, before the bid moved from 4 Mar to 25 Mar.';
+  expect(statusOf(moved, '2031-03-01').text).toBe('may have reopened');
+  expect(history(moved, '2031-03-25', '2031-03-01')).toBe(
+    `${dates} Only the architect can confirm that requests have reopened.`,
+  );
+  expect(statusOf(moved, '2031-03-12').text).toBe('closed 11 Mar');
+  expect(history(moved, '2031-03-25', '2031-03-12')).toBe(dates);
+});
+
+test('a rule that counts from an unknown day is given no date', () => {
+  const afterAward = rule({ anchor: 'after_award', days: 30, closesOn: null });
+  expect(statusOf(afterAward, '2031-03-01').text).toBe('close 30 days after the award');
+  expect(arithmetic(rule({ closesOn: null }), null)).toBe(
+    '14 days before the bid, which has no date yet',
+  );
+});
+
+test('working days are counted without holidays, and say so', () => {
+  expect(arithmetic(rule({ days: 10, unit: 'working' }), '2031-03-25')).toBe(
+    '10 working days before the bid on 25 Mar, not allowing for holidays',
+  );
+});
+
+test('the words around the count of days are the ones marked on the page', () => {
+  const quote = 'Ask in writing ten (10) days before bids are opened.';
+  expect(keyWords(rule({ quote }))).toBe('ten (10) days before bids are');
+});
+
+test.each([
+  [['TPO MEMBRANE'], 'for TPO membrane'],
+  [['Foam (XPS) Board:', 'Trim -', 'TRIM'], 'for foam (XPS) board, trim'],
+  [['3.1 Bidder Question'], 'for Fans'],
+  [['Trim', null], undefined],
+])('a maker under %j is named %s', (articles, purpose) => {
+  expect(namedFor(articles.map((article) => ({ article, product: 'Fans' })))).toBe(purpose);
+});
+
+test('the list of sections narrows by number, title or maker', () => {
+  const maker = (printed, standing = 'listed') => ({ printed, standing });
+  const sections = [
+    {
+      number: '075400',
+      title: 'ROOFING',
+      manufacturers: [maker('Alder'), maker('Birch', 'basis_of_design'), maker('ALDER')],
+    },
+    { number: '099100', title: 'PAINTING', manufacturers: [maker('Alder'), maker('Cedar')] },
+  ];
+  const names = (filter) =>
+    listings(sections, filter).map(({ makers }) => makers.map(([{ printed }]) => printed));
+  expect(names('07 5')).toEqual([['Birch', 'Alder']]);
+  expect(names('pain')).toEqual([['Alder', 'Cedar']]);
+  expect(names('ald')).toEqual([['Alder'], ['Alder']]);
+});
