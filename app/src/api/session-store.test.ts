@@ -9,6 +9,7 @@ import { network } from '../testing/network';
 import { withServer } from '../testing/server';
 import { storedText, uninstall } from '../testing/storage';
 import { SAVED_FOR_MS, savedOnDevice } from './query-cache';
+import { recallAccount, rememberAccount } from './remembered-account';
 import { createSessionStore, type SessionStore } from './session-store';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -61,6 +62,19 @@ afterEach(() => {
   notify.mockClear();
   jest.useRealTimers();
   jest.restoreAllMocks();
+});
+
+test("another tab's late refresh does not undo a sign-out", async () => {
+  await signInAndRead();
+  const { user } = store.current().state;
+  network.intercept = () => new Promise(() => undefined);
+  await store.actions.signOut();
+
+  await rememberAccount(user);
+  await store.recall();
+
+  expect(status()).toBe('signedOut');
+  expect(await recallAccount()).toBeUndefined();
 });
 
 describe('an expired access token', () => {

@@ -64,6 +64,8 @@ export function createSessionStore(notify: Notify): SessionStore {
   /** Ahead of `session.state` while a reader's saved content is being restored. */
   let latest: SessionState = { status: 'starting' };
   let session = open(latest);
+  /** The user whose sign-out the server has yet to answer. */
+  let leavingId: string | undefined;
 
   function publish(next: Session): void {
     session = next;
@@ -124,8 +126,9 @@ export function createSessionStore(notify: Notify): SessionStore {
   }
 
   async function leave(ended: Ending): Promise<void> {
+    leavingId = latest.user?.id;
     await Promise.allSettled([accountSlot.clear(), enter({ status: 'signedOut', ended })]);
-    void revoke();
+    void revoke().then(() => (leavingId = undefined));
   }
 
   async function revoke(): Promise<void> {
@@ -181,6 +184,8 @@ export function createSessionStore(notify: Notify): SessionStore {
 
   async function recall(): Promise<void> {
     const remembered = await recallAccount();
+    // Another tab's refresh crossed this sign-out, and must not undo it.
+    if (remembered && remembered.user.id === leavingId) return accountSlot.clear();
     if (remembered) return enter(stateOf(remembered.user));
     if (latest.status === 'starting') return enter({ status: 'signedOut' });
     if (latest.user) return enter({ status: 'signedOut', ended: 'byChoice' });
