@@ -23,6 +23,7 @@ test('a wrong password is reported, and the right one opens the link that was as
   await page.goto('/search?q=doors%26frames');
   await page.getByLabel('E-mail').fill(user.email);
   await page.keyboard.press('Enter');
+  await expect(page.getByLabel('Password', { exact: true })).toBeFocused();
   await page.keyboard.type('not the password');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('alert')).toContainText('Wrong e-mail or password');

@@ -32,7 +32,9 @@ export function viewerOn(page: Page) {
       const textUnder = (mark: Element) => {
         const { left, top, right, bottom } = mark.getBoundingClientRect();
         const range = document.createRange();
-        const spans = mark.closest('.page').querySelectorAll('.textLayer span[role=presentation]');
+        // A mark that has just been drawn again is on no page, and the next poll finds the new one.
+        const spans =
+          mark.closest('.page')?.querySelectorAll('.textLayer span[role=presentation]') ?? [];
         return [...spans]
           .flatMap(({ firstChild: node }) =>
             (node?.textContent ?? '').split('').filter((_, index) => {
