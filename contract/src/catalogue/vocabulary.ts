@@ -45,6 +45,10 @@ export const role = z.enum([
 ]);
 export type Role = z.infer<typeof role>;
 
+/** Those who decide what a specification names. Each is both a type of company and a role. */
+export const specifier = companyType.extract(['architect', 'engineer', 'owner']);
+export type Specifier = z.infer<typeof specifier>;
+
 export const tradeLabels: Record<CompanyType | Role, string> = {
   owner: 'Owner',
   architect: 'Architect',

@@ -39,6 +39,11 @@ function distinctMakers(names: Names): Names {
   return kept;
 }
 
+/** The manufacturers that the most projects name, among the mentions that match `where`. */
+export async function commonestMakers(db: Db, where: RawBuilder<unknown>): Promise<Names> {
+  return distinctMakers(await countNames(db, where));
+}
+
 async function countSections(db: Db, where: RawBuilder<unknown>): Promise<Sections> {
   const { rows } = await sql<Sections[number]>`
     select number, mode() within group (order by title collate "C") as title,

@@ -2,15 +2,18 @@ import { id as recordId, instant } from '@leads/contract/api/fields';
 import type { RouteReply } from '@leads/contract/api/route';
 import type { CompanyProfile } from '@leads/contract/catalogue/records';
 import type { catalogueRoutes } from '@leads/contract/catalogue/routes';
-import { activeStages, type Role } from '@leads/contract/catalogue/vocabulary';
+import { activeStages, specifier, type Role } from '@leads/contract/catalogue/vocabulary';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
+import { commonestMakers } from '../brands/suggestions';
 import { decodeCursor, toPage } from '../database/cursor';
 import type { Db } from '../database/schema';
 import { found } from '../refusal';
 import { selectCompanies, selectProjects } from './summaries';
 
 const PREFERRED_TYPES = 4;
+/** A manual names hundreds of makers, and a firm's habits change, so only its latest are read. */
+const SAMPLED_PROJECTS = 20;
 const PAGE_SIZE = 25;
 
 function involves(companyId: string): RawBuilder<boolean> {
@@ -78,6 +81,25 @@ function averageValues(tallies: Tally[]): CompanyProfile['averageProjectValues']
   });
 }
 
+/** A firm that only bids or builds has specified nothing. */
+async function specifiedBefore(
+  db: Db,
+  companyId: string,
+): Promise<CompanyProfile['specifiedProducts']> {
+  // "offset 0" has the planner sort first, and look for mentions only until it has enough.
+  const { rows } = await sql<{ projectId: string }>`
+    select project_id from (
+      select project_id from documents
+      where project_id in (select project_id from participations
+        where company_id = ${companyId} and role = any(${specifier.options}))
+      group by project_id order by max(issued_at) desc, project_id offset 0) as latest
+    where exists (select from document_mentions where project_id = latest.project_id offset 0)
+    limit ${SAMPLED_PROJECTS}`.execute(db);
+  const ids = rows.map(({ projectId }) => projectId);
+  const makers = ids.length > 0 ? await commonestMakers(db, sql`project_id = any(${ids})`) : [];
+  return { values: makers.map(({ name }) => name), basedOnProjects: ids.length };
+}
+
 export async function findCompany(db: Db, id: string): Promise<CompanyProfile> {
   const [row, contacts, tallies] = await Promise.all([
     selectCompanies(db)
@@ -101,7 +123,9 @@ export async function findCompany(db: Db, id: string): Promise<CompanyProfile> {
     preferredBuildingTypes: company.preferredBuildingTypes?.length
       ? { values: company.preferredBuildingTypes, ...given }
       : commonestTypes(tallies),
-    specifiedProducts: { values: company.specifiedProducts ?? [], ...given },
+    specifiedProducts: company.specifiedProducts?.length
+      ? { values: company.specifiedProducts, ...given }
+      : await specifiedBefore(db, id),
     averageProjectValues:
       amount === null
         ? averageValues(tallies)

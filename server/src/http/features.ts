@@ -20,6 +20,7 @@ import { serveUserSettings } from '../settings/routes';
 import { serveShares } from '../shares/routes';
 import { serveSingleSignOnOperations } from '../single-sign-on/operator-routes';
 import { serveSingleSignOn } from '../single-sign-on/routes';
+import { serveSpecShare } from '../spec-share/routes';
 import { serveStanding } from '../standing/routes';
 import { serveTeam } from '../team/routes';
 import { serveUpdates } from '../updates/routes';
@@ -47,6 +48,7 @@ export const features: ((handle: Handle, context: Context) => void)[] = [
   serveTeam,
   serveBrands,
   serveStanding,
+  serveSpecShare,
   serveSavedSearches,
   serveNotifications,
   serveUserSettings,
