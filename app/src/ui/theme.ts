@@ -24,6 +24,9 @@ const light = {
 export type Color = keyof typeof light;
 export type Colors = Record<Color, string>;
 
+/** What is printed is light, whatever the screen is. */
+export const paperColors: Colors = light;
+
 const dark: Colors = {
   ground: '#141416',
   wash: '#1E1E21',

@@ -4,7 +4,6 @@ import Globe from 'lucide-react-native/icons/globe';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useCompany } from '../../api/catalogue';
-import { Blank } from '../../ui/blank';
 import { Button } from '../../ui/button';
 import { Columns } from '../../ui/columns';
 import { Fact, Facts } from '../../ui/facts';
@@ -12,15 +11,15 @@ import { joinFacts } from '../../ui/format/line';
 import { formatTown } from '../../ui/format/place';
 import { Masthead } from '../../ui/masthead';
 import { QueryView } from '../../ui/query-view';
-import { Row } from '../../ui/row';
 import { Page } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { ContactLine } from '../contacts/contact-line';
 import { phoneUrl, websiteUrl } from '../contacts/urls';
 import { MiniMap } from '../map/mini-map';
 import { AddressFact } from '../projects/address-fact';
 import { TargetActions } from '../projects/target-actions';
+import { FirmShare } from '../spec-share/firm-share';
+import { CompanyContacts } from './company-contacts';
 import { CompanyProjects } from './company-projects';
 import { Strategy } from './strategy';
 
@@ -58,14 +57,8 @@ function Details({ company }: { company: CompanyProfile }): ReactElement {
       <Columns
         first={
           <>
-            <Section title="Contacts">
-              {contacts.length === 0 && <Blank message="No people are listed at this firm yet." />}
-              {contacts.map((contact) => (
-                <Row key={contact.id}>
-                  <ContactLine contact={contact} />
-                </Row>
-              ))}
-            </Section>
+            <CompanyContacts contacts={contacts} />
+            <FirmShare companyId={company.id} />
             <Strategy company={company} />
             <Section title="Office">
               <Facts>

@@ -3,6 +3,7 @@ import type { Href } from 'expo-router';
 const paths = {
   project: '/projects/[id]',
   company: '/companies/[id]',
+  brief: '/companies/[id]/brief',
   contact: '/contacts/[id]',
   search: '/searches/[id]',
 };

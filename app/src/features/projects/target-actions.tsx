@@ -1,6 +1,7 @@
 import type { CompanyProfile, ProjectDetail } from '@leads/contract/catalogue/records';
 import type { ReactElement } from 'react';
 import { ActionBar } from '../../ui/action-bar';
+import { BriefAction } from '../companies/brief-action';
 import { CalendarAction } from '../exports/export-buttons';
 import { FollowAction } from '../follows/follow-action';
 import { NotesAction } from '../notes/notes-action';
@@ -18,6 +19,7 @@ export function TargetActions({
       <ShareAction target={subject} />
       <NotesAction target={subject} />
       {subject.kind === 'project' && <CalendarAction project={subject} />}
+      {subject.kind === 'company' && <BriefAction companyId={subject.id} />}
     </ActionBar>
   );
 }

@@ -1,0 +1,1 @@
+export { ProjectsBehindScreen as default } from '../../../../features/spec-share/projects-behind-screen';
