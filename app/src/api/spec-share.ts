@@ -11,26 +11,21 @@ import {
   useInfiniteQuery,
   useQuery,
   type UseInfiniteQueryResult,
-  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { Api } from './client';
 import { byCursor, itemsOf } from './paging';
 import { savedOnDevice } from './query-cache';
 import { useApi } from './session';
 
 export type RankedFirms = Omit<RouteReply<typeof specShareRoutes.ranking>, 'nextCursor'>;
 
-export function firmShareQuery(api: Api, id: string): UseQueryOptions<FirmShare> {
-  return {
+export function useFirmShare(id: string): UseQueryResult<FirmShare> {
+  const api = useApi();
+  return useQuery({
     queryKey: ['brands', 'share', id],
     queryFn: ({ signal }) => api.call(specShareRoutes.ofFirm, { params: { id }, signal }),
     ...savedOnDevice,
-  };
-}
-
-export function useFirmShare(id: string): UseQueryResult<FirmShare> {
-  return useQuery(firmShareQuery(useApi(), id));
+  });
 }
 
 export function useProjectsBehind(

@@ -4,6 +4,7 @@ import { companyProfile, projectDetail } from '../catalogue/records';
 import { catalogueRoutes } from '../catalogue/routes';
 import { target } from '../catalogue/target';
 import { projectDocument } from '../documents/document';
+import { firmShare } from '../spec-share/routes';
 import { projectStanding } from '../standing/standing';
 import { updateRoutes } from '../updates/routes';
 
@@ -22,6 +23,7 @@ const companyBundle = z.object({
   company: companyProfile,
   active: catalogueRoutes.companyProjects.reply,
   past: catalogueRoutes.companyProjects.reply,
+  share: firmShare,
 });
 export type CompanyBundle = z.infer<typeof companyBundle>;
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { brandRoutes } from '@leads/contract/brands/routes';
 import { catalogueRoutes } from '@leads/contract/catalogue/routes';
 import { offlineRoutes } from '@leads/contract/offline/routes';
+import { specShareRoutes } from '@leads/contract/spec-share/routes';
 import { standingRoutes } from '@leads/contract/standing/routes';
 import { expect, test } from 'vitest';
 import { follow } from '../testing/activity';
@@ -47,7 +48,12 @@ test('a bundle holds what the screens would fetch, and an unknown target is left
         standing: await ask(standingRoutes.ofProject, project),
       },
     ],
-    companies: [{ company: await ask(catalogueRoutes.company, company) }],
+    companies: [
+      {
+        company: await ask(catalogueRoutes.company, company),
+        share: await ask(specShareRoutes.ofFirm, company),
+      },
+    ],
   });
 });
 
@@ -78,5 +84,8 @@ test('a version changes with what its bundle shows, and with nothing else', asyn
     'company',
   ]);
   const brand = { name: 'Kawneer', relation: 'ours' };
-  expect(await changedBy(() => user.call(brandRoutes.add, { body: brand }))).toEqual(['project']);
+  expect(await changedBy(() => user.call(brandRoutes.add, { body: brand }))).toEqual([
+    'company',
+    'project',
+  ]);
 });

@@ -10,6 +10,7 @@ import type { Db } from '../database/schema';
 import { listDocuments } from '../documents/queries';
 import type { Handle } from '../http/handle';
 import { Refusal } from '../refusal';
+import { firmShare } from '../spec-share/firm';
 import { projectStanding } from '../standing/examine';
 import { listProjectHistory } from '../updates/routes';
 import { listVersions } from './versions';
@@ -23,11 +24,12 @@ async function projectBundle(db: Db, teamId: string, id: string): Promise<Projec
   };
 }
 
-async function companyBundle(db: Db, id: string): Promise<CompanyBundle> {
+async function companyBundle(db: Db, teamId: string, id: string): Promise<CompanyBundle> {
   return {
     company: await findCompany(db, id),
     active: await listCompanyProjects(db, id, { state: 'active' }),
     past: await listCompanyProjects(db, id, { state: 'past' }),
+    share: await firmShare(db, { teamId, companyId: id }),
   };
 }
 
@@ -41,7 +43,7 @@ export function serveOffline(handle: Handle, { db }: Context): void {
     for (const { targetType, targetId } of body.targets) {
       try {
         if (targetType === 'project') projects.push(await projectBundle(db, user.teamId, targetId));
-        else companies.push(await companyBundle(db, targetId));
+        else companies.push(await companyBundle(db, user.teamId, targetId));
       } catch (error) {
         if (!(error instanceof Refusal && error.code === 'not_found')) throw error;
       }

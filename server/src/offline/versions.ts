@@ -5,6 +5,8 @@ import type { Db } from '../database/schema';
 
 /** A digest of the rows behind each bundle, which costs far less than making the bundle. */
 export async function listVersions(db: Db, { id, teamId }: Account): Promise<VersionedTarget[]> {
+  const ofBrands = sql`(select md5(array_agg(b order by b.id)::text) from brands b where b.team_id = ${teamId})`;
+
   const ofProject = sql`concat_ws('|',
     (select p::text from projects p where p.id = f.target_id),
     (select array_agg(concat(x, c.name, c.town, c.region, c.phone, k) order by x.company_id, x.role)
@@ -14,7 +16,7 @@ export async function listVersions(db: Db, { id, teamId }: Account): Promise<Ver
       where x.project_id = f.target_id),
     (select array_agg(d order by d.id) from documents d where d.project_id = f.target_id),
     (select count(*) from updates u where u.target_type = 'project' and u.target_id = f.target_id),
-    (select md5(array_agg(b order by b.id)::text) from brands b where b.team_id = ${teamId}),
+    ${ofBrands},
     (select array_agg(r order by r.brand_id, r.section)
       from corrections r join brands b on b.id = r.brand_id
       where r.project_id = f.target_id and b.team_id = ${teamId}))`;
@@ -24,7 +26,14 @@ export async function listVersions(db: Db, { id, teamId }: Account): Promise<Ver
     (select array_agg(k order by k.id) from contacts k where k.company_id = f.target_id),
     (select sum(hashtext(concat(x.project_id, x.role, p.stage, p.updated_at)))
       from participations x join projects p on p.id = x.project_id
-      where x.company_id = f.target_id))`;
+      where x.company_id = f.target_id),
+    ${ofBrands},
+    (select sum(hashtext(concat(s.project_id, s.section, s.is_readable, array(
+        select concat(t.brand_id, t.standing) from team_standings t
+        where t.project_id = s.project_id and t.team_id = s.team_id
+          and t.section is not distinct from s.section order by t.brand_id))))
+      from participations x join team_sections s on s.project_id = x.project_id
+      where x.company_id = f.target_id and s.team_id = ${teamId}))`;
 
   const { rows } = await sql<VersionedTarget>`
     select target_type, target_id,

@@ -41,12 +41,12 @@ export async function firmShare(db: Db, { teamId, companyId }: TeamAndFirm): Pro
     listBrands(db, [teamId]),
   ]);
   const brandIds = brands.map(({ id }) => id);
-  const isFirms = sql`project_id in (${projectIds})`;
+  const counted = countedProjects(teamId, sql`project_id in (${projectIds})`);
   // "offset 0" keeps the planner from reading every project to find a few thousand.
   const [{ rows: tallies }, { rows: all }] = await Promise.all([
     sql<Tally>`
       with dated as (
-        select counted.*, year from (${countedProjects(teamId, isFirms)}) as counted,
+        select counted.*, year from (${counted}) as counted,
           lateral (select ${projectYear} as year from projects
             where id = counted.project_id offset 0) as project)
       select year, null as brand_id, count(*) as projects, count(*) filter (where is_named) as named,
@@ -54,7 +54,7 @@ export async function firmShare(db: Db, { teamId, companyId }: TeamAndFirm): Pro
       from dated group by year
       union all
       select year, brand_id, 0, count(*), count(*) filter (where naming.is_basis)
-      from dated join (${namings(brandIds, isFirms)}) as naming using (project_id)
+      from dated join (${namings(brandIds, 'dated')}) as naming using (project_id)
       group by year, brand_id
       order by year`.execute(db),
     sql<{ count: number }>`select count(*) from (${projectIds}) as all_projects`.execute(db),

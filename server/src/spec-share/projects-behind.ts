@@ -17,7 +17,7 @@ function isInCount({ brandId, count }: Figure): RawBuilder<unknown> {
   if (count === 'projects') return sql`true`;
   const isBasis = count === 'basisOfDesign';
   if (!brandId) return isBasis ? sql`is_basis` : sql`is_named`;
-  return sql`project_id in (select project_id from (${namings([brandId])}) as naming
+  return sql`project_id in (select project_id from (${namings([brandId], 'counted')}) as naming
     where ${isBasis ? sql`naming.is_basis` : sql`true`})`;
 }
 
@@ -35,8 +35,8 @@ export async function projectsBehind(
   const isFirms = sql`project_id in (${await projectsOfFirm(db, companyId)})`;
   let query = selectProjects(db)
     .where(
-      sql<boolean>`id = any(array(select project_id
-        from (${countedProjects(teamId, isFirms)}) as counted where ${isInCount(figure)}))`,
+      sql<boolean>`id = any(array(with counted as (${countedProjects(teamId, isFirms)})
+        select project_id from counted where ${isInCount(figure)}))`,
     )
     .orderBy('updatedAt', 'desc')
     .orderBy('id', 'desc')

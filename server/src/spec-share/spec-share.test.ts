@@ -1,11 +1,13 @@
 import { brandRoutes } from '@leads/contract/brands/routes';
 import { catalogueRoutes } from '@leads/contract/catalogue/routes';
+import { offlineRoutes } from '@leads/contract/offline/routes';
 import { specShareRoutes } from '@leads/contract/spec-share/routes';
 import { standingRoutes } from '@leads/contract/standing/routes';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { addDocument, addProject } from '../documents/testing/documents';
 import { painting, roofing } from '../reading/testing/manual';
 import { applyChanges } from '../standing/apply-job';
+import { follow } from '../testing/activity';
 import { insertCompanies, insertParticipations } from '../testing/rows';
 import { useServer } from '../testing/server';
 import { firms, generatePractices, ROOFING } from './testing/practices';
@@ -211,13 +213,17 @@ describe('on PDFs', () => {
     });
   });
 
-  test('a correction counts for its own team only', async () => {
+  test('a correction counts for its own team only, and renews the copy kept for offline', async () => {
     const correct = (standing) =>
       other.call(standingRoutes.correct, {
         params: { id: roofed },
         body: { brandId: other.brands[0].brandId, section: '075500', standing },
       });
+    const versions = () => other.call(offlineRoutes.versions);
+    await follow(other, { targetType: 'company', targetId: 'studio' });
+    const before = await versions();
     await correct('basis_of_design');
+    expect(await versions()).not.toEqual(before);
     expect((await shareOf(other, 'studio')).ours).toEqual({ named: 1, basisOfDesign: 1 });
     expect((await shareOf(team, 'studio')).ours).toEqual({ named: 0, basisOfDesign: 0 });
     await correct('unknown');

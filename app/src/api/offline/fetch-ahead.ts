@@ -42,12 +42,13 @@ function ofProject({ project, documents, history, standing }: ProjectBundle): An
   ];
 }
 
-function ofCompany({ company, active, past }: CompanyBundle): Answers {
+function ofCompany({ company, active, past, share }: CompanyBundle): Answers {
   const { id } = company;
   return [
     [['companies', id], company],
     [['companies', id, 'projects', 'active'], asPages(active)],
     [['companies', id, 'projects', 'past'], asPages(past)],
+    [['brands', 'share', id], share],
   ];
 }
 

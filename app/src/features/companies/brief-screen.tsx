@@ -14,7 +14,6 @@ import { capitalised, joinFacts } from '../../ui/format/line';
 import { formatAddress } from '../../ui/format/place';
 import { formatRelativeInstant } from '../../ui/format/time';
 import { Masthead } from '../../ui/masthead';
-import { OfflineBanner } from '../../ui/offline-banner';
 import { QueryView } from '../../ui/query-view';
 import { Row } from '../../ui/row';
 import { Page, Screen } from '../../ui/screen';
@@ -39,7 +38,6 @@ export function BriefScreen(): ReactElement {
       parent={linkTo('company', id)}
     >
       <Page wide>
-        <OfflineBanner />
         <QueryView query={company}>
           {(found) => <Brief company={found} fetchedAt={company.dataUpdatedAt} />}
         </QueryView>

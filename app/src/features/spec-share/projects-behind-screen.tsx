@@ -4,7 +4,6 @@ import { useCompany } from '../../api/catalogue';
 import { useFirmShare, useProjectsBehind } from '../../api/spec-share';
 import { Blank } from '../../ui/blank';
 import { plural } from '../../ui/format/count';
-import { OfflineBanner } from '../../ui/offline-banner';
 import { QueryView } from '../../ui/query-view';
 import { Page, Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -34,7 +33,6 @@ export function ProjectsBehindScreen(): ReactElement {
     <BesideDetail>
       <Screen title={useCompany(id).data?.name ?? 'Spec share'} parent={linkTo('company', id)}>
         <Page>
-          <OfflineBanner />
           <Section
             title={isBrandUnknown ? 'Projects' : describeFigure(figure, brand?.brand)}
             note={total === undefined ? undefined : plural(total, 'project')}

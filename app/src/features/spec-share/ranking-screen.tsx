@@ -10,7 +10,6 @@ import { Button } from '../../ui/button';
 import { ChoiceButton } from '../../ui/choice-button';
 import { EmptyState } from '../../ui/empty-state';
 import { plural } from '../../ui/format/count';
-import { OfflineBanner } from '../../ui/offline-banner';
 import { QueryView } from '../../ui/query-view';
 import { Page, Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -47,10 +46,7 @@ export function RankingScreen(): ReactElement {
   return (
     <BesideDetail>
       <Screen title="Spec share" parent="/team">
-        <Page>
-          <OfflineBanner />
-          {hasNoBrands ? <NoBrands /> : <Ranked />}
-        </Page>
+        <Page>{hasNoBrands ? <NoBrands /> : <Ranked />}</Page>
       </Screen>
     </BesideDetail>
   );

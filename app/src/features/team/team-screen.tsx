@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useUser } from '../../api/session';
 import { useShares } from '../../api/shares';
+import { Button } from '../../ui/button';
 import { useGutter, useIsDesktop } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
@@ -36,7 +37,10 @@ export function TeamScreen(): ReactElement {
 
   return (
     <View style={styles.split}>
-      <Screen title="Team">
+      <Screen
+        title="Team"
+        actions={<Button label="Spec share" variant="plain" href="/spec-share" />}
+      >
         <View style={{ paddingHorizontal: useGutter() }}>
           <Segmented
             label="Show"

@@ -74,7 +74,7 @@ create table participations (
   interested_since date,
   primary key (project_id, company_id, role)
 );
-create index on participations (company_id, project_id);
+create index on participations (company_id, project_id) include (role);
 
 create table updates (
   id bigint generated always as identity primary key,
