@@ -82,8 +82,10 @@ function regionReadings(lines: string[]) {
   return readings;
 }
 
-function readLines(lines: string[], hadPostalCode: boolean): Omit<Address, 'zip'> {
+function readLines(lines: string[], hadPostalCode: boolean, isBesideTown: boolean): Omit<Address, 'zip'> {
   const readings = regionReadings(lines);
+  const streetOnly = { street: lines.join(', '), town: null, county: null, region: null };
+  if (isBesideTown && !hadPostalCode && readings.length === 0) return streetOnly;
   for (const { region, county, rest, isStreetWord } of readings) {
     const found = readKnownTown(rest, region, isStreetWord && !hadPostalCode);
     if (found) return { ...found, county, region };
@@ -97,7 +99,7 @@ function readLines(lines: string[], hadPostalCode: boolean): Omit<Address, 'zip'
   const followsName = /^\D+$/.test(before) && !isSuffix(before.split(' ').at(-1) ?? '');
   const found = followsName ? null : readKnownTown(lines, null, true);
   if (found) return { ...found, county: null, region: null };
-  if (!reading) return { street: lines.join(', '), town: null, county: null, region: null };
+  if (!reading) return streetOnly;
 
   const { region, county, rest } = reading;
   const isUnknownTown =
@@ -111,8 +113,11 @@ function readLines(lines: string[], hadPostalCode: boolean): Omit<Address, 'zip'
   return { street: rest.join(', '), town, county, region };
 }
 
-/** Reads from the end, where the ZIP, region and town are, so a street's name cannot mislead. */
-export function parseAddress(text: string): Address {
+/**
+ * Reads from the end, where the ZIP, region and town are, so a street's name cannot mislead.
+ * @param isBesideTown Spares the search for a town in a text that has no region or postal code.
+ */
+export function parseAddress(text: string, isBesideTown = false): Address {
   const trim = (rest: string) => rest.replace(/[ ,.]{1,4}$/, '');
   const oneLine = text.trim().replace(/[\n;]/g, ',').replace(/\s+/g, ' ');
   const whole = trim(trim(oneLine).replace(COUNTRY, ''));
@@ -122,5 +127,6 @@ export function parseAddress(text: string): Address {
     .split(',')
     .map((line) => line.trim())
     .filter(Boolean);
-  return { ...readLines(lines, isPostal), zip: (isPostal && postal[1]) || null };
+  const { street, town, county, region } = readLines(lines, isPostal, isBesideTown);
+  return { street, town, county, region, zip: (isPostal && postal[1]) || null };
 }

@@ -54,15 +54,16 @@ function publishedPoint({ lat, lon }: Whereabouts, warn: Warn): Point | null {
 
 function readAddress(record: Whereabouts, warn: Warn): Address {
   const text = record.address ?? '';
-  const parsed = text ? parseAddress(text) : NO_ADDRESS;
   const town = record.town?.trim() || null;
+  const isBesideTown = town !== null && !text.includes(',');
+  const parsed = text ? parseAddress(text, isBesideTown) : NO_ADDRESS;
   const writtenRegion = record.region?.trim();
   const region = writtenRegion ? regionCode(writtenRegion) : null;
   if (writtenRegion && !region) warn(`"${writtenRegion}" is not a state or province`);
   // Spreadsheets drop a ZIP's leading zero.
   const zip = /^(\d{4,5})(?:-?\d{4})?$/.exec(record.postalCode?.trim() ?? '')?.[1];
   // Beside a town column, an address of "Broadway" is a street, though a town has that name too.
-  const isStreetOnly = town && !parsed.region && !parsed.zip && !text.includes(',');
+  const isStreetOnly = isBesideTown && !parsed.region && !parsed.zip;
   return {
     street: isStreetOnly ? text : parsed.street,
     town: town ?? parsed.town,

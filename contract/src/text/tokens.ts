@@ -20,6 +20,7 @@ const MAX_WORD_LENGTH = 60;
 const PIECE =
   /\p{L}(?:\.\p{L})+(?![\p{L}\p{M}])|\p{L}[\p{L}\p{M}\u00ad]*(?:['’]\p{L}[\p{L}\p{M}]*)*|\p{Nd}+|\p{N}/gu;
 const PLAIN = /^[a-z0-9]+$/;
+const PLAIN_WORDS = /^[a-z0-9]+(?: [a-z0-9]+){0,20}$/i;
 const LINE_END_HYPHEN = /^[-\u00ad\u2010]?\n$/;
 const SECTION_SEPARATOR = /^[\s\p{Pd}]{1,3}$/u;
 
@@ -27,6 +28,7 @@ const unaccented: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: '
 
 /** Lower case, without accents, ligatures or punctuation, which becomes a space. */
 export function fold(text: string): string {
+  if (PLAIN_WORDS.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()
@@ -60,7 +62,7 @@ function digitPairs({ word, start, end }: Omit<Token, 'stem'>): Token[] {
 
 /** "084413" and the tail of "08 4413" are section numbers; "1600" alone is just a number. */
 function isPackedSectionNumber(word: string, previous: Token | undefined, gap: string): boolean {
-  if (/^\d{6}$/.test(word)) return true;
+  if (word.length !== 4) return word.length === 6 && /^\d{6}$/.test(word);
   return /^\d{4}$/.test(word) && /^\d\d$/.test(previous?.word ?? '') && SECTION_SEPARATOR.test(gap);
 }
 

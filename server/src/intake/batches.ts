@@ -45,7 +45,8 @@ function keyOf(table: TableName, { record }: Reading): string | undefined {
   if (table !== 'participations')
     return 'id' in record && table !== 'updates' ? record.id : undefined;
   const { projectId, companyId, role } = record as RecordOf<'participations'>;
-  return digest(JSON.stringify([projectId, companyId, role]));
+  // The project comes first, so that neighbours in the file are neighbours in the index of keys.
+  return `${projectId}:${digest(`${role}:${companyId}`)}`;
 }
 
 /** @returns The record's length. */

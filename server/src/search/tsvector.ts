@@ -10,20 +10,19 @@ export const MAX_OCCURRENCES = 255;
 
 /** No phrase matches across two runs. */
 export function toTsvector(...runs: Token[][]): string {
-  const positions = new Map<string, number[]>();
+  const positions = new Map<string, string>();
   let position = 0;
   for (const run of runs) {
     for (const token of run) {
       position += 1;
       for (const term of termsOf(token)) {
         const known = positions.get(term);
-        if (known) known.push(position);
-        else positions.set(term, [position]);
+        positions.set(term, known ? `${known},${position}` : `'${term}':${position}`);
       }
     }
     position += 1;
   }
-  return Array.from(positions, ([term, places]) => `'${term}':${places.join(',')}`).join(' ');
+  return [...positions.values()].join(' ');
 }
 
 function wordQuery({ stem, prefix }: PhraseWord): string {
