@@ -82,7 +82,11 @@ function regionReadings(lines: string[]) {
   return readings;
 }
 
-function readLines(lines: string[], hadPostalCode: boolean, isBesideTown: boolean): Omit<Address, 'zip'> {
+function readLines(
+  lines: string[],
+  hadPostalCode: boolean,
+  isBesideTown: boolean,
+): Omit<Address, 'zip'> {
   const readings = regionReadings(lines);
   const streetOnly = { street: lines.join(', '), town: null, county: null, region: null };
   if (isBesideTown && !hadPostalCode && readings.length === 0) return streetOnly;

@@ -163,3 +163,14 @@ test("a hamlet far outside the record's county is not taken for the town of that
   expect(place({ ...record, ...lincoln }).warnings).toEqual([]);
   expect(place({ ...record, town: 'Ottawa' })).toMatchObject({ town: 'Ottawa', warnings: [] });
 });
+
+test('beside a town column, an address may still give the region or the ZIP', () => {
+  expect(place({ address: '9 Elm St Springfield IL', town: 'Springfield' })).toMatchObject({
+    region: 'IL',
+    streetKey: 'elm st',
+  });
+  expect(place({ address: '9 Elm St Plano 75074', town: 'Plano' })).toMatchObject({
+    precision: 'postal',
+    streetKey: 'elm st',
+  });
+});

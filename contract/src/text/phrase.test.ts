@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { mustMatch, mustNotMatch } from '../testing/spellings';
 import { endsInPartialWord, findPhrase, parsePhrase } from './phrase';
-import { termsOf, tokenize } from './tokens';
+import { fold, termsOf, tokenize } from './tokens';
 
 const found = (query, text) =>
   findPhrase(text, parsePhrase(query, { asPrefix: endsInPartialWord(query) })).map(
@@ -57,5 +57,13 @@ test('whatever the text, terms are short runs of letters and digits', () => {
       }
     }),
     { numRuns: 500 },
+  );
+});
+
+test('plain words fold as they do among punctuation', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: fc.constantFrom(...'aZ7 \u212a\u017f') }), (text) => {
+      expect(fold(text)).toBe(fold(`${text}!`));
+    }),
   );
 });

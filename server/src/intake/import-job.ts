@@ -33,12 +33,12 @@ function finish(
   failure: string | null,
 ): Promise<void> {
   return transaction(async ({ db, enqueue }) => {
+    await forgetKeys(db, id);
     await db
       .updateTable('imports')
       .set({ finishedAt: clock.now(), failure })
       .where((row) => row.and({ id, finishedAt: null }))
       .execute();
-    await forgetKeys(db, id);
     const old = db
       .selectFrom('imports')
       .select('id')

@@ -10,12 +10,10 @@ import { isStreamed } from './size-limit';
 /** A smaller text file is read in less time than a thread takes to start. */
 const THREAD_FROM_BYTES = 200_000;
 /** With a larger allowance, the thread only collects its garbage later. */
-const STREAMING_HEAP_MB = 256;
+const STREAMING_HEAP = { maxOldGenerationSizeMb: 256 };
 
 async function* readInThread(source: BatchSource): AsyncGenerator<Batch> {
-  const resourceLimits = isStreamed(source.request.format)
-    ? { maxOldGenerationSizeMb: STREAMING_HEAP_MB }
-    : {};
+  const resourceLimits = isStreamed(source.request.format) ? STREAMING_HEAP : {};
   const worker = new Worker(distPath('server/batches.worker.js'), {
     workerData: source,
     resourceLimits,

@@ -9,8 +9,10 @@ const snakeCase = (name: string): string =>
 
 function asTable(table: string, rows: object[], fields: string[]): RawBuilder<unknown> {
   const columns = fields.map((field) => [field, snakeCase(field)] as const);
+  // V8 turns an object that gains this many fields one by one into a slow dictionary.
+  const blank = Object.fromEntries(columns.map(([, column]) => [column, null]));
   const renamed = rows.map((row) => {
-    const copy: Record<string, unknown> = {};
+    const copy: Record<string, unknown> = { ...blank };
     for (const [field, column] of columns) copy[column] = (row as typeof copy)[field];
     return copy;
   });
@@ -20,6 +22,16 @@ function asTable(table: string, rows: object[], fields: string[]): RawBuilder<un
 const list = (fields: string[], table?: string): RawBuilder<unknown> =>
   sql.join(fields.map((field) => sql.ref(table ? `${table}.${field}` : field)));
 
+/** An insert of at least one row. */
+export function insertion<Name extends keyof Tables>(
+  table: Name,
+  rows: Insertable<Tables[Name]>[],
+): RawBuilder<unknown> {
+  const fields = Object.keys(rows[0] ?? {});
+  return sql`insert into ${sql.table(table)} (${list(fields)})
+    select ${list(fields)} from ${asTable(table, rows, fields)}`;
+}
+
 /** With a `key`, a row that has it already is overwritten. */
 export async function insertAll<Name extends keyof Tables>(
   db: Db,
@@ -28,13 +40,11 @@ export async function insertAll<Name extends keyof Tables>(
   key?: (keyof Tables[Name] & string)[],
 ): Promise<void> {
   if (!rows[0]) return;
-  const fields = Object.keys(rows[0]);
-  const others = fields.filter((field) => !key?.some((part) => part === field));
+  const others = Object.keys(rows[0]).filter((field) => !key?.some((part) => part === field));
   const onConflict = key
     ? sql`on conflict (${list(key)}) do update set (${list(others)}) = row(${list(others, 'excluded')})`
     : sql``;
-  await sql`insert into ${sql.table(table)} (${list(fields)})
-    select ${list(fields)} from ${asTable(table, rows, fields)} ${onConflict}`.execute(db);
+  await sql`${insertion(table, rows)} ${onConflict}`.execute(db);
 }
 
 export async function updateAll<Name extends 'projects' | 'companies'>(

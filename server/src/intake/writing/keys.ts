@@ -1,15 +1,27 @@
+import { sql } from 'kysely';
 import type { Db, Tables } from '../../database/schema';
 import { quote } from '../bad-record';
 import type { Batch, Item } from '../batches';
 import type { TableName } from '../records';
 import { insertAll, isAmong } from './bulk';
-import type { Turn } from './turn';
+import { lockIntake, type Turn } from './turn';
 
 const keyIn = ({ importId }: Turn, table: TableName, key: string): string =>
   `${importId}:${table}:${key}`;
 
+/** Deleting keys gives no disk back. Truncating does, but waits for a running backup. */
+const TRUNCATE_FROM_BYTES = 2 ** 20;
+
+/** Call in the transaction that ends the import, before it locks any row. */
 export async function forgetKeys(db: Db, importId: string): Promise<void> {
-  await db.deleteFrom('importKeys').where('key', '^@', `${importId}:`).execute();
+  await sql`select ${lockIntake}`.execute(db);
+  const { rows } = await sql`select
+    where pg_total_relation_size('import_keys') > ${TRUNCATE_FROM_BYTES}
+      and not exists (select from imports where finished_at is null and id <> ${importId})`.execute(
+    db,
+  );
+  if (rows.length > 0) await sql`truncate import_keys`.execute(db);
+  else await db.deleteFrom('importKeys').where('key', '^@', `${importId}:`).execute();
 }
 
 async function findMet(

@@ -1,10 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { StoredFile } from '@leads/contract/files/operator-routes';
 import type { TargetType } from '@leads/contract/catalogue/vocabulary';
+import { sql } from 'kysely';
 import type { Transaction } from '../../context';
 import { noteComingChanges } from '../../saved-searches/changes';
 import { recordUpdates, type NewUpdate } from '../../updates/record';
 import type { Tally } from '../tables';
+
+/** Imports take turns by the batch, or two could both create one record. */
+export const lockIntake = sql`pg_advisory_xact_lock(hashtext('intake'))`;
 
 /** What is the same for every batch of an import. */
 export interface Run {
