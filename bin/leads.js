@@ -1,2 +1,4 @@
 #!/usr/bin/env node
-import '../dist/server/main.js';
+import { main } from '../dist/server/main.js';
+
+await main();

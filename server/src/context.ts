@@ -3,6 +3,7 @@ import type { ListeningPool } from './database/pool';
 import type { Db } from './database/schema';
 import type { FileStore } from './files/file-store';
 import type { Job } from './jobs/job';
+import type { Metrics } from './operations/metrics';
 import type { Secrets } from './secrets';
 import type { Settings } from './settings';
 
@@ -20,6 +21,7 @@ export interface Context {
   secrets: Secrets;
   settings: Settings;
   log: Logger;
+  metrics: Metrics;
   listen: ListeningPool['listen'];
   /**
    * The embedded database has one connection, so `work` must use only the `Transaction` it is

@@ -5,8 +5,11 @@ import { openDatabase } from './database/open';
 import { openFileStore } from './files/open-store';
 import { openJobQueue, type Duty } from './jobs/queue';
 import { jobs } from './jobs/registry';
+import { createMetrics } from './operations/metrics';
+import { isOutOfSpace } from './outage';
+import { Refusal } from './refusal';
 import { loadSecrets } from './secrets';
-import type { Settings } from './settings';
+import { blame, type Settings } from './settings';
 
 export interface InstallationOptions {
   settings: Settings;
@@ -17,13 +20,15 @@ export interface InstallationOptions {
 
 export interface Installation {
   context: Context;
+  /** Hands running jobs back and takes no more. `close` does it too. */
+  stopWorking(): Promise<void>;
   close(): Promise<void>;
 }
 
 /** Opens the database and the file store, migrates, and starts working on jobs. */
 export async function openInstallation(options: InstallationOptions): Promise<Installation> {
   const { settings, log, duty, clock = systemClock } = options;
-  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 }).catch(blame('LEADS_DATA_DIR'));
   const database = await openDatabase(settings, log);
   try {
     const secrets = await loadSecrets(database.db);
@@ -37,10 +42,12 @@ export async function openInstallation(options: InstallationOptions): Promise<In
       clock,
       settings,
       log,
+      metrics: createMetrics(),
     };
     await queue.startWorking(context);
     return {
       context,
+      stopWorking: queue.stop,
       async close() {
         await queue.stop();
         await database.db.destroy();
@@ -48,6 +55,7 @@ export async function openInstallation(options: InstallationOptions): Promise<In
     };
   } catch (error) {
     await database.db.destroy();
+    if (isOutOfSpace(error)) throw new Refusal('unavailable', "The database's disk is too full");
     throw error;
   }
 }

@@ -17,7 +17,8 @@ export async function readProcessFile<T extends { pid: number }>(
     // After a container restarts, the dead process's id is often our own.
     return contents.pid !== process.pid && isRunning(contents.pid) ? contents : undefined;
   } catch (error) {
-    if (error instanceof SyntaxError || (error as NodeJS.ErrnoException).code === 'ENOENT') return;
+    const { code } = error as NodeJS.ErrnoException;
+    if (error instanceof SyntaxError || code === 'ENOENT' || code === 'ENOTDIR') return;
     throw error;
   }
 }

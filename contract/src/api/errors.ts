@@ -12,6 +12,7 @@ export const errorStatuses = {
   too_large: 413,
   too_many_attempts: 429,
   internal: 500,
+  unavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatuses;

@@ -1,10 +1,12 @@
 import { once } from 'node:events';
+import { tmpdir } from 'node:os';
 import { createInterface } from 'node:readline';
 import { accountRoutes } from '@leads/contract/accounts/routes';
 import { expect, inject, onTestFinished, test } from 'vitest';
 import { runLeads, spawnLeads } from '../testing/command';
 import { copyStore } from '../testing/stores';
 import { createApiClient } from './api-client';
+import { createProgram } from './main';
 
 async function setUp() {
   const store = await copyStore(inject('template'));
@@ -73,6 +75,15 @@ test('a second server refuses an embedded database that is in use', async () => 
 test.each([
   [{ PORT: 'http' }, 'PORT: must be a number\n'],
   [{ DATABASE_URL: 'mysql://x' }, 'DATABASE_URL: must start with postgres://\n'],
+  [{ LEADS_METRICS_KEY: 'short' }, 'LEADS_METRICS_KEY: must have at least 24 characters\n'],
+  [{ LEADS_DATA_DIR: import.meta.filename }, expect.stringMatching(/^LEADS_DATA_DIR: EEXIST.*\n$/)],
+  [
+    {
+      LEADS_DATA_DIR: tmpdir(),
+      DATABASE_URL: `postgres://me:secret@/leads?host=${import.meta.dirname}`,
+    },
+    expect.stringMatching(/^DATABASE_URL: connect E\w+ (?!.*secret).*\n$/),
+  ],
   [{ LEADS_URL: 'http://127.0.0.1:1' }, 'LEADS_URL needs LEADS_OPERATOR_KEY\n'],
 ])('the settings %j are refused by name', async (env, stderr) => {
   expect(await runLeads(['team', 'list'], { env })).toMatchObject({
@@ -80,4 +91,29 @@ test.each([
     stdout: '',
     stderr,
   });
+});
+
+test('the embedded database cannot be split between processes', async () => {
+  expect(await runLeads(['serve', '--only', 'api'])).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('--only needs DATABASE_URL'),
+  });
+});
+
+test('every command has --help, which explains it and each of its options', () => {
+  const withPaths = (command, path) => [
+    { command, path },
+    ...command.commands.flatMap((child) => withPaths(child, [...path, child.name()])),
+  ];
+  const program = createProgram();
+  const commands = withPaths(program, []);
+  expect(commands.map(({ path }) => path.join(' '))).toContain('team add');
+  for (const { command, path } of commands) {
+    let help = '';
+    command.exitOverride().configureOutput({ writeOut: (text) => (help += text) });
+    expect(() => program.parse([...path, '--help'], { from: 'user' })).toThrow('outputHelp');
+    expect(help).toContain(`Usage: ${['leads', ...path].join(' ')}`);
+    const descriptions = [command.description(), ...command.options.map((one) => one.description)];
+    expect(descriptions, path.join(' ')).not.toContain('');
+  }
 });

@@ -1,36 +1,88 @@
 import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { typeParsers, type Listener, type ListeningPool } from './pool';
+import { Outage } from '../outage';
+import { typeParsers, type Listener, type ListeningPool, type Session } from './pool';
+
+const PING_EVERY_MS = 5000;
+const SILENCE_MS = 20_000;
+
+const sessionSettings = [
+  // Compiling a plan takes longer than any of our queries.
+  'jit=off',
+  // Frees a vanished machine's locks after 40 s, by when that machine has stopped its own work.
+  'tcp_keepalives_idle=10',
+  'tcp_keepalives_interval=10',
+  'tcp_keepalives_count=3',
+  'tcp_user_timeout=40000',
+];
+
+/** A cut cable closes no connection, so only a question that gets no answer reveals it. */
+async function untilSilent(client: pg.Client, ended: AbortSignal): Promise<void> {
+  for (let hasAnswered = true; hasAnswered;) {
+    await setTimeout(PING_EVERY_MS, undefined, { signal: ended });
+    hasAnswered = await Promise.race([
+      client.query('select').then(() => true),
+      setTimeout(SILENCE_MS, false, { ref: false }),
+    ]);
+  }
+}
 
 export function createNativePool(connectionString: string, log: Logger): ListeningPool {
   const types = new pg.TypeOverrides();
   for (const [oid, parse] of Object.entries(typeParsers)) types.setTypeParser(Number(oid), parse);
-
-  const pool = new pg.Pool({
+  const config: pg.ClientConfig = {
     connectionString,
     types,
-    max: 12,
     connectionTimeoutMillis: 10_000,
-    // Compiling a plan takes longer than any of our queries.
-    options: '-c jit=off',
-  });
-  // A dropped connection emits an error, which would end the process if nothing listened.
-  pool.on('connect', (client) => client.on('error', () => undefined));
+    options: sessionSettings.map((setting) => `-c ${setting}`).join(' '),
+  };
+
+  const clients = new Set<pg.Client>();
+  function track(client: pg.Client): void {
+    clients.add(client.once('end', () => clients.delete(client)));
+    // A dropped connection emits an error, which would end the process if nothing listened.
+    client.on('error', () => undefined);
+  }
+  const drop = ({ connection }: pg.Client): void => void connection.stream.destroy();
+
+  const pool = new pg.Pool({ ...config, max: 12 });
+  pool.on('connect', (client) => track(client as unknown as pg.Client));
   pool.on('error', (err) => log.warn({ err }, 'Lost an idle database connection'));
 
-  const listening = new Set<pg.PoolClient>();
+  async function openSession(): Promise<Session & { client: pg.Client }> {
+    const client = new pg.Client(config);
+    const ending = new AbortController();
+    track(client.once('end', () => ending.abort(new Outage('The database session has ended'))));
+    await client.connect();
+    untilSilent(client, ending.signal).then(
+      () => {
+        log.warn('The database has gone silent');
+        // Queries on the other connections would wait for many minutes.
+        clients.forEach(drop);
+      },
+      () => drop(client),
+    );
+    return {
+      client,
+      ended: ending.signal,
+      query: (text, parameters) => client.query(text, parameters),
+      end: () => client.end(),
+    };
+  }
 
   async function listen(channel: string, listener: Listener): Promise<void> {
-    const client = await pool.connect();
-    listening.add(client);
-    client.on('notification', ({ payload }) => listener.onPayload(payload ?? ''));
-    client.once('end', () => {
-      if (!listening.delete(client)) return;
-      client.release(true);
-      void resume(channel, listener);
-    });
-    await client.query(`listen ${client.escapeIdentifier(channel)}`);
+    const { client, ended, end } = await openSession();
+    try {
+      if (pool.ending) throw new Error('The database is closed');
+      client.on('notification', ({ payload }) => listener.onPayload(payload ?? ''));
+      await client.query(`listen ${client.escapeIdentifier(channel)}`);
+      ended.throwIfAborted();
+    } catch (error) {
+      await end();
+      throw error;
+    }
+    ended.addEventListener('abort', () => void resume(channel, listener));
   }
 
   async function resume(channel: string, listener: Listener): Promise<void> {
@@ -46,11 +98,11 @@ export function createNativePool(connectionString: string, log: Logger): Listeni
 
   return {
     listen,
+    openSession,
     connect: () => pool.connect(),
-    end() {
-      for (const client of listening) client.release(true);
-      listening.clear();
-      return pool.end();
+    async end() {
+      await pool.end();
+      await Promise.all([...clients].map((client) => client.end()));
     },
   };
 }

@@ -10,7 +10,16 @@ export interface Listener {
   onGap(): void;
 }
 
+/** One database session for as long as it lasts, and with it its advisory locks. */
+export interface Session {
+  query: Connection['query'];
+  /** Aborts once the session has ended, for whatever reason. */
+  ended: AbortSignal;
+  end(): Promise<void>;
+}
+
 export interface ListeningPool extends Pool {
+  openSession(): Promise<Session>;
   /** Hears NOTIFY on a channel until the pool ends. Resolves once it is listening. */
   listen(channel: string, listener: Listener): Promise<void>;
 }
@@ -25,6 +34,22 @@ export interface QueryResult {
   command?: string;
   rowCount?: number | null;
   rows: unknown[];
+}
+
+export async function queryOnce(
+  pool: Pick<Pool, 'connect'>,
+  ...query: Parameters<Connection['query']>
+): Promise<QueryResult> {
+  const connection = await pool.connect();
+  try {
+    return await connection.query(...query);
+  } catch (error) {
+    // pg-boss sends BEGIN…COMMIT as one text, and a failure would leave that open.
+    await connection.query('rollback').catch(() => undefined);
+    throw error;
+  } finally {
+    connection.release();
+  }
 }
 
 const INT8 = 20;

@@ -1,4 +1,5 @@
 import { basename, join } from 'node:path';
+import { errorStatuses } from '@leads/contract/api/errors';
 import type { DocumentType, ProjectDocument } from '@leads/contract/documents/document';
 import {
   documentOperatorRoutes as routes,
@@ -65,7 +66,7 @@ async function attachAll(
       });
     } catch (error) {
       // A server that is down would fail every other file too.
-      if (!(error instanceof Refusal) || error.code === 'internal') throw error;
+      if (!(error instanceof Refusal) || errorStatuses[error.code] >= 500) throw error;
       rejected.push({ file, message: error.message });
     }
   }

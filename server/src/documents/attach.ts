@@ -77,7 +77,7 @@ async function announce(
 }
 
 /** A queued document gets another job too, since a command works only the jobs that it enqueues. */
-async function resumeIndexing(
+export async function resumeIndexing(
   tx: Transaction,
   { id, projectId, revision, state }: DocumentRow,
   silent: boolean,

@@ -52,7 +52,6 @@ function indexingJob(name: string, isDue: IsDue): Job<Target> {
     name,
     runsInCommands: true,
     concurrency: Math.max(READER_THREADS, 2),
-    expireInSeconds: 60 * 60,
     run: (context, target, stopping) =>
       takeTurn({ context, target, stopping }, isDue, (turn, document) =>
         index(turn, document).catch((error: unknown) => {

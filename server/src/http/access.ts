@@ -1,6 +1,6 @@
 import { NO_SUBSCRIPTION_MESSAGE } from '@leads/contract/accounts/account';
 import type { Access } from '@leads/contract/api/route';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { authenticate, type SignedIn } from '../accounts/access-tokens';
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
@@ -15,6 +15,13 @@ declare module 'fastify' {
   }
 }
 
+/** The options of a route that is open to all, and not part of the API's description. */
+export const unlisted = { config: { access: 'public' as const }, schema: { hide: true } };
+
+export function bearerOf({ headers }: FastifyRequest): string {
+  return /^Bearer (.+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
+}
+
 /** Closes every route to all but subscribers, unless it says otherwise. */
 export function guardRoutes(app: FastifyInstance, context: Context): void {
   app.decorateRequest('signedIn');
@@ -22,7 +29,7 @@ export function guardRoutes(app: FastifyInstance, context: Context): void {
     const { access = 'subscriber' } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
 
-    const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+    const token = bearerOf(request);
     if (access === 'operator') {
       if (isSameSecret(token, context.secrets.operatorKey)) return;
       throw new Refusal('unauthenticated', 'The operator key is missing or wrong');

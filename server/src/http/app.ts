@@ -9,19 +9,17 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
-import { sql } from 'kysely';
 import type { Context } from '../context';
 import { shareFilesAcrossOrigins } from '../documents/cross-origin';
+import { serveMonitoring } from '../operations/monitoring';
 import { serveAssociations } from '../phones/associations';
 import { Refusal } from '../refusal';
 import { serveSync } from '../sync/socket';
-import { guardRoutes } from './access';
+import { guardRoutes, unlisted } from './access';
 import { replyWithError } from './errors';
 import { features } from './features';
 import { createHandle } from './handle';
 import { addSecurityHeaders, serveWebApp } from './web-app';
-
-const unlisted = { config: { access: 'public' as const }, schema: { hide: true } };
 
 async function describeApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
@@ -40,13 +38,6 @@ async function describeApi(app: FastifyInstance): Promise<void> {
   app.get(`${API_PREFIX}/openapi.json`, unlisted, () => app.swagger());
 }
 
-/** Addresses can hold search text and signatures, so only the route's template is logged. */
-function logRequests(app: FastifyInstance): void {
-  app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
-    log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) });
-  });
-}
-
 /** Shutdown waits for requests under way, but not for connections that are merely open. */
 function closePromptly(app: FastifyInstance): void {
   const sockets = new Set<Socket>();
@@ -61,7 +52,7 @@ function closePromptly(app: FastifyInstance): void {
   });
 }
 
-export async function buildApp(context: Context): Promise<FastifyInstance> {
+function createApp(context: Context): FastifyInstance {
   const app = Fastify({
     loggerInstance: context.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
@@ -80,17 +71,25 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   app.addContentTypeParser('application/octet-stream', (_request, _body, done) => done(null));
 
   closePromptly(app);
+  return app;
+}
+
+/** For a process that only works on jobs. */
+export function buildMonitor(context: Context): FastifyInstance {
+  const app = createApp(context);
+  serveMonitoring(app, context);
+  return app;
+}
+
+export async function buildApp(context: Context): Promise<FastifyInstance> {
+  const app = createApp(context);
   await addSecurityHeaders(app, context.settings);
   await shareFilesAcrossOrigins(app);
   await app.register(cookie);
   await describeApi(app);
   guardRoutes(app, context);
-  logRequests(app);
+  serveMonitoring(app, context);
 
-  app.get('/healthz', unlisted, async () => {
-    await sql`select 1`.execute(context.db);
-    return { status: 'ready' };
-  });
   const handle = createHandle(app);
   for (const serve of features) serve(handle, context);
   await serveSync(app, context);

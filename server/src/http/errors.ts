@@ -1,6 +1,7 @@
 import { errorStatuses } from '@leads/contract/api/errors';
 import { limits } from '@leads/contract/limits';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isOutage, isOutOfSpace } from '../outage';
 import { Refusal } from '../refusal';
 
 function asRefusal(error: FastifyError): Refusal | undefined {
@@ -20,15 +21,22 @@ function asRefusal(error: FastifyError): Refusal | undefined {
   return undefined;
 }
 
+function reportFault(err: Error, { log, routeOptions }: FastifyRequest): Refusal {
+  const entry = { err, route: routeOptions.url };
+  if (!isOutage(err)) {
+    log.error(entry, 'A route failed');
+    return new Refusal('internal', 'Something went wrong on the server');
+  }
+  log.warn(entry, 'A route met an outage');
+  const trouble = isOutOfSpace(err) ? 'has no room to save this' : 'is unavailable for now';
+  return new Refusal('unavailable', `The server ${trouble}. Please try again later.`);
+}
+
 export function replyWithError(
   error: FastifyError | Refusal,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const refusal = asRefusal(error as FastifyError);
-  if (!refusal)
-    request.log.error({ err: error, route: request.routeOptions.url }, 'A route failed');
-  const { code, message } =
-    refusal ?? new Refusal('internal', 'Something went wrong on the server');
+  const { code, message } = asRefusal(error as FastifyError) ?? reportFault(error, request);
   void reply.code(errorStatuses[code]).type('application/json').send({ code, message });
 }

@@ -14,6 +14,7 @@ import { serveMap } from '../map/routes';
 import { serveNotes } from '../notes/routes';
 import { serveNotifications } from '../notifications/routes';
 import { serveOffline } from '../offline/routes';
+import { serveOperations } from '../operations/operator-routes';
 import { serveSavedSearches } from '../saved-searches/routes';
 import { serveSearch } from '../search/routes';
 import { serveUserSettings } from '../settings/routes';
@@ -52,4 +53,5 @@ export const features: ((handle: Handle, context: Context) => void)[] = [
   serveSavedSearches,
   serveNotifications,
   serveUserSettings,
+  serveOperations,
 ];

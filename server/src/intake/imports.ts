@@ -56,19 +56,6 @@ export async function startImport(
   });
 }
 
-/**
- * A shared queue takes a crashed job for dead only when it expires. If another server is still
- * working one of these, no harm is done: each batch is written once.
- */
-export function resumeImports({ transaction }: Context): Promise<void> {
-  return transaction(async ({ db, enqueue }) => {
-    const unfinished = db.selectFrom('imports').select('id').where('finishedAt', 'is', null);
-    for (const { id } of await unfinished.orderBy('startedAt').execute()) {
-      await enqueue(importJob, { id });
-    }
-  });
-}
-
 export async function importStatus(db: Db, id: string): Promise<ImportStatus> {
   const query = db
     .selectFrom('imports')

@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 import { expect, inject, onTestFinished, test } from 'vitest';
 import { openDatabase } from '../database/open';
 import { createLog } from '../log';
+import { createMetrics } from '../operations/metrics';
+import { Outage } from '../outage';
 import { readSettings } from '../settings';
 import { copyStore } from '../testing/stores';
 import { openJobQueue } from './queue';
@@ -17,12 +19,14 @@ async function setUp() {
     await database.db.destroy();
     await store.remove();
   });
-  return async (duty, ...jobs) => {
+  const open = async (duty, ...jobs) => {
     const queue = await openJobQueue({ database, jobs, duty, log });
     queues.push(queue);
-    await queue.startWorking({ log });
+    await queue.startWorking({ log, metrics: createMetrics() });
     return queue;
   };
+  const rows = async (statement) => (await statement.execute(database.db)).rows;
+  return Object.assign(open, { rows });
 }
 
 function recorder(name, fields = {}) {
@@ -81,4 +85,42 @@ test('a job that a shutdown interrupts runs again at the next start', async () =
   const job = recorder('long');
   await open('server', job);
   await expect.poll(() => job.done).toEqual([1]);
+});
+
+function failing(name, errors, fields = {}) {
+  const job = recorder(name, { givenUp: [], ...fields });
+  const record = job.run;
+  job.run = async (...given) =>
+    errors.length > 0 ? Promise.reject(errors.shift()) : record(...given);
+  job.giveUp = async (_, { n }, error) => void job.givenUp.push([n, error.message]);
+  return job;
+}
+
+test('an outage uses up no attempt, unlike a fault, an overrun or a death of the worker', async () => {
+  const open = await setUp();
+  const refused = Object.assign(new Error('connect'), { code: 'ECONNREFUSED' });
+  const patient = failing('patient', [new Outage(), refused], { retries: 0 });
+  const faulty = failing('faulty', [new Error('first'), new Error('second')], { retries: 1 });
+  const deadly = failing('deadly', [], { retries: 0 });
+  const stuck = failing('stuck', [], { retries: 0, expireInSeconds: 0.01 });
+  stuck.run = (_context, _payload, stopping) =>
+    new Promise((_, reject) => stopping.addEventListener('abort', () => reject(stopping.reason)));
+  const jobs = [patient, faulty, deadly, stuck];
+
+  const api = await open('api', ...jobs);
+  for (const job of jobs) await api.transaction(({ enqueue }) => enqueue(job, { n: 1 }));
+  await open.rows(
+    sql`update pgboss.job set state = 'active', started_on = now() where name = 'deadly'`,
+  );
+  await open('server', ...jobs);
+
+  await expect
+    .poll(() => jobs.map(({ done, givenUp }) => [...done, ...givenUp.flat()]))
+    .toEqual([
+      [1],
+      [1, 'second'],
+      [1, 'Its worker died at every attempt'],
+      [1, 'It took too long'],
+    ]);
+  expect([patient.givenUp, deadly.done]).toEqual([[], []]);
 });

@@ -3,17 +3,24 @@ import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Context, Transaction } from '../context';
 import type { Database } from '../database/open';
-import type { Pool } from '../database/pool';
+import { queryOnce } from '../database/pool';
 import type { Db } from '../database/schema';
+import { isOutage } from '../outage';
 import type { Job } from './job';
-import { commandWorkers, serverWorkers, type Enqueued, type Workers } from './workers';
+import { startWorkers, type Workers } from './workers';
 
-/** A server works every job. A command works only its own, and schedules nothing. */
-export type Duty = 'server' | 'command';
+/**
+ * A server works every job, and an API process none. A command works only its own, and schedules
+ * nothing.
+ */
+export type Duty = 'server' | 'api' | 'command';
+
+const FAILED_JOBS_KEPT_DAYS = 14;
 
 export interface JobQueue {
   transaction: Context['transaction'];
   startWorking(context: Context): Promise<void>;
+  /** Hands running jobs back. Jobs can still be enqueued afterwards. */
   stop(): Promise<void>;
 }
 
@@ -24,23 +31,6 @@ interface QueueOptions {
   log: Logger;
 }
 
-function throughPool(pool: Pool): PgBoss.Db {
-  return {
-    async executeSql(text, values) {
-      const connection = await pool.connect();
-      try {
-        return await connection.query(text, values);
-      } catch (error) {
-        // pg-boss sends BEGIN…COMMIT as one text, and a failure would leave that open.
-        await connection.query('rollback').catch(() => undefined);
-        throw error;
-      } finally {
-        connection.release();
-      }
-    },
-  };
-}
-
 function throughTransaction(db: Db): PgBoss.Db {
   return {
     executeSql: (text, values) => db.withoutPlugins().executeQuery(CompiledQuery.raw(text, values)),
@@ -48,23 +38,33 @@ function throughTransaction(db: Db): PgBoss.Db {
 }
 
 export async function openJobQueue({ database, jobs, duty, log }: QueueOptions): Promise<JobQueue> {
+  const { pool } = database;
   const isServer = duty === 'server';
-  const connection = throughPool(database.pool);
-  const boss = new PgBoss({ db: connection, supervise: isServer, schedule: isServer });
-  boss.on('error', (err) => log.error({ err }, 'The job queue failed'));
+  const boss = new PgBoss({
+    db: { executeSql: (text, values) => queryOnce(pool, text, values) },
+    supervise: isServer,
+    schedule: isServer,
+    // The most that pg-boss allows. Locks, not time, say when a job's worker has died.
+    expireInHours: 23,
+    retentionDays: 365,
+    archiveFailedAfterSeconds: FAILED_JOBS_KEPT_DAYS * 24 * 60 * 60,
+  });
+  boss.on('error', (err) => log[isOutage(err) ? 'warn' : 'error']({ err }, 'The job queue failed'));
   await boss.start();
   for (const { name } of jobs) await boss.createQueue(name);
-  if (database.isEmbedded) {
-    // Only one process has this database, so whatever is active died with the last one.
-    await connection.executeSql(`update pgboss.job set state = 'retry' where state = 'active'`, []);
-  }
 
-  const stopping = new AbortController();
+  const only = duty === 'command' ? new Set<string>() : undefined;
   let workers: Workers | undefined;
+  let stopping: Promise<void> | undefined;
+
+  async function stop(): Promise<void> {
+    await workers?.stop();
+    await boss.stop({ graceful: false, close: false });
+  }
 
   return {
     async transaction(work) {
-      const enqueued: Enqueued[] = [];
+      const enqueued: { id: string; job: Job }[] = [];
       const result = await database.db.transaction().execute((db) => {
         const enqueue: Transaction['enqueue'] = async (job, payload, options) => {
           const id = await boss.send(job.name, payload, {
@@ -73,26 +73,23 @@ export async function openJobQueue({ database, jobs, duty, log }: QueueOptions):
             retryLimit: job.retries ?? 4,
             retryDelay: 1,
             retryBackoff: true,
-            expireInSeconds: job.expireInSeconds ?? 15 * 60,
           });
           if (!id) throw new Error(`The job ${job.name} is not registered`);
-          enqueued.push({ id, job, payload });
+          enqueued.push({ id, job });
         };
         return work({ db, enqueue });
       });
-      for (const entry of enqueued) workers?.wake(entry);
+      for (const { id, job } of enqueued) if (job.runsInCommands) only?.add(id);
+      if (enqueued.length > 0) workers?.wake();
       return result;
     },
 
     async startWorking(context) {
-      const shift = { boss, context, stopping: stopping.signal };
-      workers = isServer ? await serverWorkers(shift, jobs) : commandWorkers(shift);
+      if (duty === 'api') return;
+      for (const { name, cron } of jobs) if (isServer && cron) await boss.schedule(name, cron, {});
+      workers = startWorkers({ boss, pool, context, jobs, only });
     },
 
-    async stop() {
-      stopping.abort();
-      await workers?.stop();
-      await boss.stop({ graceful: false, close: false });
-    },
+    stop: () => (stopping ??= stop()),
   };
 }

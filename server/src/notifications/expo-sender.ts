@@ -1,5 +1,9 @@
 import { Expo, type ExpoPushErrorReceipt } from 'expo-server-sdk';
+import { Agent } from 'undici';
 import type { PushOutcome, PushSender } from './push-sender';
+
+// Left alone, a request that gets no answer waits five minutes, and other notifications with it.
+const httpAgent = new Agent({ headersTimeout: 20_000, bodyTimeout: 20_000 });
 
 function failure({ details }: ExpoPushErrorReceipt): PushOutcome {
   // Not the message, which quotes the token.
@@ -9,7 +13,7 @@ function failure({ details }: ExpoPushErrorReceipt): PushOutcome {
 }
 
 export function createExpoSender({ accessToken }: { accessToken?: string }): PushSender {
-  const expo = new Expo({ accessToken });
+  const expo = new Expo({ accessToken, httpAgent });
   return {
     async send(messages) {
       const tickets = await expo.sendPushNotificationsAsync(

@@ -6,6 +6,7 @@ import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
+import { outlastOutage } from '../outage';
 import { publish } from '../sync/publish';
 import type { PushOutcome } from './push-sender';
 import type { PushSenders } from './senders';
@@ -16,6 +17,9 @@ const REQUEST_SPACING_MS = 200;
 const RECEIPTS_PER_REQUEST = 1000;
 const RECEIPT_MINUTES = 15;
 const MAX_ATTEMPTS = 8;
+
+/** How long a sender has them to itself: several times the longest that it waits for an answer. */
+const minutesInHand = { pending: 2, unconfirmed: RECEIPT_MINUTES };
 
 /** News older than this is on Today, and no longer worth a push. */
 const STALE_AFTER_HOURS = 24;
@@ -36,7 +40,7 @@ async function claim(
   const now = clock.now();
   const { rows } = await sql<Claimed>`
     with claimed as (
-      update pushes set due_at = ${addMinutes(now, RECEIPT_MINUTES)}
+      update pushes set due_at = ${addMinutes(now, minutesInHand[wanted.state])}
       where id in (
         select id from pushes join push_tokens using (token)
         where state = ${wanted.state} and service = ${wanted.service} and due_at <= ${now}
@@ -60,8 +64,10 @@ async function record(db: Db, push: Claimed, outcome: PushOutcome, now: Date): P
     case 'uncollected':
       await update.set({ state: 'uncollected' }).execute();
       return publish(db, 'pushes', [push.userId]);
-    case 'unconfirmed':
-      return update.set({ state: 'unconfirmed', ticket: outcome.ticket }).execute();
+    case 'unconfirmed': {
+      const dueAt = addMinutes(now, RECEIPT_MINUTES);
+      return update.set({ state: 'unconfirmed', ticket: outcome.ticket, dueAt }).execute();
+    }
     case 'retry':
     case 'failed': {
       const attempts = push.attempts + 1;
@@ -110,10 +116,19 @@ export async function sendPushes(
         limit: MESSAGES_PER_REQUEST,
       });
       if (pushes.length === 0) break;
+      let isRefused = false;
       const outcomes = await sender
         .send(pushes.map(({ to, title, body, data }) => ({ to, title, body, data })))
-        .catch((error: { statusCode?: number }) => pushes.map(() => outcomeOfError(error)));
-      await recordAll(context, pushes, outcomes);
+        .catch((error: { statusCode?: number }) => {
+          isRefused = true;
+          return pushes.map(() => outcomeOfError(error));
+        });
+      for (const { status } of outcomes)
+        context.metrics.pushOutcomes.inc({ service, outcome: status });
+      // What was sent and not recorded would be sent again.
+      await outlastOutage(() => recordAll(context, pushes, outcomes));
+      // The rest wait for the next run, or a silent service would hold up everything else.
+      if (isRefused && outcomes[0]?.status === 'retry') break;
       if (service === 'expo') await setTimeout(REQUEST_SPACING_MS);
     }
   }
@@ -136,7 +151,10 @@ export async function checkReceipts(context: Context, senders: PushSenders): Pro
       });
       if (pushes.length === 0) break;
       const tickets = pushes.map(({ ticket }) => ticket ?? '');
-      const receipts = await sender.receipts(tickets);
+      const receipts = await sender.receipts(tickets).catch((error: { statusCode?: number }) => {
+        context.log.warn({ service, statusCode: error.statusCode }, 'No receipts could be fetched');
+      });
+      if (!receipts) break;
       await recordAll(
         context,
         pushes,

@@ -30,7 +30,7 @@ export function addSingleSignOnCommands(team: Command): void {
     .description('set the provider, and print the redirect URI to register with it')
     .argument('<team-id>')
     .requiredOption('--issuer <url>', "the issuer of the company's own tenant")
-    .requiredOption('--client-id <id>')
+    .requiredOption('--client-id <id>', 'the id under which the provider knows this server')
     .requiredOption('--client-secret-stdin', 'read the client secret from standard input')
     .requiredOption('--domain <domain...>', 'the e-mail domains that sign in there')
     .addOption(jsonOption())

@@ -20,15 +20,22 @@ export interface Hub {
 /** A client this far behind has stopped reading. It refetches everything when it reconnects. */
 const MAX_BUFFERED_BYTES = 64 * 1024;
 
-function send({ socket }: Client, message: SyncMessage): void {
-  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-  else socket.send(JSON.stringify(message));
-}
-
 /** The sockets of this process, by user. */
-export function createHub({ db, listen }: Context): Hub {
+export function createHub({ db, listen, metrics }: Context): Hub {
   const clients = new Map<string, Set<Client>>();
   const everyone = (): Client[] => [...clients.values()].flatMap((set) => [...set]);
+
+  function drop({ socket }: Client): void {
+    metrics.droppedSockets.inc();
+    socket.terminate();
+  }
+
+  function send(client: Client, message: SyncMessage): void {
+    const { socket } = client;
+    if (socket.readyState !== socket.OPEN) return;
+    if (socket.bufferedAmount > MAX_BUFFERED_BYTES) drop(client);
+    else socket.send(JSON.stringify(message));
+  }
 
   /** Sends only to a client that is still signed in and subscribed, and closes any other. */
   async function sendIfEntitled(client: Client, message: SyncMessage): Promise<void> {
@@ -68,8 +75,10 @@ export function createHub({ db, listen }: Context): Hub {
       const client: Client = { socket, sessionId, hasAnswered: true };
       const own = clients.get(account.id) ?? new Set();
       clients.set(account.id, own.add(client));
+      metrics.sockets.inc();
       socket.on('pong', () => (client.hasAnswered = true));
       socket.on('close', () => {
+        metrics.sockets.dec();
         own.delete(client);
         if (own.size === 0) clients.delete(account.id);
       });
@@ -78,7 +87,7 @@ export function createHub({ db, listen }: Context): Hub {
 
     beat() {
       for (const client of everyone()) {
-        if (!client.hasAnswered) client.socket.terminate();
+        if (!client.hasAnswered) drop(client);
         client.hasAnswered = false;
         client.socket.ping();
         send(client, { type: 'heartbeat' });

@@ -5,6 +5,8 @@ import type { FastifyInstance } from 'fastify';
 import type { WebSocket } from 'ws';
 import { authenticate, signInNeeded } from '../accounts/access-tokens';
 import type { Context } from '../context';
+import { unlisted } from '../http/access';
+import { isOutage } from '../outage';
 import { Refusal } from '../refusal';
 import { createHub } from './hub';
 
@@ -31,13 +33,13 @@ export async function serveSync(app: FastifyInstance, context: Context): Promise
     for (const socket of app.websocketServer.clients) socket.terminate();
   });
 
-  const options = { config: { access: 'public' as const }, schema: { hide: true } };
-  app.get(SYNC_PATH, { ...options, websocket: true }, async (socket) => {
+  app.get(SYNC_PATH, { ...unlisted, websocket: true }, async (socket) => {
     try {
       await hub.join(socket, await authenticate(context, await readAccessToken(socket)));
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      socket.close(closeCodes.unauthenticated);
+      if (error instanceof Refusal) socket.close(closeCodes.unauthenticated);
+      else if (isOutage(error)) socket.terminate();
+      else throw error;
     }
   });
 }
