@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { accountRoutes } from '@leads/contract/accounts/routes';
 import { limits } from '@leads/contract/limits';
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSession } from '../../api/session';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
+import { useRouteParams } from '../navigation/route-params';
 import { Entrance } from './entrance';
 import { Form } from './form';
 import { NewPasswordField } from './form-fields';
@@ -30,7 +31,7 @@ export function ResetPasswordScreen(): ReactElement {
 }
 
 function ChoosePassword({ title, lead }: { title: string; lead: string }): ReactElement | null {
-  const { token } = useLocalSearchParams();
+  const { token } = useRouteParams<{ token?: unknown }>();
   const { status, user } = useSession();
   if (status === 'starting') return null;
 

@@ -5,7 +5,7 @@ import { project } from '@leads/contract/map/projection';
 import type { Marker } from '@leads/contract/map/routes';
 import { MAX_ZOOM, type Circle, type Pin } from '../../../map/scene';
 import { formatCount, plural } from '../../ui/format/count';
-import { formatDistance } from '../../ui/format/place';
+import { describeDistance } from '../../ui/format/place';
 
 const NORTH_AMERICA: Box = { south: 24, west: -128, north: 56, east: -66 };
 /** Around a single result, so that it is shown among towns. */
@@ -38,7 +38,11 @@ export function toPin(
   units: Units,
 ): Omit<Pin, 'isSelected'> {
   const { lat, lon, record } = marker;
-  const away = centre ? `, ${formatDistance(distanceMeters(centre, marker), units)}` : '';
+  // A group stands at no record's own position.
+  const precision = record?.precision ?? null;
+  const away = centre
+    ? `, ${describeDistance(distanceMeters(centre, marker), precision, units)}`
+    : '';
   const place = { key: keyOf(marker), lat, lon };
   if (record) {
     const name = record.kind === 'project' ? `Project: ${record.title}` : `Company: ${record.name}`;

@@ -7,7 +7,7 @@ import type { SearchItem } from '@leads/contract/search/routes';
 import type { ReactElement } from 'react';
 import { formatCount } from '../../ui/format/count';
 import { capitalised } from '../../ui/format/line';
-import { formatDistance } from '../../ui/format/place';
+import { describeDistance } from '../../ui/format/place';
 import { formatRelativeInstant, today } from '../../ui/format/time';
 import { Text } from '../../ui/text';
 import { bidStatus } from '../projects/bid-status';
@@ -104,8 +104,8 @@ const distance: Column = {
   width: 108,
   sort: 'distance',
   isFigure: true,
-  cell: ({ distanceMeters }, units) =>
-    distanceMeters !== null && formatDistance(distanceMeters, units),
+  cell: ({ distanceMeters, precision }, units) =>
+    distanceMeters !== null && describeDistance(distanceMeters, precision, units),
 };
 
 const updated: Column = {

@@ -2,7 +2,7 @@ import type { SearchItem } from '@leads/contract/search/routes';
 import type { ReactElement } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { useUser } from '../../api/session';
-import { formatDistance } from '../../ui/format/place';
+import { describeDistance } from '../../ui/format/place';
 import { insteadOfLink } from '../../ui/instead-of-link';
 import { CompanyRow } from '../companies/company-row';
 import { ProjectRow } from '../projects/project-row';
@@ -32,7 +32,7 @@ export function ResultRow({ item, columns, phrase, beside, onUse }: Props): Reac
     },
   };
   const meters = item.distanceMeters;
-  const note = meters === null ? undefined : formatDistance(meters, units);
+  const note = meters === null ? undefined : describeDistance(meters, item.precision, units);
   return (
     <>
       {columns.length > 0 ? (

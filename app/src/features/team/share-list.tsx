@@ -1,20 +1,19 @@
 import type { Share } from '@leads/contract/shares/routes';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { hasCode } from '../../api/errors';
-import { useMarkRead, type Box, type Shares } from '../../api/shares';
+import { useMarkRead, useShares, type Box, type Shares } from '../../api/shares';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { insteadOfLink } from '../../ui/instead-of-link';
 import { useGutter } from '../../ui/layout';
 import { LongList } from '../../ui/long-list';
 import { QueryView } from '../../ui/query-view';
 import { Skeleton } from '../../ui/skeleton';
 import { size } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
+import { useOpensBeside } from '../navigation/beside-detail';
 import { SentShareSheet } from '../shares/sent-share-sheet';
 import { ReceivedRow, SentRow } from './share-rows';
 
@@ -31,24 +30,20 @@ const empty = {
   },
 };
 
-interface Props {
-  box: Box;
-  query: UseInfiniteQueryResult<Shares>;
-  /** On the desktop, where a share opens beside the list. */
-  beside?: { openId: string | undefined; onOpen: (id: string) => void };
-}
-
-export function ShareList({ box, query, beside }: Props): ReactElement {
+export function ShareList({ box }: { box: Box }): ReactElement {
+  const query = useShares(box);
+  const opensBeside = useOpensBeside();
   const margins = { maxWidth: size.page, paddingHorizontal: useGutter() };
   const markRead = useMarkRead();
   const [editing, setEditing] = useState<Share>();
 
   function renderItem({ item: share }: { item: Shares['items'][number] }): ReactElement {
+    const beside = opensBeside(share);
     function onPress(event: GestureResponderEvent): void {
       if (box === 'inbox' && !share.isRead) markRead.mutateAsync(share.id).catch(reportUnmarked);
-      if (beside) insteadOfLink(() => beside.onOpen(share.id))(event);
+      beside.onPress?.(event);
     }
-    const row = { share, onPress, selected: share.id === beside?.openId };
+    const row = { share, onPress, selected: beside.selected };
     return (
       <View style={margins}>
         {box === 'inbox' ? (

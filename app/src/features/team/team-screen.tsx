@@ -1,18 +1,15 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useUser } from '../../api/session';
-import { useShares } from '../../api/shares';
 import { Button } from '../../ui/button';
-import { useGutter, useIsDesktop } from '../../ui/layout';
+import { useGutter } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
-import { size } from '../../ui/theme';
-import { DetailPane } from '../search/detail-pane';
+import { BesideDetail } from '../navigation/beside-detail';
+import { useRouteParams } from '../navigation/route-params';
 import { Members } from '../team-admin/members';
 import { ShareList } from './share-list';
-
-const LIST_WIDTH = 420;
 
 const allViews = [
   { value: 'inbox', label: 'Inbox' },
@@ -20,23 +17,17 @@ const allViews = [
   { value: 'members', label: 'Members' },
 ] as const;
 
-/** The view, and on the desktop the share opened beside it, live in the URL. */
+/** The view, and on the desktop what is opened beside it, live in the URL. */
 export function TeamScreen(): ReactElement {
-  const params = useLocalSearchParams<{ view?: string; open?: string }>();
+  const params = useRouteParams<{ view?: string }>();
   const route = useNavigation<{ setParams: (params: object) => void }>();
-  const isDesktop = useIsDesktop();
-  const room = useWindowDimensions().width - size.sidebar;
   const { isAdmin } = useUser();
   const views = allViews.filter(({ value }) => isAdmin || value !== 'members');
   const view = views.find(({ value }) => value === params.view)?.value ?? 'inbox';
   const box = view === 'sent' ? 'sent' : 'inbox';
 
-  const shares = useShares(box);
-  const opened = isDesktop ? shares.data?.items.find(({ id }) => id === params.open) : undefined;
-  const open = (id: string | undefined): void => route.setParams({ open: id });
-
   return (
-    <View style={styles.split}>
+    <BesideDetail>
       <Screen
         title="Team"
         actions={<Button label="Spec share" variant="plain" href="/spec-share" />}
@@ -46,30 +37,11 @@ export function TeamScreen(): ReactElement {
             label="Show"
             options={views}
             value={view}
-            onChange={(next) => route.setParams({ view: next, open: undefined })}
+            onChange={(next) => route.setParams({ view: next, kind: undefined, open: undefined })}
           />
         </View>
-        {view === 'members' ? (
-          <Members />
-        ) : (
-          <ShareList
-            key={box}
-            box={box}
-            query={shares}
-            beside={isDesktop ? { openId: opened?.id, onOpen: open } : undefined}
-          />
-        )}
+        {view === 'members' ? <Members /> : <ShareList key={box} box={box} />}
       </Screen>
-      {opened && (
-        <DetailPane
-          kind={opened.targetType}
-          id={opened.targetId}
-          width={Math.max(room - LIST_WIDTH, room / 2)}
-          onClose={() => open(undefined)}
-        />
-      )}
-    </View>
+    </BesideDetail>
   );
 }
-
-const styles = StyleSheet.create({ split: { flex: 1, flexDirection: 'row' } });

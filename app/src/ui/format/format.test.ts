@@ -1,6 +1,6 @@
 import { plural } from './count';
 import { joinFacts } from './line';
-import { formatAddress, formatDistance, formatTown } from './place';
+import { describeDistance, formatAddress, formatDistance, formatTown } from './place';
 import { formatRelativeDay, timeToBid } from './time';
 
 test.each([
@@ -28,6 +28,14 @@ test("distances are in the user's units, with a decimal only when short", () => 
   expect(formatDistance(5150, 'mi')).toBe('3.2 mi');
   expect(formatDistance(16_093.44, 'mi')).toBe('10 mi');
   expect(formatDistance(1_234_567, 'km')).toBe('1,235 km');
+});
+
+test('a distance claims no more precision than its position has', () => {
+  expect(describeDistance(0, 'exact', 'mi')).toBe('0 mi');
+  expect(describeDistance(5150, 'exact', 'mi')).toBe('3.2 mi');
+  expect(describeDistance(0, 'town', 'mi')).toBe('In the area');
+  expect(describeDistance(700, 'postal', 'mi')).toBe('In the area');
+  expect(describeDistance(5150, 'town', 'km')).toBe('About 5 km');
 });
 
 test('counts agree with their noun', () => {

@@ -1,5 +1,5 @@
 import type { Units } from '@leads/contract/accounts/account';
-import { metersPer } from '@leads/contract/geography/distance';
+import { metersPer, type Precision } from '@leads/contract/geography/distance';
 import { formatCount } from './count';
 
 interface Town {
@@ -12,6 +12,17 @@ export function formatDistance(meters: number, units: Units): string {
   const distance = meters / metersPer[units];
   const rounded = distance < 10 ? Math.round(distance * 10) / 10 : Math.round(distance);
   return `${formatCount(rounded)} ${units}`;
+}
+
+/** The distance to a record, as sure as its position: "3.2 mi", "About 3 mi", "In the area". */
+export function describeDistance(
+  meters: number,
+  precision: Precision | null,
+  units: Units,
+): string {
+  if (precision === 'exact') return formatDistance(meters, units);
+  const whole = Math.round(meters / metersPer[units]);
+  return whole === 0 ? 'In the area' : `About ${formatCount(whole)} ${units}`;
 }
 
 /** "Kenai, AK", or as much of it as is known. */
