@@ -20,7 +20,7 @@ import { serverAddress } from '../platform/server-address';
 import { localError } from './errors';
 import { orSaved } from './offline/or-saved';
 import { savedOutline, savedWords, searchSaved } from './offline/saved-text';
-import { editionOf, type DocumentDetail } from './offline/shelf';
+import { editionOf, type CachedDocument, type DocumentDetail } from './offline/shelf';
 import { savedOnDevice } from './query-cache';
 import { useApi, useDocumentCache } from './session';
 
@@ -58,15 +58,20 @@ export function useDocuments(projectId: string): UseQueryResult<ProjectDocument[
 /** While another document loads, the last one stands in (`isPlaceholderData`). */
 export function useDocument(id: string): UseQueryResult<DocumentDetail> {
   const api = useApi();
-  const { shelf } = useDocumentCache();
+  const cache = useDocumentCache();
+  const foundIn = (cached: CachedDocument[] = []): DocumentDetail | undefined =>
+    cached.find(({ document }) => document.id === id)?.document;
   return useQuery({
     queryKey: ['documents', id],
     queryFn: ({ signal }) =>
       orSaved(
         signal,
         (signal) => api.call(documentRoutes.get, { params: { id }, signal }),
-        async () => (await shelf.list()).find(({ document }) => document.id === id)?.document,
+        async () => foundIn(await cache.shelf.list()),
       ),
+    // One that was downloaded and never opened shows at once on a weak signal too.
+    initialData: () => foundIn(cache.current().cached),
+    initialDataUpdatedAt: 0,
     refetchInterval: ({ state }) => pollWhileIndexing([state.data]),
     placeholderData: keepPreviousData,
     ...savedOnDevice,

@@ -24,7 +24,8 @@ export function SearchField(props: Props): ReactElement {
       {...props}
       leading={<Icon glyph={Search} size={18} color="quietInk" />}
       trailing={
-        props.value !== '' && (
+        props.value !== '' &&
+        !props.readOnly && (
           <IconButton label="Clear search" icon={X} onPress={() => props.onChangeText('')} />
         )
       }

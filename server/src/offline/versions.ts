@@ -17,6 +17,8 @@ export async function listVersions(db: Db, { id, teamId }: Account): Promise<Ver
     (select array_agg(d order by d.id) from documents d where d.project_id = f.target_id),
     (select count(*) from updates u where u.target_type = 'project' and u.target_id = f.target_id),
     ${ofBrands},
+    (select array_agg(n.summary order by n.document_id) from team_news n
+      where n.project_id = f.target_id and n.team_id = ${teamId}),
     (select array_agg(r order by r.brand_id, r.section)
       from corrections r join brands b on b.id = r.brand_id
       where r.project_id = f.target_id and b.team_id = ${teamId}))`;

@@ -1,6 +1,7 @@
 import List from 'lucide-react-native/icons/list';
 import Map from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
+import { useIsOnline } from '../../api/online';
 import { Button } from '../../ui/button';
 
 interface Props {
@@ -15,6 +16,7 @@ export function ViewSwitch({ isMap, onChange }: Props): ReactElement {
       label={isMap ? 'List' : 'Map'}
       icon={isMap ? List : Map}
       variant="plain"
+      disabled={!useIsOnline()}
       onPress={() => onChange(!isMap)}
     />
   );

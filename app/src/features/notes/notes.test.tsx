@@ -4,6 +4,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { expectPath, launchApp, launchSignedIn, submitSignIn, tap, type } from '../../testing/app';
 import { returnToForeground } from '../../testing/app-state';
+import { purgeCache } from '../../testing/files';
 import { keychain } from '../../testing/keychain';
 import { network } from '../../testing/network';
 import { withServer } from '../../testing/server';
@@ -73,13 +74,14 @@ test("leaving a note unedited sends nothing, and shows the desktop's newer text"
   expect(network.requests.filter(isUpload)).toEqual([]);
 });
 
-test('an unsent note and a draft outlast a restart and an expired sign-in', async () => {
+test('an unsent note and a draft outlast a restart, a purged cache and an expired sign-in', async () => {
   const user = await server.addUser();
   const app = await launchSignedIn(user, SCHOOL);
   await writeUnsent('Saved in the basement');
   await waitFor(() => expect(screen.getByLabelText('New note')).toHaveDisplayValue(''));
   await type('New note', 'Half a thou');
   await app.unmountAsync();
+  purgeCache();
   await user.call(accountRoutes.signOut, { body: JSON.parse([...keychain.values.values()][0]) });
   network.intercept = undefined;
 

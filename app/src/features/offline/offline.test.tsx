@@ -36,6 +36,28 @@ test('an opened document is read and searched offline, until the system removes 
   expect(await screen.findByText('Not saved on this device')).toBeOnTheScreen();
 });
 
+test('"Download all" pauses with the network, goes on with it, and saves what was never opened', async () => {
+  const pdf = await makePdf(8, () => ({ weight: 200_000 }));
+  const { list } = await projectWith(server, { Plans: pdf });
+  await launchSignedIn(await server.addUser(), list);
+  network.intercept = ({ path, init, pass }) => {
+    if (!path.endsWith('/file') || init.headers.Range.startsWith('bytes=0-')) return pass();
+    setAirplaneMode(true);
+    return Promise.reject(new TypeError('Network request failed'));
+  };
+  await tap('Download all');
+  expect(await screen.findByText('Download paused')).toBeOnTheScreen();
+  expect(screen.getByText('0 of 1 saved · 1 MB of 1.5 MB')).toBeOnTheScreen();
+
+  network.intercept = undefined;
+  setAirplaneMode(false);
+  await screen.findByText(/^All saved on this device/);
+
+  network.intercept = () => new Promise(() => undefined);
+  await tap(/^Plans/, 'link');
+  expect(bytesAt((await (await viewerOf('Plans')).open(8)).source).equals(pdf)).toBe(true);
+});
+
 test('signing out removes saved documents', async () => {
   const { viewer } = await projectWith(server, { Manual: makePdf(1, () => ({ texts: [note] })) });
   const app = await launchSignedIn(await server.addUser(), viewer);
@@ -79,6 +101,7 @@ test('follows are fetched ahead in batches, only once, and show at a launch on a
   await app.unmountAsync();
   expect(count('/bundles')).toBe(0);
 
+  purgeCache();
   network.intercept = () => new Promise(() => undefined);
   await launchApp(`/projects/${projects[0].id}`);
   expect(await screen.findByText('Reading room 0.')).toBeOnTheScreen();

@@ -57,6 +57,7 @@ export function RecentRow({ entry }: { entry: RecentSearch }): ReactElement {
   const { id, search, lastCount, lastRunAt } = entry;
   const description = useDescription(search);
   const remove = useDeleteSearch((error) => showToast(errorMessage(error)));
+  const isOnline = useIsOnline();
   const title = search.query || description.whole;
   const total = Math.min(lastCount, limits.exactTotal);
   const label = `Delete recent search: ${title}`;
@@ -65,7 +66,9 @@ export function RecentRow({ entry }: { entry: RecentSearch }): ReactElement {
       <SearchRow
         search={search}
         title={title}
-        button={<IconButton label={label} icon={X} onPress={() => remove(id)} />}
+        button={
+          <IconButton label={label} icon={X} disabled={!isOnline} onPress={() => remove(id)} />
+        }
       >
         {joinFacts(
           search.query && description.filters,
@@ -81,13 +84,21 @@ export function SavedRow({ entry }: { entry: SavedSearch }): ReactElement {
   const { search, name, alertsOn, newCount } = entry;
   const description = useDescription(search).whole;
   const [isEditing, setIsEditing] = useState(false);
+  const isOnline = useIsOnline();
   const label = `Edit saved search: ${name}`;
   return (
     <>
       <SearchRow
         search={search}
         title={name}
-        button={<IconButton label={label} icon={Pencil} onPress={() => setIsEditing(true)} />}
+        button={
+          <IconButton
+            label={label}
+            icon={Pencil}
+            disabled={!isOnline}
+            onPress={() => setIsEditing(true)}
+          />
+        }
       >
         {newCount > 0 && (
           <Text variant="detail" color="accent" bold>

@@ -64,7 +64,8 @@ export function Results({ state, onChange, table }: Props): ReactElement {
   useShortcuts(table ? { j: () => step(1), k: () => step(-1) } : {});
 
   function loadMore(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage && !isOutdated) void query.fetchNextPage();
+    if (!isOnline || isOutdated) return;
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   }
 
   function renderItem({ item }: { item: SearchItem }): ReactElement {
@@ -81,7 +82,7 @@ export function Results({ state, onChange, table }: Props): ReactElement {
     );
   }
 
-  if (!isOnline && (!data || isOutdated)) {
+  if (!isOnline && (!data?.items.length || isOutdated)) {
     const message = 'Today, what you follow and the documents you have opened can still be read.';
     return <EmptyState icon={WifiOff} title="Search needs a connection" message={message} />;
   }
@@ -102,7 +103,7 @@ export function Results({ state, onChange, table }: Props): ReactElement {
       {isOutdated ? 'Searching…' : formatTotal(state.kind, data)}
     </Text>
   );
-  const startingPoints = isBlank(state) && <StartingPoints kind={state.kind} />;
+  const startingPoints = isOnline && isBlank(state) && <StartingPoints kind={state.kind} />;
   const mixesCurrencies =
     activeSort(state) === 'value' && !state.filters.value && currencies.length > 1;
   const retry = <Button label="Retry" variant="plain" onPress={loadMore} />;
@@ -160,7 +161,7 @@ export function Results({ state, onChange, table }: Props): ReactElement {
                 </View>
               ) : null
             }
-            ListFooterComponent={<View style={[styles.footer, margins]}>{footer}</View>}
+            ListFooterComponent={<View style={[styles.footer, margins]}>{isOnline && footer}</View>}
             onEndReached={loadMore}
             onEndReachedThreshold={2}
             keyboardDismissMode={table ? 'none' : 'on-drag'}

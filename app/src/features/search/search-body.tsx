@@ -1,6 +1,7 @@
 import { asksDocuments } from '@leads/contract/search/document-filters';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsOnline } from '../../api/online';
 import { themedStyles } from '../../ui/theme';
 import { ResultsMap } from '../map/results-map';
 import { useRemember } from '../saved-searches/runs';
@@ -20,7 +21,7 @@ export function SearchBody({
   const styles = useStyles();
   const { search } = useLocatedSearch(state);
   const remember = useRemember();
-  const map = state.view === 'map' && search && (
+  const map = useIsOnline() && state.view === 'map' && search && (
     <ResultsMap
       search={{ kinds: [search.kind], query: search.query, filters: search.filters }}
       onOpen={() => remember(state)}

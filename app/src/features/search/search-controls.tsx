@@ -49,7 +49,7 @@ export function SearchControls({ state, onChange }: Props): ReactElement {
   return (
     <View>
       <View style={[styles.bar, { marginHorizontal: gutter }]}>
-        <View style={styles.keyword}>
+        <View style={[styles.keyword, isOffline && styles.disabled]}>
           <KeywordField
             label={`Search ${nouns[state.kind][1]}`}
             query={state.query}
@@ -109,6 +109,7 @@ export function SearchControls({ state, onChange }: Props): ReactElement {
 const useStyles = themedStyles((colors) => ({
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.sm },
   keyword: { flexGrow: 1, flexBasis: 160 },
+  disabled: { opacity: 0.4 },
   filters: { paddingHorizontal: space.md },
   chips: { flexDirection: 'row', columnGap: space.sm, paddingTop: space.xs },
   wrapped: { flexWrap: 'wrap' },
