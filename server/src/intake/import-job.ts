@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { setTimeout } from 'node:timers/promises';
 import { uploads } from '@leads/contract/intake/operator-routes';
 import { subDays } from 'date-fns/subDays';
 import { sql } from 'kysely';
@@ -7,6 +8,7 @@ import type { Db } from '../database/schema';
 import type { Job } from '../jobs/job';
 import { notifyJob } from '../notifications/notify-job';
 import { Refusal } from '../refusal';
+import { restEarnedBy } from './giving-way';
 import { parseMapping } from './mapping/mapping';
 import { readAhead } from './read-ahead';
 import { forgetKeys } from './writing/keys';
@@ -75,7 +77,8 @@ async function load(context: Context, importId: string, stopping: AbortSignal): 
   await context.files.withLocalPath(request.hash, async (path) => {
     for await (const batch of readAhead({ path, request, cursor })) {
       stopping.throwIfAborted();
-      await writeBatch(context, run, batch);
+      const rest = await restEarnedBy(() => writeBatch(context, run, batch));
+      if (rest > 0) await setTimeout(rest);
     }
   });
   await refreshStatistics(context.db, importId);

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { catalogueRoutes } from '@leads/contract/catalogue/routes';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { useServer } from '../testing/server';
+import { restEarnedBy } from './giving-way';
 import { importFile } from './import-file';
 
 const server = useServer();
@@ -63,4 +65,11 @@ test("a large import gives back its keys' disk, but never takes those of an unfi
   await server.db.deleteFrom('imports').where('id', '=', 'unfinished').execute();
   await load([project('alone')]);
   expect(await sizeOfKeys()).toBeLessThan(100_000);
+});
+
+test("an import rests for users' requests, and not for its own command's", async () => {
+  expect(await restEarnedBy(() => load([project('busy')]))).toBe(0);
+  const user = await server.signUp();
+  const open = () => user.call(catalogueRoutes.project, { params: { id: 'busy' } });
+  expect(await restEarnedBy(open)).toBeGreaterThan(0);
 });
