@@ -1,4 +1,4 @@
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 import { errorReply } from '@leads/contract/api/errors';
 import { routePath, type Route, type RouteInput, type RouteReply } from '@leads/contract/api/route';
 import { ofetch } from 'ofetch';
@@ -10,6 +10,8 @@ type Input<R extends Route> = RouteInput<R> &
 export interface ApiClient {
   /** Throws the server's `Refusal` as one. */
   call: <R extends Route>(route: R, input: Input<R>) => Promise<RouteReply<R>>;
+  /** For a route whose reply is a file. */
+  download: <R extends Route>(route: R, input: Input<R>) => Promise<Readable>;
 }
 
 interface AnyInput {
@@ -20,32 +22,39 @@ interface AnyInput {
 }
 
 export function createApiClient(url: string, bearer: string): ApiClient {
-  return {
-    async call(route, input) {
-      const { params, query, body, file } = input as AnyInput;
-      const response = await ofetch
-        .raw(url + routePath(route, params), {
-          method: route.method,
-          headers: {
-            authorization: `Bearer ${bearer}`,
-            ...(route.upload && { 'content-type': route.upload }),
-          },
-          query,
-          body: file ?? body,
-          // With any other value, fetch keeps a copy of an upload in case it must send it again.
-          redirect: 'error',
-          ignoreResponseError: true,
-        })
-        .catch(() => {
-          throw new Refusal('internal', `The server at ${url} does not answer`);
-        });
-      if (response.ok) return response._data as RouteReply<typeof route>;
+  async function send(route: Route, input: AnyInput, responseType?: 'stream'): Promise<unknown> {
+    const { params, query, body, file } = input;
+    const response = await ofetch
+      .raw(url + routePath(route, params), {
+        method: route.method,
+        headers: {
+          authorization: `Bearer ${bearer}`,
+          ...(route.upload && { 'content-type': route.upload }),
+        },
+        query,
+        body: file ?? body,
+        responseType,
+        // With any other value, fetch keeps a copy of an upload in case it must send it again.
+        redirect: 'error',
+        ignoreResponseError: true,
+      })
+      .catch(() => {
+        throw new Refusal('internal', `The server at ${url} does not answer`);
+      });
+    if (response.ok) return response._data;
 
-      const { data: error } = errorReply.safeParse(response._data);
-      throw new Refusal(
-        error?.code ?? 'internal',
-        error?.message ?? `${url} answered ${response.status}`,
-      );
-    },
+    const reply: unknown = responseType ? await response.json().catch(() => null) : response._data;
+    const { data: error } = errorReply.safeParse(reply);
+    throw new Refusal(
+      error?.code ?? 'internal',
+      error?.message ?? `${url} answered ${response.status}`,
+    );
+  }
+
+  return {
+    call: async (route, input) =>
+      (await send(route, input as AnyInput)) as RouteReply<typeof route>,
+    download: async (route, input) =>
+      Readable.from((await send(route, input as AnyInput, 'stream')) as AsyncIterable<Uint8Array>),
   };
 }

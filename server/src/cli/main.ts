@@ -3,6 +3,7 @@ import { setFlagsFromString } from 'node:v8';
 import { Command } from 'commander';
 import { version } from '../../../package.json';
 import { addTeamCommands, addUserCommands } from '../accounts/commands';
+import { addBackupCommand, addRestoreCommand } from '../backup/commands';
 import { addDemoCommand } from '../demo/commands';
 import { addAttachCommand } from '../documents/commands';
 import { addReindexCommand } from '../documents/reindex-command';
@@ -24,6 +25,8 @@ const commands = [
   addAttachCommand,
   addReadCommand,
   addReindexCommand,
+  addBackupCommand,
+  addRestoreCommand,
   addTeamCommands,
   addUserCommands,
 ];

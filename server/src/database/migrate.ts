@@ -1,4 +1,5 @@
-import { Migrator, sql, type Migration } from 'kysely';
+import { sql } from 'kysely';
+import { Refusal } from '../refusal';
 import { accounts } from './migrations/010-accounts';
 import { catalogue } from './migrations/020-catalogue';
 import { search } from './migrations/025-search';
@@ -21,15 +22,40 @@ const scripts: Record<string, string> = {
   '070-standing': standing,
 };
 
-const migrations = Object.fromEntries(
-  Object.entries(scripts).map(([name, script]): [string, Migration] => [
-    name,
-    { up: async (db) => void (await sql.raw(script).execute(db)) },
-  ]),
-);
+export const MIGRATION_TABLE = 'kysely_migration';
+const migrationTable = sql.table(MIGRATION_TABLE);
 
-export async function migrate(db: Db): Promise<void> {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
+export function newerRelease(what: string): Refusal {
+  return new Refusal(
+    'conflict',
+    `${what} was written by a newer release. Nothing was changed: use that release or a later one.`,
+  );
+}
+
+export function refuseUnknownMigrations(what: string, names: string[]): void {
+  if (!names.every((name) => Object.hasOwn(scripts, name))) throw newerRelease(what);
+}
+
+export async function appliedMigrations(db: Db): Promise<string[]> {
+  const table = await sql`select where to_regclass(${MIGRATION_TABLE}) is not null`.execute(db);
+  if (table.rows.length === 0) return [];
+  const { rows } = await sql<{ name: string }>`select name from ${migrationTable}`.execute(db);
+  return rows.map(({ name }) => name).sort();
+}
+
+/**
+ * Applies those of `wanted` that are due, in the caller's transaction, which Kysely's migrator
+ * cannot do and a restore needs. Other processes wait at the lock, and then find nothing due.
+ */
+export async function migrate(tx: Db, wanted = Object.keys(scripts)): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext(${MIGRATION_TABLE}), 0)`.execute(tx);
+  const applied = await appliedMigrations(tx);
+  refuseUnknownMigrations('This database', applied);
+  for (const [name, script] of Object.entries(scripts)) {
+    if (applied.includes(name) || !wanted.includes(name)) continue;
+    await sql`create table if not exists ${migrationTable} (
+      name text primary key, timestamp text not null)`.execute(tx);
+    await sql.raw(script).execute(tx);
+    await sql`insert into ${migrationTable} values (${name}, now())`.execute(tx);
+  }
 }

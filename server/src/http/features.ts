@@ -1,5 +1,6 @@
 import { serveAccountOperations } from '../accounts/operator-routes';
 import { serveAccounts } from '../accounts/routes';
+import { serveBackups } from '../backup/routes';
 import { serveBrands } from '../brands/routes';
 import { serveCatalogue } from '../catalogue/routes';
 import type { Context } from '../context';
@@ -35,6 +36,7 @@ export const features: ((handle: Handle, context: Context) => void)[] = [
   serveDocuments,
   serveDocumentOperations,
   serveFiles,
+  serveBackups,
   serveIntake,
   serveCatalogue,
   serveSearch,
