@@ -101,7 +101,7 @@ async function specifiedBefore(
 }
 
 export async function findCompany(db: Db, id: string): Promise<CompanyProfile> {
-  const [row, contacts, tallies] = await Promise.all([
+  const [row, contacts, tallies, specified] = await Promise.all([
     selectCompanies(db)
       .select(['website', 'phone', 'preferredBuildingTypes', 'specifiedProducts'])
       .select(['avgProjectValue', 'avgProjectCurrency'])
@@ -109,6 +109,7 @@ export async function findCompany(db: Db, id: string): Promise<CompanyProfile> {
       .executeTakeFirst(),
     db.selectFrom('contacts').selectAll().where('companyId', '=', id).orderBy('name').execute(),
     tallyProjects(db, id),
+    specifiedBefore(db, id),
   ]);
   const {
     avgProjectValue: amount,
@@ -125,7 +126,7 @@ export async function findCompany(db: Db, id: string): Promise<CompanyProfile> {
       : commonestTypes(tallies),
     specifiedProducts: company.specifiedProducts?.length
       ? { values: company.specifiedProducts, ...given }
-      : await specifiedBefore(db, id),
+      : specified,
     averageProjectValues:
       amount === null
         ? averageValues(tallies)

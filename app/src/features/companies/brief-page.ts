@@ -32,9 +32,9 @@ const ROOM = {
   brands: 7,
   years: 5,
   projects: 8,
-  contacts: 4,
+  contacts: 5,
   notes: 3,
-  noteLines: 9,
+  noteLines: 12,
 };
 
 const remark = (text: string): Html => html`<p class="quiet">${text}</p>`;
@@ -93,6 +93,12 @@ function sharePart(share: FirmShare): Html {
     ${remark(formatBasis(share))}`;
 }
 
+function nextBidFirst(projects: CompanyProject[], today: string): CompanyProject[] {
+  const dueOf = ({ stage, bidDate }: CompanyProject): string =>
+    isHeadingToBid(stage) && bidDate && bidDate >= today ? bidDate : 'never';
+  return [...projects].sort((a, b) => dueOf(a).localeCompare(dueOf(b)));
+}
+
 function projectRow(project: CompanyProject): Html {
   const { title, stage, bidDate } = project;
   return html`<tr>
@@ -130,7 +136,7 @@ function notesPart(notes: Note[]): Html {
 /** The brief as it is printed: one page, however much there is to say. */
 export function briefPage({ company, share, projects, notes, asOf }: Brief): string {
   const { name, type, phone, contacts, activeProjectCount } = company;
-  const shown = projects?.slice(0, ROOM.projects);
+  const shown = projects && nextBidFirst(projects, calendarDateOf(asOf)).slice(0, ROOM.projects);
   const projectsPart =
     shown &&
     html`<table>

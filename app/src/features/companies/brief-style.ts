@@ -73,6 +73,9 @@ export const briefStyle = html`<style>
   .pair > * {
     flex: 1;
   }
+  .figure {
+    margin-right: 4pt;
+  }
   .entry {
     padding: 2pt 0;
     border-bottom: 0.5pt solid ${paper.rule};

@@ -36,6 +36,8 @@ function Details({ company }: { company: CompanyProfile }): ReactElement {
   const { contacts, phone, website } = company;
   const callUrl = phoneUrl(phone);
   const siteUrl = websiteUrl(website);
+  const isDesigner = company.type === 'architect' || company.type === 'engineer';
+  const share = <FirmShare companyId={company.id} />;
   return (
     <>
       <Masthead
@@ -57,8 +59,9 @@ function Details({ company }: { company: CompanyProfile }): ReactElement {
       <Columns
         first={
           <>
+            {isDesigner && share}
             <CompanyContacts contacts={contacts} />
-            <FirmShare companyId={company.id} />
+            {!isDesigner && share}
             <Strategy company={company} />
             <Section title="Office">
               <Facts>

@@ -1,4 +1,5 @@
 import { usePathname } from 'expo-router';
+import ChartBar from 'lucide-react-native/icons/chart-bar';
 import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -13,12 +14,17 @@ import { useSearchShortcut } from './search-shortcut';
 import { TabBadge } from './tab-badge';
 import { useOpenTab, useTabLinks } from './tab-links';
 
+const pages = [
+  { label: 'Spec share', icon: ChartBar, href: '/spec-share' },
+  { label: 'Our products', icon: Package, href: '/products' },
+];
+
 export function Sidebar(): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const user = useUser();
   const openTab = useOpenTab();
-  const isOnProducts = usePathname() === '/products';
+  const path = usePathname();
   useSearchShortcut(() => openTab('search'));
   return (
     <View
@@ -36,13 +42,15 @@ export function Sidebar(): ReactElement {
           icon={icon}
           href={href}
           onPress={insteadOfLink(() => openTab(name))}
-          isCurrent={isCurrent && !isOnProducts}
+          isCurrent={isCurrent && pages.every((page) => page.href !== path)}
         >
           {useBadge && <TabBadge useCount={useBadge} style={styles.badge} />}
         </SidebarLink>
       ))}
       <View style={styles.rule} />
-      <SidebarLink label="Our products" icon={Package} href="/products" isCurrent={isOnProducts} />
+      {pages.map((page) => (
+        <SidebarLink key={page.href} {...page} isCurrent={page.href === path} />
+      ))}
       <View style={styles.user}>
         <Text variant="detail" bold numberOfLines={1}>
           {user.displayName}

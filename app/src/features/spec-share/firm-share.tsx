@@ -88,7 +88,13 @@ function Chart({ companyId, all }: { companyId: string; all: Counted }): ReactEl
 }
 
 const useStyles = themedStyles((colors) => ({
-  figures: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.rule },
-  figure: { flex: 1, gap: 2, paddingVertical: space.md },
+  figures: { flexDirection: 'row', gap: space.lg, borderBottomWidth: 1, borderColor: colors.rule },
+  figure: {
+    flex: 1,
+    gap: 2,
+    paddingVertical: space.md,
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+  },
   words: { flexGrow: 1 },
 }));

@@ -117,8 +117,8 @@ function Firms({ items, total, order }: RankedFirms & Pick<Ranking, 'order'>): R
   return (
     <Section title={headings[order]} note={plural(total, 'firm')}>
       <Text variant="detail" color="quietInk" style={styles.basis}>
-        Of each firm's projects with a readable section of ours, those that name us and its leading
-        competitor. Solid is basis of design.
+        How often we and the leading competitor are named, in projects with a readable section of
+        ours. The solid part is basis of design.
       </Text>
       {items.map((firm) => (
         <RankedRow
@@ -141,5 +141,5 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
   },
   filters: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: space.sm },
-  basis: { paddingTop: space.sm },
+  basis: { paddingVertical: space.sm },
 });

@@ -30,7 +30,7 @@ export function TeamScreen(): ReactElement {
     <BesideDetail>
       <Screen
         title="Team"
-        actions={<Button label="Spec share" variant="plain" href="/spec-share" />}
+        actions={!isDesktop && <Button label="Spec share" variant="plain" href="/spec-share" />}
       >
         <View style={{ paddingHorizontal: useGutter() }}>
           <Segmented
