@@ -9,7 +9,7 @@ import { commonestMakers } from '../brands/suggestions';
 import { decodeCursor, toPage } from '../database/cursor';
 import type { Db } from '../database/schema';
 import { found } from '../refusal';
-import { selectCompanies, selectProjects } from './summaries';
+import { selectProjects, whereabouts } from './summaries';
 
 const PREFERRED_TYPES = 4;
 /** A manual names hundreds of makers, and a firm's habits change, so only its latest are read. */
@@ -24,6 +24,7 @@ interface Tally {
   buildingType: string | null;
   currency: string;
   count: number;
+  active: number;
   completed: number;
   valued: number;
   valueSum: number;
@@ -37,6 +38,7 @@ function tallyProjects(db: Db, companyId: string): Promise<Tally[]> {
       'buildingType',
       'currency',
       sql<number>`count(*)`.as('count'),
+      sql<number>`count(*) filter (where stage = any(${activeStages}))`.as('active'),
       sql<number>`count(*) filter (where stage = 'completed')`.as('completed'),
       sql<number>`count(${midpoint})`.as('valued'),
       sql<number>`coalesce(sum(${midpoint}), 0)`.as('valueSum'),
@@ -48,7 +50,7 @@ function tallyProjects(db: Db, companyId: string): Promise<Tally[]> {
     .execute();
 }
 
-function sum(tallies: Tally[], field: 'count' | 'completed' | 'valued' | 'valueSum'): number {
+function sum(tallies: Tally[], field: Exclude<keyof Tally, 'buildingType' | 'currency'>): number {
   return tallies.reduce((total, tally) => total + tally[field], 0);
 }
 
@@ -102,7 +104,9 @@ async function specifiedBefore(
 
 export async function findCompany(db: Db, id: string): Promise<CompanyProfile> {
   const [row, contacts, tallies, specified] = await Promise.all([
-    selectCompanies(db)
+    db
+      .selectFrom('companies')
+      .select(['id', 'name', 'type', ...whereabouts, 'updatedAt'])
       .select(['website', 'phone', 'preferredBuildingTypes', 'specifiedProducts'])
       .select(['avgProjectValue', 'avgProjectCurrency'])
       .where('id', '=', id)
@@ -119,7 +123,9 @@ export async function findCompany(db: Db, id: string): Promise<CompanyProfile> {
   const given = { basedOnProjects: null };
   return {
     ...company,
+    kind: 'company',
     contacts,
+    activeProjectCount: sum(tallies, 'active'),
     pastProjectCount: sum(tallies, 'completed'),
     preferredBuildingTypes: company.preferredBuildingTypes?.length
       ? { values: company.preferredBuildingTypes, ...given }

@@ -3,7 +3,7 @@ import { activeStages } from '@leads/contract/catalogue/vocabulary';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../database/schema';
 
-const whereabouts = ['address', 'town', 'region', 'lat', 'lon', 'precision'] as const;
+export const whereabouts = ['address', 'town', 'region', 'lat', 'lon', 'precision'] as const;
 
 export function selectProjects(db: Db): SelectQueryBuilder<Tables, 'projects', ProjectSummary> {
   return db
