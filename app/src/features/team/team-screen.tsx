@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useUser } from '../../api/session';
 import { Button } from '../../ui/button';
-import { useGutter } from '../../ui/layout';
+import { useGutter, useIsDesktop } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
 import { BesideDetail } from '../navigation/beside-detail';
@@ -21,6 +21,7 @@ const allViews = [
 export function TeamScreen(): ReactElement {
   const params = useRouteParams<{ view?: string }>();
   const route = useNavigation<{ setParams: (params: object) => void }>();
+  const isDesktop = useIsDesktop();
   const { isAdmin } = useUser();
   const views = allViews.filter(({ value }) => isAdmin || value !== 'members');
   const view = views.find(({ value }) => value === params.view)?.value ?? 'inbox';
