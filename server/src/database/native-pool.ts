@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { Outage } from '../outage';
@@ -18,11 +19,11 @@ const sessionSettings = [
 ];
 
 /** A cut cable closes no connection, so only a question that gets no answer reveals it. */
-async function untilSilent(client: pg.Client, ended: AbortSignal): Promise<void> {
+async function untilSilent({ query, ended }: Session): Promise<void> {
   for (let hasAnswered = true; hasAnswered;) {
     await setTimeout(PING_EVERY_MS, undefined, { signal: ended });
     hasAnswered = await Promise.race([
-      client.query('select').then(() => true),
+      query('select').then(() => true),
       setTimeout(SILENCE_MS, false, { ref: false }),
     ]);
   }
@@ -55,7 +56,13 @@ export function createNativePool(connectionString: string, log: Logger): Listeni
     const ending = new AbortController();
     track(client.once('end', () => ending.abort(new Outage('The database session has ended'))));
     await client.connect();
-    untilSilent(client, ending.signal).then(
+    const inTurn = pLimit(1);
+    const session: Session = {
+      ended: ending.signal,
+      query: (text, parameters) => inTurn(() => client.query(text, parameters)),
+      end: () => client.end(),
+    };
+    untilSilent(session).then(
       () => {
         log.warn('The database has gone silent');
         // Queries on the other connections would wait for many minutes.
@@ -63,20 +70,15 @@ export function createNativePool(connectionString: string, log: Logger): Listeni
       },
       () => drop(client),
     );
-    return {
-      client,
-      ended: ending.signal,
-      query: (text, parameters) => client.query(text, parameters),
-      end: () => client.end(),
-    };
+    return { ...session, client };
   }
 
   async function listen(channel: string, listener: Listener): Promise<void> {
-    const { client, ended, end } = await openSession();
+    const { client, query, ended, end } = await openSession();
     try {
       if (pool.ending) throw new Error('The database is closed');
       client.on('notification', ({ payload }) => listener.onPayload(payload ?? ''));
-      await client.query(`listen ${client.escapeIdentifier(channel)}`);
+      await query(`listen ${client.escapeIdentifier(channel)}`);
       ended.throwIfAborted();
     } catch (error) {
       await end();

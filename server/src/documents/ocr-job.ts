@@ -38,8 +38,12 @@ async function recognise({ stopping, write }: Turn, path: string, number: number
   }
 }
 
-async function stopWaiting(db: Db, id: string): Promise<void> {
-  await db.updateTable('documents').set({ awaitsOcr: false }).where('id', '=', id).execute();
+async function stopWaiting(db: Db, id: string, failure?: string): Promise<void> {
+  await db
+    .updateTable('documents')
+    .set({ awaitsOcr: false, failure })
+    .where('id', '=', id)
+    .execute();
 }
 
 async function recogniseSome(turn: Turn, { id, hash }: DocumentRow): Promise<void> {
@@ -63,6 +67,6 @@ export const ocrJob: Job<Target> = {
   run: (context, target, stopping) => takeTurn({ context, target, stopping }, isDue, recogniseSome),
   giveUp: (context, target) =>
     takeTurn({ context, target }, isDue, ({ write }) =>
-      write(({ db }) => stopWaiting(db, target.id)),
+      write(({ db }) => stopWaiting(db, target.id, 'The server could not read the scanned pages.')),
     ),
 };

@@ -49,7 +49,8 @@ export async function handBack(session: Session, claim: Claim, inSeconds = 0): P
   await session.query(
     `update pgboss.job
     set state = 'retry', started_on = null, start_after = now() + make_interval(secs => $4)
-    where name = $1 and id = $2 and retry_count = $3 and state in ('active', 'retry')`,
+    where name = $1 and id = $2 and retry_count = $3 and state in ('active', 'retry')
+      and pg_try_advisory_xact_lock(${lockOf('$2::uuid')})`,
     [claim.name, claim.id, claim.failures, inSeconds],
   );
 }

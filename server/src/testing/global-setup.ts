@@ -7,9 +7,13 @@ import { createLog } from '../log';
 import { readSettings } from '../settings';
 import { createNativeDatabase } from './stores';
 
+export function buildServer(project) {
+  execSync('npm run --silent build -- server', { cwd: join(project.config.root, '..') });
+}
+
 /** Builds the worker threads, and migrates one store for every test to copy. */
 export default async function setUp(project) {
-  execSync('npm run --silent build -- server', { cwd: join(project.config.root, '..') });
+  buildServer(project);
 
   const scratch = mkdtempSync(join(tmpdir(), 'leads-test-'));
   const native = process.env.TEST_DATABASE_URL ? await createNativeDatabase() : undefined;

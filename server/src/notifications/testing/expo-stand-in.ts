@@ -13,10 +13,20 @@ export async function startExpoStandIn() {
     /** Errors by token. */
     ticketErrors: {},
     receiptErrors: {},
-    /** Statuses for the next requests; 0 drops the connection. */
+    /** Statuses for the next requests; 0 drops the connection, and 'silence' never answers. */
     outages: [],
     messagesTo: (token) => expo.requests.flat().filter(({ to }) => to === token),
+    /** The next request is taken, and its answer kept back until `release`. */
+    holdNext() {
+      const hold = {};
+      const arrived = new Promise((resolve) => (hold.arrive = resolve));
+      let release;
+      hold.released = new Promise((resolve) => (release = resolve));
+      holds.push(hold);
+      return { arrived, release };
+    },
   };
+  const holds = [];
   const tokensByTicket = new Map();
 
   function send(messages) {
@@ -48,11 +58,15 @@ export async function startExpoStandIn() {
     );
     const outage = expo.outages.shift();
     if (outage === 0) return request.socket.destroy();
+    if (outage === 'silence') return;
     const reply = outage
       ? { errors: [{ code: 'OUTAGE' }] }
       : request.url.includes('getReceipts')
         ? receipts(body)
         : send(body);
+    const hold = holds.shift();
+    hold?.arrive();
+    await hold?.released;
     response.writeHead(outage ?? (reply.errors ? 400 : 200), {
       'content-type': 'application/json',
     });
@@ -61,6 +75,6 @@ export async function startExpoStandIn() {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return Object.assign(expo, {
     url: `http://127.0.0.1:${server.address().port}`,
-    close: () => server.close(),
+    close: () => void server.close().closeAllConnections(),
   });
 }
