@@ -37,6 +37,18 @@ function throughTransaction(db: Db): PgBoss.Db {
   };
 }
 
+/** One process at a time: two that create queues at once deadlock. */
+async function install(boss: PgBoss, { pool, isEmbedded }: Database, jobs: Job[]): Promise<void> {
+  const session = isEmbedded ? undefined : await pool.openSession();
+  try {
+    await session?.query(`select pg_advisory_lock(hashtext('pgboss'), 0)`);
+    await boss.start();
+    for (const { name } of jobs) await boss.createQueue(name);
+  } finally {
+    await session?.end();
+  }
+}
+
 export async function openJobQueue({ database, jobs, duty, log }: QueueOptions): Promise<JobQueue> {
   const { pool } = database;
   const isServer = duty === 'server';
@@ -50,8 +62,7 @@ export async function openJobQueue({ database, jobs, duty, log }: QueueOptions):
     archiveFailedAfterSeconds: FAILED_JOBS_KEPT_DAYS * 24 * 60 * 60,
   });
   boss.on('error', (err) => log[isOutage(err) ? 'warn' : 'error']({ err }, 'The job queue failed'));
-  await boss.start();
-  for (const { name } of jobs) await boss.createQueue(name);
+  await install(boss, database, jobs);
 
   const only = duty === 'command' ? new Set<string>() : undefined;
   let workers: Workers | undefined;
