@@ -241,6 +241,8 @@ test('a long list of bidders starts short and can be filtered', async ({ page })
 });
 
 test('a search is still there after a visit to another tab', async ({ page }) => {
+  await filter(page, () => button(page, 'Design').click());
+  await button(page, 'Remove filter: Design').click();
   await page.getByRole('link', { name: 'Settings' }).click();
   await expect(button(page, 'Sign out')).toBeVisible();
   await page.goBack();

@@ -5,7 +5,12 @@ export function addAppStateListener(type, listener) {
   return { remove: () => void listeners.delete(listener) };
 }
 
+export function setAppState(state: 'active' | 'background') {
+  listeners.forEach((listener) => listener(state));
+}
+
 /** The user switches to another app and back. */
 export function returnToForeground() {
-  for (const state of ['background', 'active']) listeners.forEach((listener) => listener(state));
+  setAppState('background');
+  setAppState('active');
 }

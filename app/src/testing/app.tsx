@@ -1,3 +1,4 @@
+import { PATIENCE_MS } from '@leads/acceptance/checks/driver';
 import {
   configure,
   fireEventAsync,
@@ -11,7 +12,7 @@ import { getMockContext } from 'expo-router/testing-library';
 import { join } from 'node:path';
 import { CrashWatch } from './crash-watch';
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: PATIENCE_MS });
 
 // A real server answers when it will, not inside act().
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));

@@ -18,6 +18,7 @@ type Interceptor = (request: {
 export const network = {
   serverUrl: undefined as string | undefined,
   isConnected: true,
+  blocksSockets: false,
   /** The path of every request that the app has tried. */
   requests: [] as string[],
   intercept: undefined as Interceptor | undefined,
@@ -51,7 +52,7 @@ export class PhoneSocket extends NodeSocket {
     sockets.add(this);
     // As on a phone, a failure is told by `close` alone.
     this.on('error', () => undefined).on('close', () => sockets.delete(this));
-    if (!network.isConnected) this.terminate();
+    if (!network.isConnected || network.blocksSockets) this.terminate();
   }
 }
 

@@ -1,21 +1,12 @@
-import { startInstallation, type Installation } from '@leads/acceptance/testing/installation';
-import { accountOperatorRoutes } from '@leads/contract/accounts/operator-routes';
+import { operatorOf } from '@leads/acceptance/testing/operator';
 import { network } from './network';
 
-/** Runs the real, built server for this file's tests. The result is filled in before the first. */
+/**
+ * Connects the phone to the real, built server. All files share it, and each runs once as each
+ * phone, so a test that changes a record gives it an id of its own.
+ */
 export function withServer() {
-  const server = {
-    setSubscription: ({ teamId }, status) =>
-      server.operator(accountOperatorRoutes.setSubscription, {
-        params: { id: teamId },
-        body: { status },
-      }),
-  } as Installation & { setSubscription(user, status: 'active' | 'lapsed'): Promise<void> };
-
-  beforeAll(async () => {
-    Object.assign(server, await startInstallation());
-    network.serverUrl = server.url;
-  });
-  afterAll(() => server.stop?.());
+  const server = operatorOf(JSON.parse(process.env.TEST_SERVER));
+  network.serverUrl = server.url;
   return server;
 }

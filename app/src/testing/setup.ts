@@ -1,11 +1,8 @@
 import { Asset } from 'expo-asset';
 import { AppState, NativeModules } from 'react-native';
 import { addAppStateListener } from './app-state';
-import { keychain } from './keychain';
-import { location } from './location';
-import { nativeNetInfo, network, phoneFetch, PhoneSocket, SERVER_NAME } from './network';
-import { resetTray } from './notifications';
-import { uninstall } from './storage';
+import { nativeNetInfo, phoneFetch, PhoneSocket, SERVER_NAME } from './network';
+import { newPhone } from './phone';
 
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
   __esModule: true,
@@ -62,11 +59,4 @@ globalThis.setTimeout = (callback, delay, ...rest) => {
 };
 afterAll(() => longTimers.forEach((timer) => clearTimeout(timer)));
 
-// Every test starts on a new phone.
-beforeEach(async () => {
-  Object.assign(keychain, { values: new Map(), isLocked: false });
-  Object.assign(network, { isConnected: true, requests: [], intercept: undefined });
-  Object.assign(location, { position: undefined, timesAsked: 0 });
-  resetTray();
-  await uninstall();
-});
+beforeEach(newPhone);

@@ -2,6 +2,7 @@ import { singleSignOnOperatorRoutes } from '@leads/contract/single-sign-on/opera
 import { visitProvider } from '@leads/contract/testing/provider-visit';
 import { screen } from '@testing-library/react-native';
 import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { expectPath, launchApp, tap, type } from '../../testing/app';
 import { keychain } from '../../testing/keychain';
@@ -10,7 +11,8 @@ import { withServer } from '../../testing/server';
 import { browser, deliverDeepLinks } from '../../testing/system-browser';
 
 const server = withServer();
-const email = 'kim@company.example.com';
+const domain = `${randomUUID()}.example.com`;
+const email = `kim@${domain}`;
 let provider;
 
 // In a process of its own, since Jest cannot load the provider's modules.
@@ -32,7 +34,7 @@ beforeAll(async () => {
   while (!/\{"issuer.*\}/.test(output)) output += await once(provider.stdout, 'data');
   await server.operator(singleSignOnOperatorRoutes.set, {
     params: { id: teamId },
-    body: { ...JSON.parse(/\{"issuer.*\}/.exec(output)[0]), domains: ['company.example.com'] },
+    body: { ...JSON.parse(/\{"issuer.*\}/.exec(output)[0]), domains: [domain] },
   });
 });
 afterAll(() => provider?.kill());

@@ -1,4 +1,4 @@
-import { useRouter, useSegments, useUnstableGlobalHref } from 'expo-router';
+import { useGlobalSearchParams, usePathname, useRouter, useSegments } from 'expo-router';
 import { createContext, use, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { tabs, type Tab } from './tabs';
 
@@ -11,9 +11,18 @@ export interface TabLink extends Tab {
 
 const TabLinks = createContext<TabLink[]>([]);
 
+/** The router's own global href writes a parameter that was cleared as the text "undefined". */
+function useCurrentHref(): string {
+  const given = Object.entries(useGlobalSearchParams()).filter(
+    (entry): entry is [string, string] => typeof entry[1] === 'string',
+  );
+  const query = new URLSearchParams(given).toString();
+  return usePathname() + (query && `?${query}`);
+}
+
 export function TabLinksProvider({ children }: PropsWithChildren): ReactElement {
   const [, group, name = 'index']: string[] = useSegments();
-  const href = useUnstableGlobalHref();
+  const href = useCurrentHref();
   const [visits, setVisits] = useState({ last: '', hrefs: {} as Record<string, string> });
   if (group === '(tabs)' && (visits.last !== name || visits.hrefs[name] !== href)) {
     setVisits({ last: name, hrefs: { ...visits.hrefs, [name]: href } });

@@ -21,7 +21,7 @@ const isUpload = (path) => path.startsWith('/api/v1/notes/');
 function writeOnDesktop(user, body, editId, basedOn = []) {
   const target = { targetType: 'project', targetId: 'school' };
   const edit = { ...target, body, editId, basedOn, updatedAt: new Date().toISOString() };
-  return user.call(noteRoutes.save, { params: { id: 'note' }, body: edit });
+  return user.call(noteRoutes.save, { params: { id: `note-${user.id}` }, body: edit });
 }
 
 /** Saves a note whose upload hangs, as on one bar of signal. */
