@@ -33,7 +33,11 @@ async function ask(question: string) {
 
 export function detoxDriver(relay: Relay): Driver {
   const field = (label) =>
-    element(by.label(label).and(by.type(device.getPlatform() === 'ios' ? 'UITextField' : 'android.widget.EditText')));
+    element(
+      by
+        .label(label)
+        .and(by.type(device.getPlatform() === 'ios' ? 'UITextField' : 'android.widget.EditText')),
+    );
 
   const start = (path, options = {}) =>
     device.launchApp({
