@@ -5,7 +5,12 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const packages = ['app', 'server', 'contract', 'places', 'spec-reader', 'acceptance'];
-const tests = ['**/*.test.{ts,tsx}', '**/testing/**', '{acceptance,device-tests}/**', '**/*.config.{js,ts}'];
+const tests = [
+  '**/*.test.{ts,tsx}',
+  '**/testing/**',
+  '{acceptance,device-tests}/**',
+  '**/*.config.{js,ts}',
+];
 
 const deviceLibraries = {
   regex:

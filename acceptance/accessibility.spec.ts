@@ -4,41 +4,71 @@ import { savedSearchRoutes } from '@leads/contract/saved-searches/routes';
 import { shareRoutes } from '@leads/contract/shares/routes';
 import { expect, type Page } from '@playwright/test';
 import { globSync } from 'tinyglobby';
+import { PATIENCE_MS, type Name } from './checks/driver';
 import { expectAccessible, signIn, test } from './testing/fixtures';
 import { makePdf } from './testing/pdfs';
 
+/** Every seeded record has it. */
+const id = randomUUID();
+
 interface Visit {
-  path: string;
+  /** The route's file in app/src/app, less its groups. */
+  route: string;
+  /** By default the route, with the seeded record's id. */
+  path?: string;
   /** Text that is there once the screen has its data. */
-  shows: string | RegExp;
+  shows: Name;
   /** The buttons that open its sheets. */
-  sheets?: (string | RegExp)[];
+  sheets?: Name[];
+  desktopSheets?: Name[];
 }
 
-/** By the route's file in app/src/app, less its groups. */
-const signedOut: Record<string, Visit> = {
-  'sign-in': { path: '/sign-in', shows: 'Company single sign-on' },
-  invitation: { path: '/invitation#token=unused', shows: 'Save and sign in' },
-  'reset-password': { path: '/reset-password#token=unused', shows: 'Save and sign in' },
-  'single-sign-on': { path: '/single-sign-on?code=unknown', shows: 'Back to Sign in' },
-};
+const signedOut: Visit[] = [
+  { route: 'sign-in', shows: 'Company single sign-on' },
+  { route: 'invitation', path: '/invitation?token=unused', shows: 'Save and sign in' },
+  { route: 'reset-password', path: '/reset-password?token=unused', shows: 'Save and sign in' },
+  { route: 'single-sign-on', path: '/single-sign-on?code=unknown', shows: 'Back to Sign in' },
+];
 
-const signedIn: Record<string, Visit> = {
-  index: { path: '/', shows: 'Stage moved from Design to Bidding' },
-  search: { path: '/search?q=larkspur', shows: 'Larkspur Hall', sheets: [/^Filters/, 'Save search'] },
-  nearby: { path: '/nearby?address=Bend,+OR', shows: '1 project' },
-  team: { path: '/team', shows: 'Worth a call' },
-  settings: { path: '/settings', shows: 'Quiet hours', sheets: ['Change password'] },
-  following: { path: '/following', shows: 'Larkspur Hall' },
-  'searches/index': { path: '/searches', shows: 'Oregon halls' },
-  'searches/[id]': { path: '/searches/{user}', shows: 'Larkspur Hall' },
-  'projects/[id]/index': { path: '/projects/larkspur', shows: 'Mei Tan', sheets: ['Share', /^Notes/] },
-  'projects/[id]/documents': { path: '/projects/larkspur/documents?q=roofing', shows: 'Page 1' },
-  'documents/[id]': { path: '/documents/larkspur?q=roofing', shows: /^1 of \d/, sheets: [/Go to page/] },
-  'companies/[id]': { path: '/companies/larkspur', shows: 'Larkspur Hall' },
-  'contacts/[id]': { path: '/contacts/larkspur', shows: 'mei@example.com' },
-  '+not-found': { path: '/no/such/page', shows: 'There is nothing at this address' },
-};
+const signedIn: Visit[] = [
+  { route: 'index', shows: 'Stage moved from Design to Bidding' },
+  {
+    route: 'search',
+    path: '/search?q=larkspur',
+    shows: 'Larkspur Hall',
+    sheets: [/^Filters/, 'Save search', /^Sort: /],
+  },
+  { route: 'nearby', path: '/nearby?address=Bend,+OR', shows: '1 project' },
+  { route: 'team', shows: 'Worth a call' },
+  { route: 'team', path: '/team?view=sent', shows: 'Worth a call', sheets: [/^Edit share/] },
+  {
+    route: 'team',
+    path: '/team?view=members',
+    shows: 'Bo Lind',
+    desktopSheets: ['Invite a member', 'Manage Bo Lind'],
+  },
+  { route: 'settings', shows: 'Quiet hours', sheets: ['Change password'] },
+  { route: 'following', shows: 'Larkspur Hall' },
+  { route: 'searches/index', shows: 'Oregon halls' },
+  { route: 'searches/[id]', shows: 'Larkspur Hall' },
+  { route: 'projects/[id]/index', shows: 'Mei Tan', sheets: ['Share', /^Notes/] },
+  { route: 'projects/[id]/documents', shows: 'Manual', sheets: [/section.* of Manual/] },
+  {
+    route: 'projects/[id]/documents',
+    path: `/projects/${id}/documents?q=roofing`,
+    shows: 'Page 1',
+  },
+  {
+    route: 'documents/[id]',
+    path: `/documents/${id}?q=roofing`,
+    shows: /^1 of \d/,
+    sheets: [/Go to page/],
+    desktopSheets: ['Keyboard shortcuts'],
+  },
+  { route: 'companies/[id]', shows: 'Larkspur Hall' },
+  { route: 'contacts/[id]', shows: 'mei@example.com' },
+  { route: '+not-found', path: '/no/such/page', shows: 'There is nothing at this address' },
+];
 
 const SECTION = [
   'SECTION 07 54 00 - THERMOPLASTIC MEMBRANE ROOFING',
@@ -52,7 +82,6 @@ const SECTION = [
 ];
 
 async function seed(installation) {
-  const id = 'larkspur';
   const address = '1 Wall St, Bend, OR';
   const project = { id, title: 'Larkspur Hall', address, valueMin: 4e6, bidDate: '2031-03-23' };
   const texts = SECTION.map((text, line) => ({ text, x: 72, y: 120 + line * 24 }));
@@ -66,18 +95,20 @@ async function seed(installation) {
   });
 
   const user = await installation.addUser({ isAdmin: true });
-  const teammate = await installation.addUser({ teamId: user.teamId });
+  const teammate = await installation.addUser({ teamId: user.teamId, displayName: 'Bo Lind' });
   const target = { targetType: 'project', targetId: id };
-  const search = { kind: 'project', query: id, filters: {}, near: null };
+  const search = { kind: 'project', query: 'larkspur', filters: {}, near: null };
   await user.call(followRoutes.follow, { params: target });
   await user.call(savedSearchRoutes.save, {
-    params: { id: user.id },
+    params: { id },
     body: { name: 'Oregon halls', search, alertsOn: true },
   });
-  await teammate.call(shareRoutes.send, {
-    params: { id: randomUUID() },
-    body: { ...target, toUserId: user.id, message: 'Worth a call' },
-  });
+  const share = (from, to) =>
+    from.call(shareRoutes.send, {
+      params: { id: randomUUID() },
+      body: { ...target, toUserId: to.id, message: 'Worth a call' },
+    });
+  await Promise.all([share(teammate, user), share(user, teammate)]);
   await installation.load({ projects: [{ ...project, stage: 'bidding' }] });
   return user;
 }
@@ -93,32 +124,69 @@ async function inBothThemes(page: Page, shown) {
   await expect.poll(ink).toBe(light);
 }
 
-async function inspect(page: Page, visits: Record<string, Visit>, userId = '') {
-  for (const [route, { path, shows, sheets = [] }] of Object.entries(visits)) {
-    await test.step(route, async () => {
-      await page.goto(path.replace('{user}', userId));
-      await inBothThemes(page, page.getByText(shows).filter({ visible: true }).first());
-      for (const name of sheets) {
-        const sheet = page.getByRole('dialog');
-        await page.getByRole('button', { name, exact: true }).click();
-        await inBothThemes(page, sheet.getByRole('heading').first());
-        await sheet.getByRole('button', { name: 'Close' }).click();
+const text = (page: Page, words: Name) => page.getByText(words).filter({ visible: true }).first();
+const press = (page: Page, name: Name) => page.getByRole('button', { name, exact: true }).click();
+const inspectSheet = (page: Page) =>
+  inBothThemes(page, page.getByRole('dialog').getByRole('heading').first());
+
+async function inspect(page: Page, visits: Visit[], isMobile: boolean) {
+  for (const { route, shows, sheets = [], desktopSheets = [], ...visit } of visits) {
+    const path = visit.path ?? `/${route.replace('[id]', id).replace(/\/?index$/, '')}`;
+    await test.step(path, async () => {
+      await page.goto(path);
+      await inBothThemes(page, text(page, shows));
+      for (const name of isMobile ? sheets : [...sheets, ...desktopSheets]) {
+        await press(page, name);
+        await inspectSheet(page);
+        await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
       }
     });
   }
 }
 
 test('every route is on the list of screens to inspect @desktop', () => {
-  const routes = globSync('**/*.tsx', { cwd: '../app/src/app', ignore: '**/_layout.tsx' });
-  expect(Object.keys({ ...signedOut, ...signedIn }).sort()).toEqual(
-    routes.map((file) => file.replace(/\([\w-]+\)\/|\.tsx$/g, '')).sort(),
+  const files = globSync('**/*.tsx', { cwd: '../app/src/app', ignore: '**/_layout.tsx' });
+  expect(new Set([...signedOut, ...signedIn].map(({ route }) => route))).toEqual(
+    new Set(files.map((file) => file.replace(/\([\w-]+\)\/|\.tsx$/g, ''))),
   );
 });
 
-test('axe finds no serious problem on any screen, light or dark', async ({ page, installation }) => {
-  test.setTimeout(600_000);
+test('axe finds no serious problem on any screen or sheet, light or dark', async ({
+  page,
+  installation,
+  isMobile,
+}) => {
+  test.setTimeout(900_000);
+  page.setDefaultTimeout(PATIENCE_MS);
   const user = await seed(installation);
-  await inspect(page, signedOut);
+  await inspect(page, signedOut, isMobile);
   await signIn(page, user);
-  await inspect(page, signedIn, user.id);
+  await inspect(page, signedIn, isMobile);
+
+  await test.step('an invitation link', async () => {
+    if (isMobile) return;
+    await page.goto('/team?view=members');
+    await press(page, 'Invite a member');
+    await page.getByLabel('E-mail').fill(`${id}@example.com`);
+    await press(page, 'Invite');
+    await expect(page.getByRole('textbox', { name: 'Link' })).toBeVisible();
+    await inspectSheet(page);
+  });
+
+  await test.step('signing out with an unsent note', async () => {
+    await page.route('**/api/v1/notes/*', (route) => route.abort());
+    await page.goto(`/projects/${id}`);
+    await press(page, 'Notes');
+    await page.getByLabel('New note').fill('Send samples');
+    await press(page, 'Save note');
+    await inBothThemes(page, text(page, 'Waiting to sync'));
+    await page.goto('/settings');
+    await press(page, 'Sign out');
+    await inspectSheet(page);
+  });
+
+  await test.step('a lapse', async () => {
+    await installation.setSubscription(user, 'lapsed');
+    await inBothThemes(page, text(page, 'Your account has no active subscription'));
+  });
 });

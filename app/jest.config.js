@@ -9,36 +9,32 @@ const publishedUntransformed = [
   'nanoid',
 ];
 
-function project(displayName, platform, options) {
+function project(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [babel, babelOptions] = preset.transform['\\.[jt]sx?$'];
   // Jest's CommonJS loader has no import(), by which the app loads its larger parts.
-  const transformer = [babel, { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] }];
+  const transformer = [
+    babel,
+    { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] },
+  ];
   return {
     preset: `jest-expo/${platform}`,
-    displayName,
+    displayName: platform,
+    testMatch: [testMatch],
     roots: ['<rootDir>/src'],
     transform: { '\\.mjs$': transformer, '\\.[jt]sx?$': transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!${publishedUntransformed.join('|')}).*(?<!\\.mjs)$`,
     ],
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
-    ...options,
   };
 }
 
-const screens = {
-  testMatch: ['**/*.test.tsx'],
-  globalSetup: '<rootDir>/src/testing/start-server.ts',
-  globalTeardown: '<rootDir>/src/testing/stop-server.ts',
-};
-
 module.exports = {
   testTimeout: 300_000,
-  // Tests that draw screens (.tsx) run as each phone. The others run once.
-  projects: [
-    project('logic', 'ios', { testMatch: ['**/*.test.ts'] }),
-    project('ios', 'ios', screens),
-    project('android', 'android', screens),
-  ],
+  globalSetup: '<rootDir>/src/testing/start-server.ts',
+  globalTeardown: '<rootDir>/src/testing/stop-server.ts',
+  // Tests that draw screens (.tsx) run as each phone, and the others once. Each project
+  // transforms React Native anew, so the others have none of their own.
+  projects: [project('ios', '**/*.test.ts?(x)'), project('android', '**/*.test.tsx')],
 };

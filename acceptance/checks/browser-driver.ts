@@ -54,7 +54,11 @@ export function browserDriver(newDevice: () => Promise<BrowserContext>): Driver 
       await meanwhile();
       await page.evaluate(setVisibility, 'visible');
     },
-    turnOnAirplaneMode: () => page.context().setOffline(true),
+    async turnOnAirplaneMode() {
+      // A phone has its app installed. A browser has once the service worker holds the files.
+      await page.waitForFunction(() => navigator.serviceWorker.controller);
+      await page.context().setOffline(true);
+    },
 
     tap: (name, within) => controls(within, { name, exact: true }).click(),
     type: (label, text) => field(label).fill(text),
@@ -64,7 +68,11 @@ export function browserDriver(newDevice: () => Promise<BrowserContext>): Driver 
     rows: (within) => controls(within).allInnerTexts(),
     pins: () => page.locator('body').evaluate(readPins),
     viewedPage: (title) =>
-      page.locator(`iframe[title="${title}"]`).contentFrame().locator('body').evaluate(readViewedPage),
+      page
+        .locator(`iframe[title="${title}"]`)
+        .contentFrame()
+        .locator('body')
+        .evaluate(readViewedPage),
     notifications: () => tray.shown(),
     dialled: () => page.evaluate(() => window.dialled),
     requests: async () => requests,

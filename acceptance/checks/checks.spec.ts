@@ -11,7 +11,7 @@ for (const [title, check] of Object.entries(checks)) {
     const devices = [];
     const errors = [];
     async function newDevice() {
-      const context = await browser.newContext();
+      const context = await browser.newContext({ serviceWorkers: 'allow' });
       devices.push(context.on('weberror', (error) => errors.push(error.error().stack)));
       return context;
     }

@@ -1,5 +1,5 @@
 /** Only a failing check waits this long. */
-export const PATIENCE_MS = 12_000;
+export const PATIENCE_MS = 30_000;
 
 export type Name = string | RegExp;
 

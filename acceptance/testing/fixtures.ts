@@ -36,7 +36,8 @@ export async function signIn(page: Page, { email, password }, path = '/') {
 
 export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page })
-.options({ resultTypes: ['violations'] }).analyze();
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect.soft(serious.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)])).toEqual([]);
 }

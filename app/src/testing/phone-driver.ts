@@ -8,6 +8,7 @@ import { mapPage } from './map-page';
 import { network, setAirplaneMode } from './network';
 import { tray } from './notifications';
 import { newPhone } from './phone';
+import { viewedPage } from './viewer';
 
 const CONTROL = /^(button|link|checkbox)$/;
 
@@ -60,7 +61,7 @@ export function phoneDriver(): Driver {
       map ??= await mapPage();
       return map.scene().pins.map(({ label }) => label);
     },
-    viewedPage: async () => undefined,
+    viewedPage,
     notifications: async () => tray.shown,
     dialled: async () => openURL.mock.calls.flatMap(([url]) => /^tel:(.*)/.exec(url)?.[1] ?? []),
     requests: async () => network.requests,
