@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { projectWith } from './testing/documents';
-import { expectAccessible, signIn, test } from './testing/fixtures';
+import { signIn, test } from './testing/fixtures';
 import { makePdf } from './testing/pdfs';
 import { hitRows, searchDocuments, viewerOn } from './testing/viewer';
 

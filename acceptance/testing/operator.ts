@@ -73,7 +73,10 @@ export function operatorOf(access) {
       for (const { fileUrl } of records.documents ?? []) {
         uploads[fileUrl] = { hash: await upload(await readFile(resolve(folder, fileUrl))) };
       }
-      const body = { hash: await upload(JSON.stringify(records)), format: 'json', uploads };
+      const [hash, uploadsHash] = await Promise.all(
+        [records, uploads].map((each) => upload(JSON.stringify(each))),
+      );
+      const body = { hash, uploadsHash, format: 'json' };
       const params = await operator(intakeOperatorRoutes.start, { body });
       const { report } = await poll(
         () => operator(intakeOperatorRoutes.status, { params }),

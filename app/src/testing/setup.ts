@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
 import { AppState, NativeModules } from 'react-native';
 import { addAppStateListener } from './app-state';
-import { nativeNetInfo, phoneFetch, PhoneSocket, SERVER_NAME } from './network';
+import { nativeNetInfo, nodeRequire, phoneFetch, PhoneSocket, SERVER_NAME } from './network';
 import { newPhone } from './phone';
 
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
@@ -58,5 +58,8 @@ globalThis.setTimeout = (callback, delay, ...rest) => {
   return timer;
 };
 afterAll(() => longTimers.forEach((timer) => clearTimeout(timer)));
+
+// Each request in flight listens to the session's one signal, and Node warns at eleven.
+nodeRequire('node:events').setMaxListeners(100);
 
 beforeEach(newPhone);
