@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { brandRoutes } from '@leads/contract/brands/routes';
 import { followRoutes } from '@leads/contract/follows/routes';
 import { savedSearchRoutes } from '@leads/contract/saved-searches/routes';
 import { shareRoutes } from '@leads/contract/shares/routes';
@@ -51,7 +52,13 @@ const signedIn: Visit[] = [
   { route: 'following', shows: 'Larkspur Hall' },
   { route: 'searches/index', shows: 'Oregon halls' },
   { route: 'searches/[id]', shows: 'Larkspur Hall' },
-  { route: 'projects/[id]/index', shows: 'Mei Tan', sheets: ['Share', /^Notes/] },
+  {
+    route: 'projects/[id]/index',
+    shows: 'Mei Tan',
+    sheets: ['Share', /^Notes/, 'Pages and corrections for Acme Membranes'],
+  },
+  { route: 'projects/[id]/sections', shows: 'Zenith Systems' },
+  { route: 'products', shows: 'Acme Membranes', sheets: [/^Acme Membranes.*Edit/] },
   { route: 'projects/[id]/documents', shows: 'Manual', sheets: [/section.* of Manual/] },
   {
     route: 'projects/[id]/documents',
@@ -98,6 +105,9 @@ async function seed(installation) {
   const teammate = await installation.addUser({ teamId: user.teamId, displayName: 'Bo Lind' });
   const target = { targetType: 'project', targetId: id };
   const search = { kind: 'project', query: 'larkspur', filters: {}, near: null };
+  await user.call(brandRoutes.add, {
+    body: { name: 'Acme Membranes', relation: 'ours', sections: ['07 54 00'] },
+  });
   await user.call(followRoutes.follow, { params: target });
   await user.call(savedSearchRoutes.save, {
     params: { id },
