@@ -15,7 +15,7 @@ const id = randomUUID();
 interface Visit {
   /** The route's file in app/src/app, less its groups. */
   route: string;
-  /** By default the route, with the seeded record's id. */
+  /** By default the route. */
   path?: string;
   /** Text that is there once the screen has its data. */
   shows: Name;
@@ -62,12 +62,12 @@ const signedIn: Visit[] = [
   { route: 'projects/[id]/documents', shows: 'Manual', sheets: [/section.* of Manual/] },
   {
     route: 'projects/[id]/documents',
-    path: `/projects/${id}/documents?q=roofing`,
+    path: '/projects/[id]/documents?q=roofing',
     shows: 'Page 1',
   },
   {
     route: 'documents/[id]',
-    path: `/documents/${id}?q=roofing`,
+    path: '/documents/[id]?q=roofing',
     shows: /^1 of \d/,
     sheets: [/Go to page/],
     desktopSheets: ['Keyboard shortcuts'],
@@ -104,7 +104,7 @@ async function seed(installation) {
   const user = await installation.addUser({ isAdmin: true });
   const teammate = await installation.addUser({ teamId: user.teamId, displayName: 'Bo Lind' });
   const target = { targetType: 'project', targetId: id };
-  const search = { kind: 'project', query: 'larkspur', filters: {}, near: null };
+  const search = { kind: 'project', query: 'larkspur hall', filters: {}, near: null };
   await user.call(brandRoutes.add, {
     body: { name: 'Acme Membranes', relation: 'ours', sections: ['07 54 00'] },
   });
@@ -123,7 +123,11 @@ async function seed(installation) {
   return user;
 }
 
-async function inBothThemes(page: Page, shown) {
+// One page for all, since signing in again would cost more than a screen does.
+let page: Page;
+let user;
+
+async function inBothThemes(shown) {
   const ink = () => shown.evaluate((element) => getComputedStyle(element).color);
   await expectAccessible(page);
   const light = await ink();
@@ -134,20 +138,19 @@ async function inBothThemes(page: Page, shown) {
   await expect.poll(ink).toBe(light);
 }
 
-const text = (page: Page, words: Name) => page.getByText(words).filter({ visible: true }).first();
-const press = (page: Page, name: Name) => page.getByRole('button', { name, exact: true }).click();
-const inspectSheet = (page: Page) =>
-  inBothThemes(page, page.getByRole('dialog').getByRole('heading').first());
+const text = (words: Name) => page.getByText(words).filter({ visible: true }).first();
+const press = (name: Name) => page.getByRole('button', { name, exact: true }).click();
+const inspectSheet = () => inBothThemes(page.getByRole('dialog').getByRole('heading').first());
 
-async function inspect(page: Page, visits: Visit[], isMobile: boolean) {
+function inspectEach(visits: Visit[]) {
   for (const { route, shows, sheets = [], desktopSheets = [], ...visit } of visits) {
-    const path = visit.path ?? `/${route.replace('[id]', id).replace(/\/?index$/, '')}`;
-    await test.step(path, async () => {
-      await page.goto(path);
-      await inBothThemes(page, text(page, shows));
+    const path = visit.path ?? `/${route.replace(/\/?index$/, '')}`;
+    test(path, async ({ isMobile }) => {
+      await page.goto(path.replace('[id]', id));
+      await inBothThemes(text(shows));
       for (const name of isMobile ? sheets : [...sheets, ...desktopSheets]) {
-        await press(page, name);
-        await inspectSheet(page);
+        await press(name);
+        await inspectSheet();
         await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
       }
     });
@@ -161,42 +164,51 @@ test('every route is on the list of screens to inspect @desktop', () => {
   );
 });
 
-test('axe finds no serious problem on any screen or sheet, light or dark', async ({
-  page,
-  installation,
-  isMobile,
-}) => {
-  test.setTimeout(900_000);
-  page.setDefaultTimeout(PATIENCE_MS);
-  const user = await seed(installation);
-  await inspect(page, signedOut, isMobile);
-  await signIn(page, user);
-  await inspect(page, signedIn, isMobile);
-
-  await test.step('an invitation link', async () => {
-    if (isMobile) return;
-    await page.goto('/team?view=members');
-    await press(page, 'Invite a member');
-    await page.getByLabel('E-mail').fill(`${id}@example.com`);
-    await press(page, 'Invite');
-    await expect(page.getByRole('textbox', { name: 'Link' })).toBeVisible();
-    await inspectSheet(page);
+test.describe('axe finds no serious problem, light or dark', () => {
+  test.describe.configure({ timeout: 6 * PATIENCE_MS });
+  test.beforeAll(async ({ browser, installation }) => {
+    const context = await browser.newContext({ baseURL: installation.url });
+    page = await context.newPage();
+    page.setDefaultTimeout(PATIENCE_MS);
   });
+  test.afterAll(() => page.context().close());
 
-  await test.step('signing out with an unsent note', async () => {
-    await page.route('**/api/v1/notes/*', (route) => route.abort());
-    await page.goto(`/projects/${id}`);
-    await press(page, 'Notes');
-    await page.getByLabel('New note').fill('Send samples');
-    await press(page, 'Save note');
-    await inBothThemes(page, text(page, 'Waiting to sync'));
-    await page.goto('/settings');
-    await press(page, 'Sign out');
-    await inspectSheet(page);
-  });
+  inspectEach(signedOut);
 
-  await test.step('a lapse', async () => {
-    await installation.setSubscription(user, 'lapsed');
-    await inBothThemes(page, text(page, 'Your account has no active subscription'));
+  test.describe('signed in', () => {
+    test.beforeAll(async ({ installation }) => {
+      user = await seed(installation);
+      await signIn(page, user);
+    });
+
+    inspectEach(signedIn);
+
+    test('an invitation link @desktop', async () => {
+      await page.goto('/team?view=members');
+      await press('Invite a member');
+      await page.getByLabel('E-mail').fill(`${id}@example.com`);
+      await press('Invite');
+      await expect(page.getByRole('textbox', { name: 'Link' })).toBeVisible();
+      await inspectSheet();
+    });
+
+    test('signing out with an unsent note', async () => {
+      await page.route('**/api/v1/notes/*', (route) => route.abort());
+      await page.goto(`/projects/${id}`);
+      await press('Notes');
+      await page.getByLabel('New note').fill('Send samples');
+      await press('Save note');
+      await inBothThemes(text('Waiting to sync'));
+      await page.goto('/settings');
+      await press('Sign out');
+      await inspectSheet();
+    });
+
+    // Last, since it locks the user out.
+    test('a lapse', async ({ installation }) => {
+      await installation.setSubscription(user, 'lapsed');
+      await page.goto('/');
+      await inBothThemes(text('Your account has no active subscription'));
+    });
   });
 });

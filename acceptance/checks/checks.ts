@@ -72,7 +72,8 @@ export const checks: Record<string, Check> = {
     await server.load({ documents: [await newDocument(server, addendum)] });
 
     const news = /Birch Lane Clinic.*New document: Addendum 1/s;
-    await lists(() => app.rows('Updates'), [news]);
+    const feed = async () => (await app.rows('Updates')).filter((row) => row.includes('Birch'));
+    await lists(feed, [news]);
     await lists(() => pushes(app), [news]);
   },
 

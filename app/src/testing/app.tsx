@@ -14,6 +14,10 @@ import { CrashWatch } from './crash-watch';
 
 configure({ asyncUtilTimeout: PATIENCE_MS });
 
+const routes = getMockContext(join(__dirname, '../app'));
+// With an empty cache a screen can take longer to transform than a test waits for it.
+routes.keys().forEach((file) => routes(file));
+
 // A real server answers when it will, not inside act().
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
@@ -21,10 +25,7 @@ beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 export function launchApp(url = '/') {
   // Not renderRouter, which stops the clock that a real server needs running.
   process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
-  return renderAsync(
-    <ExpoRoot context={getMockContext(join(__dirname, '../app'))} location={url} />,
-    { wrapper: CrashWatch },
-  );
+  return renderAsync(<ExpoRoot context={routes} location={url} />, { wrapper: CrashWatch });
 }
 
 const currentPath = () => store.getRouteInfo().pathname;
