@@ -72,7 +72,10 @@ const signedIn: Visit[] = [
     sheets: [/Go to page/],
     desktopSheets: ['Keyboard shortcuts'],
   },
-  { route: 'companies/[id]', shows: 'Larkspur Hall' },
+  { route: 'companies/[id]/index', shows: 'Larkspur Hall' },
+  { route: 'companies/[id]/spec-share', shows: 'Larkspur Hall' },
+  { route: 'companies/[id]/brief', shows: 'Larkspur Hall' },
+  { route: 'spec-share', shows: 'Larkspur Studio', sheets: [/^Type of firm/] },
   { route: 'contacts/[id]', shows: 'mei@example.com' },
   { route: '+not-found', path: '/no/such/page', shows: 'There is nothing at this address' },
 ];

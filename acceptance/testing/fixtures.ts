@@ -36,6 +36,8 @@ export async function signIn(page: Page, { email, password }, path = '/') {
 
 export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page })
+    // Otherwise axe opens a second page, which it needs only to join the results of frames.
+    .setLegacyMode(page.frames().length === 1)
     .options({ resultTypes: ['violations'] })
     .analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
