@@ -9,9 +9,10 @@ import Mapbox, {
   type CameraStop,
 } from '@rnmapbox/maps';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { corners, movedTo, overlayShapes, toLonLat } from '../../map/geometry';
 import { FRAME_PADDING, MAX_ZOOM, type Scene } from '../../map/scene';
+import { useIsDark } from '../ui/color-scheme';
 import type { MapSurfaceProps } from './map-props';
 import { MapboxPin } from './mapbox-pin';
 
@@ -34,7 +35,7 @@ export default function MapboxMap({
   mapboxToken,
   onEvent,
 }: Required<MapSurfaceProps>): ReactElement | null {
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useIsDark();
   const camera = useRef<Camera>(null);
   const hasStyle = useRef(false);
   const [hasToken, setHasToken] = useState(false);

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useIsDark } from './color-scheme';
 
 const light = {
   ground: '#FFFFFF',
@@ -73,7 +74,7 @@ export const typeScale = {
 export type TypeStyle = keyof typeof typeScale;
 
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? dark : light;
+  return useIsDark() ? dark : light;
 }
 
 /** Makes a hook that gives these styles in the current colours. */

@@ -1,8 +1,9 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { useColorScheme, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { MapEvent, Scene } from '../../../map/scene';
 import { useMapSettings } from '../../api/map';
 import { MapSurface } from '../../platform/map-surface';
+import { useIsDark } from '../../ui/color-scheme';
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { themedStyles, useColors } from '../../ui/theme';
@@ -23,7 +24,7 @@ export function MapCanvas({
 }: PropsWithChildren<Props>): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useIsDark();
   const { data: settings, isFetched } = useMapSettings();
   const [hasFailed, setHasFailed] = useState(false);
 
