@@ -138,7 +138,7 @@ export const checks: Record<string, Check> = {
     await submit(app, 'Address', 'Dodge City, KS');
     const pins = async () => (await app.pins()).sort();
     await app.tap('25 mi');
-    await eventually(async () => assert.match((await pins()).join(), /, 11 mi/));
+    await eventually(async () => assert.match((await pins()).join(), / 11 mi/));
 
     await app.tap('10 mi');
 
