@@ -12,6 +12,12 @@ import { openSocket } from './socket';
 /** An update in the feed changes its project or company too, and a brand every row's standing. */
 const alsoChanged: Partial<Record<Topic, string[]>> = {
   brands: ['search', 'markers', 'follows'],
+  // The operator has merged, withdrawn or erased something.
+  catalogue: [
+    ...['projects', 'companies', 'contacts', 'documents', 'search', 'markers'],
+    ...['brands', 'feed', 'follows', 'notes', 'shares'],
+  ],
+  members: ['team', 'shares', 'brands'],
   feed: ['follows', 'projects', 'companies', 'brands'],
 };
 

@@ -8,8 +8,10 @@ export const SYNC_PATH = `${API_PREFIX}/sync`;
 export const topic = z.enum([
   'account',
   'brands',
+  'catalogue',
   'feed',
   'follows',
+  'members',
   'notes',
   'pushes',
   'searches',

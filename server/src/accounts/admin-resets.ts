@@ -2,7 +2,7 @@ import type { AdminReset } from '@leads/contract/accounts/routes';
 import { subDays } from 'date-fns/subDays';
 import type { Context } from '../context';
 
-const SHOWN_DAYS = 90;
+export const SHOWN_DAYS = 90;
 
 /**
  * Newest first. An admin who is shown a reset link could use it themselves, so each use is shown to

@@ -1,13 +1,27 @@
 import type { Target, TargetSummary } from '@leads/contract/catalogue/target';
 import { sql, type RawBuilder } from 'kysely';
+import { findFate } from '../curation/retirements';
 import type { Db } from '../database/schema';
 import { found } from '../refusal';
 import { findSummaries } from './summaries';
 
-export async function requireTarget(db: Db, { targetType, targetId }: Target): Promise<void> {
-  const table = targetType === 'project' ? 'projects' : 'companies';
-  const row = await db.selectFrom(table).select('id').where('id', '=', targetId).executeTakeFirst();
-  found(row, targetType);
+export const targetTables = { project: 'projects', company: 'companies' } as const;
+
+/** Keeps it from being merged or withdrawn until the transaction ends. */
+function holdTarget(db: Db, { targetType, targetId }: Target): Promise<object | undefined> {
+  const rows = db.selectFrom(targetTables[targetType]).select('id');
+  return rows.where('id', '=', targetId).forKeyShare().executeTakeFirst();
+}
+
+export async function requireTarget(db: Db, target: Target): Promise<void> {
+  found(await holdTarget(db, target), target.targetType);
+}
+
+/** The id to file a note under. A note written offline may be about something since withdrawn. */
+export async function noteTargetId(db: Db, target: Target): Promise<string> {
+  const { targetType: kind, targetId: id } = target;
+  if (await holdTarget(db, target)) return id;
+  return found(await findFate(db, { kind, id }), kind).currentId;
 }
 
 /** Adds each row's project or company. A row whose target is gone is left out. */

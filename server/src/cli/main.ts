@@ -4,6 +4,7 @@ import { Command } from 'commander';
 import { version } from '../../../package.json';
 import { addTeamCommands, addUserCommands } from '../accounts/commands';
 import { addBackupCommand, addRestoreCommand } from '../backup/commands';
+import { addCurationCommands } from '../curation/commands';
 import { addDemoCommand } from '../demo/commands';
 import { addAttachCommand } from '../documents/commands';
 import { addReindexCommand } from '../documents/reindex-command';
@@ -29,6 +30,7 @@ const commands = [
   addRestoreCommand,
   addTeamCommands,
   addUserCommands,
+  addCurationCommands,
 ];
 
 export function createProgram(): Command {

@@ -8,6 +8,7 @@ import { intake } from './migrations/040-intake';
 import { activity } from './migrations/050-activity';
 import { notifications } from './migrations/060-notifications';
 import { standing } from './migrations/070-standing';
+import { curation } from './migrations/080-curation';
 import type { Db } from './schema';
 
 /** A released script never changes. Its key is its place in the order. */
@@ -20,6 +21,7 @@ const scripts: Record<string, string> = {
   '050-activity': activity,
   '060-notifications': notifications,
   '070-standing': standing,
+  '080-curation': curation,
 };
 
 export const MIGRATION_TABLE = 'kysely_migration';

@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
 import type { BrandTables } from '../brands/tables';
 import type { CatalogueTables } from '../catalogue/tables';
+import type { CurationTables } from '../curation/tables';
 import type { DocumentTables } from '../documents/tables';
 import type { FollowTables } from '../follows/tables';
 import type { IntakeTables } from '../intake/tables';
@@ -13,12 +14,14 @@ import type { ShareTables } from '../shares/tables';
 import type { SingleSignOnTables } from '../single-sign-on/tables';
 import type { StandingTables } from '../standing/tables';
 import type { UpdateTables } from '../updates/tables';
+import type { UpkeepTables } from '../upkeep/tables';
 
 export interface Tables
   extends
     AccountTables,
     BrandTables,
     CatalogueTables,
+    CurationTables,
     DocumentTables,
     FollowTables,
     IntakeTables,
@@ -29,7 +32,8 @@ export interface Tables
     ShareTables,
     SingleSignOnTables,
     StandingTables,
-    UpdateTables {
+    UpdateTables,
+    UpkeepTables {
   secrets: { name: string; value: string };
 }
 

@@ -4,6 +4,7 @@ import type { DocumentType } from '@leads/contract/documents/document';
 import type { Attachment } from '@leads/contract/documents/operator-routes';
 import type { StoredFile } from '@leads/contract/files/operator-routes';
 import type { Transaction } from '../context';
+import { refuseWithdrawnDocument } from '../curation/retirements';
 import { storeReading } from '../reading/store-reading';
 import { found } from '../refusal';
 import { markProjectsStale } from '../standing/stale';
@@ -134,6 +135,7 @@ export async function attachDocument(
   refuseOversizedPdf(sizeBytes);
   // The lock makes two attachments of one file take turns.
   found(await lockProject(tx.db, projectId), 'project');
+  await refuseWithdrawnDocument(tx.db, document);
 
   const known = await findKnown(tx, document);
   if (known?.hash === hash && known.projectId === projectId)

@@ -3,6 +3,7 @@ import { limits } from '@leads/contract/limits';
 import type { Context } from '../context';
 import type { Handle } from '../http/handle';
 import { Refusal } from '../refusal';
+import { spareFile } from '../upkeep/clear-files-job';
 
 /** The largest of the limits. Imports and documents apply their own when they name the file. */
 function refuseOversized(bytes: number): void {
@@ -22,13 +23,14 @@ async function* withinLimit(content: AsyncIterable<Uint8Array>): AsyncGenerator<
   }
 }
 
-export function serveFiles(handle: Handle, { files }: Context): void {
+export function serveFiles(handle: Handle, { db, files }: Context): void {
   handle(fileOperatorRoutes.upload, async ({ request }) => {
     refuseOversized(Number(request.headers['content-length'] ?? 0));
     return files.put(withinLimit(request.raw));
   });
 
-  handle(fileOperatorRoutes.find, async ({ params }) => ({
-    file: (await files.find(params.hash)) ?? null,
-  }));
+  handle(fileOperatorRoutes.find, async ({ params }) => {
+    await spareFile(db, params.hash);
+    return { file: (await files.find(params.hash)) ?? null };
+  });
 }

@@ -10,6 +10,7 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
+import { resolveOldIds } from '../curation/old-ids';
 import { shareFilesAcrossOrigins } from '../documents/cross-origin';
 import { serveMonitoring } from '../operations/monitoring';
 import { serveAssociations } from '../phones/associations';
@@ -88,6 +89,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   await app.register(cookie);
   await describeApi(app);
   guardRoutes(app, context);
+  resolveOldIds(app, context.db);
   serveMonitoring(app, context);
 
   const handle = createHandle(app);

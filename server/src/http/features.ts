@@ -5,6 +5,7 @@ import { serveBrands } from '../brands/routes';
 import { serveCatalogue } from '../catalogue/routes';
 import type { Context } from '../context';
 import { serveCrashReports } from '../crash-reports/routes';
+import { serveCuration } from '../curation/operator-routes';
 import { serveDocumentOperations } from '../documents/operator-routes';
 import { serveDocuments } from '../documents/routes';
 import { serveExports } from '../exports/routes';
@@ -39,6 +40,7 @@ export const features: ((handle: Handle, context: Context) => void)[] = [
   serveBackups,
   serveIntake,
   serveCatalogue,
+  serveCuration,
   serveSearch,
   serveExports,
   serveCrashReports,

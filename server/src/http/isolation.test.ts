@@ -1,9 +1,9 @@
 import { accountOperatorRoutes } from '@leads/contract/accounts/operator-routes';
 import { accountRoutes } from '@leads/contract/accounts/routes';
-import { sql } from 'kysely';
 import { beforeAll, expect, test } from 'vitest';
 import { addDocument } from '../documents/testing/documents';
 import { notify } from '../testing/activity';
+import { rowsMatching } from '../testing/records';
 import { insertCompanies, insertContacts, insertProjects } from '../testing/rows';
 import { PASSWORD, useServer } from '../testing/server';
 import { operationsOf, requestsFor } from './testing/requests';
@@ -90,17 +90,10 @@ function plant(user, id, toUserId, isWanted = isForUsers) {
 async function ownersRows() {
   await notify(server);
   const marks = [owner.id, owner.teamId, secrets.personal, secrets.team].join('|');
-  const { rows: tables } =
-    await sql`select tablename from pg_tables where schemaname = 'public'`.execute(server.db);
-  const selects = tables.map(
-    ({ tablename }) => sql`select ${tablename}::text || ' ' || to_jsonb(t) as row
-      from ${sql.table(tablename)} as t`,
-  );
-  const { rows } = await sql`select row from (${sql.join(selects, sql` union all `)}) as everything
-    where row ~ ${marks}`.execute(server.db);
+  const rows = await rowsMatching(server, marks);
   // The others may keep the owner's ids as text in rows of their own.
   const isOthers = (row) => Object.values(others).some((user) => user && row.includes(user.id));
-  return rows.map(({ row }) => row).filter((row) => !isOthers(row));
+  return rows.filter((row) => !isOthers(row));
 }
 
 beforeAll(async () => {

@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { setTimeout } from 'node:timers/promises';
 import { uploads } from '@leads/contract/intake/operator-routes';
-import { subDays } from 'date-fns/subDays';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
@@ -14,8 +13,6 @@ import { readAhead } from './read-ahead';
 import { forgetKeys } from './writing/keys';
 import type { Run } from './writing/turn';
 import { writeBatch } from './writing/write-batch';
-
-const PROBLEMS_KEPT_DAYS = 7;
 
 async function findUploads({ files }: Context, hash: string | undefined): Promise<Run['files']> {
   const found: Run['files'] = new Map();
@@ -41,11 +38,6 @@ function finish(
       .set({ finishedAt: clock.now(), failure })
       .where((row) => row.and({ id, finishedAt: null }))
       .execute();
-    const old = db
-      .selectFrom('imports')
-      .select('id')
-      .where('finishedAt', '<', subDays(clock.now(), PROBLEMS_KEPT_DAYS).toISOString());
-    await db.deleteFrom('importProblems').where('importId', 'in', old).execute();
     await enqueue(notifyJob, {});
   });
 }

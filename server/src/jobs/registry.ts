@@ -1,4 +1,3 @@
-import { clearExpiredJob } from '../accounts/clear-job';
 import { linkMailJob } from '../accounts/link-mail';
 import { analyzeJob } from '../database/analyze';
 import { indexDocumentJob, reindexDocumentJob } from '../documents/index-job';
@@ -7,11 +6,14 @@ import { importJob } from '../intake/import-job';
 import { notifyJob } from '../notifications/notify-job';
 import { applyStandingJob } from '../standing/apply-job';
 import { remindJob } from '../standing/remind-job';
+import { clearFilesJob } from '../upkeep/clear-files-job';
+import { clearRowsJob } from '../upkeep/clear-rows-job';
 import type { Job } from './job';
 
 export const jobs: Job[] = [
   analyzeJob,
-  clearExpiredJob,
+  clearRowsJob,
+  clearFilesJob,
   linkMailJob,
   importJob,
   indexDocumentJob,

@@ -1,7 +1,7 @@
 import type { NoteEdit } from '@leads/contract/notes/routes';
 import { min } from 'date-fns/min';
 import { lockUser } from '../accounts/accounts';
-import { requireTarget } from '../catalogue/targets';
+import { noteTargetId } from '../catalogue/targets';
 import type { Context } from '../context';
 import { sha256 } from '../secrets';
 import { publish } from '../sync/publish';
@@ -51,7 +51,8 @@ export function saveNote(
     ]);
     if (repeat) return;
     // A note whose target is gone can still be deleted, or its writer could never be rid of it.
-    if (body !== null && !current?.body) await requireTarget(db, { targetType, targetId });
+    if (body !== null && !current?.body)
+      targetId = await noteTargetId(db, { targetType, targetId });
 
     const { winner, loser } = resolve(current, { editId, body, updatedAt }, basedOn);
     await db

@@ -114,13 +114,11 @@ test('a failed push is listed, and retry sends the one that is named', async () 
 test('a job that failed for good is listed, and retry runs it', async () => {
   await sql`alter table attempts rename to hidden`.execute(server.db);
   const { rows } = await sql`insert into pgboss.job (name, data, retry_limit)
-    values ('clear-expired-sign-in-records', '{}', 0) returning id`.execute(server.db);
+    values ('clear-old-rows', '{}', 0) returning id`.execute(server.db);
   const [{ id }] = rows;
   await expect
     .poll(() => failed('jobs'))
-    .toEqual([
-      { id, subject: 'clear-expired-sign-in-records', reason: 'relation "…" does not exist' },
-    ]);
+    .toEqual([{ id, subject: 'clear-old-rows', reason: 'relation "…" does not exist' }]);
   await sql`alter table hidden rename to attempts`.execute(server.db);
 
   expect(await server.operator.call(routes.retry, { body: { kind: 'jobs' } })).toEqual({

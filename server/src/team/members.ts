@@ -92,7 +92,7 @@ export function resetMember(context: Context, admin: Account, id: string): Promi
 }
 
 /** An admin who is only invited does not count: they may never come. */
-async function requireAnAdminLeft(db: Db, teamId: string): Promise<void> {
+export async function requireAnAdminLeft(db: Db, teamId: string): Promise<void> {
   await db
     .selectFrom('users')
     .select('id')

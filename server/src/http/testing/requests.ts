@@ -51,21 +51,37 @@ function sample(schema, name, filling) {
   }
 }
 
-function requestFor({ method, path, parameters = [], requestBody }, filling) {
+/** The `params`, `query` and `body` of a request that fits an operation's schema. */
+export function inputFor({ parameters = [], requestBody }, filling) {
   const valuesIn = (place) => {
     const given = parameters.filter((parameter) => parameter.in === place);
     const properties = Object.fromEntries(given.map(({ name, schema }) => [name, schema]));
     const required = given.filter(({ required }) => required).map(({ name }) => name);
     return sample({ type: 'object', properties, required }, place, filling);
   };
-  const params = valuesIn('path');
-  const address = path.replace(/\{(\w+)\}/g, (_, name) => encodeURIComponent(params[name]));
   const schema = requestBody?.content['application/json']?.schema;
   return {
-    method,
-    address: `${address}?${new URLSearchParams(valuesIn('query'))}`,
-    body: schema && JSON.stringify(sample(schema, 'body', filling)),
+    params: valuesIn('path'),
+    query: valuesIn('query'),
+    body: schema && sample(schema, 'body', filling),
   };
+}
+
+/** Half a surrogate pair has no encoding, so it gets the bytes that a careless client would send. */
+function encode(value) {
+  const text = typeof value === 'string' ? value : (JSON.stringify(value) ?? '');
+  return text
+    .split(/\p{Surrogate}/u)
+    .map(encodeURIComponent)
+    .join('%ED%A0%80');
+}
+
+export function toRequest({ method, path }, { params, query, body }) {
+  const pairs = Object.entries(query).flatMap(([name, value]) =>
+    [value].flat().map((one) => `${name}=${encode(one)}`),
+  );
+  const address = path.replace(/\{(\w+)\}/g, (_, name) => encode(params[name]));
+  return { method, address: `${address}?${pairs.join('&')}`, body: JSON.stringify(body) };
 }
 
 /**
@@ -74,7 +90,9 @@ function requestFor({ method, path, parameters = [], requestBody }, filling) {
  */
 export function requestsFor(operation, { ids, ...filling }) {
   const requests = ids.flatMap((id) =>
-    [false, true].map((isFull) => requestFor(operation, { ...filling, id, isFull })),
+    [false, true].map((isFull) =>
+      toRequest(operation, inputFor(operation, { ...filling, id, isFull })),
+    ),
   );
   return [...new Map(requests.map((request) => [JSON.stringify(request), request])).values()];
 }

@@ -110,8 +110,8 @@ export async function writeCompanies(turn: Turn, items: Item<'companies'>[]): Pr
     const base = before
       ? { ...before, ...reposition(before, position) }
       : blankCompany(record.id, record.name, position);
-    const after = { ...overlay(base, record, OWN_FIELDS), matchKey: firmKey(record.name) };
-    return { before, after, streetKey };
+    const after = overlay(base, record, OWN_FIELDS);
+    return { before, after: { ...after, matchKey: firmKey(after.name) }, streetKey };
   });
   await saveCompanies(turn, changes);
 }

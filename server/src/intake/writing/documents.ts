@@ -1,3 +1,4 @@
+import { WithdrawnDocument } from '../../curation/retirements';
 import { attachDocument } from '../../documents/attach';
 import { Refusal } from '../../refusal';
 import type { Item } from '../batches';
@@ -18,7 +19,9 @@ export async function writeDocuments(turn: Turn, items: Item<'documents'>[]): Pr
       tally.documents.push({ id: attached.id, row });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      turn.reject(row, `${fileUrl}: ${error.message}`, 'fileUrl');
+      const message = `${fileUrl}: ${error.message}`;
+      if (error instanceof WithdrawnDocument) turn.warn(row, message);
+      else turn.reject(row, message, 'fileUrl');
     }
   }
 }

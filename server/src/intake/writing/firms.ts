@@ -1,11 +1,10 @@
-import { digest } from '../digest';
+import { findFates } from '../../curation/retirements';
 import type { FirmDraft, ProjectDraft } from '../drafts';
+import { firmId, firmIdentity } from '../firm-names';
 import { blankCompany, findCompanies, saveCompanies } from './companies';
 import type { CompanyChange } from './companies';
 import type { Participation } from './participations';
 import type { Turn } from './turn';
-
-const identity = (matchKey: string, region: string | null): string => `${matchKey}|${region ?? ''}`;
 
 /** Rows spell a firm's details variously, so they fill gaps and never replace anything. */
 function fillGaps(
@@ -22,23 +21,51 @@ function fillGaps(
   }
 }
 
+/** Has the name of each firm that was merged away stand for its survivor. */
+async function addSurvivors(
+  turn: Turn,
+  firms: FirmDraft[],
+  companies: Map<string, CompanyChange>,
+): Promise<void> {
+  const unknown = [...new Set(firms.map((one) => firmIdentity(one.matchKey, one.position.region)))]
+    .filter((key) => !companies.has(key))
+    .map((key) => ({ key, kind: 'company' as const, id: firmId(key) }));
+  if (unknown.length === 0) return;
+  const fateOf = await findFates(turn.tx.db, unknown);
+  const survivorIds = unknown.flatMap((firm) => fateOf(firm)?.currentId ?? []);
+  if (survivorIds.length === 0) return;
+  for (const before of await findCompanies(turn, 'id', survivorIds)) {
+    const met = [...companies.values()].find(({ after }) => after.id === before.id);
+    const change = met ?? { before, after: { ...before }, streetKey: null };
+    for (const firm of unknown) {
+      if (fateOf(firm)?.currentId === before.id) companies.set(firm.key, change);
+    }
+  }
+}
+
 /** Finds or adds the company behind each firm that the rows name, within its state or province. */
 export async function matchFirms(turn: Turn, projects: ProjectDraft[]): Promise<Participation[]> {
   const matchKeys = projects.flatMap(({ firms }) => firms.map(({ matchKey }) => matchKey));
   if (matchKeys.length === 0) return [];
   const companies = new Map<string, CompanyChange>();
   for (const before of await findCompanies(turn, 'matchKey', matchKeys)) {
-    const key = identity(before.matchKey, before.region);
+    const key = firmIdentity(before.matchKey, before.region);
     if (!companies.has(key)) companies.set(key, { before, after: { ...before }, streetKey: null });
   }
+
+  await addSurvivors(
+    turn,
+    projects.flatMap(({ firms }) => firms),
+    companies,
+  );
 
   const participations = projects.flatMap(({ fresh, firms }) =>
     firms.map((firm) => {
       const { role, name, matchKey, position, streetKey } = firm;
-      const key = identity(matchKey, position.region);
+      const key = firmIdentity(matchKey, position.region);
       const change = companies.get(key) ?? {
         before: undefined,
-        after: blankCompany(`firm-${digest(key)}`, name, position),
+        after: blankCompany(firmId(key), name, position),
         streetKey,
       };
       companies.set(key, change);
@@ -57,7 +84,7 @@ export async function matchFirms(turn: Turn, projects: ProjectDraft[]): Promise<
   const taken = new Set(renamed.map(({ id }) => id));
   await saveCompanies(
     turn,
-    [...companies.values()].filter(({ after }) => !taken.has(after.id)),
+    [...new Set(companies.values())].filter(({ after }) => !taken.has(after.id)),
   );
   return participations;
 }

@@ -6,7 +6,10 @@ import { byId, insertAll, isAmong } from './bulk';
 import { keepResolved } from './keys';
 import { announce, isSame, overlay, type Turn } from './turn';
 
-export type Participation = RecordOf<'participations'>;
+export type Participation = RecordOf<'participations'> & {
+  /** It came under an id that was merged away, and the survivor's own record may disagree. */
+  onlyFillsGaps?: boolean;
+};
 type Row = Tables['participations'];
 
 interface Change {
@@ -41,6 +44,10 @@ export async function compareParticipations(
     const known = held?.find((row) => row.role === role);
     const blank = { projectId, companyId, role, contactId: null, interestedSince: null };
     const row = overlay<Row>(known ?? blank, record, ['contactId', 'interestedSince']);
+    if (known && record.onlyFillsGaps) {
+      row.contactId = known.contactId ?? row.contactId;
+      row.interestedSince = known.interestedSince ?? row.interestedSince;
+    }
     if (known && isSame(known, row)) return [];
     remember(row);
     return { row, isNewRole: !known, isNewFirm: !held };

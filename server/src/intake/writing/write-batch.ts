@@ -2,6 +2,7 @@ import type { Problem } from '@leads/contract/intake/operator-routes';
 import { limits } from '@leads/contract/limits';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { applyCuration } from '../../curation/incoming';
 import type { Batch, Item } from '../batches';
 import type { TableName } from '../records';
 import { insertAll } from './bulk';
@@ -74,7 +75,8 @@ export function writeBatch<Table extends TableName>(
       reject: (row, message, column) => rejected.push({ table, row, column, message }),
       warn: (row, message) => warnings.push({ table, row, message }),
     };
-    await writers[table](turn, await keepFirstOfEachKey(turn, batch));
+    const rounds = await applyCuration(turn, table, await keepFirstOfEachKey(turn, batch));
+    for (const items of rounds) await writers[table](turn, items);
     await keepProblems(turn, 'rejectedCount', rejected);
     await keepProblems(turn, 'warningCount', warnings);
     await tx.db

@@ -1,0 +1,6 @@
+import type { Instant } from '../database/columns';
+
+export interface UpkeepTables {
+  /** Stored files that nothing referred to when they were last looked at. */
+  unusedFiles: { hash: string; storedAt: Instant; noticedAt: Instant };
+}
