@@ -19,7 +19,11 @@ export const calendarDate = z.iso
   .date()
   .refine((date) => !date.startsWith('0000'), 'There is no year 0');
 
-export const instant = z.iso.datetime({ offset: true });
+/** ISO 8601 allows years, offsets and fractions that Postgres does not. */
+export const instant = z.iso.datetime({ offset: true }).refine((time) => {
+  const year = new Date(time).getUTCFullYear();
+  return year >= 1000 && year <= 9999 && /:\d\d(\.\d{1,9})?(Z|[+-](0\d|1[0-5]):\d\d)$/.test(time);
+}, 'Must be a time like 2027-03-23T14:00:00Z');
 
 /** A local time of day, "14:00". */
 export const clockTime = z.iso.time({ precision: -1 });

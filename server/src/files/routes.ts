@@ -15,7 +15,7 @@ function refuseOversized(bytes: number): void {
   }
 }
 
-async function* withinLimit(content: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
+export async function* withinLimit(content: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
   let bytes = 0;
   for await (const chunk of content) {
     refuseOversized((bytes += chunk.length));

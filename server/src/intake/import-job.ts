@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { setTimeout } from 'node:timers/promises';
-import { uploads } from '@leads/contract/intake/operator-routes';
+import { uploads, type Uploads } from '@leads/contract/intake/operator-routes';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
@@ -14,11 +14,19 @@ import { forgetKeys } from './writing/keys';
 import type { Run } from './writing/turn';
 import { writeBatch } from './writing/write-batch';
 
+function parseUploads(json: string): Uploads {
+  try {
+    return uploads.parse(JSON.parse(json));
+  } catch {
+    throw new Refusal('invalid', 'The list of uploads cannot be read');
+  }
+}
+
 async function findUploads({ files }: Context, hash: string | undefined): Promise<Run['files']> {
   const found: Run['files'] = new Map();
   if (!hash) return found;
   const json = await files.withLocalPath(hash, (path) => readFile(path, 'utf8'));
-  for (const [fileUrl, upload] of Object.entries(uploads.parse(JSON.parse(json)))) {
+  for (const [fileUrl, upload] of Object.entries(parseUploads(json))) {
     const file = 'hash' in upload ? await files.find(upload.hash) : upload;
     if (file) found.set(fileUrl, file);
   }

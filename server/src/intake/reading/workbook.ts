@@ -1,10 +1,29 @@
 import { readFile } from 'node:fs/promises';
 import { limits } from '@leads/contract/limits';
-import { unzipSync } from 'fflate';
+import { Unzip, UnzipInflate, unzipSync } from 'fflate';
 import readWorkbook, { type Sheet } from 'read-excel-file/node';
 import { Refusal } from '../../refusal';
 import { quote } from '../bad-record';
 import { chooseReading, columnKey, matchHeader, type Cell, type Table } from './header';
+
+/** Small, since a slice can unpack to a thousand times its size. */
+const SLICE_BYTES = 16 * 1024;
+
+/** The workbook's reader holds all that it unpacks, whatever size the archive claims. */
+function refuseUnderstated(zip: Buffer, claimedBytes: number): void {
+  let bytes = 0;
+  const unzip = new Unzip((entry) => {
+    entry.ondata = (_error, chunk) => void (bytes += chunk?.length ?? 0);
+    entry.start();
+  });
+  unzip.register(UnzipInflate);
+  for (let from = 0; from < zip.length; from += SLICE_BYTES) {
+    unzip.push(zip.subarray(from, from + SLICE_BYTES));
+    if (bytes > claimedBytes) {
+      throw new Refusal('invalid', 'The workbook unpacks to more than it says. Save it again');
+    }
+  }
+}
 
 function refuseOversized(zip: Buffer): void {
   let bytes = 0;
@@ -14,7 +33,7 @@ function refuseOversized(zip: Buffer): void {
       return false;
     },
   });
-  if (bytes <= limits.unpackedWorkbookBytes) return;
+  if (bytes <= limits.unpackedWorkbookBytes) return refuseUnderstated(zip, bytes);
   const gigabytes = limits.unpackedWorkbookBytes / 2 ** 30;
   throw new Refusal('too_large', `A workbook may unpack to at most ${gigabytes} GB`);
 }
