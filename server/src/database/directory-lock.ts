@@ -13,8 +13,8 @@ export async function lockDirectory(directory: string): Promise<() => Promise<vo
   const lock = `${directory}.lock`;
   // Linked into place, so that nobody ever reads the lock half written.
   const draft = `${lock}.${process.pid}`;
-  await writeFile(draft, JSON.stringify({ pid: process.pid }));
   try {
+    await writeFile(draft, JSON.stringify({ pid: process.pid }));
     for (;;) {
       try {
         await link(draft, lock);
@@ -27,6 +27,6 @@ export async function lockDirectory(directory: string): Promise<() => Promise<vo
       await rm(lock, { force: true });
     }
   } finally {
-    await rm(draft);
+    await rm(draft, { force: true });
   }
 }

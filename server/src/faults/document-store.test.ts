@@ -1,3 +1,5 @@
+import { documentOperatorRoutes } from '@leads/contract/documents/operator-routes';
+import { documentRoutes } from '@leads/contract/documents/routes';
 import { expect, inject, onTestFinished, test } from 'vitest';
 import { startBucket } from './testing/bucket';
 import { createSite } from './testing/site';
@@ -23,27 +25,32 @@ test('work waits for a document store that is down, failing or slow, and is then
     expect([await server.statusOf('/healthz'), await story.readNotes()]).toEqual([200, []]);
   }
 
+  // Uploads are let through, so that the store fails work which has been acknowledged.
+  bucket.readsOnly = true;
   for (const [job, step] of [
     ['import', story.import],
     ['index-document', story.attach],
   ]) {
     const postponed = () =>
       server.metric(`leads_job_seconds_count{job="${job}",outcome="postponed"}`);
-    // Uploads are let through, so that the store fails work which has been acknowledged.
-    const failReads =
-      (trouble) =>
-      (request, ...rest) =>
-        request.method === 'GET' && (trouble(request, ...rest), true);
-    bucket.trouble = failReads(troubles.down);
+    bucket.trouble = troubles.down;
     await step();
     for (const trouble of Object.values(troubles)) {
-      bucket.trouble = failReads(trouble);
+      bucket.trouble = trouble;
       const before = await postponed();
       await until(async () => (await postponed()) > before);
     }
     bucket.trouble = undefined;
     await story.idle();
   }
+
+  const project = { params: { id: 'job-1' } };
+  const [{ id }] = (await server.operator.call(documentOperatorRoutes.list, project)).items;
+  const link = await story.ana.call(documentRoutes.link, { params: { id } });
+  const statuses = [];
+  for (bucket.trouble of [...Object.values(troubles), undefined])
+    statuses.push(await server.statusOf(link.url));
+  expect(statuses).toEqual([503, 503, 503, 200]);
 
   expect(await story.finish()).toEqual(inject('undisturbed'));
 });

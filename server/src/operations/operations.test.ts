@@ -3,6 +3,7 @@ import { notificationRoutes } from '@leads/contract/notifications/routes';
 import { operationsOperatorRoutes as routes } from '@leads/contract/operations/operator-routes';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { ocrJob } from '../documents/ocr-job';
 import { getDocument } from '../documents/queries';
 import { addDocument, addProject } from '../documents/testing/documents';
 import { newProjectTarget, notify, share } from '../testing/activity';
@@ -67,18 +68,21 @@ test('metrics and logs count what happened, and hold nothing personal', async ()
 test('status lists failed documents, and retry indexes those that now can be', async () => {
   const projectId = await addProject(server);
   const broken = await addDocument(server, projectId, Buffer.from('%PDF-1.7'), { title: 'Torn' });
-  const [unlucky, stale] = [
+  const [unlucky, scanned] = [
     await addDocument(server, projectId, ['First']),
     await addDocument(server, projectId, ['Second']),
   ];
-  const fail = ({ id }, state) =>
-    server.db
-      .updateTable('documents')
-      .set({ state, failure: 'A fault' })
-      .where('id', '=', id)
-      .execute();
-  await fail(unlucky, 'failed');
-  await fail(stale, 'ready');
+  await server.db
+    .updateTable('documents')
+    .set({ state: 'failed', failure: 'A fault' })
+    .where('id', '=', unlucky.id)
+    .execute();
+  await server.db
+    .updateTable('documents')
+    .set({ awaitsOcr: true })
+    .where('id', '=', scanned.id)
+    .execute();
+  await ocrJob.giveUp(server.context, { id: scanned.id, revision: 1 });
 
   const { stdout } = await server.leads(['status']);
   expect(stdout).toMatch(/^index-document +\d+ /m);
@@ -89,7 +93,7 @@ test('status lists failed documents, and retry indexes those that now can be', a
     status: 1,
     stdout: `3 tried again\n${broken.id}: ${broken.failure}\n`,
   });
-  for (const { id } of [unlucky, stale])
+  for (const { id } of [unlucky, scanned])
     expect(await getDocument(server.db, id)).toMatchObject({ state: 'ready', failure: null });
 });
 
