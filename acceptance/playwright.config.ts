@@ -5,7 +5,7 @@ export default defineConfig({
   // The journeys on real files run alone, and only when REAL_DATA names their folder.
   ...(process.env.REAL_DATA
     ? { testDir: 'real-data', outputDir: 'test-results/real-data' }
-    : { testIgnore: 'real-data/**', outputDir: 'test-results/journeys' }),
+    : { testIgnore: ['real-data/**', 'cluster/**'], outputDir: 'test-results/journeys' }),
   testMatch: '**/*.spec.ts',
   forbidOnly: Boolean(process.env.CI),
   workers: 2,

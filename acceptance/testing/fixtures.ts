@@ -3,11 +3,15 @@ import { test as base, expect, type Page } from '@playwright/test';
 import { startInstallation, type Installation } from './installation';
 
 /** Tests in one worker share an installation, so each seeds records and words of its own. */
-export const test = base.extend<{ failOnPageErrors: undefined }, { installation: Installation }>({
+export const test = base.extend<
+  { failOnPageErrors: undefined },
+  { installation: Installation; isCluster: boolean }
+>({
+  isCluster: [false, { scope: 'worker', option: true }],
   installation: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
-    async ({}, use) => {
-      const installation = await startInstallation();
+    async ({ isCluster }, use) => {
+      const start = isCluster ? (await import('./cluster')).startCluster : startInstallation;
+      const installation = await start();
       await use(installation);
       await installation.stop();
     },

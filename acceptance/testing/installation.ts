@@ -14,7 +14,7 @@ const LEADS = join(process.cwd(), '../bin/leads.js');
 export type Installation = Awaited<ReturnType<typeof startInstallation>>;
 
 /** Runs the built `leads serve` on an empty store. */
-export async function startInstallation(settings = {}, command = LEADS) {
+export async function startInstallation(settings = {}, command = LEADS, options = []) {
   const folder = await mkdtemp(join(tmpdir(), 'leads-acceptance-'));
   const env = {
     PATH: process.env.PATH,
@@ -24,7 +24,7 @@ export async function startInstallation(settings = {}, command = LEADS) {
     PORT: '0',
     ...settings,
   };
-  const server = spawn(process.execPath, [command, 'serve'], {
+  const server = spawn(process.execPath, [command, 'serve', ...options], {
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
