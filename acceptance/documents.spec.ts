@@ -164,12 +164,10 @@ test('a document that is still being indexed says so, and is searched once it is
   await expect(page.getByText('Search not ready for this document')).toBeHidden();
 });
 
-test('on the desktop, hits stand beside the page and keys drive it', async ({
+test('on the desktop, hits stand beside the page and keys drive it @desktop', async ({
   page,
   installation,
-  isMobile,
 }) => {
-  test.skip(isMobile);
   const addendum = makePdf(2, () => ({ texts: [{ text: 'No curtain walls.', x: 72, y: 99 }] }));
   const project = await projectWith(installation, { Manual: manual() });
   const addendumViewer = await project.attach('Addendum 1', addendum, 'addendum');

@@ -258,8 +258,7 @@ test('a link to nothing says so, and Back from it leads into the app', async ({ 
   await expect(page).toHaveURL('/search');
 });
 
-test('the desktop works by keyboard', async ({ page, isMobile }) => {
-  test.skip(isMobile, 'A phone has no keys');
+test('the desktop works by keyboard @desktop', async ({ page }) => {
   await button(page, 'Filters').press('Enter');
   await expect(page.getByRole('dialog', { name: 'Filters' })).toBeVisible();
   await page.keyboard.press('Escape');
@@ -281,11 +280,7 @@ test('the desktop works by keyboard', async ({ page, isMobile }) => {
   await expect(page.getByRole('searchbox')).toHaveValue('quillon');
 });
 
-test('Tab walks the results from top to bottom, after scrolling too', async ({
-  page,
-  isMobile,
-}) => {
-  test.skip(isMobile, 'A phone has no keys');
+test('Tab walks the results from top to bottom, after scrolling too @desktop', async ({ page }) => {
   await page.getByRole('searchbox').fill('marrowby');
   await results(page).filter({ hasText: 'Depot 129' }).focus();
   for (const [key, from, by] of [

@@ -155,8 +155,7 @@ test('reading goes on in place after the link expires, and after the network dro
   await viewer.expectPage(50);
 });
 
-test.describe('on a 3× phone', () => {
-  test.skip(({ isMobile }) => !isMobile);
+test.describe('on a 3× phone @phone', () => {
   test.use({ deviceScaleFactor: 3 });
 
   test('page 12 of a 40 MB file takes a small share of it, from another origin', async ({
