@@ -49,6 +49,8 @@ test.each([
   ['York', 'Licensed in New\nYork, at 12 York Street, York, PA 17401', []],
   ['Carrier', 'PROVIDE NEW CARRIER UNIT', ['CARRIER']],
   ['Best', 'the best cores, by Best', ['Best']],
+  ['Dormakaba', 'Closers by dormakaba', ['dormakaba']],
+  ['Precision', 'cut with precision', []],
   ['Trane', 'EACH TRADE', []],
   ['Carlisle', "Follow Car-\nlisle's details", ['Car-\nlisle']],
   ['Sherwin-Williams', 'Match Sherman Williams 7005', ['Sherman Williams']],

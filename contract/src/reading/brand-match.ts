@@ -40,7 +40,7 @@ const BEFORE_A_NAME = /(?:^|[/,;:(&]|\s[-–]|\b(?:an?|and|by|of|or|the)\s|\b\p{
 
 /** Spaces may differ ("CertainTeed", "Certain Teed"), so up to this many words are run together. */
 const SPARE_WORDS = 2;
-const MIN_LETTERS = { forAVowel: 5, forOneSlip: 8, forTwoSlips: 12 };
+const MIN_LETTERS = { forAVowel: 5, forOneSlip: 8, forTwoSlips: 12, forNoCapital: 9 };
 
 export function wordsOf(text: string): Word[] {
   return Array.from(text.matchAll(WORD), ({ 0: word, index: start }) => ({
@@ -107,6 +107,14 @@ export function brandMatcher({ name, aliases }: BrandNames): BrandMatcher {
     return isSpelling(printed.join(''), core.slice(0, printed.length).join(''));
   }
 
+  /** Many brands are ordinary words (Best, Carrier), but a long one may have no capital (dormakaba). */
+  function isWrittenAsAName(printed: string): boolean {
+    if (/\P{Ll}/u.test(printed.replace(/[^\p{L}\p{N}]/gu, ''))) return true;
+    const isDistinctive =
+      printed.length >= MIN_LETTERS.forNoCapital && !commonFirstWords.has(printed);
+    return isDistinctive && cores.some((core) => core.join('') === printed);
+  }
+
   return {
     isNamedBy(printed) {
       const printedCore = coreOf(printed);
@@ -116,11 +124,10 @@ export function brandMatcher({ name, aliases }: BrandNames): BrandMatcher {
         ) || cores.some((core) => isShortFor(printedCore, core))
       );
     },
-    // Many brands are ordinary words (Best, Carrier), which only a capital makes a name.
     findIn: (text, words = wordsOf(text)) =>
       occurrences(words).filter(
         ({ start, end }) =>
-          /\P{Ll}/u.test(text.slice(start, end).replace(/[^\p{L}\p{N}]/gu, '')) &&
+          isWrittenAsAName(text.slice(start, end)) &&
           !STREET_OR_POSTAL_CODE.test(text.slice(end, end + 20)),
       ),
   };

@@ -2,13 +2,11 @@ import type { StatedBidDate } from '@leads/contract/reading/reading';
 import type { Item } from '../outline/outline';
 import { quoteAround } from '../outline/sentences';
 import { BIDS_DUE, OTHER_OCCASION } from '../wording/substitutions';
-import { datesIn } from './dates';
+import { datesIn, datesInForce } from './dates';
 import { statementsIn } from './statements';
 
 const KEYWORD = /\b(?:bids?|proposals?|tenders?|date)\b/i;
 const MAX_DISTANCE = 200;
-/** Between a date and the one that replaces it. Struck-out text may leave nothing but a space. */
-const REPLACED_BY = /^\W*$|\bto\b/i;
 
 /** Addenda print wrong years: the same day in another year is the first one, mistyped. */
 export function withoutWrongYears(dates: StatedBidDate[]): StatedBidDate[] {
@@ -22,10 +20,9 @@ export function bidDatesIn(outline: Item[]): StatedBidDate[] {
     const { text } = statement;
     const cue = BIDS_DUE.exec(text);
     if (!cue) return [];
-    const [first, second] = datesIn(text).filter(({ start }) => start > cue.index);
+    const first = datesIn(text).find(({ start }) => start > cue.index);
     if (!first || first.start - cue.index - cue[0].length > MAX_DISTANCE) return [];
-    const { date, start } =
-      second && REPLACED_BY.test(text.slice(first.end, second.start)) ? second : first;
+    const { date, start } = datesInForce(text).find((one) => one.start >= first.start) ?? first;
     if (OTHER_OCCASION.test(text.slice(Math.max(cue.index - 60, 0), start))) return [];
     return { page: statement.pageAt(start), date, quote: quoteAround(text, start) };
   });

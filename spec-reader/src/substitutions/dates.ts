@@ -1,5 +1,6 @@
 import { calendarDate } from '@leads/contract/api/fields';
 import { matchesOf } from '../wording/pattern';
+import { REPLACED_BY } from '../wording/substitutions';
 
 export interface PrintedDate {
   date: string;
@@ -28,4 +29,12 @@ export function datesIn(text: string): PrintedDate[] {
     return calendarDate.safeParse(date).success ? { date, start, end: start + printed.length } : [];
   });
   return dates.sort((a, b) => a.start - b.start);
+}
+
+/** Leaves out a date that the next one replaces: "moved from March 12, 2027 to March 19, 2027". */
+export function datesInForce(text: string): PrintedDate[] {
+  return datesIn(text).filter(({ end }, index, dates) => {
+    const next = dates[index + 1];
+    return !next || !REPLACED_BY.test(text.slice(end, next.start));
+  });
 }

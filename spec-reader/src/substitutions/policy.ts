@@ -1,6 +1,6 @@
 import type { SubstitutionPolicy } from '@leads/contract/reading/reading';
 import type { Item } from '../outline/outline';
-import { POLICIES, TERM_DISCUSSED } from '../wording/substitutions';
+import { POLICIES, REFUSAL, TERM_DISCUSSED } from '../wording/substitutions';
 
 /** Spares the tables the many paragraphs that cannot match them. */
 const RELEVANT = /substit|equal|equivalent|comparable|alternat|limited to|sole|manufacturer/i;
@@ -10,7 +10,10 @@ export function policyOf(outline: Item[]): SubstitutionPolicy {
   const texts = outline
     .filter(({ text }) => RELEVANT.test(text))
     .map(({ text }) => text.split(TERM_DISCUSSED).join(' '));
-  return (
-    POLICIES.find(([, wording]) => texts.some((text) => wording.test(text)))?.[0] ?? 'unstated'
-  );
+  const unrefused = texts.map((text) => text.split(REFUSAL).join(' '));
+  const [found] =
+    POLICIES.find(([policy, wording]) =>
+      (policy === 'allowed' ? unrefused : texts).some((text) => wording.test(text)),
+    ) ?? [];
+  return found ?? 'unstated';
 }

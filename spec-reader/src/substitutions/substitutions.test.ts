@@ -58,6 +58,22 @@ describe('deadlines', () => {
     ]);
   });
 
+  test.each([
+    ['one hundred twenty (120) days after award', { days: 120 }],
+    ['ten days (10) before the bid date', { days: 10 }],
+    ['two working weeks before bid', { days: 10, unit: 'working' }],
+    ['16 business hours before bid', { days: 2, unit: 'working' }],
+    ['10 days before bid, excluding weekends and holidays', { days: 10, unit: 'working' }],
+    [
+      '72 hours, excluding Saturdays, Sundays and holidays, before bid',
+      { days: 3, unit: 'working' },
+    ],
+    ['no earlier than 30 days before bid and no later than 10 days before bid', { days: 10 }],
+    ['by a deadline that moves from March 3, 2027 to March 10, 2027', { date: '2027-03-10' }],
+  ])('requests that are due %s', (when, rule) => {
+    expect(deadlines(`A. Submit substitution requests ${when}.`)).toMatchObject([rule]);
+  });
+
   test('a deadline may be a date', () => {
     expect(
       deadlines('A. Substitution requests are due by 2:00 PM on March 4th, 2027.'),
@@ -105,6 +121,14 @@ test.each([
   ['A. Unless noted otherwise, provide Zorvex, no substitutions.', 'closed'],
   ['A. Products of alternate manufacturers will be considered.', 'allowed'],
   ['A. No other manufacturers will be considered. Zorvex is the sole source.', 'closed'],
+  ['A. No substitutions will be allowed.', 'closed'],
+  ['A. Provide Zorvex. No substitution requests shall be accepted.', 'closed'],
+  ['A. Requests for substitution will not be considered.', 'closed'],
+  ['A. Substitution Requests: Not permitted.', 'closed'],
+  ['A. Comparable products are not acceptable.', 'closed'],
+  ['A. Incomplete substitution requests will not be considered.', 'allowed'],
+  ['A. No substitutions will be considered after the bid date.', 'allowed'],
+  ['A. Substitutions: No later than 10 days before bid.', 'unstated'],
   ['A. Thickness: Greater than or equal to 2 inches.', 'unstated'],
 ])('a section that says %j is %s', (text, policy) => {
   expect(readProducts(text).sections[0].substitutions).toBe(policy);
@@ -119,6 +143,10 @@ test.each([
   ['The bid opening is moved from March 12, 2027 to Mar. 19, 2027.', ['2027-03-19']],
   ['Bids are due March 12, 2027, and work starts on May 3, 2027.', ['2027-03-12']],
   ['Bid Date: March 12, 2027\n\nBids are due March 12, 2026.', ['2027-03-12']],
+  ['The bid date of March 12, 2027 is postponed until 2pm on March 19, 2027.', ['2027-03-19']],
+  ['The bid date was March 12, 2027 and is now Friday, March 19, 2027.', ['2027-03-19']],
+  ['Bids are due March 12, 2027 and the work is to start May 3, 2027.', ['2027-03-12']],
+  ['Bids are due March 12, 2027, prior to the meeting on April 4, 2027.', ['2027-03-12']],
   ['Pre-bid date: March 1, 2027', []],
   ['The bid date is unchanged. Questions close on March 5, 2027.', []],
   ['Bid Date: February 30, 2027', []],

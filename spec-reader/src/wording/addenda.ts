@@ -13,8 +13,9 @@ export const APPROVED = anyOf(
   'no exceptions? taken',
 );
 
-export const ADDS = anyOf('add(?:ed)?', 'insert');
-export const REMOVES = anyOf('deleted?', 'removed?', 'omit(?:ted)?', 'strike');
+const UNLESS_DENIED = '(?<!not (?:be |been )?)';
+export const ADDS = anyOf(`${UNLESS_DENIED}(?:add(?:ed)?|insert)`);
+export const REMOVES = anyOf(`${UNLESS_DENIED}(?:deleted?|removed?|omit(?:ted)?|strike)`);
 /** Before the name that goes, and before the one that comes. */
 export const REPLACES = anyOf('replace', 'change');
 /** Before the maker that another is measured against, whose own standing stays as it was. */

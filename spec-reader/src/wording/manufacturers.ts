@@ -91,7 +91,7 @@ export const EMPTY_HEADING = pattern`^(?:(?:${ACCEPTABLE} ){0,2}(?:${MAKER}|prod
 export const MAKER_COLUMN = pattern`^(?:${ACCEPTABLE} )?(?:${MAKER}|substitutes?|${BASIS_OF_DESIGN})\.?(?:\(s\))?(?:(?: and | & | ?/ ?| )(?:products?|models?|name|no\.?))?$`;
 
 export const REFUSED = anyOf(
-  '(?:not|no longer)(?: be)?(?: an?)? (?:acceptable|accepted|approved|allowed|permitted|considered)',
+  '(?:not|cannot|no longer)(?: be| been)?(?: an?)? (?:acceptable|accepted|approved|allowed|permitted|considered|added)',
   'unacceptable',
   'disapproved',
   'rejected',
@@ -123,5 +123,5 @@ export const PROPERTY_LABEL =
 /** Just after a name: "Acme (basis of design)", "Acme is the basis of design". */
 export const BASIS_OF_DESIGN_AFTER = pattern`^[^.()]{0,70}?(?:[(,;:–-] ?|\b(?:is|are|as|establish(?:es)?|sets?) (?:used as )?(?:the |an? )?)${BASIS_OF_DESIGN}(?!:)`;
 
-export const REFUSED_AFTER = pattern`^(?: [\w-]{1,20}){0,3}?(?: (?:is|are|will)| ?[-–:(]) ?${REFUSED}`;
+export const REFUSED_AFTER = pattern`^(?: [\w-]{1,20}){0,3}?(?: (?:is|are|will|shall|has|have)| ?[-–:(]| (?=cannot)) ?${REFUSED}`;
 export const REFUSED_BEFORE = pattern`^(?:[\w ]{0,60} )?${REFUSED}(?: manufacturers?| products?)?:`;

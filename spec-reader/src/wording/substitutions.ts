@@ -1,6 +1,19 @@
 import type { Deadline, SubstitutionPolicy } from '@leads/contract/reading/reading';
 import { anyOf, pattern } from './pattern';
 
+const REQUESTS = '(?:requests? for substitut\\w+|substitut\\w+(?: requests?)?)';
+const LET_IN = '(?:allowed|permitted|accepted|acceptable|considered)';
+const NO_CONDITION =
+  '(?![^.]{0,120}\\b(?:unless|after|before|prior to|until|when|if|without|except|that|which)\\b)';
+const refusalOf = (subject: string): string =>
+  `(?<=^|[.:;] )${subject}(?::| are| is| will| shall) not(?: be)? ${LET_IN}${NO_CONDITION}`;
+
+/** Has the words of a permission in it, and so is left out when those are looked for. */
+export const REFUSAL = anyOf(
+  `no ${REQUESTS}(?: (?:will|shall|may) be| are| is)? ${LET_IN}${NO_CONDITION}`,
+  refusalOf(`(?:${REQUESTS}|comparable products?)`),
+);
+
 /** The first row that a section matches decides: what it says outright beats what it implies. */
 export const POLICIES: [SubstitutionPolicy, RegExp][] = [
   [
@@ -17,7 +30,8 @@ export const POLICIES: [SubstitutionPolicy, RegExp][] = [
   [
     'closed',
     anyOf(
-      'substitutions?(?: limitations?)?: ?(?:not|none|no)',
+      'substitutions?(?: limitations?)?: ?(?:not|none|no)(?! (?:later|less|fewer|more) than)',
+      refusalOf(REQUESTS),
       '^no substitut\\w+(?: (?:will|shall) be| are| is)?(?: allowed| permitted| accepted| considered)?\\.?$',
       'substitutions (?:are|will|shall) not(?: be)? (?:allowed|permitted|accepted|considered)(?!.{0,80}(?:unless|after|when|if|without))',
     ),
@@ -40,6 +54,7 @@ export const POLICIES: [SubstitutionPolicy, RegExp][] = [
     'closed',
     anyOf(
       'no substitut\\w+(?!.{0,80}(?:unless|without|after))',
+      REFUSAL.source,
       'without substitution',
       'sole[- ]source',
       'no (?:equals?|alternates?) (?:allowed|accepted|permitted)',
@@ -106,6 +121,19 @@ export const ANCHORS: [Deadline['anchor'], RegExp][] = [
     pattern`^${BEFORE}${FILLER}(?:install|start|commenc|purchas|order|fabricat|preparation|work|time required|submittal)`,
   ],
 ];
+
+/** Before the period or the day from which requests may be made. */
+export const OPENS =
+  /\b(?:not? (?:earlier|sooner|more) than|(?<!\b(?:not?|none)\b.{0,80})(?:accepted|considered) after) $/i;
+
+export const WEEKENDS_LEFT_OUT = anyOf(
+  '(?:excluding|exclusive of|not (?:counting|including)) (?:weekends|saturdays)',
+);
+
+const DAY_AND_HOUR =
+  /(?:[\W\d]|(?:on|at|the|[ap]\.?m|noon|local|time|[a-z]{3,6}day|[a-z]{1,2}t)(?![a-z]))*/;
+/** Between a date and the one that replaces it. Struck-out text may leave nothing but a space. */
+export const REPLACED_BY = pattern`^\W*$|\b(?:(?<!prior )to(?: read| be)?|(?:postponed|extended|delayed) until|now(?: due)?)\b${DAY_AND_HOUR}$`;
 
 export const DUE = anyOf(
   'by',
