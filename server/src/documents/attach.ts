@@ -80,8 +80,8 @@ async function announce(
 /** A queued document gets another job too, since a command works only the jobs that it enqueues. */
 export async function resumeIndexing(
   tx: Transaction,
-  { id, projectId, revision, state }: DocumentRow,
-  silent: boolean,
+  { id, projectId, title, revision, state }: DocumentRow,
+  options: AttachOptions,
 ): Promise<void> {
   if (state === 'failed') {
     revision += 1;
@@ -91,9 +91,11 @@ export async function resumeIndexing(
       .where('id', '=', id)
       .execute();
     await recountDocuments(tx.db, projectId);
+    // Its first announcement was withdrawn when it failed.
+    await announce(tx, { id, projectId, title }, 'New', options);
   }
   if (state === 'failed' || state === 'queued')
-    await tx.enqueue(indexDocumentJob, { id, revision, silent });
+    await tx.enqueue(indexDocumentJob, { id, revision, silent: options.silent });
 }
 
 async function keepFile(
@@ -102,12 +104,9 @@ async function keepFile(
   document: NewDocument,
   options: AttachOptions,
 ): Promise<Attachment> {
-  const { now, silent = false } = options;
   const { id, projectId } = known;
   const { type, title, issuedAt = known.issuedAt } = document;
-  await resumeIndexing(tx, known, silent);
-  // Its first announcement was withdrawn when it failed.
-  if (known.state === 'failed') await announce(tx, { id, projectId, title }, 'New', options);
+  await resumeIndexing(tx, { ...known, title }, options);
   const isSame = type === known.type && title === known.title && issuedAt === known.issuedAt;
   if (isSame || document.id !== id) return { id, outcome: 'unchanged' };
   await tx.db
@@ -115,7 +114,7 @@ async function keepFile(
     .set({ type, title, issuedAt })
     .where('id', '=', id)
     .execute();
-  await touchProject(tx, projectId, now);
+  await touchProject(tx, projectId, options.now);
   await markProjectsStale(tx, [projectId], { silent: true });
   return { id, outcome: 'updated' };
 }

@@ -10,6 +10,7 @@ import { Refusal } from '../refusal';
 import { restEarnedBy } from './giving-way';
 import { parseMapping } from './mapping/mapping';
 import { readAhead } from './read-ahead';
+import { withoutBadReplacements } from './replacements';
 import { forgetKeys } from './writing/keys';
 import type { Run } from './writing/turn';
 import { writeBatch } from './writing/write-batch';
@@ -75,8 +76,9 @@ async function load(context: Context, importId: string, stopping: AbortSignal): 
     files: await findUploads(context, request.uploadsHash),
   };
   await context.files.withLocalPath(request.hash, async (path) => {
-    for await (const batch of readAhead({ path, request, cursor })) {
+    for await (const read of readAhead({ path, request, cursor })) {
       stopping.throwIfAborted();
+      const batch = await withoutBadReplacements(context, run, read, stopping);
       const rest = await restEarnedBy(() => writeBatch(context, run, batch));
       if (rest > 0) await setTimeout(rest);
     }

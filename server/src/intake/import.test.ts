@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { symlink, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { catalogueRoutes } from '@leads/contract/catalogue/routes';
 import { intakeRoutes } from '@leads/contract/intake/routes';
 import { savedSearchRoutes } from '@leads/contract/saved-searches/routes';
+import { makePdf } from '@leads/spec-reader/testing/pdfs';
 import { expect, test } from 'vitest';
 import { follow, notificationsOf, notify } from '../testing/activity';
 import { useServer } from '../testing/server';
@@ -275,6 +276,28 @@ test('a file that cannot be read ends its import with the cause', async () => {
     /titel/,
   );
   await expect(loadList(['Job'], 'ohio')).rejects.toThrow(/texas-tdlr/);
+});
+
+test('documents load silently when asked, and a damaged file never replaces a good one', async () => {
+  const manual = { id: 'kept', projectId: 'revised', type: 'specification', title: 'Manual' };
+  const loadFile = async (contents, options = {}) => {
+    const documents = [{ ...manual, fileUrl: basename(await save('pdf', contents)) }];
+    return load({ documents, projects: [project('revised')] }, options);
+  };
+  const stored = () =>
+    server.db.selectFrom('documents').selectAll().where('id', '=', 'kept').executeTakeFirst();
+  await loadFile(await makePdf(['Slate']), { silent: true });
+  const good = await stored();
+
+  expect((await loadFile('%PDF-1.7 torn')).rejected).toMatchObject([
+    { row: 1, message: expect.stringMatching(/damaged.*keeps its earlier file/) },
+  ]);
+  expect(await stored()).toEqual({ ...good, state: 'ready' });
+  expect(await summariesOf('revised')).toEqual([]);
+
+  await loadFile(await makePdf(['Copper', 'Zinc']));
+  expect(await stored()).toMatchObject({ state: 'ready', pageCount: 2 });
+  expect(await summariesOf('revised')).toEqual(['Revised document: Manual']);
 });
 
 test('a file may name more documents than one request could', async () => {

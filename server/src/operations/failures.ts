@@ -21,9 +21,9 @@ const kinds: Record<FailureKind, Kind> = {
     rows: sql`select id::text, title || ' (project ' || project_id || ')' as subject,
         failure as reason, created_at as since
       from documents where failure is not null`,
-    async retry({ transaction }, ids) {
+    async retry({ clock, transaction }, ids) {
       // One at a time, since holding several documents' locks could deadlock with an import.
-      for (const id of ids) await transaction((tx) => retryDocument(tx, id));
+      for (const id of ids) await transaction((tx) => retryDocument(tx, id, clock.now()));
     },
   },
   pushes: {

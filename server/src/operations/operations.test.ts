@@ -69,8 +69,8 @@ test('status lists failed documents, and retry indexes those that now can be', a
   const projectId = await addProject(server);
   const broken = await addDocument(server, projectId, Buffer.from('%PDF-1.7'), { title: 'Torn' });
   const [unlucky, scanned] = [
-    await addDocument(server, projectId, ['First']),
-    await addDocument(server, projectId, ['Second']),
+    await addDocument(server, projectId, ['First'], { silent: true }),
+    await addDocument(server, projectId, ['Second'], { silent: true }),
   ];
   await server.db
     .updateTable('documents')
@@ -95,6 +95,8 @@ test('status lists failed documents, and retry indexes those that now can be', a
   });
   for (const { id } of [unlucky, scanned])
     expect(await getDocument(server.db, id)).toMatchObject({ state: 'ready', failure: null });
+  const updates = server.db.selectFrom('updates').where('projectId', '=', projectId);
+  expect(await updates.select('documentId').execute()).toEqual([{ documentId: unlucky.id }]);
 });
 
 test('a failed push is listed, and retry sends the one that is named', async () => {
