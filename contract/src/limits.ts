@@ -5,7 +5,7 @@ export const limits = {
   pdfBytes: GB,
   pdfPages: 10_000,
   streamedListBytes: 2 * GB,
-  bufferedListBytes: 100 * MB,
+  xlsxOrJsonListBytes: 100 * MB,
   unpackedWorkbookBytes: GB,
   listRowBytes: MB,
   reportedProblems: 100_000,

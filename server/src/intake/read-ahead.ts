@@ -5,18 +5,16 @@ import { distPath } from '../dist-path';
 import { Refusal } from '../refusal';
 import { readBatches, type Batch, type BatchSource } from './batches';
 import type { Message } from './batches.worker';
-import { isStreamed } from './size-limit';
 
 /** A smaller text file is read in less time than a thread takes to start. */
 const THREAD_FROM_BYTES = 200_000;
 /** With a larger allowance, the thread only collects its garbage later. */
-const STREAMING_HEAP = { maxOldGenerationSizeMb: 256 };
+const HEAP = { maxOldGenerationSizeMb: 256 };
 
 async function* readInThread(source: BatchSource): AsyncGenerator<Batch> {
-  const resourceLimits = isStreamed(source.request.format) ? STREAMING_HEAP : {};
   const worker = new Worker(distPath('server/batches.worker.js'), {
     workerData: source,
-    resourceLimits,
+    resourceLimits: HEAP,
   });
   try {
     for await (const [message] of on(worker, 'message') as AsyncIterable<[Message]>) {

@@ -6,7 +6,7 @@ import type { Uploads } from '@leads/contract/intake/operator-routes';
 import type { Operator } from '../cli/operator';
 import { uploadPdf } from '../documents/upload-pdf';
 import { Refusal } from '../refusal';
-import { readBundle } from './reading/json';
+import { readRecords } from './reading/bundle';
 import { shapes } from './records';
 
 /** Otherwise a list from elsewhere could publish any file on the operator's machine. */
@@ -31,10 +31,9 @@ export async function uploadDocuments(
   path: string,
   { encoding, dryRun }: { encoding?: string; dryRun?: boolean },
 ): Promise<string | undefined> {
-  const { documents = [] } = await readBundle({ path, encoding });
   const folder = await realpath(dirname(path));
   const uploads = new Map<string, Uploads[string]>();
-  for (const document of documents) {
+  for await (const document of readRecords({ path, encoding }, 'documents')) {
     if (!shapes.documents.required().isValidSync(document, { strict: true })) continue;
     const { fileUrl } = document;
     if (uploads.has(fileUrl)) continue;

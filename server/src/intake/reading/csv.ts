@@ -3,7 +3,8 @@ import { limits } from '@leads/contract/limits';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseSample } from 'csv-parse/sync';
 import { Refusal } from '../../refusal';
-import { chooseReading, matchHeader, ROWS_ABOVE_HEADER, type Table } from './header';
+import { BadRecord } from '../bad-record';
+import { chooseReading, matchHeader, ROWS_ABOVE_HEADER, type Cell, type Table } from './header';
 import { readText, type TextFile } from './text';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -35,6 +36,17 @@ async function* readRows(
   }
 }
 
+function refuseBrokenRow(cells: Cell[], width: number): void {
+  if (cells.some((cell) => typeof cell === 'string' && cell[0] === '"' && cell.includes('\n'))) {
+    throw new BadRecord('A quotation mark is not closed, so this row runs on into the next ones');
+  }
+  if (cells.length > width) {
+    throw new BadRecord(
+      `The row has ${cells.length} cells and the header ${width}. A cell that holds the separator needs quotation marks`,
+    );
+  }
+}
+
 async function readStart({ path, encoding }: TextFile): Promise<string> {
   for await (const chunk of readText({ path, encoding })) return chunk;
   return '';
@@ -51,5 +63,6 @@ export async function readCsv(file: TextFile, columns: string[]): Promise<Table>
     })),
   );
   const rows = readRows(file, delimiter, headerRow);
-  return { header, headerRow, rows, mayHaveDecimalCommas: delimiter === ';' };
+  const refuseBroken = (cells: Cell[]): void => refuseBrokenRow(cells, header.length);
+  return { header, headerRow, rows, refuseBroken, mayHaveDecimalCommas: delimiter === ';' };
 }

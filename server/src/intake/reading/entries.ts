@@ -7,10 +7,11 @@ import { columnsOf, parseMapping, plainMapping, type Mapping } from '../mapping/
 import { compileMapping } from '../mapping/rows';
 import { shapes, tableNames, validate } from '../records';
 import type { FirmRecord, RecordOf, TableName } from '../records';
+import { countRecords, readRecords } from './bundle';
 import { readCsv } from './csv';
-import { columnKey, type Cell, type Table } from './header';
-import { parseLine, readBundle, readLines, tableOf } from './json';
-import { readSheet, toCell } from './workbook';
+import { columnKey, toCell, type Table } from './header';
+import { parseLine, readLines, tableOf } from './json';
+import { withSheet } from './workbook';
 
 export interface Reading {
   record: RecordOf<TableName>;
@@ -45,17 +46,6 @@ function layoutOf(header: string[], mapping: Mapping, mayHaveDecimalCommas = fal
   };
 }
 
-function refuseBrokenRow(cells: Cell[], width: number): void {
-  if (cells.some((cell) => typeof cell === 'string' && cell[0] === '"' && cell.includes('\n'))) {
-    throw new BadRecord('A quotation mark is not closed, so this row runs on into the next ones');
-  }
-  if (cells.length > width) {
-    throw new BadRecord(
-      `The row has ${cells.length} cells and the header ${width}. A cell that holds the separator needs quotation marks`,
-    );
-  }
-}
-
 /** Without a mapping, a column that is no field is probably a misspelt one. */
 function ignoredColumns(header: string[], mapping: Mapping): string | undefined {
   if (mapping.project !== plainMapping.project) return undefined;
@@ -69,7 +59,7 @@ function ignoredColumns(header: string[], mapping: Mapping): string | undefined 
 async function* tableEntries(
   table: Table,
   mapping: Mapping,
-  progressAt: (row: number) => number,
+  progress: () => number,
 ): AsyncGenerator<Entry> {
   const { header, headerRow, rows, mayHaveDecimalCommas } = table;
   const mapRow = compileMapping(mapping, layoutOf(header, mapping, mayHaveDecimalCommas));
@@ -79,10 +69,10 @@ async function* tableEntries(
     row += 1;
     if (cells.every((cell) => String(cell).trim() === '')) continue;
     const read = (): Reading => {
-      refuseBrokenRow(cells, header.length);
+      table.refuseBroken?.(cells);
       return { ...mapRow(cells), written: cells.join('\t') };
     };
-    yield { table: 'projects', row, progress: progressAt(row - headerRow), warning, read };
+    yield { table: 'projects', row, progress: progress(), warning, read };
     warning = undefined;
   }
 }
@@ -134,8 +124,8 @@ export async function* readEntries(path: string, request: ImportRequest): AsyncG
   if (request.format === 'csv') {
     yield* tableEntries(await readCsv(file, needed), mapping, () => bytesRead / size);
   } else if (request.format === 'xlsx') {
-    const sheet = await readSheet(path, needed, mapping.sheet);
-    yield* tableEntries(sheet, mapping, (row) => row / sheet.rows.length);
+    const wanted = { columns: needed, sheetName: mapping.sheet };
+    yield* withSheet(path, wanted, (sheet, progress) => tableEntries(sheet, mapping, progress));
   } else if (request.format === 'jsonl') {
     let row = 0;
     // An unreadable line is reported under the table of the one before it.
@@ -157,18 +147,15 @@ export async function* readEntries(path: string, request: ImportRequest): AsyncG
       yield { table, row, progress: bytesRead / size, read };
     }
   } else {
-    const bundle = await readBundle(file);
-    const total = Object.values(bundle).reduce((sum, records) => sum + records.length, 0);
+    const counts = await countRecords(file);
+    const total = [...counts.values()].reduce((sum, count) => sum + count, 0);
     let done = 0;
-    for (const table of tableNames) {
-      for (const [index, given] of (bundle[table] ?? []).entries()) {
+    for (const table of tableNames.filter((name) => counts.has(name))) {
+      let row = 0;
+      for await (const given of readRecords(file, table)) {
+        row += 1;
         done += 1;
-        yield {
-          table,
-          row: index + 1,
-          progress: done / total,
-          read: () => readRecord(table, given),
-        };
+        yield { table, row, progress: done / total, read: () => readRecord(table, given) };
       }
     }
   }

@@ -6,7 +6,8 @@ import { zipSync } from 'fflate';
 import { afterAll, expect, test } from 'vitest';
 import { readBatches } from '../batches';
 import { refuseOversizedList } from '../size-limit';
-import { toCell } from './workbook';
+import { toCell } from './header';
+import { workbook } from './testing/workbooks';
 
 const folder = mkdtempSync(join(tmpdir(), 'leads-lists-'));
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -26,39 +27,6 @@ async function read(contents, request = {}) {
     result.warnings.push(...batch.warnings);
   }
   return result;
-}
-
-function workbook(sheets) {
-  const cell = (value, column, row) => {
-    const at = `r="${String.fromCharCode(65 + column)}${row + 1}"`;
-    return typeof value === 'number'
-      ? `<c ${at}><v>${value}</v></c>`
-      : `<c ${at} t="inlineStr"><is><t>${value}</t></is></c>`;
-  };
-  const rowsOf = (rows) =>
-    rows
-      .map(
-        (cells, row) =>
-          `<row r="${row + 1}">${cells.map((value, column) => cell(value, column, row)).join('')}</row>`,
-      )
-      .join('');
-  const names = Object.keys(sheets);
-  const type = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
-  const parts = {
-    'xl/workbook.xml': `<workbook xmlns:r="${type}"><sheets>${names.map((name, n) => `<sheet name="${name}" r:id="s${n}"/>`).join('')}</sheets></workbook>`,
-    'xl/_rels/workbook.xml.rels': `<Relationships>${names.map((_, n) => `<Relationship Id="s${n}" Type="${type}/worksheet" Target="worksheets/sheet${n}.xml"/>`).join('')}</Relationships>`,
-    ...Object.fromEntries(
-      names.map((name, n) => [
-        `xl/worksheets/sheet${n}.xml`,
-        `<worksheet><sheetData>${rowsOf(sheets[name])}</sheetData></worksheet>`,
-      ]),
-    ),
-  };
-  return Buffer.from(
-    zipSync(
-      Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, Buffer.from(xml)])),
-    ),
-  );
 }
 
 const header = ['id', 'title', 'stage', 'valueMin', 'bidDate'];
@@ -89,6 +57,16 @@ test.each([
   [/Row 3 has a quotation mark/, `${csv}b,"Gym,design\nc,Pool,design`],
   [/at most 1 MB/, 'x'.repeat(2 ** 21), { format: 'jsonl' }],
   [/"project" is not one/, '{"project": []}', { format: 'json' }],
+  [/"projects" is not one/, '{"projects": {"id": "a"}}', { format: 'json' }],
+  [/"projects" twice/, '{"projects": [], "projects": []}', { format: 'json' }],
+  [/must be an object/, '"projects"', { format: 'json' }],
+  [/not JSON: Unexpected "x" near position \d/, '[{"id": x}]', { format: 'json' }],
+  [/not JSON: Unexpected/, '[] 1', { format: 'json' }],
+  [/not JSON: it ends too soon/, '[{"id": "a"}', { format: 'json' }],
+  [/record may be at most 1 MB/, `["${'x'.repeat(2 ** 21)}"]`, { format: 'json' }],
+  [/not an XLSX/, csv, { format: 'xlsx' }],
+  [/not an XLSX/, workbook({ A: '<row><c><v>1</c></row>' }), { format: 'xlsx' }],
+  [/Row 1 is longer/, workbook({ A: [['x'.repeat(2 ** 21)]] }), { format: 'xlsx' }],
   [/Several sheets/, workbook({ A: [header], B: [header] }), { format: 'xlsx' }],
 ])('a file that cannot be read is refused with %s', async (cause, contents, request = {}) => {
   await expect(read(contents, request)).rejects.toThrow(cause);
@@ -102,6 +80,14 @@ test('lists past a size limit are refused', async () => {
   const unpackedSizeAt = swollen.lastIndexOf('PK\x01\x02') + 24;
   swollen.writeUInt32LE(2 ** 30 + 1, unpackedSizeAt);
   await expect(read(swollen, { format: 'xlsx' })).rejects.toThrow('at most 1 GB');
+});
+
+test("a workbook's cell may begin with a quotation mark, and lie beyond the header", async () => {
+  const rows = [header, ['a', '"The Yard"\nGym', 'design', 1, '', 'A remark']];
+  expect(await read(workbook({ A: rows }), { format: 'xlsx' })).toMatchObject({
+    projects: [{ id: 'a' }],
+    rejected: [],
+  });
 });
 
 test('broken rows are reported under the row number that a spreadsheet shows', async () => {

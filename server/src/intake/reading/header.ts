@@ -4,12 +4,26 @@ import { quote } from '../bad-record';
 /** A workbook's numbers stay numbers, so that no decimal mark can misread them. */
 export type Cell = string | number;
 
+/** A workbook's times have no zone, and are fractions of a day: 14:00 may come as 13:59:59.999. */
+function wallClock(date: Date): string {
+  const rounded = new Date(Math.round(date.getTime() / 1000) * 1000);
+  return rounded.toJSON()?.replace('.000Z', '') ?? String(date);
+}
+
+export function toCell(value: unknown): Cell {
+  if (typeof value === 'string' || typeof value === 'number') return value;
+  if (value instanceof Date) return wallClock(value);
+  return value == null ? '' : JSON.stringify(value);
+}
+
 export interface Table {
   header: string[];
   /** The header's row, from 1. */
   headerRow: number;
   /** Every row below the header, empty ones too. */
-  rows: AsyncIterable<Cell[]> | Iterable<Cell[]>;
+  rows: AsyncIterable<Cell[]>;
+  /** @throws BadRecord when a row was not parted into cells as its writer meant. */
+  refuseBroken?(cells: Cell[]): void;
   /** Semicolons part the cells where a comma is the decimal mark. */
   mayHaveDecimalCommas?: boolean;
 }

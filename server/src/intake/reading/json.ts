@@ -1,37 +1,12 @@
-import { text } from 'node:stream/consumers';
 import { limits } from '@leads/contract/limits';
 import { Refusal } from '../../refusal';
 import { BadRecord, quote } from '../bad-record';
 import { tableNames, type TableName } from '../records';
 import { readText, type TextFile } from './text';
 
-export type Bundle = Partial<Record<TableName, unknown[]>>;
-
 /** A parser's message quotes the file, which may hold anything. */
-const reason = (error: unknown): string =>
+export const reason = (error: unknown): string =>
   (error as SyntaxError).message.replace(/[\p{Cc}\p{Surrogate}]+/gu, ' ');
-
-function parseDocument(contents: string): unknown {
-  try {
-    return JSON.parse(contents);
-  } catch (error) {
-    throw new Refusal('invalid', `The file is not JSON: ${reason(error)}`);
-  }
-}
-
-/** An array on its own is the projects. */
-export async function readBundle(file: TextFile): Promise<Bundle> {
-  const parsed = parseDocument(await text(readText(file)));
-  if (Array.isArray(parsed)) return { projects: parsed };
-  const expected = `The file must be an object of these arrays: ${tableNames.join(', ')}`;
-  if (typeof parsed !== 'object' || parsed === null) throw new Refusal('invalid', expected);
-  for (const [name, records] of Object.entries(parsed)) {
-    if (!tableNames.includes(name as TableName) || !Array.isArray(records)) {
-      throw new Refusal('invalid', `${expected}. ${quote(name)} is not one`);
-    }
-  }
-  return parsed;
-}
 
 export async function* readLines(file: TextFile): AsyncGenerator<string> {
   let unfinished = '';
