@@ -68,7 +68,7 @@ export const brandRoutes = {
   suggest: route({
     method: 'POST',
     path: '/team/brands/suggestions',
-    summary: 'The sections in which documents name a brand, and who is named beside it',
+    summary: 'The sections in which documents name a brand, and who is named beside it or instead',
     body: brandFields.pick({ name: true, aliases: true, sections: true }),
     reply: z.object({ sections: z.array(sectionSuggestion), competitors: z.array(nameSuggestion) }),
   }),

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { cursor, idParams } from '../api/fields';
 import { route } from '../api/route';
-import { companyProfile, contact, projectDetail, projectSummary } from './records';
+import { projectLead } from '../search/lead';
+import { companyProfile, contact, projectDetail } from './records';
 import { role } from './vocabulary';
 
 export const catalogueRoutes = {
@@ -29,7 +30,7 @@ export const catalogueRoutes = {
       cursor: cursor.optional(),
     }),
     reply: z.object({
-      items: z.array(projectSummary.extend({ roles: z.array(role) })),
+      items: z.array(projectLead.extend({ roles: z.array(role) })),
       nextCursor: z.string().nullable(),
     }),
   }),

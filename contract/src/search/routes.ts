@@ -53,6 +53,7 @@ export const searchRoutes = {
     path: '/search/options',
     summary: 'The values in the catalogue that filters can take',
     reply: z.object({
+      /** The commonest first. */
       buildingTypes: z.array(z.string()),
       regions: z.array(z.string()),
       currencies: z.array(z.string()),

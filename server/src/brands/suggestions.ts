@@ -53,20 +53,29 @@ async function countSections(db: Db, where: RawBuilder<unknown>): Promise<Sectio
   return rows;
 }
 
+/** A section whose number starts with `text`, or whose title has its words. */
+function sectionLike(text: string): RawBuilder<unknown> {
+  const prefix = sectionPrefixOf(text);
+  if (prefix) return sql`starts_with(number collate "C", ${prefix.slice(0, 6)})`;
+  const hasWords = text.split(/\s+/).map((word) => sql`strpos(lower(title), lower(${word})) > 0`);
+  return sql`(${sql.join(hasWords, sql` and `)})`;
+}
+
+async function namedInSections(db: Db, choices: string[]): Promise<Names> {
+  const sections = await countSections(db, sql`(${sql.join(choices.map(sectionLike), sql` or `)})`);
+  const numbers = sections.filter(sectionTest(choices)).map(({ number }) => number);
+  return countNames(db, sql`section = any(${numbers}::text[])`);
+}
+
 export async function complete(
   db: Db,
   typed: string,
 ): Promise<RouteReply<typeof brandRoutes.complete>> {
   const text = typed.trim();
   if (!text) return { names: [], sections: [] };
-  const prefix = sectionPrefixOf(text);
-  const hasWords = text.split(/\s+/).map((word) => sql`strpos(lower(title), lower(${word})) > 0`);
-  const isSection = prefix
-    ? sql`starts_with(number collate "C", ${prefix.slice(0, 6)})`
-    : sql.join(hasWords, sql` and `);
   const [names, sections] = await Promise.all([
     countNames(db, sql`starts_with(${spelling}, lower(${text}))`),
-    countSections(db, isSection),
+    countSections(db, sectionLike(text)),
   ]);
   return { names: distinctMakers(names), sections: sections.slice(0, SHOWN) };
 }
@@ -94,8 +103,14 @@ export async function suggest(
     db,
     sql`section = any(${numbers}::text[]) and (project_id, section) in (${places})`,
   );
+  const isRival = ({ name }: Names[number]): boolean => !matcher.isNamedBy(name);
+  // A brand that no document names has the most need to know who is there instead.
+  const rivals =
+    beside.some(isRival) || brand.sections.length === 0
+      ? beside
+      : await namedInSections(db, brand.sections);
   return {
     sections: sections.slice(0, SHOWN),
-    competitors: distinctMakers(beside.filter(({ name }) => !matcher.isNamedBy(name))),
+    competitors: distinctMakers(rivals.filter(isRival)),
   };
 }

@@ -9,6 +9,8 @@ import { commonestMakers } from '../brands/suggestions';
 import { decodeCursor, toPage } from '../database/cursor';
 import type { Db } from '../database/schema';
 import { found } from '../refusal';
+import { findStandings } from '../search/leading-sections';
+import type { Standpoint } from '../search/matching';
 import { selectProjects, whereabouts } from './summaries';
 
 const PREFERRED_TYPES = 4;
@@ -143,6 +145,7 @@ export async function findCompany(db: Db, id: string): Promise<CompanyProfile> {
 export async function listCompanyProjects(
   db: Db,
   companyId: string,
+  standpoint: Standpoint,
   { state, cursor }: { state: 'active' | 'past'; cursor?: string },
 ): Promise<RouteReply<typeof catalogueRoutes.companyProjects>> {
   const roles = sql<Role[]>`array(
@@ -158,5 +161,11 @@ export async function listCompanyProjects(
     const after = decodeCursor(cursor, z.tuple([instant, recordId]));
     query = query.where(sql<boolean>`(updated_at, id) < (${sql.join(after)})`);
   }
-  return toPage(await query.execute(), PAGE_SIZE, ({ updatedAt, id }) => [updatedAt, id]);
+  const page = toPage(await query.execute(), PAGE_SIZE, ({ updatedAt, id }) => [updatedAt, id]);
+  const ids = page.items.map(({ id }) => id);
+  const standings = await findStandings(db, ids, {}, standpoint);
+  return {
+    ...page,
+    items: page.items.map((item) => ({ ...item, standing: standings.get(item.id) })),
+  };
 }

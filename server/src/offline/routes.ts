@@ -10,6 +10,7 @@ import type { Db } from '../database/schema';
 import { listDocuments } from '../documents/queries';
 import type { Handle } from '../http/handle';
 import { Refusal } from '../refusal';
+import type { Standpoint } from '../search/matching';
 import { firmShare } from '../spec-share/firm';
 import { projectStanding } from '../standing/examine';
 import { listProjectHistory } from '../updates/routes';
@@ -24,26 +25,27 @@ async function projectBundle(db: Db, teamId: string, id: string): Promise<Projec
   };
 }
 
-async function companyBundle(db: Db, teamId: string, id: string): Promise<CompanyBundle> {
+async function companyBundle(db: Db, standpoint: Standpoint, id: string): Promise<CompanyBundle> {
   return {
     company: await findCompany(db, id),
-    active: await listCompanyProjects(db, id, { state: 'active' }),
-    past: await listCompanyProjects(db, id, { state: 'past' }),
-    share: await firmShare(db, { teamId, companyId: id }),
+    active: await listCompanyProjects(db, id, standpoint, { state: 'active' }),
+    past: await listCompanyProjects(db, id, standpoint, { state: 'past' }),
+    share: await firmShare(db, { teamId: standpoint.teamId, companyId: id }),
   };
 }
 
-export function serveOffline(handle: Handle, { db }: Context): void {
+export function serveOffline(handle: Handle, { db, clock }: Context): void {
   handle(offlineRoutes.versions, async ({ user }) => ({ items: await listVersions(db, user) }));
 
   handle(offlineRoutes.bundles, async ({ user, body }) => {
     const projects = [];
     const companies = [];
+    const standpoint = { teamId: user.teamId, now: clock.now() };
     // One at a time, since nobody waits for these and others do for the database.
     for (const { targetType, targetId } of body.targets) {
       try {
         if (targetType === 'project') projects.push(await projectBundle(db, user.teamId, targetId));
-        else companies.push(await companyBundle(db, user.teamId, targetId));
+        else companies.push(await companyBundle(db, standpoint, targetId));
       } catch (error) {
         if (!(error instanceof Refusal && error.code === 'not_found')) throw error;
       }

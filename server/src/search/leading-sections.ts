@@ -37,7 +37,7 @@ export function leadingSections(
       ${rankOf('our_standing')}, ${rankOf('competitor_standing')}, section)`;
 }
 
-async function findStandings(
+export async function findStandings(
   db: Db,
   projectIds: string[],
   filters: DocumentFilters,

@@ -6,6 +6,8 @@ import type { Handle } from '../http/handle';
 import { withEvidence } from './evidence';
 import { search } from './search';
 
+const SAMPLED_PROJECTS = 2000;
+
 /** Hops along an index from each value to the next. `select distinct` would read every row. */
 async function distinctValues(db: Db, tableName: string, columnName: string): Promise<string[]> {
   const [table, column] = [sql.table(tableName), sql.ref(columnName)];
@@ -20,6 +22,18 @@ async function distinctValues(db: Db, tableName: string, columnName: string): Pr
   return rows.map(({ value }) => value);
 }
 
+/** The commonest first, judged by the latest projects, since counting them all is slow. */
+async function listBuildingTypes(db: Db): Promise<string[]> {
+  const { rows } = await sql<{ value: string; count: number }>`
+    select building_type as value, count(*) from (
+      select building_type from projects order by updated_at desc, id desc limit ${SAMPLED_PROJECTS}
+    ) as latest group by building_type`.execute(db);
+  const counts = new Map(rows.map(({ value, count }) => [value, count]));
+  const countOf = (type: string): number => counts.get(type) ?? 0;
+  const types = await distinctValues(db, 'projects', 'building_type');
+  return types.sort((a, b) => countOf(b) - countOf(a) || a.localeCompare(b, 'en'));
+}
+
 export function serveSearch(handle: Handle, context: Context): void {
   handle(searchRoutes.search, async ({ user, body }) => {
     const reply = await search(context, user.teamId, body);
@@ -30,13 +44,13 @@ export function serveSearch(handle: Handle, context: Context): void {
 
   handle(searchRoutes.options, async () => {
     const [buildingTypes, currencies, projectRegions, companyRegions] = await Promise.all([
-      distinctValues(context.db, 'projects', 'building_type'),
+      listBuildingTypes(context.db),
       distinctValues(context.db, 'projects', 'currency'),
       distinctValues(context.db, 'projects', 'region'),
       distinctValues(context.db, 'companies', 'region'),
     ]);
     return {
-      buildingTypes: buildingTypes.sort((a, b) => a.localeCompare(b, 'en')),
+      buildingTypes,
       currencies,
       regions: [...new Set([...projectRegions, ...companyRegions])].sort(),
     };

@@ -86,7 +86,7 @@ describe('filters', () => {
     ]);
     expect(await idSet({ filters: { stage: [] } })).toEqual(['a', 'b', 'c']);
     expect(await user.call(searchRoutes.options)).toEqual({
-      buildingTypes: ['Office', 'School'],
+      buildingTypes: ['School', 'Office'],
       regions: ['BC', 'OK', 'TX'],
       currencies: ['CAD', 'USD'],
     });

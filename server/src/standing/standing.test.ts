@@ -1,4 +1,5 @@
 import { brandRoutes } from '@leads/contract/brands/routes';
+import { catalogueRoutes } from '@leads/contract/catalogue/routes';
 import { limits } from '@leads/contract/limits';
 import { settingsRoutes } from '@leads/contract/settings/routes';
 import { standingRoutes } from '@leads/contract/standing/routes';
@@ -11,6 +12,7 @@ import { roofing, sectionText } from '../reading/testing/manual';
 import { publish } from '../sync/publish';
 import { connect } from '../sync/testing/client';
 import { follow, notificationsOf, notify, outcomes } from '../testing/activity';
+import { insertCompanies, insertParticipations } from '../testing/rows';
 import { useServer } from '../testing/server';
 import { noteBidMoves } from './bid-moves';
 import { remindJob } from './remind-job';
@@ -239,4 +241,33 @@ test("suggestions come from the catalogue, never from another team's list", asyn
       { name: 'Ardmoor', projects: 1 },
     ],
   });
+});
+
+test.each(['12 24 13', '12 2', 'window shades'])(
+  'a brand that no document names is offered the makers in “%s”',
+  async (choice) => {
+    await addDocument(server, await addProject(server), [
+      sectionText('12 24 13', 'ROLLER WINDOW SHADES', ['Duskline']),
+      sectionText('12 36 00', 'COUNTERTOPS', ['Slabwright']),
+    ]);
+    const user = await server.signUp();
+    const body = { name: 'Unheard', sections: [choice] };
+    const { competitors } = await user.call(brandRoutes.suggest, { body });
+    expect(competitors.map(({ name }) => name)).toEqual(['Duskline']);
+  },
+);
+
+test("a firm's projects show the standing of the team that asks", async () => {
+  const [user, stranger] = [await roofer(), await server.signUp()];
+  const { id: projectId } = await roofingJob();
+  await insertCompanies(server, { id: 'studio' });
+  await insertParticipations(server, { projectId, companyId: 'studio', role: 'architect' });
+  await notify(server);
+  const listFor = async (asker) =>
+    (await asker.call(catalogueRoutes.companyProjects, { params: { id: 'studio' } })).items;
+
+  expect(await listFor(user)).toMatchObject([
+    { roles: ['architect'], standing: { section: '075500', ours: { brand: 'Corvane' } } },
+  ]);
+  expect((await listFor(stranger)).map(({ standing }) => standing)).toEqual([undefined]);
 });
