@@ -1,13 +1,11 @@
 import { formatDate } from '@leads/contract/dates/calendar';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform } from 'react-native';
 import { DatePicker } from '../platform/date-picker';
 import { IconButton } from './button';
-import { today } from './format/time';
-import { Text } from './text';
-import { Field, useFieldStyles } from './text-field';
-import { Touchable } from './touchable';
+import { PickerField } from './picker-field';
+import { useToday } from './today';
 
 export interface DateFieldProps {
   label: string;
@@ -18,13 +16,13 @@ export interface DateFieldProps {
 }
 
 export function DateField({ label, value, error, onChange }: DateFieldProps): ReactElement {
-  const field = useFieldStyles();
+  const today = useToday();
+
   const [isPicking, setIsPicking] = useState(false);
-  const shown = value ? formatDate(value) : 'Any date';
 
   function toggle(): void {
     // iOS reports no tap on the day that is already marked, so that day is taken as chosen.
-    if (!value) onChange(today());
+    if (!value && Platform.OS === 'ios') onChange(today);
     setIsPicking(!isPicking);
   }
 
@@ -34,27 +32,19 @@ export function DateField({ label, value, error, onChange }: DateFieldProps): Re
   }
 
   return (
-    <View style={styles.wide}>
-      <Field label={label} error={error}>
-        <View style={[field.box, !!error && field.invalid]}>
-          <Touchable
-            aria-label={`${label}: ${shown}`}
-            onPress={toggle}
-            style={[field.input, styles.centred]}
-          >
-            <Text color={value ? 'ink' : 'quietInk'}>{shown}</Text>
-          </Touchable>
-          {!!value && <IconButton label={`Clear ${label}`} icon={X} onPress={() => pick('')} />}
-        </View>
-        {isPicking && (
-          <DatePicker date={value || today()} onPick={pick} onDismiss={() => setIsPicking(false)} />
-        )}
-      </Field>
-    </View>
+    <PickerField
+      label={label}
+      shown={value ? formatDate(value) : 'Any date'}
+      isEmpty={!value}
+      error={error}
+      trailing={
+        !!value && <IconButton label={`Clear ${label}`} icon={X} onPress={() => pick('')} />
+      }
+      onPress={toggle}
+    >
+      {isPicking && (
+        <DatePicker date={value || today} onPick={pick} onDismiss={() => setIsPicking(false)} />
+      )}
+    </PickerField>
   );
 }
-
-const styles = StyleSheet.create({
-  wide: { width: '100%' },
-  centred: { justifyContent: 'center' },
-});

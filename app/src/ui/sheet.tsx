@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
@@ -22,10 +23,13 @@ interface Props {
 export function Sheet({ title, onClose, footer, children }: Props): ReactElement {
   const styles = useStyles();
   const isDesktop = useIsDesktop();
+  const isInFront = useIsFocused();
   const insets = useSafeAreaInsets();
   const gutter = { paddingHorizontal: useGutter() };
   return (
     <Modal
+      // A tapped notification or a link opens a screen, which a modal would cover.
+      visible={isInFront}
       transparent
       statusBarTranslucent
       supportedOrientations={['portrait', 'landscape']}

@@ -1,10 +1,7 @@
 import { formatClockTime } from '@leads/contract/dates/calendar';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { TimePicker } from '../platform/time-picker';
-import { Text } from './text';
-import { Field, useFieldStyles } from './text-field';
-import { Touchable } from './touchable';
+import { PickerField } from './picker-field';
 
 export interface TimeFieldProps {
   label: string;
@@ -15,30 +12,17 @@ export interface TimeFieldProps {
 }
 
 export function TimeField({ label, value, error, onChange }: TimeFieldProps): ReactElement {
-  const field = useFieldStyles();
   const [isPicking, setIsPicking] = useState(false);
-  const shown = formatClockTime(value);
   return (
-    <View style={styles.wide}>
-      <Field label={label} error={error}>
-        <View style={[field.box, !!error && field.invalid]}>
-          <Touchable
-            aria-label={`${label}: ${shown}`}
-            onPress={() => setIsPicking(!isPicking)}
-            style={[field.input, styles.centred]}
-          >
-            <Text>{shown}</Text>
-          </Touchable>
-        </View>
-        {isPicking && (
-          <TimePicker time={value} onPick={onChange} onDismiss={() => setIsPicking(false)} />
-        )}
-      </Field>
-    </View>
+    <PickerField
+      label={label}
+      shown={formatClockTime(value)}
+      error={error}
+      onPress={() => setIsPicking(!isPicking)}
+    >
+      {isPicking && (
+        <TimePicker time={value} onPick={onChange} onDismiss={() => setIsPicking(false)} />
+      )}
+    </PickerField>
   );
 }
-
-const styles = StyleSheet.create({
-  wide: { width: '100%' },
-  centred: { justifyContent: 'center' },
-});

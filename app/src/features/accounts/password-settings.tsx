@@ -14,6 +14,7 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
+import { useToday } from '../../ui/today';
 import { Form } from './form';
 import { NewPasswordField, PasswordField } from './form-fields';
 import { useSubmit } from './use-submit';
@@ -40,11 +41,12 @@ export function PasswordSettings(): ReactElement {
 }
 
 function AdminResets(): ReactElement[] | undefined {
+  const today = useToday();
   return useAdminResets().data?.map(({ adminName, at }) => (
     <View key={at} style={styles.below}>
       <Notice
         tone="warning"
-        message={`Your password was reset with a link that ${adminName} made (${formatRelativeInstant(at)}). If you did not use it yourself, tell whoever runs this service.`}
+        message={`Your password was reset with a link that ${adminName} made (${formatRelativeInstant(at, today)}). If you did not use it yourself, tell whoever runs this service.`}
       />
     </View>
   ));

@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { accountRoutes } from '@leads/contract/accounts/routes';
-import { Redirect, useRoute } from 'expo-router';
+import { Redirect } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSession } from '../../api/session';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
+import { useRouteParams } from '../navigation/route-params';
 import { CompanySignIn } from './company-sign-in';
 import { destination } from './destination';
 import { Entrance } from './entrance';
@@ -19,8 +20,7 @@ const resolver = zodResolver(accountRoutes.signIn.body.pick({ email: true, passw
 
 export function SignInScreen(): ReactElement | null {
   const session = useSession();
-  // useLocalSearchParams decodes a second time, which would break the query inside `next`.
-  const { next }: { next?: unknown } = useRoute().params ?? {};
+  const { next } = useRouteParams<{ next?: unknown }>();
   if (session.status === 'starting') return null;
   if (session.status !== 'signedOut') return <Redirect href={destination(next)} />;
   return <WaysIn next={destination(next)} hasExpired={session.ended === 'expired'} />;

@@ -1,5 +1,5 @@
 import { failureMessages } from '@leads/contract/single-sign-on/routes';
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { ApiError, errorMessage } from '../../api/errors';
@@ -9,6 +9,7 @@ import { takeSingleSignOn } from '../../api/single-sign-on';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { useColors } from '../../ui/theme';
+import { useRouteParams } from '../navigation/route-params';
 import { destination } from './destination';
 import { Entrance } from './entrance';
 
@@ -30,7 +31,7 @@ async function finish(
 
 /** Where the company's page sends the user back to. */
 export function SingleSignOnScreen(): ReactElement {
-  const answer = useLocalSearchParams();
+  const answer = useRouteParams<Record<string, unknown>>();
   const router = useRouter();
   const colors = useColors();
   const { status, finishSingleSignOn } = useSession();

@@ -20,6 +20,7 @@ import { Page, Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
+import { useToday } from '../../ui/today';
 import { linkTo } from '../navigation/links';
 import { useRouteParams } from '../navigation/route-params';
 import { FirmShare } from '../spec-share/firm-share';
@@ -53,6 +54,7 @@ function Brief({
   company: CompanyProfile;
   fetchedAt: number;
 }): ReactElement {
+  const today = useToday();
   const { id, activeProjectCount } = company;
   const share = useFirmShare(id);
   const projects = useCompanyProjects(id, 'active');
@@ -91,7 +93,7 @@ function Brief({
               {notes.map(({ noteId, body, updatedAt }) => (
                 <Row key={noteId}>
                   <Text variant="detail" color="quietInk">
-                    {capitalised(formatRelativeInstant(updatedAt))}
+                    {capitalised(formatRelativeInstant(updatedAt, today))}
                   </Text>
                   <Text selectable>{body}</Text>
                 </Row>

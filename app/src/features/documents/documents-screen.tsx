@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,12 +7,12 @@ import { joinFacts } from '../../ui/format/line';
 import { useIsDesktop } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { themedStyles } from '../../ui/theme';
-import { useRouteParams } from '../navigation/route-params';
+import { useRouteParams, useSetRouteParams } from '../navigation/route-params';
 import { DocumentBrowser } from './document-browser';
 
 export function DocumentsScreen(): ReactElement {
   const styles = useStyles();
-  const router = useRouter();
+  const setParams = useSetRouteParams();
   const { id, q = '' } = useRouteParams<{ id: string; q?: string }>();
   const project = useProject(id);
   return (
@@ -25,7 +24,7 @@ export function DocumentsScreen(): ReactElement {
         <DocumentBrowser
           projectId={id}
           query={String(q)}
-          onSearch={(query) => router.setParams({ q: query || undefined })}
+          onSearch={(query) => setParams({ q: query || undefined })}
         />
         {useIsDesktop() && (
           <View style={styles.vacant}>

@@ -1,4 +1,3 @@
-import { useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDocument } from '../../api/documents';
@@ -6,7 +5,7 @@ import { joinFacts } from '../../ui/format/line';
 import { useIsDesktop } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
-import { useRouteParams } from '../navigation/route-params';
+import { useRouteParams, useSetRouteParams } from '../navigation/route-params';
 import { DocumentBrowser } from './document-browser';
 import { PageSkeleton } from './page-skeleton';
 import { documentsHref, parsePage, type Place } from './place';
@@ -16,12 +15,12 @@ import { Reader } from './reader';
 const ADDRESS_DELAY_MS = 350;
 
 function useAddressOf({ documentId, page, query }: Place): void {
-  const navigation = useNavigation<{ setParams(params: object): void }>();
+  const setParams = useSetRouteParams();
   useEffect(() => {
     const params = { id: documentId, page: page?.toString(), q: query || undefined };
-    const timer = setTimeout(() => navigation.setParams(params), ADDRESS_DELAY_MS);
+    const timer = setTimeout(() => setParams(params), ADDRESS_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [navigation, documentId, page, query]);
+  }, [setParams, documentId, page, query]);
 }
 
 export function ViewerScreen(): ReactElement {

@@ -7,18 +7,20 @@ import type { ReactElement } from 'react';
 import type { Search } from '../../api/search';
 import { Action } from '../../ui/action-bar';
 import { Button } from '../../ui/button';
-import { today } from '../../ui/format/time';
 import { HeaderButton } from '../../ui/header-button';
+import { useToday } from '../../ui/today';
 import { useDownload } from './use-download';
 
 export function ExportResults({ search }: { search: Search | undefined }): ReactElement {
-  const title = `${search?.kind === 'company' ? 'Companies' : 'Projects'} ${today()}`;
+  const today = useToday();
+  const title = `${search?.kind === 'company' ? 'Companies' : 'Projects'} ${today}`;
   const download = useDownload(routes.search, search && { body: search }, [title, 'csv']);
   return <HeaderButton label="Export CSV" icon={Download} {...download} />;
 }
 
 export function ExportFollows(): ReactElement {
-  const download = useDownload(routes.follows, {}, [`Following ${today()}`, 'csv']);
+  const today = useToday();
+  const download = useDownload(routes.follows, {}, [`Following ${today}`, 'csv']);
   return <HeaderButton label="Export CSV" icon={Download} {...download} />;
 }
 

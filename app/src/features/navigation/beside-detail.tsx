@@ -1,5 +1,4 @@
 import { target, type Target } from '@leads/contract/catalogue/target';
-import { useNavigation } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { insteadOfLink } from '../../ui/instead-of-link';
@@ -7,19 +6,18 @@ import { useIsDesktop } from '../../ui/layout';
 import type { RowProps } from '../../ui/row';
 import { size } from '../../ui/theme';
 import { DetailPane } from '../search/detail-pane';
-import { useRouteParams } from './route-params';
+import { useRouteParams, useSetRouteParams } from './route-params';
 
 const LIST_WIDTH = 420;
 
 /** What is open beside the list lives in the URL. */
 function useOpened(): [Target | undefined, (next?: Target) => void] {
   const { kind, open } = useRouteParams<{ kind?: string; open?: string }>();
-  // The router's own setParams would write to whichever screen is in front by then.
-  const route = useNavigation<{ setParams: (params: object) => void }>();
+  const setParams = useSetRouteParams();
   const opened = target.safeParse({ targetType: kind, targetId: open }).data;
   return [
     useIsDesktop() ? opened : undefined,
-    (next) => route.setParams({ kind: next?.targetType, open: next?.targetId }),
+    (next) => setParams({ kind: next?.targetType, open: next?.targetId }),
   ];
 }
 

@@ -1,6 +1,6 @@
 import { targetType } from '@leads/contract/catalogue/vocabulary';
 import { metersPer } from '@leads/contract/geography/distance';
-import { useIsFocused, useNavigation } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
@@ -18,7 +18,7 @@ import { PlaceMatch } from '../map/place-match';
 import { RadiusChips } from '../map/radius-chips';
 import { ResultsMap } from '../map/results-map';
 import { ViewSwitch } from '../map/view-switch';
-import { useRouteParams } from '../navigation/route-params';
+import { useRouteParams, useSetRouteParams } from '../navigation/route-params';
 import { usePlaceLookup } from '../search/place-lookup';
 import { AddressBox } from './address-box';
 import { NearbyList } from './nearby-list';
@@ -52,7 +52,7 @@ function Nearby(): ReactElement {
   const isInFront = useIsFocused();
   const { units } = useUser();
   const { address, radiusMeters, kind, isMap } = parseNearby(useRouteParams(), units);
-  const { setParams } = useNavigation<{ setParams: (params: NearbyParams) => void }>();
+  const setParams = useSetRouteParams<NearbyParams>();
 
   const device = useDevicePosition(!address);
   const lookup = usePlaceLookup(address);

@@ -1,4 +1,3 @@
-import { formatClockTime } from '@leads/contract/dates/calendar';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -15,12 +14,13 @@ import {
 } from '../../api/notes/writes';
 import { Button, IconButton } from '../../ui/button';
 import { capitalised } from '../../ui/format/line';
-import { formatRelativeInstant } from '../../ui/format/time';
+import { formatRelativeInstant, formatTimeOf } from '../../ui/format/time';
 import { Icon } from '../../ui/icon';
 import { Notice } from '../../ui/notice';
 import { Question } from '../../ui/question';
 import { Text } from '../../ui/text';
 import { radius, space, themedStyles } from '../../ui/theme';
+import { useToday } from '../../ui/today';
 import { NOT_STORED } from './use-editor';
 
 interface Props {
@@ -31,6 +31,7 @@ interface Props {
 }
 
 export function NoteRow({ note, editor, onEdit }: Props): ReactElement {
+  const today = useToday();
   const styles = useStyles();
   const { queue } = useNotebook();
   const [isDeleting, setIsDeleting] = useState(false);
@@ -56,7 +57,7 @@ export function NoteRow({ note, editor, onEdit }: Props): ReactElement {
             color={note.isPending ? 'warning' : 'quietInk'}
             style={styles.when}
           >
-            {note.isPending ? 'Waiting to sync' : capitalised(formatMoment(note.updatedAt))}
+            {note.isPending ? 'Waiting to sync' : capitalised(formatMoment(note.updatedAt, today))}
           </Text>
           <View style={styles.actions}>
             <IconButton label="Edit note" icon={Pencil} onPress={onEdit} />
@@ -110,11 +111,12 @@ interface OtherVersionProps {
 }
 
 function OtherVersion({ lost, onKeep, onDiscard }: OtherVersionProps): ReactElement {
+  const today = useToday();
   const styles = useStyles();
   return (
     <View role="group" aria-label="Other version" style={styles.lost}>
       <Text variant="detail" bold color="warning">
-        {`Changed in two places. This version, from ${formatMoment(lost.updatedAt)}, was replaced:`}
+        {`Changed in two places. This version, from ${formatMoment(lost.updatedAt, today)}, was replaced:`}
       </Text>
       <Text selectable>{lost.body}</Text>
       <View style={styles.answers}>
@@ -126,9 +128,8 @@ function OtherVersion({ lost, onKeep, onDiscard }: OtherVersionProps): ReactElem
 }
 
 /** "yesterday at 2:30 PM". */
-function formatMoment(instant: string): string {
-  const time = new Date(instant).toTimeString().slice(0, 5);
-  return `${formatRelativeInstant(instant)} at ${formatClockTime(time)}`;
+function formatMoment(instant: string, today: string): string {
+  return `${formatRelativeInstant(instant, today)} at ${formatTimeOf(instant)}`;
 }
 
 const useStyles = themedStyles((colors) => ({

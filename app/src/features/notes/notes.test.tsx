@@ -74,6 +74,19 @@ test("leaving a note unedited sends nothing, and shows the desktop's newer text"
   expect(network.requests.filter(isUpload)).toEqual([]);
 });
 
+test('a screen opened by a link is not covered by the sheet, which returns with its text', async () => {
+  await launchSignedIn(await server.addUser(), SCHOOL);
+  await tap('Notes');
+  await type('New note', 'Half a thou');
+
+  await act(async () => router.push('/following'));
+  await screen.findByText('You follow nothing yet');
+  expect(screen.queryByLabelText('New note', { includeHiddenElements: true })).toBeNull();
+
+  await act(async () => router.back());
+  expect(await screen.findByLabelText('New note')).toHaveDisplayValue('Half a thou');
+});
+
 test('an unsent note and a draft outlast a restart, a purged cache and an expired sign-in', async () => {
   const user = await server.addUser();
   const app = await launchSignedIn(user, SCHOOL);

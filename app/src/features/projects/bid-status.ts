@@ -8,11 +8,11 @@ export function isHeadingToBid(stage: Stage): boolean {
   return stage === 'planning' || stage === 'design' || stage === 'bidding';
 }
 
-export function bidStatus({
-  stage,
-  bidDate,
-}: Pick<ProjectSummary, 'stage' | 'bidDate'>): (TimeToBid & { color: Color }) | undefined {
+export function bidStatus(
+  { stage, bidDate }: Pick<ProjectSummary, 'stage' | 'bidDate'>,
+  today: string,
+): (TimeToBid & { color: Color }) | undefined {
   if (!bidDate || !isHeadingToBid(stage)) return undefined;
-  const time = timeToBid(bidDate);
+  const time = timeToBid(bidDate, today);
   return { ...time, color: time.isUrgent ? 'warning' : 'quietInk' };
 }

@@ -1,6 +1,6 @@
-import { daysBetween, formatDate } from '@leads/contract/dates/calendar';
+import { formatDate } from '@leads/contract/dates/calendar';
 import type { StandingSummary } from '@leads/contract/standing/standing';
-import { formatRelativeDay, timeToBid, today } from '../../ui/format/time';
+import { formatRelativeDay, timeToBid } from '../../ui/format/time';
 import type { Color } from '../../ui/theme';
 
 export interface ClosingStatus {
@@ -14,27 +14,35 @@ export interface ClosingStatus {
 
 const calm = { color: 'quietInk', isUrgent: false } as const;
 
-/** How long substitutions can still be requested. Nothing, if the documents do not say. */
-export function closingStatus(
-  { closesOn, hadClosed, isClosed }: StandingSummary,
-  from = today(),
-): ClosingStatus | undefined {
-  if (isClosed) return { text: 'No substitutions', short: 'no substitutions', ...calm };
-  if (!closesOn) return undefined;
-  if (daysBetween(from, closesOn) < 0) {
-    const short = `closed ${formatDate(closesOn, from)}`;
+/** Where a closing day stands today. `hadClosed` says that it had passed before the bid moved. */
+export function closingDayStatus(
+  closesOn: string,
+  hadClosed: boolean,
+  today: string,
+): ClosingStatus {
+  if (closesOn < today) {
+    const short = `closed ${formatDate(closesOn, today)}`;
     return { text: `Requests ${short}`, short, ...calm };
   }
   if (hadClosed) {
     const short = 'may have reopened';
     return { text: `Requests ${short}`, short, color: 'warning', isUrgent: false };
   }
-  const short = formatRelativeDay(closesOn, from);
-  const { isUrgent } = timeToBid(closesOn, from);
+  const short = formatRelativeDay(closesOn, today);
+  const { isUrgent } = timeToBid(closesOn, today);
   return {
     text: `Requests close ${short}`,
     short,
     color: isUrgent ? 'warning' : 'quietInk',
     isUrgent,
   };
+}
+
+/** How long substitutions can still be requested. Nothing, if the documents do not say. */
+export function closingStatus(
+  { closesOn, hadClosed, isClosed }: StandingSummary,
+  today: string,
+): ClosingStatus | undefined {
+  if (isClosed) return { text: 'No substitutions', short: 'no substitutions', ...calm };
+  return closesOn ? closingDayStatus(closesOn, hadClosed, today) : undefined;
 }

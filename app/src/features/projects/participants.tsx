@@ -10,12 +10,12 @@ import { Button } from '../../ui/button';
 import { formatCount } from '../../ui/format/count';
 import { joinFacts } from '../../ui/format/line';
 import { formatTown } from '../../ui/format/place';
-import { today } from '../../ui/format/time';
 import { Icon } from '../../ui/icon';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { Input } from '../../ui/text-field';
 import { size, space, themedStyles } from '../../ui/theme';
+import { useToday } from '../../ui/today';
 import { Touchable } from '../../ui/touchable';
 import { ContactLine } from '../contacts/contact-line';
 import { linkTo } from '../navigation/links';
@@ -82,8 +82,9 @@ function RoleGroup({ role, members }: { role: Role; members: Participant[] }): R
 }
 
 function Member({ company, contact, interestedSince }: Participant): ReactElement {
+  const today = useToday();
   const styles = useStyles();
-  const since = interestedSince && `Interested since ${formatDate(interestedSince, today())}`;
+  const since = interestedSince && `Interested since ${formatDate(interestedSince, today)}`;
   const details = joinFacts(formatTown(company), since);
   return (
     <View style={styles.member}>

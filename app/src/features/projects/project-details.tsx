@@ -18,6 +18,7 @@ import { Page } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { useToday } from '../../ui/today';
 import { ProjectStanding } from '../standing/project-standing';
 import { ProjectHistory } from '../updates/project-history';
 import { MiniMap } from '../map/mini-map';
@@ -37,8 +38,9 @@ export function ProjectDetails({ id }: { id: string }): ReactElement {
 }
 
 function Details({ project }: { project: ProjectDetail }): ReactElement {
+  const today = useToday();
   const { id, bidDate, bidTime, documentCount, description, source } = project;
-  const bid = bidStatus(project);
+  const bid = bidStatus(project, today);
   return (
     <>
       <Masthead
@@ -82,7 +84,7 @@ function Details({ project }: { project: ProjectDetail }): ReactElement {
                 <Fact label="Building type" value={project.buildingType} />
                 <Fact
                   label="Last change"
-                  value={capitalised(formatRelativeInstant(project.updatedAt))}
+                  value={capitalised(formatRelativeInstant(project.updatedAt, today))}
                 />
                 <AddressFact of={project} />
               </Facts>
@@ -108,7 +110,7 @@ function Details({ project }: { project: ProjectDetail }): ReactElement {
         <Text variant="detail" color="quietInk" style={styles.source}>
           {joinFacts(
             `Source: ${source.name}`,
-            `Last listed ${formatRelativeInstant(source.lastListedAt)}`,
+            `Last listed ${formatRelativeInstant(source.lastListedAt, today)}`,
           )}
         </Text>
       )}

@@ -7,6 +7,7 @@ import { formatTown } from '../../ui/format/place';
 import { Row, type RowProps } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { useToday } from '../../ui/today';
 import { linkTo } from '../navigation/links';
 import { bidStatus } from './bid-status';
 import { StageMark } from './stage-mark';
@@ -20,7 +21,7 @@ interface Props extends RowProps {
 
 export function ProjectRow({ project, note, ...row }: Props): ReactElement {
   const value = formatValueRange(project);
-  const bid = bidStatus(project);
+  const bid = bidStatus(project, useToday());
   const last = joinFacts(note, project.buildingType, formatTown(project));
   return (
     <Row href={linkTo('project', project.id)} trailing={null} {...row}>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { useToday } from '../../ui/today';
 import { StandingMark } from '../standing/standing-mark';
 import { closingStatus } from './closing-status';
 
@@ -27,7 +28,7 @@ export function sectionName({ section }: StandingSummary): string | undefined {
 /** Who is named in a project's row, then in which section and how long that can still change. */
 export function StandingLines({ standing }: Props): ReactElement {
   const section = sectionName(standing);
-  const closing = closingStatus(standing);
+  const closing = closingStatus(standing, useToday());
   return (
     <View style={styles.lines}>
       <StandingMarks standing={standing} />

@@ -1,7 +1,6 @@
 import { limits } from '@leads/contract/limits';
 import type { SearchDefinition } from '@leads/contract/saved-searches/definition';
 import type { RecentSearch, SavedSearch } from '@leads/contract/saved-searches/routes';
-import { format } from 'date-fns/format';
 import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -12,11 +11,12 @@ import { useDeleteSearch } from '../../api/saved-searches';
 import { IconButton } from '../../ui/button';
 import { formatCount } from '../../ui/format/count';
 import { capitalised, joinFacts } from '../../ui/format/line';
-import { formatRelativeInstant } from '../../ui/format/time';
+import { formatRelativeInstant, formatTimeOf } from '../../ui/format/time';
 import { SwipeToDelete } from '../../ui/swipe-to-delete';
 import { Text } from '../../ui/text';
 import { space, themedStyles } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
+import { useToday } from '../../ui/today';
 import { Touchable } from '../../ui/touchable';
 import { formatTotal } from '../search/total';
 import { toState, useDescription } from './definition';
@@ -54,6 +54,7 @@ function SearchRow({ search, title, button, children }: RowProps): ReactElement 
 }
 
 export function RecentRow({ entry }: { entry: RecentSearch }): ReactElement {
+  const today = useToday();
   const { id, search, lastCount, lastRunAt } = entry;
   const description = useDescription(search);
   const remove = useDeleteSearch((error) => showToast(errorMessage(error)));
@@ -73,7 +74,7 @@ export function RecentRow({ entry }: { entry: RecentSearch }): ReactElement {
         {joinFacts(
           search.query && description.filters,
           formatTotal(search.kind, { total, totalIsCapped: lastCount > total }),
-          `${capitalised(formatRelativeInstant(lastRunAt))}, ${format(lastRunAt, 'h:mm a')}`,
+          `${capitalised(formatRelativeInstant(lastRunAt, today))}, ${formatTimeOf(lastRunAt)}`,
         )}
       </SearchRow>
     </SwipeToDelete>

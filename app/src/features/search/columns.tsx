@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { formatCount } from '../../ui/format/count';
 import { capitalised } from '../../ui/format/line';
 import { describeDistance } from '../../ui/format/place';
-import { formatRelativeInstant, today } from '../../ui/format/time';
+import { formatRelativeInstant } from '../../ui/format/time';
 import { Text } from '../../ui/text';
 import { bidStatus } from '../projects/bid-status';
 import { closingStatus } from '../projects/closing-status';
@@ -21,7 +21,10 @@ export interface Column {
   width: number;
   sort?: SearchSort;
   isFigure?: boolean;
-  cell: (item: SearchItem, units: Units) => ReactElement | string | null | false;
+  cell: (
+    item: SearchItem,
+    viewer: { units: Units; today: string },
+  ) => ReactElement | string | null | false;
 }
 
 /** The first column, of names, takes the rest, and at least this. */
@@ -46,12 +49,12 @@ const bidDate: Column = {
   width: 132,
   sort: 'bidDate',
   isFigure: true,
-  cell(item) {
+  cell(item, { today }) {
     if (item.kind !== 'project' || !item.bidDate) return null;
-    const bid = bidStatus(item);
+    const bid = bidStatus(item, today);
     return (
       <Text variant="detail" bold={bid?.isUrgent} color={bid?.color ?? 'quietInk'}>
-        {bid?.isCountdown ? bid.text : formatDate(item.bidDate, today())}
+        {bid?.isCountdown ? bid.text : formatDate(item.bidDate, today)}
       </Text>
     );
   },
@@ -68,8 +71,8 @@ const closing: Column = {
   title: 'Requests close',
   width: 152,
   isFigure: true,
-  cell(item) {
-    const status = item.kind === 'project' && item.standing && closingStatus(item.standing);
+  cell(item, { today }) {
+    const status = item.kind === 'project' && item.standing && closingStatus(item.standing, today);
     return status ? (
       <Text variant="detail" bold={status.isUrgent} color={status.color}>
         {capitalised(status.short)}
@@ -104,7 +107,7 @@ const distance: Column = {
   width: 108,
   sort: 'distance',
   isFigure: true,
-  cell: ({ distanceMeters, precision }, units) =>
+  cell: ({ distanceMeters, precision }, { units }) =>
     distanceMeters !== null && describeDistance(distanceMeters, precision, units),
 };
 
@@ -113,9 +116,9 @@ const updated: Column = {
   width: 112,
   sort: 'updated',
   isFigure: true,
-  cell: (item) => (
+  cell: (item, { today }) => (
     <Text variant="detail" color="quietInk">
-      {capitalised(formatRelativeInstant(item.updatedAt))}
+      {capitalised(formatRelativeInstant(item.updatedAt, today))}
     </Text>
   ),
 };

@@ -2,14 +2,13 @@ import type { Units } from '@leads/contract/accounts/account';
 import type { Brand } from '@leads/contract/brands/routes';
 import { formatValueRange } from '@leads/contract/catalogue/money';
 import { stageLabels, tradeLabels } from '@leads/contract/catalogue/vocabulary';
-import { formatDate } from '@leads/contract/dates/calendar';
+import { calendarDateOf, formatDate } from '@leads/contract/dates/calendar';
 import { opportunityLabels } from '@leads/contract/search/document-filters';
 import type { SearchFilters } from '@leads/contract/search/request';
 import { standingLabels } from '@leads/contract/standing/labels';
 import { regionNames } from '@leads/places/regions';
 import { plural } from '../../ui/format/count';
 import { formatDistance } from '../../ui/format/place';
-import { today } from '../../ui/format/time';
 import { activeFilters, type SearchState } from './search-state';
 
 export interface FilterSummary {
@@ -38,7 +37,8 @@ export function regionName(code: string): string {
 }
 
 function bidLabel({ bidFrom, bidTo }: SearchFilters): string | undefined {
-  const [from, to] = [bidFrom, bidTo].map((date) => date && formatDate(date, today()));
+  const today = calendarDateOf(new Date());
+  const [from, to] = [bidFrom, bidTo].map((date) => date && formatDate(date, today));
   if (from && to) return `Bids ${from} to ${to}`;
   return from ? `Bids from ${from}` : to && `Bids by ${to}`;
 }

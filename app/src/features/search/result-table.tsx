@@ -11,6 +11,7 @@ import { Icon } from '../../ui/icon';
 import { Row, type RowProps } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { size, space, themedStyles } from '../../ui/theme';
+import { useToday } from '../../ui/today';
 import { Touchable } from '../../ui/touchable';
 import { linkTo } from '../navigation/links';
 import { sectionName, StandingLines } from '../projects/standing-lines';
@@ -81,6 +82,7 @@ interface TableRowProps extends RowProps {
 }
 
 export function TableRow({ item, columns, distance, ...row }: TableRowProps): ReactElement {
+  const today = useToday();
   const styles = useStyles();
   const { units } = useUser();
   const isProject = item.kind === 'project';
@@ -94,7 +96,7 @@ export function TableRow({ item, columns, distance, ...row }: TableRowProps): Re
     standing && hasStandingColumn && sectionName(standing),
   );
   const cells = columns.map(({ title, width, isFigure, cell }) => {
-    const content = cell(item, units);
+    const content = cell(item, { units, today });
     return (
       <View key={title} style={[styles.cell, { width }, isFigure && styles.figure]}>
         {typeof content === 'string' ? (

@@ -1,11 +1,10 @@
-import { useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsDesktop } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { size } from '../../ui/theme';
 import { ViewSwitch } from '../map/view-switch';
-import { useRouteParams } from '../navigation/route-params';
+import { useRouteParams, useSetRouteParams } from '../navigation/route-params';
 import { DetailPane } from './detail-pane';
 import { SearchActions } from './search-actions';
 import { SearchBody } from './search-body';
@@ -18,16 +17,15 @@ const PANE = { share: 0.38, least: 360, most: 640 };
 /** The search, and on the desktop the result chosen from it, live in the URL and nowhere else. */
 export function SearchScreen(): ReactElement {
   const params = useRouteParams<{ open?: string }>();
-  // The router's own setParams would write to whichever screen is in front by then.
-  const route = useNavigation<{ setParams: (params: object) => void }>();
+  const setParams = useSetRouteParams();
   const state = parseParams(params);
   const isDesktop = useIsDesktop();
   const room = useWindowDimensions().width - size.sidebar;
 
   const openId = isDesktop ? params.open : undefined;
-  const open = (id: string | undefined): void => route.setParams({ open: id });
+  const open = (id: string | undefined): void => setParams({ open: id });
   const change = (next: SearchState): void =>
-    route.setParams({ ...toParams(next), open: next.kind === state.kind ? openId : undefined });
+    setParams({ ...toParams(next), open: next.kind === state.kind ? openId : undefined });
   const paneWidth = Math.round(Math.min(PANE.most, Math.max(PANE.least, room * PANE.share)));
   const table = { width: openId ? room - paneWidth : room, openId, onOpen: open };
 

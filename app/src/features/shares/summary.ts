@@ -7,11 +7,16 @@ import { formatAddress, formatTown } from '../../ui/format/place';
 import { bidStatus } from '../projects/bid-status';
 
 /** One line, to go below the name. */
-export function glanceAt(target: TargetSummary): string {
+export function glanceAt(target: TargetSummary, today: string): string {
   const town = formatTown(target);
   if (target.kind === 'company') return joinFacts(tradeLabels[target.type], town);
   const { stage } = target;
-  return joinFacts(stageLabels[stage], formatValueRange(target), bidStatus(target)?.text, town);
+  return joinFacts(
+    stageLabels[stage],
+    formatValueRange(target),
+    bidStatus(target, today)?.text,
+    town,
+  );
 }
 
 /** For someone without the app, who may read it days later: the bid date is given in full. */

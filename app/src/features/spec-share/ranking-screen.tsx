@@ -1,6 +1,5 @@
 import { ranking as rankingShape, type Ranking } from '@leads/contract/spec-share/routes';
 import { regionNames } from '@leads/places/regions';
-import { useNavigation } from 'expo-router';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +17,7 @@ import { ShowMore } from '../../ui/show-more';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { BesideDetail, useOpensBeside } from '../navigation/beside-detail';
-import { useRouteParams } from '../navigation/route-params';
+import { useRouteParams, useSetRouteParams } from '../navigation/route-params';
 import { ApplyingNotice } from './applying-notice';
 import { RankedRow } from './ranked-row';
 
@@ -65,7 +64,7 @@ function NoBrands(): ReactElement {
 
 function Ranked(): ReactElement {
   const ranking = rankingShape.safeParse(useRouteParams()).data ?? rankingShape.parse({});
-  const route = useNavigation<{ setParams: (params: Partial<Ranking>) => void }>();
+  const setParams = useSetRouteParams<Ranking>();
   const query = useRankedFirms(ranking);
   const regions = [...new Set([...(query.data?.regions ?? []), ranking.region ?? []].flat())];
   return (
@@ -75,14 +74,14 @@ function Ranked(): ReactElement {
           label="Order"
           options={orders}
           value={ranking.order}
-          onChange={(order) => route.setParams({ order })}
+          onChange={(order) => setParams({ order })}
         />
         <View style={styles.filters}>
           <ChoiceButton
             title="Type of firm"
             options={types}
             value={ranking.type}
-            onChange={(type) => route.setParams({ type })}
+            onChange={(type) => setParams({ type })}
           />
           <ChoiceButton
             title="State or province"
@@ -91,7 +90,7 @@ function Ranked(): ReactElement {
               ...regions.map((value) => ({ value, label: regionNames[value] ?? value })),
             ]}
             value={ranking.region ?? ''}
-            onChange={(region) => route.setParams({ region: region || undefined })}
+            onChange={(region) => setParams({ region: region || undefined })}
           />
         </View>
       </View>

@@ -7,10 +7,10 @@ import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../ui/button';
 import { plural } from '../../ui/format/count';
 import { joinFacts } from '../../ui/format/line';
-import { today } from '../../ui/format/time';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
+import { useToday } from '../../ui/today';
 import { EvidenceSheet } from './evidence-sheet';
 import { Naming, placeOf } from './naming';
 import { PageRow, Quote } from './page-row';
@@ -58,6 +58,7 @@ export function BrandRows({ projectId, verdict }: Props): ReactElement {
 }
 
 function BrandRow({ item, onOpen }: { item: BrandStanding; onOpen: () => void }): ReactElement {
+  const today = useToday();
   const { brand, standing, relation, evidence, correction, documentId, page } = item;
   const [deciding] = evidence;
   const start = documentId && page ? { documentId, page } : undefined;
@@ -75,7 +76,7 @@ function BrandRow({ item, onOpen }: { item: BrandStanding; onOpen: () => void })
       {correction && (
         <Text variant="detail">
           Corrected by {correction.by} on{' '}
-          {formatDate(calendarDateOf(new Date(correction.at)), today())}. Read as “
+          {formatDate(calendarDateOf(new Date(correction.at)), today)}. Read as “
           {standingLabels[correction.found]}”.
         </Text>
       )}

@@ -4,9 +4,9 @@ import { formatSectionNumber } from '@leads/contract/reading/sections';
 import type { Closing } from '@leads/contract/standing/standing';
 import type { ReactElement } from 'react';
 import { capitalised, joinFacts } from '../../ui/format/line';
-import { today } from '../../ui/format/time';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
+import { useToday } from '../../ui/today';
 import { PageRow, Quote } from './page-row';
 import { arithmetic, history, keyWords, statusOf } from './requests';
 import type { Verdict } from './verdict';
@@ -50,17 +50,18 @@ interface RuleProps {
 }
 
 function RuleRow({ rule, bidDate, isFirst }: RuleProps): ReactElement {
+  const today = useToday();
   const { documentId, documentTitle, page, section, closesOn } = rule;
-  const { color } = statusOf(rule, today());
+  const { color } = statusOf(rule, today);
   const sum = arithmetic(rule, bidDate);
-  const moved = history(rule, bidDate, today());
+  const moved = history(rule, bidDate, today);
   return (
     <PageRow
       place={{ documentId, page, query: keyWords(rule) }}
       statement={
         <Text variant="label" color={color}>
           {closesOn
-            ? `${closesOn < today() ? 'Closed' : 'Closes'} ${formatDate(closesOn)}`
+            ? `${closesOn < today ? 'Closed' : 'Closes'} ${formatDate(closesOn)}`
             : `Closes ${sum}`}
         </Text>
       }

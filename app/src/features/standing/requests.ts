@@ -1,8 +1,8 @@
 import { daysBetween, formatDate } from '@leads/contract/dates/calendar';
 import type { Closing } from '@leads/contract/standing/standing';
 import { plural } from '../../ui/format/count';
-import { formatRelativeDay, timeToBid } from '../../ui/format/time';
 import type { Color } from '../../ui/theme';
+import { closingDayStatus } from '../projects/closing-status';
 
 const anchors = {
   before_bid: 'before the bid',
@@ -12,7 +12,7 @@ const anchors = {
 };
 
 export interface Status {
-  /** Follows "Requests": "close in 6 days", "closed 9 Mar". */
+  /** "Requests close in 6 days", "Requests closed 9 Mar". */
   text: string;
   color: Color;
 }
@@ -24,13 +24,10 @@ function notice({ days, unit, anchor }: Closing): string {
 
 export function statusOf(rule: Closing, today: string): Status {
   const { closesOn, closedBeforeMove } = rule;
-  if (!closesOn) return { text: `close ${notice(rule)}`, color: 'ink' };
-  if (closesOn < today) return { text: `closed ${formatDate(closesOn, today)}`, color: 'quietInk' };
-  if (closedBeforeMove) return { text: 'may have reopened', color: 'warning' };
-  return {
-    text: `close ${formatRelativeDay(closesOn, today)}`,
-    color: timeToBid(closesOn, today).isUrgent ? 'warning' : 'ink',
-  };
+  if (!closesOn) return { text: `Requests close ${notice(rule)}`, color: 'ink' };
+  const { text, color } = closingDayStatus(closesOn, !!closedBeforeMove, today);
+  // Quiet in a row, a deadline still to come is the news on its own project.
+  return { text, color: color === 'quietInk' && closesOn >= today ? 'ink' : color };
 }
 
 /** How the closing day follows from the rule. */

@@ -4,11 +4,11 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Columns } from '../../ui/columns';
-import { today } from '../../ui/format/time';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { useToday } from '../../ui/today';
 import { BrandRows } from './brand-rows';
 import { RequestRows } from './request-rows';
 import { headline, titleOf, whyUnknown, type Verdict } from './verdict';
@@ -22,6 +22,7 @@ interface Props {
 
 /** One section's answer in a line, over the rows that prove it. */
 export function VerdictBlock({ projectId, project, verdict, startsOpen }: Props): ReactElement {
+  const today = useToday();
   const [chosen, setChosen] = useState<boolean>();
   const isOpen = chosen ?? startsOpen;
   const title = titleOf(verdict);
@@ -40,7 +41,7 @@ export function VerdictBlock({ projectId, project, verdict, startsOpen }: Props)
           {title}
         </Text>
         <View style={styles.headline}>
-          {headline(verdict, today()).map(({ text, color }) => (
+          {headline(verdict, today).map(({ text, color }) => (
             <Text key={text} variant="title" color={color} style={styles.sentence}>
               {text}{' '}
             </Text>

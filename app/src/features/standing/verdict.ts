@@ -76,7 +76,7 @@ function aboutRequests({ section, items, closings }: Verdict, today: string): Se
   if (section?.substitutions === 'closed') return { text: 'No substitutions.', color: 'ink' };
   if (!closings[0] || (!section && items.every(isAbsent))) return undefined;
   const { text, color } = statusOf(closings[0], today);
-  return { text: `Requests ${text}.`, color };
+  return { text: `${text}.`, color };
 }
 
 /** Who has the job, where we stand, and how long there is to change that. */

@@ -12,10 +12,10 @@ const rule = (fields = {}) => ({
 });
 
 test.each([
-  ['2031-02-20', 'close in 19 days', 'ink'],
-  ['2031-03-05', 'close in 6 days', 'warning'],
-  ['2031-03-11', 'close today', 'warning'],
-  ['2031-03-12', 'closed 11 Mar', 'quietInk'],
+  ['2031-02-20', 'Requests close in 19 days', 'ink'],
+  ['2031-03-05', 'Requests close in 6 days', 'warning'],
+  ['2031-03-11', 'Requests close today', 'warning'],
+  ['2031-03-12', 'Requests closed 11 Mar', 'quietInk'],
 ])('on %s, requests due on 11 March %s', (today, text, color) => {
   expect(statusOf(rule(), today)).toEqual({ text, color });
 });
@@ -23,17 +23,17 @@ test.each([
 test('requests that had closed before the bid moved only may have reopened', () => {
   const moved = rule({ closedBeforeMove: { closesOn: '2031-02-18', bidDate: '2031-03-04' } });
   const dates = 'Had closed on 18 Feb, before the bid moved from 4 Mar to 25 Mar.';
-  expect(statusOf(moved, '2031-03-01').text).toBe('may have reopened');
+  expect(statusOf(moved, '2031-03-01').text).toBe('Requests may have reopened');
   expect(history(moved, '2031-03-25', '2031-03-01')).toBe(
     `${dates} Only the architect can confirm that requests have reopened.`,
   );
-  expect(statusOf(moved, '2031-03-12').text).toBe('closed 11 Mar');
+  expect(statusOf(moved, '2031-03-12').text).toBe('Requests closed 11 Mar');
   expect(history(moved, '2031-03-25', '2031-03-12')).toBe(dates);
 });
 
 test('a rule that counts from an unknown day is given no date', () => {
   const afterAward = rule({ anchor: 'after_award', days: 30, closesOn: null });
-  expect(statusOf(afterAward, '2031-03-01').text).toBe('close 30 days after the award');
+  expect(statusOf(afterAward, '2031-03-01').text).toBe('Requests close 30 days after the award');
   expect(arithmetic(rule({ closesOn: null }), null)).toBe(
     '14 days before the bid, which has no date yet',
   );

@@ -5,6 +5,7 @@ import { Button } from '../../ui/button';
 import { formatRelativeInstant } from '../../ui/format/time';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
+import { useToday } from '../../ui/today';
 
 interface Props {
   member: Member;
@@ -12,6 +13,7 @@ interface Props {
 }
 
 export function MemberRow({ member, onManage }: Props): ReactElement {
+  const today = useToday();
   const { id, displayName, email, isAdmin, usesSingleSignOn, lastAdminReset: reset } = member;
   const isMe = useUser().id === id;
   const trailing = (
@@ -39,7 +41,8 @@ export function MemberRow({ member, onManage }: Props): ReactElement {
       </Text>
       {reset && (
         <Text variant="detail" color="warning">
-          Password reset with a link from {reset.adminName} ({formatRelativeInstant(reset.at)})
+          Password reset with a link from {reset.adminName} (
+          {formatRelativeInstant(reset.at, today)})
         </Text>
       )}
     </Row>

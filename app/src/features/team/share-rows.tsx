@@ -9,6 +9,7 @@ import { formatRelativeInstant } from '../../ui/format/time';
 import { Row, type RowProps } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { size, space, themedStyles } from '../../ui/theme';
+import { useToday } from '../../ui/today';
 import { linkTo } from '../navigation/links';
 import { Subject } from '../shares/subject';
 
@@ -17,6 +18,7 @@ interface Props extends RowProps {
 }
 
 export function ReceivedRow({ share, ...row }: Props): ReactElement {
+  const today = useToday();
   const styles = useStyles();
   return (
     <Row href={linkTo(share.targetType, share.targetId)} trailing={null} {...row}>
@@ -26,7 +28,7 @@ export function ReceivedRow({ share, ...row }: Props): ReactElement {
           {share.from.displayName}
         </Text>
         <Text variant="detail" color={share.isRead ? 'quietInk' : 'accent'} bold={!share.isRead}>
-          {joinFacts(!share.isRead && 'Unread', dayOf(share))}
+          {joinFacts(!share.isRead && 'Unread', dayOf(share, today))}
         </Text>
       </View>
       <Content share={share} />
@@ -35,6 +37,7 @@ export function ReceivedRow({ share, ...row }: Props): ReactElement {
 }
 
 export function SentRow({ share, onEdit, ...row }: Props & { onEdit: () => void }): ReactElement {
+  const today = useToday();
   const styles = useStyles();
   const to = share.to.displayName;
   // The button lies over the row, since a link may not hold one.
@@ -46,7 +49,7 @@ export function SentRow({ share, onEdit, ...row }: Props & { onEdit: () => void 
         {...row}
       >
         <Text variant="detail">
-          {joinFacts(`To ${to}`, dayOf(share), share.isRead ? 'Opened' : 'Not opened yet')}
+          {joinFacts(`To ${to}`, dayOf(share, today), share.isRead ? 'Opened' : 'Not opened yet')}
         </Text>
         <Content share={share} />
       </Row>
@@ -70,8 +73,8 @@ function Content({ share: { target, message } }: Pick<Props, 'share'>): ReactEle
   );
 }
 
-function dayOf({ createdAt }: Props['share']): string {
-  return capitalised(formatRelativeInstant(createdAt));
+function dayOf({ createdAt }: Props['share'], today: string): string {
+  return capitalised(formatRelativeInstant(createdAt, today));
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -1,4 +1,3 @@
-import { useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useUser } from '../../api/session';
@@ -7,7 +6,7 @@ import { useGutter, useIsDesktop } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
 import { BesideDetail } from '../navigation/beside-detail';
-import { useRouteParams } from '../navigation/route-params';
+import { useRouteParams, useSetRouteParams } from '../navigation/route-params';
 import { Members } from '../team-admin/members';
 import { ShareList } from './share-list';
 
@@ -20,7 +19,7 @@ const allViews = [
 /** The view, and on the desktop what is opened beside it, live in the URL. */
 export function TeamScreen(): ReactElement {
   const params = useRouteParams<{ view?: string }>();
-  const route = useNavigation<{ setParams: (params: object) => void }>();
+  const setParams = useSetRouteParams();
   const isDesktop = useIsDesktop();
   const { isAdmin } = useUser();
   const views = allViews.filter(({ value }) => isAdmin || value !== 'members');
@@ -38,7 +37,7 @@ export function TeamScreen(): ReactElement {
             label="Show"
             options={views}
             value={view}
-            onChange={(next) => route.setParams({ view: next, kind: undefined, open: undefined })}
+            onChange={(next) => setParams({ view: next, kind: undefined, open: undefined })}
           />
         </View>
         {view === 'members' ? <Members /> : <ShareList key={box} box={box} />}

@@ -5,7 +5,6 @@ import { useFollows } from '../../api/follows';
 import { useFeed } from '../../api/updates';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { today } from '../../ui/format/time';
 import { useMargins } from '../../ui/layout';
 import { LongList } from '../../ui/long-list';
 import { Notice } from '../../ui/notice';
@@ -13,6 +12,7 @@ import { QueryView } from '../../ui/query-view';
 import { SectionHead } from '../../ui/section';
 import { Skeleton } from '../../ui/skeleton';
 import { space, useColors } from '../../ui/theme';
+import { useToday } from '../../ui/today';
 import { ProductsPrompt } from '../brands/products-prompt';
 import { PermissionPrompt } from '../notifications/permission-prompt';
 import { biddingSoon, byDay, dayTitle, type Story } from './agenda';
@@ -28,6 +28,7 @@ interface Props {
 }
 
 export function Feed({ isRefreshing, onRefresh }: Props): ReactElement {
+  const today = useToday();
   const feed = useFeed();
   const follows = useFollows();
   const margins = useMargins();
@@ -60,7 +61,7 @@ export function Feed({ isRefreshing, onRefresh }: Props): ReactElement {
       renderItem={({ item }) => (
         <View style={margins}>
           {typeof item === 'string' ? (
-            <SectionHead title={dayTitle(item, today())} />
+            <SectionHead title={dayTitle(item, today)} />
           ) : (
             <StoryRow story={item} />
           )}
@@ -70,7 +71,7 @@ export function Feed({ isRefreshing, onRefresh }: Props): ReactElement {
         <View style={margins}>
           {!!follows.data?.length && <PermissionPrompt />}
           <ProductsPrompt />
-          <BiddingSoon projects={biddingSoon(follows.data ?? [], today())} />
+          <BiddingSoon projects={biddingSoon(follows.data ?? [], today)} />
         </View>
       }
       ListEmptyComponent={

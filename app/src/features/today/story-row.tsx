@@ -1,7 +1,7 @@
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { plural } from '../../ui/format/count';
+import { formatTimeOf } from '../../ui/format/time';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
@@ -25,7 +25,7 @@ export function StoryRow({ story }: { story: Story }): ReactElement {
           {latest.targetName}
         </Text>
         <Text variant="detail" color="quietInk">
-          {format(latest.createdAt, 'h:mm a')}
+          {formatTimeOf(latest.createdAt)}
         </Text>
       </View>
       {shown.map((update) => (

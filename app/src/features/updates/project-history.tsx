@@ -8,12 +8,14 @@ import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { Skeleton } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
+import { useToday } from '../../ui/today';
 import { UpdateLine } from './update-line';
 
 const SHOWN_AT_FIRST = 5;
 const SHOWN_PER_PRESS = 25;
 
 export function ProjectHistory({ id }: { id: string }): ReactElement {
+  const today = useToday();
   const history = useProjectHistory(id);
   const [limit, setLimit] = useState(SHOWN_AT_FIRST);
   const { data: updates = [], hasNextPage } = history;
@@ -40,7 +42,7 @@ export function ProjectHistory({ id }: { id: string }): ReactElement {
           key={update.id}
           trailing={
             <Text variant="detail" color="quietInk">
-              {capitalised(formatRelativeInstant(update.createdAt))}
+              {capitalised(formatRelativeInstant(update.createdAt, today))}
             </Text>
           }
         >

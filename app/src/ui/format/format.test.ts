@@ -52,6 +52,9 @@ test('missing parts leave no stray separators', () => {
 test.each([
   ['', 'Dallas, TX'],
   ['100 Dallas Pkwy', '100 Dallas Pkwy, Dallas, TX'],
+  ['Dallas Pkwy at Elm St', 'Dallas Pkwy at Elm St, Dallas, TX'],
+  ['Gate 4, Dallas Fairgrounds', 'Gate 4, Dallas Fairgrounds, Dallas, TX'],
+  ['100 Main St, Dallas 75201', '100 Main St, Dallas 75201'],
   ['100 Main St, Dallas', '100 Main St, Dallas'],
   ['100 Main St Dallas TX 75201', '100 Main St Dallas TX 75201'],
 ])('the address "%s" names its town once', (address, shown) => {

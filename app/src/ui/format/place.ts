@@ -34,14 +34,21 @@ export function formatTown(place: Town): string {
 export function formatAddress(place: Town & { address: string }): string {
   const address = place.address.trim();
   const { town, region } = place;
-  const lower = address.toLowerCase();
+
   const endsInRegion =
     !!region &&
     address
       .split(/[\s,]+/)
       .slice(-3)
       .includes(region);
-  const namesTown = !!town && `, ${lower}`.includes(`, ${town.toLowerCase()}`);
+  // A street may be named after its town, so a part must be the town alone, or with a postal code.
+  const namesTown = address.split(',').some(
+    (part) =>
+      part
+        .trim()
+        .replace(/\s+\S*\d.*/, '')
+        .toLowerCase() === town?.toLowerCase(),
+  );
   if (endsInRegion || namesTown) return address;
   return [address, formatTown(place)].filter(Boolean).join(', ');
 }

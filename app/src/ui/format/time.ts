@@ -1,14 +1,11 @@
 import { calendarDateOf, daysBetween, formatDate } from '@leads/contract/dates/calendar';
+import { format } from 'date-fns/format';
 
 const COUNTED_DAYS = 30;
 const URGENT_DAYS = 7;
 
-export function today(): string {
-  return calendarDateOf(new Date());
-}
-
 /** "today", "in 6 days", "3 days ago"; beyond a month, the date. */
-export function formatRelativeDay(date: string, from = today()): string {
+export function formatRelativeDay(date: string, from: string): string {
   const days = daysBetween(from, date);
   if (Math.abs(days) > COUNTED_DAYS) return formatDate(date, from);
   if (days > 1) return `in ${days} days`;
@@ -17,8 +14,13 @@ export function formatRelativeDay(date: string, from = today()): string {
 }
 
 /** The day that an instant fell on here, as `formatRelativeDay` words it. */
-export function formatRelativeInstant(instant: string, from = today()): string {
+export function formatRelativeInstant(instant: string, from: string): string {
   return formatRelativeDay(calendarDateOf(new Date(instant)), from);
+}
+
+/** The time on the clock here at an instant: "2:30 PM". */
+export function formatTimeOf(instant: string): string {
+  return format(instant, 'h:mm a');
 }
 
 export interface TimeToBid {
@@ -29,7 +31,7 @@ export interface TimeToBid {
   isUrgent: boolean;
 }
 
-export function timeToBid(bidDate: string, from = today()): TimeToBid {
+export function timeToBid(bidDate: string, from: string): TimeToBid {
   const days = daysBetween(from, bidDate);
   if (days < 0) {
     return {
