@@ -1,7 +1,12 @@
 import { decode } from '@googlemaps/polyline-codec';
 import basemap from '@leads/places/basemap';
-import type { FeatureCollection } from 'geojson';
-import type { LayerSpecification, LineLayerSpecification, StyleSpecification } from 'maplibre-gl';
+import type { Feature, FeatureCollection } from 'geojson';
+import type {
+  FilterSpecification,
+  LayerSpecification,
+  LineLayerSpecification,
+  StyleSpecification,
+} from 'maplibre-gl';
 import type { Colors } from '../src/ui/theme';
 import { collect } from './geometry';
 
@@ -15,8 +20,27 @@ const areas = (polygons: string[][]): FeatureCollection =>
 const lines = (encoded: string[]): FeatureCollection =>
   collect([{ type: 'MultiLineString', coordinates: encoded.map(path) }]);
 
+const WORLD = [
+  [-180, -90],
+  [180, -90],
+  [180, 90],
+  [-180, 90],
+  [-180, -90],
+];
+
+/** In the land's source, so that the two arrive together. Until then all is land, and no pin is at sea. */
+const sea: Feature = {
+  type: 'Feature',
+  properties: { isSea: true },
+  geometry: { type: 'Polygon', coordinates: [WORLD] },
+};
+const IS_LAND: FilterSpecification = ['!', ['has', 'isSea']];
+
 const shapes = {
-  land: areas(basemap.land),
+  land: {
+    type: 'FeatureCollection',
+    features: [sea, ...areas(basemap.land).features],
+  } satisfies FeatureCollection,
   lakes: areas(basemap.lakes),
   rivers: lines(basemap.rivers),
   counties: lines(basemap.counties),
@@ -37,7 +61,7 @@ function line(
   source: keyof typeof shapes,
   paint: LineLayerSpecification['paint'],
   minzoom = 0,
-): LayerSpecification {
+): LineLayerSpecification {
   return {
     id: `${source}-line`,
     type: 'line',
@@ -108,9 +132,22 @@ export function outlineStyle(colors: Colors): StyleSpecification {
     version: 8,
     sources: Object.fromEntries(Object.entries(shapes).map(([id, data]) => [id, source(data)])),
     layers: [
-      { id: 'sea', type: 'background', paint: { 'background-color': colors.water } },
-      { id: 'land', type: 'fill', source: 'land', paint: { 'fill-color': colors.land } },
-      line('land', shore),
+      { id: 'ground', type: 'background', paint: { 'background-color': colors.land } },
+      {
+        id: 'sea',
+        type: 'fill',
+        source: 'land',
+        filter: ['has', 'isSea'],
+        paint: { 'fill-color': colors.water, 'fill-antialias': false },
+      },
+      {
+        id: 'land',
+        type: 'fill',
+        source: 'land',
+        filter: IS_LAND,
+        paint: { 'fill-color': colors.land },
+      },
+      { ...line('land', shore), filter: IS_LAND },
       line('counties', { 'line-color': colors.rule }, 5.5),
       line('rivers', shore, 4),
       { id: 'lakes', type: 'fill', source: 'lakes', paint: { 'fill-color': colors.water } },

@@ -27,7 +27,7 @@ export function createPins(map: MapLibre, onPress: (key: string) => void): (pins
       markers.delete(key);
     }
     for (const pin of pins) {
-      const button = (markers.get(pin.key) ?? add(pin)).getElement();
+      const button = (markers.get(pin.key)?.setLngLat(toLonLat(pin)) ?? add(pin)).getElement();
       button.dataset.kind = pin.kind;
       button.title = pin.label;
       button.setAttribute('aria-label', pin.label);

@@ -10,6 +10,7 @@ import {
 } from '@tanstack/react-query';
 import { savedOnDevice } from './query-cache';
 import { useApi } from './session';
+import { refetchTopics } from './sync';
 
 export type BrandList = RouteReply<typeof brandRoutes.list>;
 export type Completions = RouteReply<typeof brandRoutes.complete>;
@@ -59,7 +60,7 @@ function useBrandChange<Change>(
     scope: { id: 'brands' },
     mutationFn: send,
     onSuccess: () => queryClient.invalidateQueries({ queryKey: ['brands', 'list'] }),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: ['brands'] }),
+    onSettled: () => refetchTopics(queryClient, ['brands']),
   });
 }
 

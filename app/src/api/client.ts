@@ -25,10 +25,15 @@ interface ApiOptions {
 export function createApi({ accessToken, fetchAccessToken, onFailure, closed }: ApiOptions): Api {
   let token = accessToken;
   let renewal: Promise<string> | undefined;
+  /** Counted, since two tokens issued in one second are the same text. */
+  let renewals = 0;
 
   function renew(): Promise<string> {
     renewal ??= fetchAccessToken()
-      .then((fresh) => (token = fresh))
+      .then((fresh) => {
+        renewals += 1;
+        return (token = fresh);
+      })
       .finally(() => (renewal = undefined));
     return renewal;
   }
@@ -38,12 +43,13 @@ export function createApi({ accessToken, fetchAccessToken, onFailure, closed }: 
     options: CallOptions<R>,
   ): Promise<RouteReply<R>> {
     const used = token ?? (await renew());
+    const renewalsBefore = renewals;
     try {
       return await send(route, options, used);
     } catch (error) {
       if (!hasCode(error, 'unauthenticated')) throw error;
       // A slow refusal can arrive after another request has already renewed the token.
-      return send(route, options, token && token !== used ? token : await renew());
+      return send(route, options, token && renewals > renewalsBefore ? token : await renew());
     }
   }
 

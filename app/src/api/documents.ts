@@ -6,13 +6,14 @@ import {
   type OutlineSection,
 } from '@leads/contract/documents/routes';
 import {
+  type InfiniteData,
   keepPreviousData,
   onlineManager,
   useInfiniteQuery,
+  type UseInfiniteQueryResult,
   useQueries,
   useQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Source } from '../../viewer/bridge';
@@ -196,11 +197,14 @@ export function useWordsOfPages(document: ProjectDocument, pages: number[]): Wor
 export function useFindSource(document: ProjectDocument): () => Promise<Source> {
   const api = useApi();
   const cache = useDocumentCache();
+  const queryClient = useQueryClient();
   return async () => {
     const saved = await cache.locate(document);
     if (saved) return saved;
     if (!onlineManager.isOnline()) throw localError('unreachable');
     const { url } = await api.call(documentRoutes.link, { params: { id: document.id } });
+    // The link is to the file of this moment. If that is a revision, the reader must start over.
+    void queryClient.invalidateQueries({ queryKey: ['documents', document.id], exact: true });
     return { kind: 'link', url: serverAddress() + url };
   };
 }

@@ -91,3 +91,13 @@ test('the oldest answers give way when the cache is full', async () => {
 
   expect((await storedText()).includes('aged 200.')).toBe(false);
 });
+
+test('a year of notes is kept, though it is more than a file has room for', async () => {
+  const client = await relaunch();
+  const notes = Array.from({ length: 2000 }, (_, id) => ({ body: `Visit ${id}.`.padEnd(400) }));
+  expect(JSON.stringify(notes).length).toBeGreaterThan(CHARACTERS_PER_FILE);
+  saveAnswer(client, ['notes'], notes);
+  await saved('Visit 1999.');
+
+  expect((await relaunch()).getQueryData(['notes'])).toHaveLength(2000);
+});

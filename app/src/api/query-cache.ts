@@ -58,16 +58,23 @@ export function saveAnswer(
 const fileOf = ({ queryHash }: Query): number => stringHash(queryHash) % FILE_COUNT;
 const hasExpired = (savedAt: number): boolean => Date.now() - savedAt >= SAVED_FOR_MS;
 
+/** Notes, follows and the feed come whole and grow with use, so they never give way. */
+const isOwnList = ({ queryKey }: Query): boolean => queryKey.length === 1;
+
 /** The newest answers that fit and have not expired, without the failures that followed them. */
 function serialize(queries: Query[]): string {
   let room = CHARACTERS_PER_FILE;
   const answers = queries
     .filter(({ state }) => state.data !== undefined && !hasExpired(state.dataUpdatedAt))
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .map(({ queryKey: key, state }) =>
-      JSON.stringify({ key, data: state.data, savedAt: state.dataUpdatedAt } satisfies SavedAnswer),
-    )
-    .filter(({ length }) => length <= room && (room -= length) >= 0);
+    .flatMap((query) => {
+      const { data, dataUpdatedAt: savedAt } = query.state;
+      const text = JSON.stringify({ key: query.queryKey, data, savedAt } satisfies SavedAnswer);
+      if (isOwnList(query)) return text;
+      if (text.length > room) return [];
+      room -= text.length;
+      return text;
+    });
   return `{"format":${FORMAT},"answers":[${answers.join()}]}`;
 }
 

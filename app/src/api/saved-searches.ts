@@ -14,8 +14,10 @@ import {
 } from '@tanstack/react-query';
 import type { Search } from './search';
 import { useApi } from './session';
+import { useUnsent } from './unsent';
 
 const queryKey = ['searches'];
+const DELETING = ['searches', 'delete'];
 
 export type Searches = RouteReply<typeof routes.list>;
 type Saving = Pick<SavedSearch, 'id' | 'name' | 'search' | 'alertsOn'> & { count?: number };
@@ -26,9 +28,19 @@ interface Run {
   resolve: () => Promise<Search | undefined>;
 }
 
+function without({ recent, saved }: Searches, ids: string[]): Searches {
+  const isKept = ({ id }: { id: string }): boolean => !ids.includes(id);
+  return { recent: recent.filter(isKept), saved: saved.filter(isKept) };
+}
+
 export function useSearches(): UseQueryResult<Searches> {
   const api = useApi();
-  return useQuery({ queryKey, queryFn: ({ signal }) => api.call(routes.list, { signal }) });
+  const deleting = useUnsent<string>(DELETING);
+  return useQuery({
+    queryKey,
+    queryFn: ({ signal }) => api.call(routes.list, { signal }),
+    select: (searches) => without(searches, deleting),
+  });
 }
 
 /** Counts the matches afresh, since the results on screen may be cached or still on their way. */
@@ -62,21 +74,13 @@ export function useDeleteSearch(onError: (error: Error) => void): (id: string) =
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey: DELETING,
     mutationFn: (id: string) => api.call(routes.remove, { params: { id } }),
-    async onMutate(id) {
+    async onSuccess(_, id) {
       await queryClient.cancelQueries({ queryKey });
-      const before = queryClient.getQueryData<Searches>(queryKey);
-      const isKept = (search: { id: string }): boolean => search.id !== id;
-      queryClient.setQueryData(
-        queryKey,
-        before && { recent: before.recent.filter(isKept), saved: before.saved.filter(isKept) },
-      );
-      return before;
+      queryClient.setQueryData<Searches>(queryKey, (before) => before && without(before, [id]));
     },
-    onError(error, _, before) {
-      queryClient.setQueryData(queryKey, before);
-      onError(error);
-    },
+    onError,
     onSettled: () => void queryClient.invalidateQueries({ queryKey }),
   }).mutate;
 }

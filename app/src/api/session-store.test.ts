@@ -5,7 +5,7 @@ import { QueryObserver } from '@tanstack/react-query';
 import { configure, waitFor } from '@testing-library/react-native';
 import { setClockAhead } from '../testing/clock';
 import { keychain } from '../testing/keychain';
-import { network } from '../testing/network';
+import { network, setAirplaneMode } from '../testing/network';
 import { withServer } from '../testing/server';
 import { storedText, uninstall } from '../testing/storage';
 import { SAVED_FOR_MS, savedOnDevice } from './query-cache';
@@ -29,6 +29,7 @@ function start() {
 const status = () => store.current().state.status;
 const askWhoIAm = () => store.current().api.call(accountRoutes.me, {});
 const cached = () => store.current().queryClient.getQueryData(['content']);
+const noRoute = () => Promise.reject(new TypeError('No route'));
 const contentQuery = (queryFn) => ({ queryKey: ['content'], queryFn, ...savedOnDevice });
 const refreshToken = () => JSON.parse([...keychain.values.values()][0]).refreshToken;
 
@@ -102,8 +103,7 @@ describe('an expired access token', () => {
     await signInAndRead();
     expireAccessToken();
     const refuse = network.intercept;
-    network.intercept = (request) =>
-      request.path === REFRESH ? Promise.reject(new TypeError('No route')) : refuse(request);
+    network.intercept = (request) => (request.path === REFRESH ? noRoute() : refuse(request));
 
     await expect(askWhoIAm()).rejects.toMatchObject({ code: 'unreachable' });
 
@@ -163,7 +163,7 @@ describe('a launch', () => {
   });
 
   test.each([
-    ['the server out of reach', (broken) => (network.isConnected = !broken)],
+    ['the server out of reach', (broken) => (network.intercept = broken ? noRoute : undefined)],
     ['a keychain that cannot be read', (broken) => (keychain.isLocked = broken)],
   ])('with %s keeps the sign-in and the cache, and offers Retry', async (_, setBroken) => {
     const user = await signInAndRead();
@@ -175,6 +175,18 @@ describe('a launch', () => {
 
     setBroken(false);
     expect((await askWhoIAm()).id).toBe(user.id);
+  });
+
+  test('in airplane mode offers Retry only once the user asks for a check', async () => {
+    await signInAndRead();
+    setAirplaneMode(true);
+
+    await start();
+    expect([status(), cached()]).toEqual(['signedIn', 'Harbour School']);
+    expect(notify).not.toHaveBeenCalled();
+
+    await store.actions.checkAccount();
+    expect(notify.mock.calls[0][1].label).toBe('Retry');
   });
 
   test('after fourteen days without a check has no saved content', async () => {

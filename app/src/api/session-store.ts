@@ -3,6 +3,7 @@ import { accountRoutes, type Grant, type SigningInDevice } from '@leads/contract
 import { singleSignOnRoutes } from '@leads/contract/single-sign-on/routes';
 import type { QueryClient } from '@tanstack/react-query';
 import { accountSlot } from '../platform/account-slot';
+import { hasNetwork } from '../platform/connectivity';
 import { createApi, type Api } from './client';
 import { createCredentials } from './credentials';
 import { hasCode, localError, type ApiError } from './errors';
@@ -168,12 +169,15 @@ export function createSessionStore(notify: Notify): SessionStore {
     void checkAccount();
   }
 
-  async function checkAccount(): Promise<void> {
+  async function checkAccount({ isAsked = true } = {}): Promise<void> {
     if (!latest.user) return revoke();
     try {
       await session.api.renew();
     } catch (error) {
-      if (hasCode(error, 'unreachable', 'vault_locked')) offerRetry(error.message);
+      if (!hasCode(error, 'unreachable', 'vault_locked')) return;
+      // With no network the banner says so, and its return brings the next attempt.
+      if (isAsked || error.code === 'vault_locked' || (await hasNetwork()))
+        offerRetry(error.message);
     }
   }
 
@@ -202,7 +206,7 @@ export function createSessionStore(notify: Notify): SessionStore {
       finishSingleSignOn: (form) =>
         signInWith((device) => send(singleSignOnRoutes.finish, { body: { ...form, ...device } })),
       signOut: () => leave('byChoice'),
-      checkAccount,
+      checkAccount: () => checkAccount(),
     },
     current: () => session,
     subscribe(listener) {
@@ -212,14 +216,14 @@ export function createSessionStore(notify: Notify): SessionStore {
     async launch() {
       if (await contentHasExpired()) await wipeSavedContent();
       await recall();
-      await checkAccount();
+      await checkAccount({ isAsked: false });
     },
     recall,
     async resume() {
       const { status } = session.state;
       if (status === 'starting') return;
       // A reader's subscription is checked by the refetches that follow.
-      if (status !== 'signedIn') return checkAccount();
+      if (status !== 'signedIn') return checkAccount({ isAsked: false });
       if (await contentHasExpired()) {
         await Promise.all([wipeSavedContent(), session.queryClient.resetQueries()]);
       }

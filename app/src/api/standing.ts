@@ -10,6 +10,7 @@ import {
 } from '@tanstack/react-query';
 import { savedOnDevice } from './query-cache';
 import { useApi } from './session';
+import { refetchTopics } from './sync';
 
 type Correction = RouteInput<typeof standingRoutes.correct>['body'];
 
@@ -27,6 +28,7 @@ export function useCorrectStanding(id: string): UseMutationResult<unknown, Error
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body: Correction) => api.call(standingRoutes.correct, { params: { id }, body }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['brands'] }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['brands', 'projects', id] }),
+    onSettled: () => refetchTopics(queryClient, ['brands']),
   });
 }

@@ -31,18 +31,20 @@ async function refetch(queryClient: QueryClient, resource: string): Promise<void
   await invalidate();
 }
 
-/** Refetches every query whose key starts with a topic's name whenever that topic changes. */
+/** Refetches every query whose key starts with one of these topics, or depends on one. */
+export function refetchTopics(queryClient: QueryClient, topics: Topic[]): void {
+  const resources = new Set(topics.flatMap((each) => [each, ...(alsoChanged[each] ?? [])]));
+  for (const resource of resources) void refetch(queryClient, resource);
+}
+
+/** Follows the socket. Anything may have changed while it was down. */
 export function useSync(): void {
   const api = useApi();
   const queryClient = useQueryClient();
   useEffect(() => {
     const socket = openSocket(api, (message) => {
       if (message.type === 'heartbeat') return;
-      const resources =
-        message.type === 'ready'
-          ? topic.options
-          : [message.topic, ...(alsoChanged[message.topic] ?? [])];
-      for (const resource of resources) void refetch(queryClient, resource);
+      refetchTopics(queryClient, message.type === 'ready' ? topic.options : [message.topic]);
       if (message.type === 'changed' && message.topic === 'account') {
         api.renew().catch(() => undefined);
       }

@@ -1,4 +1,5 @@
 import { catalogueRoutes } from '@leads/contract/catalogue/routes';
+import { noteRoutes } from '@leads/contract/notes/routes';
 import { network } from '../testing/network';
 import { send } from './transport';
 
@@ -75,6 +76,14 @@ test.each([
 ])("a Wi-Fi portal's %i is not taken for the server's answer", async (status, code) => {
   network.intercept = async () => new Response('<h1>Welcome, guest</h1>', { status });
   expect(await outcome()).toMatchObject({ code });
+});
+
+test("a Wi-Fi portal's 200 does not pass for a saved note, whose reply is empty", async () => {
+  network.intercept = async () => new Response('<h1>Welcome, guest</h1>');
+  const pending = send(noteRoutes.save, { params, body: {} }).catch((error) => error);
+  await jest.runAllTimersAsync();
+
+  expect(await pending).toMatchObject({ code: 'unreachable' });
 });
 
 test.each([

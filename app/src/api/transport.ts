@@ -76,6 +76,7 @@ async function attempt(route: Route, request: Request, accessToken?: string): Pr
   // A hotel's Wi-Fi answers everything with its own sign-in page.
   if (route.reply && typeof response._data !== 'object') throw localError('unreachable');
   if (route.download && !type.startsWith(route.download)) throw localError('unreachable');
+  if (!route.reply && !route.download && response.status !== 204) throw localError('unreachable');
   return response._data;
 }
 

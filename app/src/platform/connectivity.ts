@@ -14,6 +14,11 @@ export function watchConnectivity(onChange: (online: boolean) => void): () => vo
   );
 }
 
+/** Whether there is any network at all. A phone also counts as offline when only the server is down. */
+export async function hasNetwork(): Promise<boolean> {
+  return (await NetInfo.fetch()).isConnected !== false;
+}
+
 /** Mobile data or a hotspot. */
 export async function isMetered(): Promise<boolean> {
   const { type, details } = await NetInfo.fetch();

@@ -7,6 +7,10 @@ export function watchConnectivity(onChange: (online: boolean) => void): () => vo
   return () => listening.abort();
 }
 
+export async function hasNetwork(): Promise<boolean> {
+  return navigator.onLine;
+}
+
 /** Only Chromium says. */
 export async function isMetered(): Promise<boolean> {
   const { connection } = navigator as { connection?: { type?: string; saveData?: boolean } };

@@ -15,6 +15,10 @@ export function showToast(message: string, action?: Action): void {
   Toast.show({ text1: message, props: { action }, visibilityTime: action ? 8000 : 4000 });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function Message({
   text1,
   props: { action },

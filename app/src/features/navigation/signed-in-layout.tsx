@@ -1,9 +1,11 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSettingsUpkeep } from '../../api/settings';
 import { useSync } from '../../api/sync';
 import { useIsDesktop } from '../../ui/layout';
+import { hideToast } from '../../ui/toast';
 import { useNotifications } from '../notifications/use-notifications';
 import { OfflineUpkeep } from '../offline/upkeep';
 import { Sidebar } from './sidebar';
@@ -14,6 +16,8 @@ export function SignedInLayout(): ReactElement {
   useSync();
   useSettingsUpkeep();
   useNotifications();
+  // A toast can name what its user follows, which is not for whoever signs in next.
+  useEffect(() => hideToast, []);
   return (
     <TabLinksProvider>
       <OfflineUpkeep />
