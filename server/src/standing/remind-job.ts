@@ -24,7 +24,8 @@ async function findApproaching(db: Db, now: Date): Promise<Approaching[]> {
       from follows join users on users.id = user_id where target_type = 'project'
     ), closings as (
       select user_id, time_zone, project_id, closes_on, section
-      from team_sections join followers using (team_id, project_id) where ${isNear}
+      from team_sections join followers using (team_id, project_id)
+      where ${isNear} and not is_closed
       union all
       select user_id, time_zone, project_id, closes_on, null
       from project_closings join followers using (project_id)

@@ -189,6 +189,10 @@ test('followers are reminded once before requests close, and again if the date m
   const [user, brandless, muted] = [await roofer(), await server.signUp(), await roofer()];
   await muted.call(settingsRoutes.change, { body: { mutedTypes: ['requests_closing'] } });
   for (const one of [user, brandless, muted]) await followProject(one, id);
+  const closed = await addProject(server, { bidDate: '2027-04-23' });
+  const soleSource = roofing.replace('PART 3', 'B. No substitutions will be allowed.\nPART 3');
+  await addDocument(server, closed, [notice, soleSource], { silent: true });
+  await followProject(user, closed);
 
   await remindOn('2027-04-09');
   expect(await bodiesFor(user)).toEqual([]);
