@@ -80,6 +80,9 @@ test('lists past a size limit are refused', async () => {
   const unpackedSizeAt = swollen.lastIndexOf('PK\x01\x02') + 24;
   swollen.writeUInt32LE(2 ** 30 + 1, unpackedSizeAt);
   await expect(read(swollen, { format: 'xlsx' })).rejects.toThrow('at most 1 GB');
+  const understated = workbook({ A: [header] });
+  understated.writeUInt32LE(10, understated.lastIndexOf('PK\x01\x02') + 24);
+  await expect(read(understated, { format: 'xlsx' })).rejects.toThrow('more than it says');
 });
 
 test("a workbook's cell may begin with a quotation mark, and lie beyond the header", async () => {
