@@ -11,7 +11,7 @@ import {
 import { useMemo } from 'react';
 import { savedContact } from './offline/saved-contact';
 import { byCursor, itemsOf } from './paging';
-import { savedOnDevice } from './query-cache';
+import { hasFailed, savedOnDevice } from './query-cache';
 import { useApi } from './session';
 
 export type CompanyProject = RouteReply<typeof catalogueRoutes.companyProjects>['items'][number];
@@ -60,7 +60,7 @@ export function useContact(id: string): UseQueryResult<ContactDetail> {
   const saved = useMemo(() => savedContact(queryClient, id), [queryClient, id]);
   return useQuery({
     queryKey: ['contacts', id],
-    initialData: saved?.contact,
+    initialData: () => (hasFailed(queryClient, ['contacts', id]) ? undefined : saved?.contact),
     initialDataUpdatedAt: saved?.savedAt,
     queryFn: ({ signal }) => api.call(catalogueRoutes.contact, { params: { id }, signal }),
     ...savedOnDevice,

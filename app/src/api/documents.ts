@@ -22,7 +22,7 @@ import { localError } from './errors';
 import { orSaved } from './offline/or-saved';
 import { savedOutline, savedWords, searchSaved } from './offline/saved-text';
 import { editionOf, type CachedDocument, type DocumentDetail } from './offline/shelf';
-import { savedOnDevice } from './query-cache';
+import { hasFailed, savedOnDevice } from './query-cache';
 import { useApi, useDocumentCache } from './session';
 
 export type DocumentHits = Omit<RouteReply<typeof documentRoutes.search>, 'notReady'> & {
@@ -60,6 +60,7 @@ export function useDocuments(projectId: string): UseQueryResult<ProjectDocument[
 export function useDocument(id: string): UseQueryResult<DocumentDetail> {
   const api = useApi();
   const cache = useDocumentCache();
+  const queryClient = useQueryClient();
   const foundIn = (cached: CachedDocument[] = []): DocumentDetail | undefined =>
     cached.find(({ document }) => document.id === id)?.document;
   return useQuery({
@@ -71,7 +72,8 @@ export function useDocument(id: string): UseQueryResult<DocumentDetail> {
         async () => foundIn(await cache.shelf.list()),
       ),
     // One that was downloaded and never opened shows at once on a weak signal too.
-    initialData: () => foundIn(cache.current().cached),
+    initialData: () =>
+      hasFailed(queryClient, ['documents', id]) ? undefined : foundIn(cache.current().cached),
     initialDataUpdatedAt: 0,
     refetchInterval: ({ state }) => pollWhileIndexing([state.data]),
     placeholderData: keepPreviousData,

@@ -1,5 +1,6 @@
-import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
+import { type Query, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { keptFiles } from '../platform/device-files';
+import { hasCode } from './errors';
 import { stringHash } from './string-hash';
 import { wipeUserFolders } from './user-folders';
 
@@ -29,6 +30,10 @@ export function createQueryClient(): QueryClient {
   // The transport does the retrying, and a request made offline should fail rather than hang.
   const network = { retry: false, networkMode: 'always' } as const;
   return new QueryClient({
+    // Any other failure leaves the last answer showing, but a withdrawn or erased record must go.
+    queryCache: new QueryCache({
+      onError: (error, query) => hasCode(error, 'not_found') && query.setState({ data: undefined }),
+    }),
     defaultOptions: {
       queries: {
         ...network,
@@ -39,6 +44,11 @@ export function createQueryClient(): QueryClient {
       mutations: network,
     },
   });
+}
+
+/** `initialData` is applied again whenever an answer is dropped, unless it first asks this. */
+export function hasFailed(queryClient: QueryClient, queryKey: QueryKey): boolean {
+  return !!queryClient.getQueryState(queryKey)?.errorUpdateCount;
 }
 
 /** Keeps an answer that no query has asked for yet. */
@@ -108,7 +118,8 @@ function saveChanges(
   }
 
   const stop = cache.subscribe((event) => {
-    const isAnswer = event.type === 'updated' && event.action.type === 'success';
+    const isAnswer =
+      event.type === 'updated' && ['success', 'setState'].includes(event.action.type);
     if (!(isAnswer || event.type === 'removed') || !event.query.meta?.savedOnDevice) return;
     changed.add(fileOf(event.query));
     timer ??= setTimeout(() => void save(), SAVE_DELAY_MS);

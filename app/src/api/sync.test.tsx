@@ -1,4 +1,5 @@
 import { makePdf } from '@leads/acceptance/testing/pdfs';
+import { curationOperatorRoutes } from '@leads/contract/curation/operator-routes';
 import { followRoutes } from '@leads/contract/follows/routes';
 import { savedSearchRoutes } from '@leads/contract/saved-searches/routes';
 import { act, screen, waitFor } from '@testing-library/react-native';
@@ -8,6 +9,7 @@ import { basename } from 'node:path';
 import { expectPath, launchSignedIn, tap } from '../testing/app';
 import { dropSockets, network } from '../testing/network';
 import { withServer } from '../testing/server';
+import { storedText } from '../testing/storage';
 import { viewerOf } from '../testing/viewer';
 
 const server = withServer();
@@ -27,6 +29,31 @@ test('a project that changed while the socket was down is current once it is bac
   dropSockets();
 
   expect(await screen.findByText('Harbor Hospital')).toBeOnTheScreen();
+});
+
+test('an erased contact and a withdrawn project leave the screen and the device', async () => {
+  const [{ id: projectId }, companyId, id] = [await newProject(), randomUUID(), randomUUID()];
+  await server.load({
+    companies: [{ id: companyId, name: `Pike ${companyId}`, type: 'architect' }],
+    contacts: [{ id, companyId, name: 'Ana Reyes' }],
+    participations: [{ projectId, companyId, contactId: id, role: 'architect' }],
+  });
+  await launchSignedIn(await server.addUser(), `/projects/${projectId}`);
+  await tap('Ana Reyes', 'link');
+  await screen.findByRole('button', { name: 'Save contact' });
+  await waitFor(async () => expect(await storedText()).toContain('Ana Reyes'));
+
+  await server.operator(curationOperatorRoutes.erase, { params: { kind: 'contact', id } });
+  expect(await screen.findByText('Not found')).toBeOnTheScreen();
+  await waitFor(async () => expect(await storedText()).not.toContain('Ana Reyes'));
+
+  await act(async () => router.back());
+  await screen.findByText('Harbor Clinic');
+  await server.operator(curationOperatorRoutes.withdraw, {
+    params: { kind: 'project', id: projectId },
+  });
+  expect(await screen.findByText('Not found')).toBeOnTheScreen();
+  await waitFor(async () => expect(await storedText()).not.toContain('Harbor Clinic'));
 });
 
 test('a document that is revised while open starts over, and never mixes the two files', async () => {

@@ -16,7 +16,7 @@ test.each([
   ['2031-03-05', 'Requests close in 6 days', 'warning'],
   ['2031-03-11', 'Requests close today', 'warning'],
   ['2031-03-12', 'Requests closed 11 Mar', 'quietInk'],
-])('on %s, requests due on 11 March %s', (today, text, color) => {
+])('on %s, a closing day of 11 March reads "%s"', (today, text, color) => {
   expect(statusOf(rule(), today)).toEqual({ text, color });
 });
 
