@@ -1,11 +1,6 @@
 import type { Section } from '@leads/contract/reading/reading';
-import type {
-  Closing,
-  Evidence,
-  ProjectSection,
-  ProjectStanding,
-} from '@leads/contract/standing/standing';
-import { datesOf, earliestFirst } from './closings';
+import type { Evidence, ProjectSection, ProjectStanding } from '@leads/contract/standing/standing';
+import { closingsFor, datesOf, type LayeredClosing } from './closings';
 import type { Dossier, ReadDocument } from './dossier';
 
 export interface Layered extends ReadDocument {
@@ -43,8 +38,6 @@ interface Placed {
 }
 
 const NUMBER_IN_TITLE = /addend\p{L}*\D{0,8}(\d{1,3})\b/iu;
-/** Divisions 00 and 01 bind every section. */
-const GENERAL_SECTION = /^0[01]/;
 
 /** A damaged file stops casting doubt once a sound one has come under its title. */
 function withoutReplaced(documents: ReadDocument[]): ReadDocument[] {
@@ -134,16 +127,15 @@ export function conform(dossier: Dossier): Conformed {
       layer: document.layer,
     })),
   );
-  const closings = earliestFirst(
-    documents.flatMap((document) =>
-      inForce(document, document.deadlines).map((rule): Closing => ({
-        ...rule,
-        ...sourceOf(document),
-        ...datesOf(rule, dossier),
-      })),
-    ),
+  const closings = documents.flatMap((document) =>
+    inForce(document, document.deadlines).map((rule): LayeredClosing => ({
+      ...rule,
+      ...sourceOf(document),
+      ...datesOf(rule, dossier),
+      layer: document.layer,
+      amends: !document.sections.some((extent) => covers(extent, rule.page)),
+    })),
   );
-  const isGeneral = ({ section }: Closing): boolean => !section || GENERAL_SECTION.test(section);
   const areAddendaRead = !documents.some(isUnreadAddendum);
 
   function sectionNumbered(number: string): ConformedSection[] {
@@ -166,7 +158,7 @@ export function conform(dossier: Dossier): Conformed {
         copies: held,
         isReadable: areAddendaRead && isReadWhole(held),
         substitutions: ruling?.extent.substitutions ?? 'unstated',
-        closings: closings.filter((rule) => isGeneral(rule) || rule.section === number),
+        closings: closingsFor(number, closings),
         manufacturers,
       },
     ];
@@ -177,7 +169,7 @@ export function conform(dossier: Dossier): Conformed {
     documents,
     namings,
     sections: [...numbers].sort().flatMap(sectionNumbered),
-    closings: closings.filter(isGeneral),
+    closings: closingsFor(null, closings),
     bidDate: dossier.bidDate,
     otherBidDate: otherBidDate(documents, dossier.bidDate),
     unreadDocuments: documents

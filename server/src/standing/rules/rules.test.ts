@@ -192,6 +192,41 @@ describe('requests close', () => {
     ]);
   });
 
+  const until20th = (fields = {}) =>
+    rule(null, { anchor: 'fixed', date: '2027-03-20', page: 1, ...fields });
+  const attached = [section({ number: '002113', firstPage: 1, lastPage: 1 })];
+  test.each([
+    ['in place of the general rule', [rule(7)], { deadlines: [until20th()] }, ['2027-03-20']],
+    [
+      "beside the section's own rule",
+      [rule(14, { section: ROOFING })],
+      { deadlines: [until20th()] },
+      ['2027-03-09', '2027-03-20'],
+    ],
+    [
+      'in place of every rule, for the section that it names',
+      [rule(7), rule(14, { section: ROOFING })],
+      { deadlines: [until20th({ section: ROOFING })] },
+      ['2027-03-20'],
+    ],
+    [
+      'beside a rule for after the award',
+      [rule(30, { anchor: 'after_award' })],
+      { deadlines: [until20th()] },
+      ['2027-03-20', null],
+    ],
+    [
+      'beside the others, in a section that it attaches',
+      [rule(7)],
+      { deadlines: [until20th({ section: '002113' })], sections: attached },
+      ['2027-03-16', '2027-03-20'],
+    ],
+  ])('as an addendum says, %s', (_, deadlines, fields, expected) => {
+    const { sections } = judge([manual({ deadlines }), addendum(1, fields)]).project;
+    const roofing = sections.find(({ number }) => number === ROOFING);
+    expect(roofing.closings.map(({ closesOn }) => closesOn)).toEqual(expected);
+  });
+
   test('on no known day without a bid date', () => {
     expect(closings([rule(7), rule(14)], { bidDate: null })).toMatchObject([
       { days: 14, closesOn: null },
