@@ -1,13 +1,18 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
-import { lockUser, selectAccounts } from '../accounts/accounts';
+import type { Notification } from '@leads/contract/notifications/message';
+import { sql, type Insertable, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { selectAccounts } from '../accounts/accounts';
 import type { Context } from '../context';
 import type { Db, Tables } from '../database/schema';
-import { findUserSettings } from '../settings/user-settings';
-import { compose, type Event } from './compose';
-import { describeEvents } from './events';
+import { inChunks } from '../in-chunks';
+import { insertion } from '../intake/writing/bulk';
+import { findSettingsOf } from '../settings/user-settings';
+import { compose } from './compose';
+import { describeEvents, type UsersEvent } from './events';
 import { quietUntil } from './quiet-hours';
 
-type Loggable = Event & { updateId?: number; shareId?: string };
+type Message = Notification & { updateId: number | null; shareId: string | null };
+
+const USERS_PER_TRANSACTION = 50;
 
 /** One import is one message, so all that it has for a user waits together. */
 const burst = sql`outbox.user_id, coalesce(outbox.import_id, outbox.id::text)`;
@@ -33,63 +38,76 @@ function selectDue(db: Db, now: Date): SelectQueryBuilder<Tables, 'outbox', obje
 
 async function logAndPush(
   db: Db,
-  events: Loggable[],
-  { userId, now, isDigest }: { userId: string; now: Date; isDigest: boolean },
+  messages: Insertable<Tables['notificationLog']>[],
 ): Promise<void> {
-  const { title, body, data } = compose(events, { isDigest });
-  const { updateId, shareId } = (events.length === 1 && events[0]) || {};
-  const { id } = await db
-    .insertInto('notificationLog')
-    .values({ userId, updateId, shareId, title, body, data: JSON.stringify(data), sentAt: now })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  if (messages.length === 0) return;
   await sql`
+    with logged as (${insertion('notificationLog', messages)} returning id, user_id, sent_at)
     insert into pushes (token, notification_id, state, due_at)
-    select token, ${id}, 'pending', ${now}
-    from push_tokens join sessions on sessions.id = session_id
-    where user_id = ${userId}`.execute(db);
+    select token, logged.id, 'pending', sent_at
+    from logged join sessions using (user_id) join push_tokens on session_id = sessions.id
+    order by logged.id`.execute(db);
 }
 
-/** Resolves to the end of the user's quiet hours, if those held their rows back. */
-async function notifyUser(db: Db, userId: string, now: Date): Promise<Date | undefined> {
-  await lockUser(db, userId);
-  const rows = await selectDue(db, now)
-    .select(['id', 'heldUntil'])
-    .where('userId', '=', userId)
+/** Each share is a message, and all other news is one. A digest holds everything. */
+function messagesOf(events: UsersEvent[], isDigest: boolean): Message[] {
+  const shares = events.filter(({ type }) => type === 'share');
+  const news = events.filter(({ type }) => type !== 'share');
+  return (isDigest ? [events] : [...shares.map((share) => [share]), news])
+    .filter((group) => group.length > 0)
+    .map((group) => {
+      const { updateId = null, shareId = null } = (group.length === 1 && group[0]) || {};
+      return { ...compose(group, { isDigest }), updateId, shareId };
+    });
+}
+
+/** Resolves to the ends of the quiet hours that held rows back. */
+async function notifyUsers(db: Db, userIds: string[], now: Date): Promise<Date[]> {
+  const accounts = await selectAccounts(db)
+    .where('users.id', 'in', userIds)
+    .orderBy('users.id')
+    .forNoKeyUpdate('users')
     .execute();
-  const ids = rows.map(({ id }) => id);
-  const isDue = sql<boolean>`id = any(${ids})`;
-  const settings = await findUserSettings(db, userId);
+  const rows = await selectDue(db, now)
+    .select(['id', 'userId', 'heldUntil'])
+    .where('userId', 'in', userIds)
+    .execute();
+  const idsOf = (some: typeof rows): number[] => some.map(({ id }) => id);
+  const isAmong = (some: typeof rows): RawBuilder<boolean> => sql`id = any(${idsOf(some)})`;
+  const settings = await findSettingsOf(db, userIds);
 
-  const heldUntil = quietUntil(now, settings);
-  if (heldUntil) {
-    await db.updateTable('outbox').set({ heldUntil }).where(isDue).execute();
-    return heldUntil;
+  const quietEnds = new Map<string, Date>();
+  for (const [userId, own] of settings) {
+    const heldUntil = quietUntil(now, own);
+    if (!heldUntil) continue;
+    quietEnds.set(userId, heldUntil);
+    const held = rows.filter((row) => row.userId === userId);
+    await db.updateTable('outbox').set({ heldUntil }).where(isAmong(held)).execute();
   }
 
-  const account = await selectAccounts(db).where('users.id', '=', userId).executeTakeFirstOrThrow();
-  const isWanted = ({ type }: Event): boolean =>
-    account.subscriptionStatus === 'active' && !settings.mutedTypes.includes(type);
-  const { shares, news } = await describeEvents(db, account.teamId, ids);
-  const isDigest = rows.some((row) => row.heldUntil !== null);
-  const groups: Loggable[][] = isDigest
-    ? [[...shares, ...news]]
-    : [...shares.map((share) => [share]), news];
-  for (const events of groups.map((group) => group.filter(isWanted))) {
-    if (events.length > 0) await logAndPush(db, events, { userId, now, isDigest });
-  }
-  await db.deleteFrom('outbox').where(isDue).execute();
-  return undefined;
+  const due = rows.filter(({ userId }) => !quietEnds.has(userId));
+  const events = await describeEvents(db, idsOf(due));
+  const messages = accounts.flatMap(({ id: userId, subscriptionStatus }) => {
+    if (subscriptionStatus !== 'active') return [];
+    const muted = settings.get(userId)?.mutedTypes ?? [];
+    const wanted = events.filter((event) => event.userId === userId && !muted.includes(event.type));
+    const isDigest = due.some((row) => row.userId === userId && row.heldUntil !== null);
+    return messagesOf(wanted, isDigest).map((message) => ({ ...message, userId, sentAt: now }));
+  });
+  await logAndPush(db, messages);
+  await db.deleteFrom('outbox').where(isAmong(due)).execute();
+  return [...quietEnds.values()];
 }
 
 /** Turns what is due into logged notifications and pushes. Resolves to when more will be due. */
 export async function emptyOutbox(context: Context, stopping: AbortSignal): Promise<Date[]> {
   const now = context.clock.now();
+  const waiting = await selectDue(context.db, now).select('userId').distinct().execute();
+  const userIds = waiting.map(({ userId }) => userId);
   const quietEnds = [];
-  for (const { userId } of await selectDue(context.db, now).select('userId').distinct().execute()) {
+  for (const some of inChunks(userIds, USERS_PER_TRANSACTION)) {
     stopping.throwIfAborted();
-    const quietEnd = await context.transaction(({ db }) => notifyUser(db, userId, now));
-    if (quietEnd) quietEnds.push(quietEnd);
+    quietEnds.push(...(await context.transaction(({ db }) => notifyUsers(db, some, now))));
   }
   return quietEnds;
 }

@@ -2,16 +2,16 @@ import { sql } from 'kysely';
 import { targetName } from '../catalogue/targets';
 import type { Db } from '../database/schema';
 import { summaryFor } from '../updates/summary';
-import type { AlertEvent, ShareEvent, UpdateEvent } from './compose';
+import type { Event } from './compose';
 
-export interface Events {
-  shares: ShareEvent[];
-  news: (AlertEvent | (UpdateEvent & { updateId?: number }))[];
-}
+export type UsersEvent = Event & { userId: string; updateId?: number; shareId?: string };
 
 /** What these outbox rows are about, as it stands now: a share may have been edited or read. */
-export async function describeEvents(db: Db, teamId: string, outboxIds: number[]): Promise<Events> {
-  const rows = db.selectFrom('outbox').where(sql<boolean>`outbox.id = any(${outboxIds})`);
+export async function describeEvents(db: Db, outboxIds: number[]): Promise<UsersEvent[]> {
+  const rows = db
+    .selectFrom('outbox')
+    .select('outbox.userId')
+    .where(sql<boolean>`outbox.id = any(${outboxIds})`);
   const [shares, alerts, updates, reminders] = await Promise.all([
     rows
       .innerJoin('shares', 'shares.id', 'shareId')
@@ -28,15 +28,16 @@ export async function describeEvents(db: Db, teamId: string, outboxIds: number[]
       )
       .select([sql.lit('search_alert' as const).as('type'), 'searches.id as searchId'])
       .select(['definition', 'name', sql<number>`count(*)`.as('count')])
-      .groupBy(['searches.userId', 'searches.id'])
+      .groupBy(['outbox.userId', 'searches.userId', 'searches.id'])
       .orderBy('name')
       .execute(),
     rows
       .innerJoin('updates', 'updates.id', 'updateId')
+      .innerJoin('users', 'users.id', 'outbox.userId')
       .select([
         'kind as type',
         'updates.id as updateId',
-        summaryFor('updates', teamId).as('summary'),
+        summaryFor('updates', sql.ref('users.teamId')).as('summary'),
       ])
       .select(['targetType', 'targetId', targetName('updates').as('targetName')])
       .orderBy('updates.id')
@@ -54,5 +55,5 @@ export async function describeEvents(db: Db, teamId: string, outboxIds: number[]
     kind,
     label: query.trim() || name,
   }));
-  return { shares, news: [...reminders, ...labelled, ...updates] };
+  return [...shares, ...reminders, ...labelled, ...updates];
 }

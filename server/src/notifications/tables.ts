@@ -1,6 +1,6 @@
 import type { TapTarget } from '@leads/contract/notifications/message';
 import type { PushService } from '@leads/contract/notifications/routes';
-import type { Generated, JSONColumnType } from 'kysely';
+import type { Generated } from 'kysely';
 import type { CalendarDate, Instant } from '../database/columns';
 
 export interface NotificationTables {
@@ -33,7 +33,7 @@ export interface NotificationTables {
     shareId: string | null;
     title: string;
     body: string;
-    data: JSONColumnType<TapTarget>;
+    data: TapTarget;
     sentAt: Instant;
   };
   pushTokens: { token: string; sessionId: string; service: PushService };

@@ -18,8 +18,7 @@ export function selectAlerts(db: Db): SelectQueryBuilder<Tables, 'savedSearches'
     .innerJoin('users', 'users.id', 'userId')
     .select(['userId', 'teamId', 'savedSearches.id', 'definition', 'alertsAfterChange'])
     .where('alertsAfterChange', 'is not', null)
-    .$narrowType<Alert>()
-    .forKeyShare('savedSearches');
+    .$narrowType<Alert>();
 }
 
 /** What an alert asks of a record itself and, if anything, of its documents. */
@@ -38,27 +37,42 @@ export function conditionsOf(
   };
 }
 
-/**
- * Remembers the `target_id`s that `matches` selects, and puts in the outbox those that are `news`
- * and were not known. Resolves to whether there were any.
- */
-export async function recordMatches(
-  db: Db,
-  { userId, id }: Alert,
+/** The rows of `matches`, each after the alert's user, id and baseline. */
+export function foundBy(
+  { userId, id, alertsAfterChange }: Alert,
   matches: RawBuilder<unknown>,
-): Promise<boolean> {
-  const { numAffectedRows } = await sql`
-    with found (target_id, import_id, is_news) as (${matches}), remembered as (
-      insert into alert_matches select ${userId}, ${id}, target_id from found
-      on conflict do nothing returning target_id
+): RawBuilder<unknown> {
+  return sql`select ${userId}::identifier, ${id}::identifier, ${alertsAfterChange}::bigint, *
+    from (${matches}) as matches`;
+}
+
+/**
+ * Remembers what alerts have `found`, and puts in the outbox what is news and was not known.
+ * An alert that was changed or deleted meanwhile gets nothing.
+ * @returns The users who have news.
+ */
+export async function recordMatches(db: Db, found: RawBuilder<unknown>): Promise<string[]> {
+  const { rows } = await sql<{ userId: string }>`
+    with found (user_id, search_id, baseline, target_id, import_id, is_news) as (${found}),
+    unchanged as (
+      select user_id, id as search_id from saved_searches
+      where (user_id, id, alerts_after_change) in (select user_id, search_id, baseline from found)
+      for no key update
+    ), remembered as (
+      insert into alert_matches
+      select user_id, search_id, target_id from found join unchanged using (user_id, search_id)
+      on conflict do nothing returning *
     ), fresh as (
       insert into outbox (user_id, search_id, match_id, import_id)
-      select ${userId}, ${id}, target_id, import_id from remembered join found using (target_id)
-      where is_news returning 1
+      select user_id, search_id, target_id, import_id
+      from remembered join found using (user_id, search_id, target_id)
+      where is_news returning user_id, search_id
     )
-    update saved_searches set new_count = new_count + (select count(*) from fresh)
-    where user_id = ${userId} and id = ${id} and exists (select from fresh)`.execute(db);
-  return Boolean(numAffectedRows);
+    update saved_searches set new_count = new_count + news.count
+    from (select user_id, search_id, count(*) from fresh group by user_id, search_id) as news
+    where saved_searches.user_id = news.user_id and id = search_id
+    returning news.user_id`.execute(db);
+  return rows.map(({ userId }) => userId);
 }
 
 /** No copy is kept of what documents said before a change, so an alert on them lists its baseline. */
@@ -66,5 +80,5 @@ export async function recordBaseline(db: Db, alert: Alert, now: Date): Promise<v
   const { record, documents } = conditionsOf(alert, now);
   if (!documents) return;
   const matches = sql`select id, null, false from projects where ${allOf(record, documents)}`;
-  await recordMatches(db, alert, matches);
+  await recordMatches(db, foundBy(alert, matches));
 }

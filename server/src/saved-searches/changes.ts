@@ -4,7 +4,7 @@ import type { Transaction } from '../context';
 import type { Db } from '../database/schema';
 import { notifyJob } from '../notifications/notify-job';
 
-const FILTERED_COLUMNS = sql.raw(
+export const FILTERED_COLUMNS = sql.raw(
   'stage, building_type, region, currency, value_min, value_max, bid_date, lat, lon, updated_at, search',
 );
 

@@ -1,6 +1,7 @@
 import type { Topic } from '@leads/contract/sync/messages';
 import { sql } from 'kysely';
 import type { Db } from '../database/schema';
+import { inChunks } from '../in-chunks';
 
 export const CHANNEL = 'changes';
 
@@ -14,9 +15,8 @@ const USERS_PER_PAYLOAD = 150;
 
 /** Tells these users' devices, on whichever server, to refetch. In a transaction, at its commit. */
 export async function publish(db: Db, topic: Topic, userIds: string[]): Promise<void> {
-  const distinct = [...new Set(userIds)];
-  for (let from = 0; from < distinct.length; from += USERS_PER_PAYLOAD) {
-    const change: Change = { topic, userIds: distinct.slice(from, from + USERS_PER_PAYLOAD) };
+  for (const some of inChunks([...new Set(userIds)], USERS_PER_PAYLOAD)) {
+    const change: Change = { topic, userIds: some };
     await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(change)})`.execute(db);
   }
 }

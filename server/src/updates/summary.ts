@@ -1,7 +1,7 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 
 /** The summary of an Update in `table`, in the words for this team where it has its own. */
-export function summaryFor(table: string, teamId: string): RawBuilder<string> {
+export function summaryFor(table: string, teamId: string | Expression<string>): RawBuilder<string> {
   const update = sql.table(table);
   return sql`coalesce(
     (select summary from team_news where team_id = ${teamId}
