@@ -21,6 +21,8 @@ function clientOf(url, bearer) {
         method: route.method,
         headers: {
           authorization: `Bearer ${bearer}`,
+          // A test can hold the thread until the server has closed an idle connection unnoticed.
+          connection: 'close',
           ...(body && { 'content-type': route.upload ?? 'application/json' }),
         },
         body: route.upload ? body : body && JSON.stringify(body),
