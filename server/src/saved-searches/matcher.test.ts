@@ -34,6 +34,8 @@ const definition = fc.record({
       buildingType: someOf(buildingType),
       region: someOf(fc.constantFrom('TX', 'OK', 'WA')),
       radiusMeters: fc.constantFrom(15_000, 50_000),
+      value: fc.constant({ currency: 'USD', min: 1, max: 2, includeUnknown: true }),
+      updatedWithinDays: fc.constant(30),
     },
     { requiredKeys: [] },
   ),

@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import type { Db } from '../database/schema';
 import { inChunks } from '../in-chunks';
 import { publish } from '../sync/publish';
-import { foundBy, recordMatches, selectAlerts } from './alerts';
+import { foundBy, recordMatches, selectAlerts, type Alert } from './alerts';
 import { catalogueChanges, documentChanges, type Queue } from './queues';
 import { mayFindAny } from './shortlist';
 
@@ -12,12 +12,11 @@ const CHANGES_PER_BATCH = 10_000;
 const ALERTS_PER_STATEMENT = 50;
 
 /** Fills `matches_in_hand`. It locks nothing, so no user's request waits for it. */
-async function findMatches(db: Db, queue: Queue, now: Date): Promise<void> {
+async function findMatches(db: Db, queue: Queue, alerts: Alert[], now: Date): Promise<void> {
   const outlines = await queue.prepare(db);
   await sql`create temporary table matches_in_hand (
     user_id identifier, search_id identifier, baseline bigint,
     target_id identifier, import_id identifier, is_news boolean) on commit drop`.execute(db);
-  const alerts = await selectAlerts(db).where(queue.concerns).execute();
   for (const some of inChunks(alerts, ALERTS_PER_STATEMENT)) {
     const queries = some
       .filter(({ definition }) => mayFindAny(definition, outlines[definition.kind] ?? []))
@@ -45,7 +44,9 @@ function matchBatch({ transaction, clock }: Context, queue: Queue): Promise<bool
       )
       insert into changes_in_hand select * from taken`.execute(db);
 
-    await findMatches(db, queue, clock.now());
+    const alerts = await selectAlerts(db).where(queue.concerns).execute();
+    if (alerts.length === 0) return true;
+    await findMatches(db, queue, alerts, clock.now());
     await sql`analyze matches_in_hand`.execute(db);
     await publish(db, 'searches', await recordMatches(db, sql`table matches_in_hand`));
     return true;

@@ -1,6 +1,7 @@
 import type { TargetType } from '@leads/contract/catalogue/vocabulary';
 import { documentFilters } from '@leads/contract/search/document-filters';
 import { sql, type RawBuilder } from 'kysely';
+import { targetTables } from '../catalogue/targets';
 import type { Db } from '../database/schema';
 import { allOf, type Condition } from '../search/conditions';
 import { conditionsOf, type Alert } from './alerts';
@@ -68,15 +69,16 @@ export const catalogueChanges: Queue = {
   },
   matches(alert, now) {
     const { record, documents } = conditionsOf(alert, now);
+    const { kind } = alert.definition;
     const baseline = alert.alertsAfterChange;
     // A record's first change since the baseline, if just one of its two versions matches.
     return sql`
       select id, import_id, bool_or(is_current)
-      from ${sql.table(`${alert.definition.kind}_versions`)} as version
+      from ${sql.table(`${kind}_versions`)} as ${sql.table(targetTables[kind])}
       where ${allOf(
         sql`previous_id <= ${baseline} and change_id > ${baseline}`,
         record,
-        documents && sql`exists (select from projects where id = version.id and ${documents})`,
+        documents && sql`id in (select id from projects where ${documents})`,
       )}
       group by id, import_id having count(*) = 1`;
   },

@@ -80,9 +80,15 @@ test('an alert on a company search tells of new firms that match, once', async (
     await server.leads(['import', file]);
     await notify(server);
   };
-  const firm = (id, type) => ({ id, name: `Glazing ${id}`, type, address: 'Plano, TX' });
+  const firm = (id, type) => ({
+    id,
+    name: `Glazing ${id}`,
+    type,
+    address: 'Plano, TX',
+    preferredBuildingTypes: ['School'],
+  });
   await load(firm('old', 'subcontractor'));
-  const filters = { companyType: ['subcontractor'], region: ['TX'] };
+  const filters = { companyType: ['subcontractor'], region: ['TX'], buildingType: ['School'] };
   await save(user, 'glaziers', definition('glazing', { kind: 'company', filters }), true);
 
   await load(firm('old', 'subcontractor'), firm('new', 'subcontractor'), firm('other', 'owner'));
