@@ -1,4 +1,4 @@
-import { nameOf, type TargetSummary } from '@leads/contract/catalogue/target';
+import { nameOf, type Target, type TargetSummary } from '@leads/contract/catalogue/target';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState, type ReactElement } from 'react';
 import { useNotes, useStoredDraft } from '../../api/notes/hooks';
@@ -7,8 +7,20 @@ import { formatCount } from '../../ui/format/count';
 import { joinFacts } from '../../ui/format/line';
 import { NotesSheet } from './notes-sheet';
 
-export function NotesAction({ target: summary }: { target: TargetSummary }): ReactElement {
-  const target = { targetType: summary.kind, targetId: summary.id };
+export function NotesAction({ target }: { target: TargetSummary }): ReactElement {
+  return (
+    <NotesOn target={{ targetType: target.kind, targetId: target.id }} name={nameOf(target)} />
+  );
+}
+
+/** Notes outlive a project that the operator withdraws. */
+export function KeptNotesAction({ projectId }: { projectId: string }): ReactElement | null {
+  const target = { targetType: 'project', targetId: projectId } as const;
+  const { notes } = useNotes(target);
+  return notes.length > 0 ? <NotesOn target={target} name="Withdrawn project" /> : null;
+}
+
+function NotesOn({ target, name }: { target: Target; name: string }): ReactElement {
   const { notes } = useNotes(target);
   const stored = useStoredDraft(target);
   const [isOpen, setIsOpen] = useState(false);
@@ -21,12 +33,7 @@ export function NotesAction({ target: summary }: { target: TargetSummary }): Rea
     <>
       <Action label={label} icon={NotebookPen} onPress={() => setIsOpen(true)} />
       {isOpen && stored.isLoaded && (
-        <NotesSheet
-          target={target}
-          name={nameOf(summary)}
-          stored={stored}
-          onClose={() => setIsOpen(false)}
-        />
+        <NotesSheet target={target} name={name} stored={stored} onClose={() => setIsOpen(false)} />
       )}
     </>
   );

@@ -22,6 +22,7 @@ import { useToday } from '../../ui/today';
 import { ProjectStanding } from '../standing/project-standing';
 import { ProjectHistory } from '../updates/project-history';
 import { MiniMap } from '../map/mini-map';
+import { KeptNotesAction } from '../notes/notes-action';
 import { AddressFact } from './address-fact';
 import { bidStatus } from './bid-status';
 import { Participants } from './participants';
@@ -32,7 +33,9 @@ import { TargetActions } from './target-actions';
 export function ProjectDetails({ id }: { id: string }): ReactElement {
   return (
     <Page key={id} wide>
-      <QueryView query={useProject(id)}>{(project) => <Details project={project} />}</QueryView>
+      <QueryView query={useProject(id)} whenGone={<KeptNotesAction projectId={id} />}>
+        {(project) => <Details project={project} />}
+      </QueryView>
     </Page>
   );
 }
