@@ -175,6 +175,22 @@ test('a chain of merges resolves, tells devices, and can be repeated but not rev
   await expect(merge('company', 'one', 'three')).rejects.toThrow('No company');
 });
 
+test('notes and an import that race a merge all end on the survivor', async () => {
+  const projects = ['left', 'right'].map((id) => ({ id, title: 'Ferry', stage: 'design' }));
+  await loadRecords(server, { projects });
+  const user = await server.signUp();
+  const texts = [...'abcdefghijkl'];
+  const write = (text) => writeNote(user, project('left'), text);
+  await Promise.all([
+    loadRecords(server, { projects }),
+    ...texts.slice(0, 6).map(write),
+    merge('project', 'left', 'right'),
+    ...texts.slice(6).map(write),
+  ]);
+  expect(await notesOn(user, project('right'))).toEqual(texts);
+  expect(await idsFound(user, { query: 'ferry' })).toEqual(['right']);
+});
+
 test('merged firms stay one, whether a list gives their ids or only their names', async () => {
   const mapping = await saveFile(
     server,
