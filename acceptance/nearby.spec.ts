@@ -17,7 +17,7 @@ const records = {
   projects: [
     site('Library', 46.92, -114.06),
     site('Clinic', 46.78, -114.08),
-    site('Depot', 47.1, -114.2),
+    { ...site('Depot', 47.1, -114.2), stage: 'completed' },
     ...Array.from({ length: 55 }, (_, index) => ({
       id: `marlow-school-${index}`,
       title: `Marlow School ${index}`,
@@ -80,6 +80,12 @@ test('without location, a rep types a town and reaches every project around it @
     /Architects/,
     /Clinic/,
     /Depot/,
+  ]);
+  await page.getByRole('checkbox', { name: 'Active only' }).click();
+  await expect(page.getByRole('region', { name: 'Nearest first' }).getByRole('link')).toHaveText([
+    /Library/,
+    /Architects/,
+    /Clinic/,
   ]);
   await press(page, 'Map');
 

@@ -53,6 +53,20 @@ test('a run is remembered once, reruns on a tap, and goes on a swipe @phone', as
   await expect(page.getByText('No searches yet')).toBeVisible();
 });
 
+test('on a laptop, the starting points scroll away with the results @desktop', async ({
+  page,
+  installation,
+}) => {
+  const projects = Array.from({ length: 20 }, (_, n) => project(`lap-${n}`, `Lapwing Hall ${n}`));
+  await installation.load({ projects });
+  await page.setViewportSize({ width: 1366, height: 640 });
+  await signIn(page, await installation.addUser(), '/search');
+  const findWork = page.getByRole('heading', { name: 'Find work' });
+  await expect(findWork).toBeInViewport();
+  await results(page).nth(14).scrollIntoViewIfNeeded();
+  await expect(findWork).not.toBeInViewport();
+});
+
 test('a saved search counts new matches, opens by its address, and is edited @desktop', async ({
   page,
   installation,

@@ -11,7 +11,7 @@ import { openSocket } from './socket';
 
 /** An update in the feed changes its project or company too, and a brand every row's standing. */
 const alsoChanged: Partial<Record<Topic, string[]>> = {
-  brands: ['search', 'markers', 'follows'],
+  brands: ['search', 'markers', 'follows', 'companies'],
   // The operator has merged, withdrawn or erased something.
   catalogue: [
     ...['projects', 'companies', 'contacts', 'documents', 'search', 'markers'],

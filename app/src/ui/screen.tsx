@@ -45,9 +45,7 @@ export function Screen({
         style={[
           styles.header,
           { paddingHorizontal: gutter },
-          parent
-            ? styles.ruled
-            : { paddingTop: isDesktop ? space.lg : space.sm, paddingBottom: space.xs },
+          parent ? styles.ruled : [styles.tab, { paddingTop: isDesktop ? space.lg : space.sm }],
         ]}
       >
         {parent && <BackButton parent={parent} />}
@@ -55,11 +53,11 @@ export function Screen({
           variant={parent ? 'name' : 'display'}
           level={1}
           numberOfLines={1}
-          style={styles.title}
+          style={parent ? styles.title : styles.tabTitle}
         >
           {title}
         </Text>
-        {actions}
+        {actions && <View style={styles.actions}>{actions}</View>}
       </View>
       {isFocused && (
         <OfflineBanner style={{ marginHorizontal: gutter, marginVertical: space.sm }} />
@@ -98,5 +96,9 @@ const useStyles = themedStyles((colors) => ({
   header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   ruled: { borderBottomWidth: 1, borderColor: colors.rule },
   back: { marginLeft: -space.md },
+  // A tab's title is never cut short: where there is no room, its actions go below it.
+  tab: { flexWrap: 'wrap', paddingBottom: space.xs },
   title: { flex: 1 },
+  tabTitle: { flexShrink: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
 }));

@@ -84,6 +84,9 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.ground,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
+    // In the dark, the scrim and the shadow do not part a sheet from what is behind it.
+    borderTopWidth: 1,
+    borderColor: colors.rule,
     boxShadow: floatingShadow,
   },
   dialog: {
@@ -91,7 +94,6 @@ const useStyles = themedStyles((colors) => ({
     marginBottom: space.xl,
     borderRadius: radius.sheet,
     borderWidth: 1,
-    borderColor: colors.rule,
   },
   header: {
     flexDirection: 'row',

@@ -133,7 +133,7 @@ function Rivals({ brand, listed }: { brand: Brand; listed: Brand[] }): ReactElem
       .catch((error: unknown) => showToast(errorMessage(error)));
   return (
     <Offers
-      title={`Named beside ${brand.name}`}
+      title={`Named in ${brand.name}’s sections`}
       offers={competitors
         .filter(({ name }) => !matchers.some((matcher) => matcher.isNamedBy(name)))
         .map(({ name, projects }) => ({ value: name, label: name, projects }))}

@@ -11,6 +11,8 @@ export interface NearbyParams {
   radius?: string;
   kind?: string;
   view?: string;
+  /** `active` leaves out completed and cancelled projects. */
+  stage?: string;
 }
 
 export interface NearbyState {
@@ -18,6 +20,7 @@ export interface NearbyState {
   radiusMeters: number;
   kind: TargetType | 'all';
   isMap: boolean;
+  isActiveOnly: boolean;
 }
 
 export function parseNearby(params: NearbyParams, units: Units): NearbyState {
@@ -32,5 +35,6 @@ export function parseNearby(params: NearbyParams, units: Units): NearbyState {
     radiusMeters: radius * metersPer[units],
     kind: targetType.safeParse(params.kind).data ?? 'all',
     isMap: params.view !== 'list',
+    isActiveOnly: params.stage === 'active',
   };
 }

@@ -1,4 +1,4 @@
-import { targetType } from '@leads/contract/catalogue/vocabulary';
+import { activeStages, targetType } from '@leads/contract/catalogue/vocabulary';
 import { metersPer } from '@leads/contract/geography/distance';
 import { useIsFocused } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useIsOnline } from '../../api/online';
 import { useUser } from '../../api/session';
+import { Checkbox } from '../../ui/checkbox';
 import { EmptyState } from '../../ui/empty-state';
 import { useGutter, useIsDesktop } from '../../ui/layout';
 import { Page, Screen } from '../../ui/screen';
@@ -51,7 +52,7 @@ function Nearby(): ReactElement {
   const isDesktop = useIsDesktop();
   const isInFront = useIsFocused();
   const { units } = useUser();
-  const { address, radiusMeters, kind, isMap } = parseNearby(useRouteParams(), units);
+  const { address, radiusMeters, kind, isMap, isActiveOnly } = parseNearby(useRouteParams(), units);
   const setParams = useSetRouteParams<NearbyParams>();
 
   const device = useDevicePosition(!address);
@@ -60,7 +61,11 @@ function Nearby(): ReactElement {
   const search = centre && {
     kinds: kind === 'all' ? targetType.options : [kind],
     query: '',
-    filters: { near: { lat: centre.lat, lon: centre.lon }, radiusMeters },
+    filters: {
+      near: { lat: centre.lat, lon: centre.lon },
+      radiusMeters,
+      stage: isActiveOnly ? activeStages : undefined,
+    },
   };
 
   function lookAt(text: string): void {
@@ -117,6 +122,13 @@ function Nearby(): ReactElement {
           value={kind}
           onChange={(chosen) => setParams({ kind: chosen === 'all' ? undefined : chosen })}
         />
+        {kind !== 'company' && (
+          <Checkbox
+            label="Active only"
+            checked={isActiveOnly}
+            onChange={(isOn) => setParams({ stage: isOn ? 'active' : undefined })}
+          />
+        )}
       </View>
       <View style={styles.fill}>{isMap && !isDesktop ? map : list}</View>
     </>
@@ -149,5 +161,12 @@ const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   map: { flex: 1, justifyContent: 'center', backgroundColor: colors.wash },
   controls: { gap: space.xs, marginTop: space.sm },
-  kinds: { borderBottomWidth: 1, borderColor: colors.rule },
+  kinds: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
 }));

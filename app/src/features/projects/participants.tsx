@@ -45,7 +45,9 @@ export function Participants({ participants }: { participants: Participant[] }):
 function RoleGroup({ role, members }: { role: Role; members: Participant[] }): ReactElement {
   const styles = useStyles();
   const [filter, setFilter] = useState('');
-  const [limit, setLimit] = useState(SHOWN_AT_FIRST);
+  const [limit, setLimit] = useState(
+    members.length < WORTH_FILTERING ? WORTH_FILTERING : SHOWN_AT_FIRST,
+  );
   const isSingle = members.length === 1;
   const title = isSingle ? tradeLabels[role] : `${tradeLabels[role]}s`;
   const wanted = fold(filter);

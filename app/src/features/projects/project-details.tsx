@@ -13,6 +13,7 @@ import { capitalised, joinFacts } from '../../ui/format/line';
 import { formatTown } from '../../ui/format/place';
 import { formatRelativeInstant } from '../../ui/format/time';
 import { Masthead } from '../../ui/masthead';
+import { Prose } from '../../ui/prose';
 import { QueryView } from '../../ui/query-view';
 import { Page } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -25,8 +26,8 @@ import { MiniMap } from '../map/mini-map';
 import { KeptNotesAction } from '../notes/notes-action';
 import { AddressFact } from './address-fact';
 import { bidStatus } from './bid-status';
+import { KeyFacts } from './key-facts';
 import { Participants } from './participants';
-import { StageMark } from './stage-mark';
 import { TargetActions } from './target-actions';
 
 /** The body of the project's own screen, and of the pane beside a list. */
@@ -44,6 +45,7 @@ function Details({ project }: { project: ProjectDetail }): ReactElement {
   const today = useToday();
   const { id, bidDate, bidTime, documentCount, description, source } = project;
   const bid = bidStatus(project, today);
+  const whereabouts = joinFacts(formatTown(project), documentCount === 0 && 'No documents yet');
   return (
     <>
       <Masthead
@@ -59,11 +61,13 @@ function Details({ project }: { project: ProjectDetail }): ReactElement {
           )
         }
       >
-        <View style={styles.standing}>
-          <StageMark stage={project.stage} />
-          <Text variant="detail" color="quietInk" style={styles.shrink}>
-            {joinFacts(formatTown(project), documentCount === 0 && 'No documents yet')}
-          </Text>
+        <View style={styles.summary}>
+          <KeyFacts project={project} />
+          {!!whereabouts && (
+            <Text variant="detail" color="quietInk">
+              {whereabouts}
+            </Text>
+          )}
         </View>
       </Masthead>
       <TargetActions subject={project} />
@@ -95,9 +99,7 @@ function Details({ project }: { project: ProjectDetail }): ReactElement {
             </Section>
             {!!description && (
               <Section title="Description">
-                <Text selectable style={styles.description}>
-                  {description}
-                </Text>
+                <Prose text={description} />
               </Section>
             )}
           </>
@@ -122,8 +124,6 @@ function Details({ project }: { project: ProjectDetail }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  standing: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
-  shrink: { flexShrink: 1 },
-  description: { maxWidth: 680, paddingTop: space.md },
+  summary: { gap: 2 },
   source: { marginTop: space.xl },
 });

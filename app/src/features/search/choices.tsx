@@ -16,7 +16,7 @@ interface Props<T> {
   onChange: (chosen: T[]) => void;
 }
 
-/** Any number of some options. A long list starts folded, and can be narrowed by typing. */
+/** Any number of some options. A long list starts folded, and opens in alphabetical order. */
 export function Choices<T extends string>({
   title,
   options,
@@ -37,6 +37,7 @@ export function Choices<T extends string>({
             .toLowerCase()
             .includes(narrowing?.trim().toLowerCase() ?? '')),
   );
+  if (narrowing !== undefined) shown.sort((a, b) => labelOf(a).localeCompare(labelOf(b), 'en'));
   const toggle = (option: T): void =>
     onChange(chosen.includes(option) ? chosen.filter((c) => c !== option) : [...chosen, option]);
   return (

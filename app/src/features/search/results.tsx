@@ -104,6 +104,20 @@ export function Results({ state, onChange, table }: Props): ReactElement {
     </Text>
   );
   const startingPoints = isOnline && isBlank(state) && <StartingPoints kind={state.kind} />;
+  const head =
+    columns.length === 0 ? (
+      <View style={styles.notice}>{total}</View>
+    ) : (
+      <TableHead
+        title={total}
+        columns={columns}
+        sort={activeSort(state)}
+        disabled={!isOnline}
+        onSort={(sort) => onChange({ ...state, sort })}
+      />
+    );
+  // Held in place, the starting points would leave a laptop room for one result.
+  const isHeadFixed = columns.length > 0 && !startingPoints;
   const mixesCurrencies =
     activeSort(state) === 'value' && !state.filters.value && currencies.length > 1;
   const retry = <Button label="Retry" variant="plain" onPress={loadMore} />;
@@ -134,18 +148,7 @@ export function Results({ state, onChange, table }: Props): ReactElement {
         <NoResults state={state} onChange={onChange} />
       ) : (
         <>
-          {columns.length > 0 && (
-            <View style={margins}>
-              {startingPoints}
-              <TableHead
-                title={total}
-                columns={columns}
-                sort={activeSort(state)}
-                disabled={!isOnline}
-                onSort={(sort) => onChange({ ...state, sort })}
-              />
-            </View>
-          )}
+          {isHeadFixed && <View style={margins}>{head}</View>}
           <LongList
             ref={list}
             role="region"
@@ -154,12 +157,12 @@ export function Results({ state, onChange, table }: Props): ReactElement {
             keyExtractor={({ id }) => id}
             renderItem={renderItem}
             ListHeaderComponent={
-              columns.length === 0 ? (
+              isHeadFixed ? null : (
                 <View style={margins}>
-                  {startingPoints}
-                  <View style={styles.notice}>{total}</View>
+                  {startingPoints && <View style={styles.startingPoints}>{startingPoints}</View>}
+                  {head}
                 </View>
-              ) : null
+              )
             }
             ListFooterComponent={<View style={[styles.footer, margins]}>{isOnline && footer}</View>}
             onEndReached={loadMore}
@@ -176,5 +179,6 @@ export function Results({ state, onChange, table }: Props): ReactElement {
 const styles = StyleSheet.create({
   results: { flex: 1 },
   notice: { paddingTop: space.md },
+  startingPoints: { paddingBottom: space.lg },
   footer: { paddingBottom: space.xl },
 });

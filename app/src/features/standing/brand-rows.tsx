@@ -13,6 +13,7 @@ import { Text } from '../../ui/text';
 import { useToday } from '../../ui/today';
 import { EvidenceSheet } from './evidence-sheet';
 import { Naming, placeOf } from './naming';
+import { OtherMakers } from './other-makers';
 import { PageRow, Quote } from './page-row';
 import { isAbsent, titleOf, type Verdict } from './verdict';
 
@@ -35,6 +36,7 @@ export function BrandRows({ projectId, verdict }: Props): ReactElement {
         .map((item) => (
           <BrandRow key={item.brandId} item={item} onOpen={() => setOpenId(item.brandId)} />
         ))}
+      <OtherMakers projectId={projectId} verdict={verdict} />
       {folded[0] && (
         <Row
           onPress={() => setShowsAll(true)}

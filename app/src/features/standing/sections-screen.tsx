@@ -28,7 +28,7 @@ import { PageRow } from './page-row';
 import { sectionName } from './verdict';
 
 export function SectionsScreen(): ReactElement {
-  const { id } = useRouteParams<{ id: string }>();
+  const { id, q = '' } = useRouteParams<{ id: string; q?: string }>();
   const skeleton = (
     <View style={useMargins()}>
       <Skeleton />
@@ -37,14 +37,19 @@ export function SectionsScreen(): ReactElement {
   return (
     <Screen title="Sections and manufacturers" parent={linkTo('project', id)}>
       <QueryView query={useProjectStanding(id)} skeleton={skeleton}>
-        {({ sections }) => <Sections sections={sections} />}
+        {({ sections }) => <Sections sections={sections} query={String(q)} />}
       </QueryView>
     </Screen>
   );
 }
 
-function Sections({ sections }: { sections: ProjectSection[] }): ReactElement {
-  const [filter, setFilter] = useState('');
+interface SectionsProps {
+  sections: ProjectSection[];
+  query: string;
+}
+
+function Sections({ sections, query }: SectionsProps): ReactElement {
+  const [filter, setFilter] = useState(query);
   const [showsEmpty, setShowsEmpty] = useState(false);
   const column = [useMargins(), layout.column];
   const paddingBottom = useSafeAreaInsets().bottom + space.xl;

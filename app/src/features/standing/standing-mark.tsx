@@ -2,9 +2,11 @@ import type { Relation } from '@leads/contract/brands/routes';
 import { standingLabels } from '@leads/contract/standing/labels';
 import type { Standing } from '@leads/contract/standing/standing';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../ui/text';
-import { useColors, type Color } from '../../ui/theme';
+import { typeScale, useColors, type Color } from '../../ui/theme';
+
+const DOT = 9;
 
 const colors: Record<Standing, Record<Relation, Color>> = {
   basis_of_design: { ours: 'good', competitor: 'warning' },
@@ -36,9 +38,13 @@ export function StandingMark({ standing, relation, brand, purpose }: Props): Rea
   const ink = useColors()[color];
   const isAbsent = standing === 'not_named' || standing === 'unknown';
   const label = standingLabels[standing];
+  // Level with the middle of the first line, at any text size.
+  const marginTop = (typeScale.detail.lineHeight * useWindowDimensions().fontScale - DOT) / 2;
   return (
     <View style={styles.mark}>
-      <View style={[styles.dot, { borderColor: ink }, !isAbsent && { backgroundColor: ink }]} />
+      <View
+        style={[styles.dot, { borderColor: ink, marginTop }, !isAbsent && { backgroundColor: ink }]}
+      />
       <Text variant="detail" bold color={color} style={styles.word}>
         {brand ? `${brand} ${label.toLowerCase()}` : label}
         {!!purpose && <Text variant="detail">{` ${purpose}`}</Text>}
@@ -49,6 +55,6 @@ export function StandingMark({ standing, relation, brand, purpose }: Props): Rea
 
 const styles = StyleSheet.create({
   mark: { flexDirection: 'row', gap: 6, flexShrink: 1 },
-  dot: { width: 9, height: 9, marginTop: 5, borderRadius: 5, borderWidth: 1.5 },
+  dot: { width: DOT, height: DOT, borderRadius: 5, borderWidth: 1.5 },
   word: { flexShrink: 1 },
 });

@@ -10,6 +10,7 @@ import {
   type ProjectStanding,
 } from '@leads/contract/standing/standing';
 import type { Color } from '../../ui/theme';
+import { othersIn, type Maker } from './makers';
 import { statusOf } from './requests';
 import { standingColor } from './standing-mark';
 
@@ -19,6 +20,8 @@ export interface Verdict {
   section: ProjectSection | undefined;
   /** Ours, then the competitors', each best first. */
   items: BrandStanding[];
+  /** Specified here, and not among the team's brands and competitors. */
+  others: Maker[];
   closings: Closing[];
 }
 
@@ -45,7 +48,8 @@ export function verdictsOf(project: ProjectStanding): Verdict[] {
           .filter((item) => item.section === number && item.relation === relation)
           .sort((a, b) => rankOf(a) - rankOf(b));
       const items = [...of('ours'), ...of('competitor')];
-      return { number, section, items, closings: (section ?? project).closings };
+      const others = section ? othersIn(section, items) : [];
+      return { number, section, items, others, closings: (section ?? project).closings };
     })
     .sort((a, b) => isEmpty(a) - isEmpty(b));
 }
@@ -61,7 +65,7 @@ export function titleOf({ number, section, items }: Verdict): string {
   return (ours.length > 0 ? ours : items).map(({ brand }) => brand).join(', ');
 }
 
-function said({ brand, standing }: BrandStanding): string {
+function said({ brand, standing }: Pick<BrandStanding, 'brand' | 'standing'>): string {
   return `${brand} is ${standingLabels[standing].toLowerCase()}.`;
 }
 
@@ -88,8 +92,11 @@ export function headline(verdict: Verdict, today: string): Sentence[] {
       (isSpecified(standing) || (standing === 'mentioned' && !verdict.number)),
   );
   const us = ours && aboutUs(ours);
-  const them: Sentence | undefined = rival && { text: said(rival), color: 'ink' };
-  const standings = ours && isSpecified(ours.standing) ? [us, them] : [them, us];
+  const areWeIn = !!ours && isSpecified(ours.standing);
+  const other = areWeIn ? undefined : verdict.others[0]?.[0];
+  const instead = rival ?? (other && { brand: other.printed, standing: other.standing });
+  const them: Sentence | undefined = instead && { text: said(instead), color: 'ink' };
+  const standings = areWeIn ? [us, them] : [them, us];
   return [...standings, aboutRequests(verdict, today)].filter((one) => one !== undefined);
 }
 

@@ -1,6 +1,7 @@
 import { listings } from './makers';
 import { namedFor } from './purpose';
 import { arithmetic, history, keyWords, statusOf } from './requests';
+import { headline, verdictsOf } from './verdict';
 
 const rule = (fields = {}) => ({
   anchor: 'before_bid',
@@ -74,4 +75,44 @@ test('the list of sections narrows by number, title or maker', () => {
   expect(names('07 5')).toEqual([['Birch', 'Alder']]);
   expect(names('pain')).toEqual([['Alder', 'Cedar']]);
   expect(names('ald')).toEqual([['Alder'], ['Alder']]);
+});
+
+describe('makers that the team has not listed', () => {
+  const named = (printed, standing) => ({ printed, standing });
+  const item = (brand, relation, standing, ...evidence) => ({
+    brand,
+    relation,
+    standing,
+    section: '075400',
+    evidence,
+  });
+  const manufacturers = [
+    named('Tamarack', 'listed'),
+    named('Ridgeway', 'basis_of_design'),
+    named('Ridgeway Inc.', 'listed'),
+    named('Spurned', 'listed'),
+    named('Spurned', 'rejected'),
+  ];
+  function read(...items) {
+    const sections = [{ number: '075400', manufacturers, closings: [] }];
+    const [verdict] = verdictsOf({ items, sections });
+    return {
+      others: verdict.others.map(([{ printed }]) => printed),
+      headline: headline(verdict, '2031-03-01').map(({ text }) => text),
+    };
+  }
+
+  test('are said to be there instead, each once and without the rejected', () => {
+    expect(read(item('Corvane', 'ours', 'not_named'))).toEqual({
+      others: ['Ridgeway', 'Tamarack'],
+      headline: ['Ridgeway is basis of design.', 'You are not named.'],
+    });
+  });
+
+  test('stay out of the headline of a team that is specified', () => {
+    expect(read(item('TB', 'ours', 'listed', manufacturers[0]))).toEqual({
+      others: ['Ridgeway'],
+      headline: ['TB is listed.'],
+    });
+  });
 });
