@@ -57,14 +57,13 @@ test('a rep finds where a competitor is specified, is alerted, and opens the pag
   await signIn(page, user, '/search');
   const view = { name: "Competitor specified, we're not" };
   await expect(page.getByRole('link', view)).toHaveAttribute('href', '/products');
-  for (const [name, relation] of [
-    ['Norhaven', 'ours'],
-    ['Tarvex', 'competitor'],
-  ]) {
-    await user.call(brandRoutes.add, { body: { name, relation, sections: ['07 59 17'] } });
-  }
+  const add = (name, relation) =>
+    user.call(brandRoutes.add, { body: { name, relation, sections: ['07 59 17'] } });
+  await add('Norhaven', 'ours');
   await expect(page.getByRole('button', view)).toBeVisible();
   await press(page, view.name);
+  await expect(page.getByRole('link', { name: 'Add competitors' })).toBeVisible();
+  await add('Tarvex', 'competitor');
   await page.getByRole('searchbox').fill('Wrenfield');
 
   const results = page.getByRole('region', { name: 'Results' });

@@ -50,5 +50,6 @@ const styles = StyleSheet.create({
     minHeight: size.target,
     justifyContent: 'center',
     paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
   },
 });

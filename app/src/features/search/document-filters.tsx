@@ -15,7 +15,7 @@ import { space } from '../../ui/theme';
 import { Choices } from './choices';
 import type { DraftErrors, FilterDraft } from './filter-draft';
 import { brandName } from './filter-summary';
-import { useHasOwnBrand } from './own-brands';
+import { useHasBrand } from './has-brand';
 import { SectionFilter } from './section-filter';
 
 interface Props {
@@ -28,7 +28,7 @@ export function OpportunityFilter({
   onChange,
   onNeedsBrands,
 }: Props & { onNeedsBrands: () => void }): ReactElement {
-  const needsBrands = useHasOwnBrand() === false;
+  const needsBrands = useHasBrand('ours') === false;
   return (
     <Section title="Find work" note={needsBrands ? 'Add your products first' : undefined}>
       <View style={styles.body}>

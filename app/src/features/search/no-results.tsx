@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { useHasOwnBrand } from './own-brands';
+import { useHasBrand } from './has-brand';
 import { activeFilters, nouns, type SearchState } from './search-state';
 
 interface Props {
@@ -13,12 +13,23 @@ interface Props {
 
 export function NoResults({ state, onChange }: Props): ReactElement {
   const [, many] = nouns[state.kind];
-  if (useHasOwnBrand() === false && asksStanding(activeFilters(state))) {
+  const hasOurs = useHasBrand('ours');
+  const hasCompetitor = useHasBrand('competitor');
+  if (hasOurs === false && asksStanding(activeFilters(state))) {
     return (
       <EmptyState
         title="Which products are yours?"
         message="List your brands and your competitors, and every specification is checked for them."
         action={<Button label="Add your products" variant="filled" href="/products" />}
+      />
+    );
+  }
+  if (hasCompetitor === false && activeFilters(state).opportunity === 'competitor') {
+    return (
+      <EmptyState
+        title="Who are your competitors?"
+        message="List them, and this shows the projects that specify them and not you."
+        action={<Button label="Add competitors" variant="filled" href="/products" />}
       />
     );
   }

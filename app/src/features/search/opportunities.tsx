@@ -13,7 +13,7 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { useRerun } from '../saved-searches/runs';
-import { useHasOwnBrand } from './own-brands';
+import { useHasBrand } from './has-brand';
 
 const advice: Record<Opportunity, string> = {
   specified: 'Get your price to the bidders',
@@ -23,7 +23,7 @@ const advice: Record<Opportunity, string> = {
 
 /** The ready-made views. They need the team's brands, so without any they lead to that list. */
 export function Opportunities(): ReactElement {
-  const needsBrands = useHasOwnBrand() === false;
+  const needsBrands = useHasBrand('ours') === false;
   const isDesktop = useIsDesktop();
   const rerun = useRerun();
   const opens = (view: Opportunity) =>

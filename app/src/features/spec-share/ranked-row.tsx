@@ -62,7 +62,7 @@ export function RankedRow({ firm, ...row }: RowProps & { firm: RankedFirm }): Re
             <Side name={leader.brand} relation="competitor" counts={leader} projects={projects} />
           ) : (
             <Text variant="detail" color="quietInk" style={styles.side}>
-              No competitor specified
+              None of your competitors
             </Text>
           )}
         </View>
