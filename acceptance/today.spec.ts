@@ -155,7 +155,10 @@ for (const [browserZone, serverZone] of [
         const results = page.getByRole('region', { name: 'Results' }).getByRole('link');
         await expect(results).toHaveText([/1 Mar 2031/]);
         await results.click();
-        await expect(page.getByRole('complementary').getByText('1 Mar 2031')).toBeVisible();
+        await expect(page.getByRole('complementary').getByText('1 Mar 2031')).toHaveText([
+          'Bids 1 Mar 2031',
+          '1 Mar 2031',
+        ]);
       } finally {
         await installation.stop();
       }
