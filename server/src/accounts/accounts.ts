@@ -1,5 +1,6 @@
 import type { Account, SubscriptionStatus } from '@leads/contract/accounts/account';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { prepared } from '../database/prepared';
 import type { Db, Tables } from '../database/schema';
 
 const subscriptionStatus = sql<SubscriptionStatus>`
@@ -23,5 +24,6 @@ export function findSessionAccount(db: Db, sessionId: string): Promise<Account |
   return selectAccounts(db)
     .innerJoin('sessions', 'sessions.userId', 'users.id')
     .where('sessions.id', '=', sessionId)
+    .modifyEnd(prepared)
     .executeTakeFirst();
 }

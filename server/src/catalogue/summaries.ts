@@ -1,6 +1,7 @@
 import type { CompanySummary, ProjectSummary } from '@leads/contract/catalogue/records';
 import { activeStages } from '@leads/contract/catalogue/vocabulary';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { prepared } from '../database/prepared';
 import type { Db, Tables } from '../database/schema';
 
 export const whereabouts = ['address', 'town', 'region', 'lat', 'lon', 'precision'] as const;
@@ -33,7 +34,7 @@ export async function findSummaries(
   if (ids.length === 0) return new Map();
   const isWanted = sql<boolean>`id = any(${ids})`;
   const rows = await (kind === 'project'
-    ? selectProjects(db).where(isWanted).execute()
+    ? selectProjects(db).where(isWanted).modifyEnd(prepared).execute()
     : selectCompanies(db).where(isWanted).execute());
   return new Map(rows.map((row) => [row.id, row]));
 }

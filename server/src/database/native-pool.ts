@@ -4,6 +4,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { Outage } from '../outage';
 import { typeParsers, type Listener, type ListeningPool, type Session } from './pool';
+import { statementName } from './prepared';
 
 const PING_EVERY_MS = 5000;
 const SILENCE_MS = 20_000;
@@ -11,6 +12,10 @@ const SILENCE_MS = 20_000;
 const sessionSettings = [
   // Compiling a plan takes longer than any of our queries.
   'jit=off',
+  // So does starting workers, and they take their cores from other requests.
+  'max_parallel_workers_per_gather=0',
+  // With less, the matches of a common word are kept as whole pages, and all their rows rechecked.
+  'work_mem=24MB',
   // Frees a vanished machine's locks after 40 s, by when that machine has stopped its own work.
   'tcp_keepalives_idle=10',
   'tcp_keepalives_interval=10',
@@ -101,7 +106,13 @@ export function createNativePool(connectionString: string, log: Logger): Listeni
   return {
     listen,
     openSession,
-    connect: () => pool.connect(),
+    async connect() {
+      const client = await pool.connect();
+      return {
+        query: (text, values) => client.query({ text, values, name: statementName(text) }),
+        release: () => client.release(),
+      };
+    },
     async end() {
       await pool.end();
       await Promise.all([...clients].map((client) => client.end()));

@@ -6,7 +6,6 @@ import { limits } from '@leads/contract/limits';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
-  serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
@@ -20,6 +19,7 @@ import { guardRoutes, unlisted } from './access';
 import { replyWithError } from './errors';
 import { features } from './features';
 import { createHandle } from './handle';
+import { compileReply } from './replies';
 import { addSecurityHeaders, serveWebApp } from './web-app';
 
 async function describeApi(app: FastifyInstance): Promise<void> {
@@ -63,7 +63,7 @@ function createApp(context: Context): FastifyInstance {
     frameworkErrors: replyWithError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileReply);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((request, reply) =>
     replyWithError(new Refusal('not_found', 'No such route'), request, reply),

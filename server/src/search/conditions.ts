@@ -6,7 +6,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { within } from './geography';
 import { toTsquery } from './tsvector';
 
-/** SQL over the columns of `projects` or `companies`, unqualified. */
+/** SQL over the columns of `projects` or `companies`, which go by those names. */
 export type Condition = RawBuilder<boolean>;
 
 export function allOf(...conditions: (Condition | undefined)[]): Condition {
@@ -71,9 +71,11 @@ function companyConditions({
   companyType,
   buildingType,
 }: SearchFilters): (Condition | undefined)[] {
-  const buildsType: Condition = sql`preferred_building_types && ${buildingType}::text[] or id in (
-    select company_id from participations join projects on projects.id = project_id
-    where building_type = any(${buildingType}))`;
+  // "offset 0" has each firm's own projects read, and not every project of the type.
+  const buildsType: Condition = sql`preferred_building_types && ${buildingType}::text[] or exists (
+    select from participations,
+      lateral (select building_type from projects where id = project_id offset 0) as project
+    where company_id = companies.id and building_type = any(${buildingType}) offset 0)`;
   return [oneOf('type', companyType), buildingType?.length ? buildsType : undefined];
 }
 

@@ -21,8 +21,8 @@ export async function findCoverage(
   const isRead: Condition = sql`${hasDocuments} and id in (select project_id from documents
     where ${allOf(isIndexed, needsSections ? hasSections : undefined)})`;
   const [read, projects] = await Promise.all([
-    countUpTo(db, 'projects', allOf(inScope, isRead), null),
-    countUpTo(db, 'projects', inScope, MOST_COUNTED + 1),
+    countUpTo(db, 'projects', { filters: allOf(inScope, isRead) }, null),
+    countUpTo(db, 'projects', { filters: inScope }, MOST_COUNTED + 1),
   ]);
   return {
     basis: needsSections ? 'specifications' : 'documents',

@@ -1,8 +1,9 @@
 import type { TargetSummary } from '@leads/contract/catalogue/target';
-import type { DocumentFilters } from '@leads/contract/search/document-filters';
+import { asksDocuments, type DocumentFilters } from '@leads/contract/search/document-filters';
 import type { Lead } from '@leads/contract/search/lead';
 import { standingOrder, type StandingSummary } from '@leads/contract/standing/standing';
 import { sql, type RawBuilder } from 'kysely';
+import { prepared } from '../database/prepared';
 import type { Db } from '../database/schema';
 import { allOf, type Condition } from './conditions';
 import { brandCondition, sectionCondition, weAreSpecified } from './document-conditions';
@@ -59,7 +60,8 @@ export async function findStandings(
   const { rows } = await sql<StandingSummary & { projectId: string }>`
     select project_id, section, closes_on, had_closed, is_closed,
       ${placed('ours', 'our')} as ours, ${placed('competitor', 'competitor')} as competitor
-    from ${leadingSections(sql`team_sections.*`, where, now)} as team_sections`.execute(db);
+    from ${leadingSections(sql`team_sections.*`, where, now)} as team_sections
+    ${asksDocuments(filters) ? sql`` : prepared}`.execute(db);
   return new Map(rows.map(({ projectId, ...summary }) => [projectId, summary]));
 }
 

@@ -26,6 +26,8 @@ export interface Stretch {
   where?: Condition;
   keys: SortKey[];
   direction: 'asc' | 'desc';
+  /** An index holds each stage's projects in this order. */
+  isIndexedByStage?: boolean;
   /** Set on the stretch that runs outward from this point, which no index holds. */
   centre?: Point;
   /** Read in place of the table, when the keys are not its own columns. */
@@ -39,7 +41,7 @@ const currency: SortKey = { value: sql`currency`, shape: text(3) };
 const value: SortKey = { value: sql`coalesce(value_max, value_min)`, shape: z.number() };
 
 function newestFirst(where?: Condition): Stretch {
-  return { where, keys: [updatedAt], direction: 'desc' };
+  return { where, keys: [updatedAt], direction: 'desc', isIndexedByStage: true };
 }
 
 function byDeadline(filters: SearchFilters, { teamId, now }: Standpoint): Stretch[] {
@@ -71,8 +73,8 @@ export function orderOf({ kind, sort, filters }: SearchRequest, standpoint: Stan
   if (chosen === 'bidDate' && kind === 'project') {
     const today = earliestCurrentDate(standpoint.now);
     return [
-      { where: sql`bid_date >= ${today}`, keys: [bidDate], direction: 'asc' },
-      { where: sql`bid_date < ${today}`, keys: [bidDate], direction: 'desc' },
+      { where: sql`bid_date >= ${today}`, keys: [bidDate], direction: 'asc', isIndexedByStage: true },
+      { where: sql`bid_date < ${today}`, keys: [bidDate], direction: 'desc', isIndexedByStage: true },
       newestFirst(sql`bid_date is null`),
     ];
   }

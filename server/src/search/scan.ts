@@ -1,7 +1,7 @@
 import { EARTH_RADIUS_METERS, type Point } from '@leads/contract/geography/distance';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../database/schema';
-import { allOf, type Condition } from './conditions';
+import { allOf, oneOf, type Condition } from './conditions';
 import { hasDocuments, phraseCondition } from './document-conditions';
 import { firstPagesWith } from './evidence';
 import { within } from './geography';
@@ -14,8 +14,9 @@ export interface Scan {
   keyword?: Condition;
   /** What a project's documents must say. It is not among `filters`. */
   phrase?: string;
-  /** The one filter that has an index in sort order. */
-  stage?: Condition;
+  /** Among `filters` too. Indexes hold the projects of one stage, or region and stage, in order. */
+  stages?: string[];
+  region?: Condition;
   radiusMeters?: number;
   /** The keys and id of the last row already shown. */
   after?: unknown[];
@@ -28,7 +29,9 @@ export interface ScannedRow {
   position: unknown[];
 }
 
-const WINDOW_ROWS = 4000;
+const SAMPLE_ROWS = 600;
+/** At a million records, a word that needs a longer walk is found sooner through the word index. */
+const LONGEST_WALK_ROWS = 8000;
 const TRIES_PER_PHRASE_ROW = 4;
 const FIRST_RING_METERS = 400;
 const HALF_WAY_ROUND_METERS = Math.PI * EARTH_RADIUS_METERS;
@@ -51,28 +54,45 @@ function remaining({ stretch, after }: Scan): Condition {
 
 async function firstRows(
   db: Db,
-  { stretch, limit }: Scan,
+  { table, stretch, limit }: Scan,
   source: RawBuilder<unknown>,
   where: Condition,
 ): Promise<ScannedRow[]> {
   const columns = keysOf(stretch).map((key, index) => sql`${key} as ${sql.ref(`key${index}`)}`);
   const { rows } = await sql<Record<string, unknown>>`
-    select ${sql.join(columns)} from ${source} as candidates
+    select ${sql.join(columns)} from ${source} as ${sql.table(table)}
     where ${where} order by ${sorted(stretch)} limit ${limit}`.execute(db);
   return rows.map(Object.values).map((position) => ({ id: position.at(-1) as string, position }));
 }
 
+/** The first `most` records in order. One walk for each stage passes over no record of another. */
+function walk(scan: Scan, where: Condition, most: number): RawBuilder<unknown> {
+  const { table, stretch, stages } = scan;
+  const first = sql`order by ${sorted(stretch)} limit ${most}`;
+  const hasIndex = stretch.isIndexedByStage && stages?.length;
+  const parts = hasIndex ? [...new Set(stages)].map((one) => [one]) : [stages];
+  const walks = parts.map(
+    (part) => sql`(select * from ${sql.table(table)}
+      where ${allOf(oneOf('stage', part), remaining(scan), where)} ${first})`,
+  );
+  return sql`(select * from (${sql.join(walks, sql` union all `)}) as walks ${first})`;
+}
+
 /**
  * A common word is found fastest by walking the sort's index, and a rare one through the word
- * index. The planner often cannot tell which it has, so walk a little way, then use the words.
+ * index. The planner often cannot tell which it has, so a short walk finds out.
  */
 async function scanForKeyword(db: Db, scan: Scan): Promise<ScannedRow[]> {
-  const { stretch, filters, keyword, stage, limit } = scan;
+  const { filters, keyword, region, limit } = scan;
   const table = sql.table(scan.table);
-  const window = sql`(select * from ${table} where ${allOf(remaining(scan), stage)}
-    order by ${sorted(stretch)} limit ${WINDOW_ROWS})`;
-  const rows = await firstRows(db, scan, window, allOf(filters, keyword));
-  if (rows.length === limit) return rows;
+  const among = (most: number): Promise<ScannedRow[]> =>
+    firstRows(db, scan, walk(scan, allOf(region), most), allOf(filters, keyword));
+  const sampled = await among(SAMPLE_ROWS);
+  if (sampled.length === limit) return sampled;
+  if ((sampled.length / SAMPLE_ROWS) * LONGEST_WALK_ROWS >= limit) {
+    const rows = await among(2 * LONGEST_WALK_ROWS);
+    if (rows.length === limit) return rows;
+  }
 
   // "offset 0" keeps the planner from going back to the sort's index.
   const matches = sql`(select * from ${table} where ${allOf(filters, keyword)} offset 0)`;
@@ -94,9 +114,11 @@ async function scanOutward(db: Db, scan: Scan, centre: Point): Promise<ScannedRo
 function scanRecords(db: Db, scan: Scan): Promise<ScannedRow[]> {
   const { stretch, filters, keyword } = scan;
   if (stretch.centre) return scanOutward(db, scan, stretch.centre);
-  if (keyword && !stretch.source) return scanForKeyword(db, scan);
-  const where = allOf(filters, keyword, remaining(scan));
-  return firstRows(db, scan, stretch.source ?? sql.table(scan.table), where);
+  if (stretch.source) {
+    return firstRows(db, scan, stretch.source, allOf(filters, keyword, remaining(scan)));
+  }
+  if (keyword) return scanForKeyword(db, scan);
+  return firstRows(db, scan, walk(scan, filters, scan.limit), allOf());
 }
 
 /** A common phrase is on too many pages to check them all, so try the first projects in order. */

@@ -79,7 +79,8 @@ async function searchWhere(
     table: kind === 'project' ? 'projects' : 'companies',
     filters: filterCondition(kind, { ...filters, phrase: undefined }, standpoint),
     phrase: kind === 'project' ? filters.phrase : undefined,
-    stage: kind === 'project' ? oneOf('stage', filters.stage) : undefined,
+    stages: kind === 'project' ? filters.stage : undefined,
+    region: oneOf('region', filters.region),
     radiusMeters: filters.radiusMeters,
     keyword,
   };
@@ -94,7 +95,7 @@ async function searchWhere(
       ? countUpTo(
           db,
           matching.table,
-          allOf(filterCondition(kind, filters, standpoint), keyword),
+          { filters: filterCondition(kind, filters, standpoint), keyword },
           limits.exactTotal + 1,
         )
       : ids.length,
