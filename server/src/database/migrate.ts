@@ -3,6 +3,7 @@ import { Refusal } from '../refusal';
 import { accounts } from './migrations/010-accounts';
 import { catalogue } from './migrations/020-catalogue';
 import { search } from './migrations/025-search';
+import { map } from './migrations/027-map';
 import { documents } from './migrations/030-documents';
 import { intake } from './migrations/040-intake';
 import { activity } from './migrations/050-activity';
@@ -16,6 +17,7 @@ const scripts: Record<string, string> = {
   '010-accounts': accounts,
   '020-catalogue': catalogue,
   '025-search': search,
+  '027-map': map,
   '030-documents': documents,
   '040-intake': intake,
   '050-activity': activity,

@@ -5,7 +5,7 @@ import { savedSearchRoutes } from '@leads/contract/saved-searches/routes';
 import { searchRoutes } from '@leads/contract/search/routes';
 import fc from 'fast-check';
 import { sql } from 'kysely';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { readSettings } from '../settings';
 import { insertCompanies, insertProjects } from '../testing/rows';
 import { useServer } from '../testing/server';
@@ -24,7 +24,8 @@ const point = fc
   .tuple(centre, offset, offset)
   .map(([{ lat, lon }, north, east]) => ({ lat: lat + north, lon: wrap(lon + east) }));
 const scattered = fc.sample(point, { numRuns: 1500, seed });
-const records = [...scattered, ...Array(30).fill(scattered[0])].map((position, index) => ({
+const onGridLines = [32, 32.5, 33].flatMap((lat) => [-97, -96.5, -96].map((lon) => ({ lat, lon })));
+const records = [...scattered, ...Array(30).fill(scattered[0]), ...onGridLines].map((position, index) => ({
   ...position,
   id: `r${index}`,
   kind: index % 4 === 0 ? 'company' : 'project',
@@ -100,7 +101,10 @@ test('markers count every match once, and do not overlap', async () => {
     const overlap = (a, b) => a !== b && Math.abs(a.x - b.x) < 44 && Math.abs(a.y - b.y) < 44;
     expect(spots.filter((a) => spots.some((b) => overlap(a, b)))).toEqual([]);
   });
-  await fc.assert(property, { numRuns: 80, seed });
+  const alongGridLines = [4, 7].map((zoom) => [
+    { kinds, query: '', filters: {}, viewport: { south: 32, west: -97, north: 33, east: -96, zoom } },
+  ]);
+  await fc.assert(property, { numRuns: 80, seed, examples: alongGridLines });
   expect(pins).toBeGreaterThan(200);
 });
 
@@ -119,6 +123,25 @@ test('records on one point stay one cluster at the closest zoom', async () => {
   expect(await markersOf({ kinds, viewport: { ...bounds, zoom: 22 } })).toEqual([
     { lat, lon, projects: 22, companies: 9, bounds, record: null },
   ]);
+});
+
+test('the summed squares follow records that move, change stage or go', async () => {
+  const tx = await server.db.startTransaction().execute();
+  onTestFinished(() => tx.rollback().execute());
+  await sql`update projects set stage = 'awarded' where id like '%1'`.execute(tx);
+  await sql`update projects set lat = lat + 0.03, lon = -lon where id like '%2'`.execute(tx);
+  await sql`update projects set (lat, lon, precision) = (null, null, null) where id like '%3'`.execute(tx);
+  await sql`update projects set (lat, lon, precision) = (33, -97, 'town') where id like '%33'`.execute(tx);
+  await sql`delete from projects where id like '%5' or id like '%6'`.execute(tx);
+
+  const kept = await sql`select * from projects_cells order by 1, 2, 3, 4`.execute(tx);
+  const counted = await sql`
+    select size, floor(lat / size)::int as cell_row, floor(lon / size)::int as cell_column, stage,
+      count(*), min(lat) as south, min(lon) as west, max(lat) as north, max(lon) as east
+    from projects, unnest('{0.5, 0.0625}'::float8[]) as size
+    where lat is not null group by 1, 2, 3, 4 order by 1, 2, 3, 4`.execute(tx);
+  expect(counted.rows.length).toBeGreaterThan(500);
+  expect(kept.rows).toEqual(counted.rows);
 });
 
 test('a search near the device leaves its position nowhere in the database or the logs', async () => {

@@ -42,7 +42,7 @@ export async function findMarkers(
     allOf(filterCondition(kind, filters, standpoint), keywordCondition(query));
 
   const cells = await Promise.all(
-    kinds.map((kind) => countCells(db, kind, matching(kind), viewport)),
+    kinds.map((kind) => countCells(db, kind, matching(kind), request)),
   );
   const clusters = clusterCells(cells.flat(), viewport.zoom);
   const pins = clusters.filter((cluster) => countOf(cluster) === 1);

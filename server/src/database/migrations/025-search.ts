@@ -10,12 +10,10 @@ create index on projects (bid_date, id) where bid_date is not null;
 create index on projects (stage, bid_date, id) include (region, building_type)
   where bid_date is not null;
 create index on projects (currency, coalesce(value_max, value_min), id);
-create index on projects (lat, lon);
 
 create index on companies using gin (search);
 create index on companies (updated_at, id);
 create index on companies (region);
-create index on companies (lat, lon);
 
 -- With the default sample, the planner takes every rare word for a fairly common one.
 alter table projects alter search set statistics 500;
