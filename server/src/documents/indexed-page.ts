@@ -1,8 +1,7 @@
 import { BOX_SCALE } from '@leads/contract/documents/document';
 import type { Page } from '@leads/spec-reader/pages/page';
-import type { Tsvector } from '../database/columns';
 import { packBoxes, unpackBoxes } from './boxes';
-import { passagesOf } from './passages';
+import { passagesOf, type Passage } from './passages';
 
 /** All of a `Page`, so that a document can be read again without its file. */
 export interface StoredPage {
@@ -16,7 +15,7 @@ export interface StoredPage {
 }
 
 export interface IndexedPage extends StoredPage {
-  passages: Tsvector[];
+  passages: Passage[];
 }
 
 export function indexedPageOf(page: Page): IndexedPage {

@@ -1,6 +1,12 @@
 import { termsOf, tokenize, type Token } from '@leads/contract/text/tokens';
 import type { Tsvector } from '../database/columns';
 import { MAX_OCCURRENCES, toTsvector } from '../search/tsvector';
+import { pairsIn } from '../search/word-pairs';
+
+export interface Passage {
+  search: Tsvector;
+  pairs: number[];
+}
 
 /** Far below Postgres's last position, since a vector of long words must also fit in 1 MB. */
 const MAX_TOKENS = 2000;
@@ -42,12 +48,14 @@ function withBrokenWordsJoined(tokens: Token[]): Token[] {
 }
 
 /**
- * The vectors under which a page is found. A hyphen at a line end may part two words or break one,
+ * The passages under which a page is found. A hyphen at a line end may part two words or break one,
  * which moves every later position, so such a page is indexed both ways.
  */
-export function passagesOf(pageText: string): Tsvector[] {
+export function passagesOf(pageText: string): Passage[] {
   const tokens = tokenize(pageText);
   const hasBrokenWord = tokens.some((token) => token.unbroken);
   const readings = hasBrokenWord ? [tokens, withBrokenWordsJoined(tokens)] : [tokens];
-  return readings.flatMap(split).map((passage) => toTsvector(passage));
+  return readings
+    .flatMap(split)
+    .map((passage) => ({ search: toTsvector(passage), pairs: pairsIn(passage) }));
 }

@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
 import { containing } from '../search/conditions';
-import { toTsquery } from '../search/tsvector';
+import { hasPhrase } from '../search/document-conditions';
 import { getDocument, listDocuments } from './queries';
 
 type Routes = typeof documentRoutes;
@@ -30,7 +30,7 @@ async function pagesWith(db: Db, documents: ProjectDocument[], phrase: Phrase): 
     .selectFrom('documentPassages')
     .select(['documentId', sql<number[]>`array_agg(distinct page order by page)`.as('pages')])
     .where('projectId', '=', indexed[0].projectId)
-    .where('search', '@@', sql<string>`${toTsquery(phrase)}::tsquery`)
+    .where(hasPhrase(phrase))
     .groupBy('documentId')
     .execute();
   const pages = new Map(rows.map((row) => [row.documentId, row.pages]));

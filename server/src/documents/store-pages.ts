@@ -66,7 +66,7 @@ export async function storePages(
   const passages = pages
     .filter(({ page }) => numbers.includes(page))
     .flatMap(({ page, passages }) =>
-      passages.map((search, part) => ({ projectId, documentId, page, part, search })),
+      passages.map((passage, part) => ({ projectId, documentId, page, part, ...passage })),
     );
   if (passages.length > 0) await db.insertInto('documentPassages').values(passages).execute();
 }

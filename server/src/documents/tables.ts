@@ -34,5 +34,6 @@ export interface DocumentTables {
     page: number;
     part: number;
     search: Tsvector;
+    pairs: number[];
   };
 }

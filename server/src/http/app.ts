@@ -4,10 +4,7 @@ import swagger from '@fastify/swagger';
 import { API_PREFIX } from '@leads/contract/api/route';
 import { limits } from '@leads/contract/limits';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
 import { resolveOldIds } from '../curation/old-ids';
 import { shareFilesAcrossOrigins } from '../documents/cross-origin';

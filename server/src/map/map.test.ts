@@ -25,13 +25,15 @@ const point = fc
   .map(([{ lat, lon }, north, east]) => ({ lat: lat + north, lon: wrap(lon + east) }));
 const scattered = fc.sample(point, { numRuns: 1500, seed });
 const onGridLines = [32, 32.5, 33].flatMap((lat) => [-97, -96.5, -96].map((lon) => ({ lat, lon })));
-const records = [...scattered, ...Array(30).fill(scattered[0]), ...onGridLines].map((position, index) => ({
-  ...position,
-  id: `r${index}`,
-  kind: index % 4 === 0 ? 'company' : 'project',
-  name: index % 3 === 0 ? 'Harbour school' : 'Clinic',
-  stage: index % 5 === 0 ? 'design' : 'bidding',
-}));
+const records = [...scattered, ...Array(30).fill(scattered[0]), ...onGridLines].map(
+  (position, index) => ({
+    ...position,
+    id: `r${index}`,
+    kind: index % 4 === 0 ? 'company' : 'project',
+    name: index % 3 === 0 ? 'Harbour school' : 'Clinic',
+    stage: index % 5 === 0 ? 'design' : 'bidding',
+  }),
+);
 const ofKind = (kind, list = records) => list.filter((record) => record.kind === kind);
 const world = { south: -90, west: -180, north: 90, east: 180 };
 const kinds = ['project', 'company'];
@@ -102,7 +104,12 @@ test('markers count every match once, and do not overlap', async () => {
     expect(spots.filter((a) => spots.some((b) => overlap(a, b)))).toEqual([]);
   });
   const alongGridLines = [4, 7].map((zoom) => [
-    { kinds, query: '', filters: {}, viewport: { south: 32, west: -97, north: 33, east: -96, zoom } },
+    {
+      kinds,
+      query: '',
+      filters: {},
+      viewport: { south: 32, west: -97, north: 33, east: -96, zoom },
+    },
   ]);
   await fc.assert(property, { numRuns: 80, seed, examples: alongGridLines });
   expect(pins).toBeGreaterThan(200);
@@ -130,8 +137,12 @@ test('the summed squares follow records that move, change stage or go', async ()
   onTestFinished(() => tx.rollback().execute());
   await sql`update projects set stage = 'awarded' where id like '%1'`.execute(tx);
   await sql`update projects set lat = lat + 0.03, lon = -lon where id like '%2'`.execute(tx);
-  await sql`update projects set (lat, lon, precision) = (null, null, null) where id like '%3'`.execute(tx);
-  await sql`update projects set (lat, lon, precision) = (33, -97, 'town') where id like '%33'`.execute(tx);
+  await sql`update projects set (lat, lon, precision) = (null, null, null) where id like '%3'`.execute(
+    tx,
+  );
+  await sql`update projects set (lat, lon, precision) = (33, -97, 'town') where id like '%33'`.execute(
+    tx,
+  );
   await sql`delete from projects where id like '%5' or id like '%6'`.execute(tx);
 
   const kept = await sql`select * from projects_cells order by 1, 2, 3, 4`.execute(tx);

@@ -14,6 +14,11 @@ export function allOf(...conditions: (Condition | undefined)[]): Condition {
   return given.length > 0 ? sql`(${sql.join(given, sql`) and (`)})` : sql`true`;
 }
 
+/** The same test, for which the planner uses no index. */
+export function rowByRow(condition: Condition | undefined): Condition | undefined {
+  return condition && sql`(${condition}) is true`;
+}
+
 export function oneOf(column: string, values: string[] | undefined): Condition | undefined {
   if (!values?.length) return undefined;
   // With a plain equality, an index that starts with the column also gives the order.

@@ -1,18 +1,26 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../database/schema';
-import { allOf, type Condition } from './conditions';
+import { allOf } from './conditions';
+import { countInSample, firstOf, fromNewest, rowsToWalk, type Matching } from './walk';
+
+async function countRows(db: Db, rows: RawBuilder<unknown>, most: number | null): Promise<number> {
+  const counted = await sql<{ count: number }>`
+    select count(*) from (${rows} limit ${most}) as matches`.execute(db);
+  return counted.rows[0]?.count ?? 0;
+}
 
 /** Stops at `most`, unless that is null. */
-export async function countUpTo(
-  db: Db,
-  table: 'projects' | 'companies',
-  { filters, keyword }: { filters: Condition; keyword?: Condition },
-  most: number | null,
-): Promise<number> {
-  // Knowing of the limit, the planner would read row after row for a word, and not use its index.
-  const { rows } = await sql<{ count: number }>`
-    with matches as ${keyword ? sql`` : sql`not`} materialized (
-      select from ${sql.table(table)} where ${allOf(filters, keyword)})
-    select count(*) from (select from matches limit ${most}) as counted`.execute(db);
-  return rows[0]?.count ?? 0;
+export async function countUpTo(db: Db, matching: Matching, most: number | null): Promise<number> {
+  const { table, filters, keyword, indexed } = matching;
+  const matchesIn = (source: RawBuilder<unknown>): RawBuilder<unknown> =>
+    sql`select from ${source} as ${sql.table(table)} where ${allOf(filters, keyword)}`;
+  const matches = matchesIn(sql.table(table));
+  if (!keyword || most === null) return countRows(db, matches, most);
+
+  const walk = fromNewest(matching);
+  const rows = rowsToWalk(most, await countInSample(db, walk));
+  const walked = rows && (await countRows(db, matchesIn(firstOf(walk, indexed, rows)), most));
+  if (walked === most) return most;
+  // Knowing of the limit, the planner would read row after row, and not use the word index.
+  return countRows(db, sql`with found as materialized (${matches}) select from found`, most);
 }

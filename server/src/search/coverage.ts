@@ -6,6 +6,7 @@ import type { Db } from '../database/schema';
 import { allOf, type Condition } from './conditions';
 import { countUpTo } from './count';
 import { hasDocuments, isIndexed } from './document-conditions';
+import type { Matching } from './walk';
 
 const MOST_COUNTED = 10_000;
 
@@ -13,16 +14,16 @@ const MOST_COUNTED = 10_000;
 export async function findCoverage(
   db: Db,
   filters: SearchFilters,
-  inScope: Condition,
+  inScope: Matching,
 ): Promise<Coverage> {
   const needsSections = asksStanding(filters) || Boolean(filters.section?.length);
   const hasSections: Condition = sql`exists (
-    select from document_sections where document_id = documents.id)`;
+    select from document_sections where document_id = documents.id and position = 0)`;
   const isRead: Condition = sql`${hasDocuments} and id in (select project_id from documents
     where ${allOf(isIndexed, needsSections ? hasSections : undefined)})`;
   const [read, projects] = await Promise.all([
-    countUpTo(db, 'projects', { filters: allOf(inScope, isRead) }, null),
-    countUpTo(db, 'projects', { filters: inScope }, MOST_COUNTED + 1),
+    countUpTo(db, { ...inScope, filters: allOf(inScope.filters, isRead) }, null),
+    countUpTo(db, inScope, MOST_COUNTED + 1),
   ]);
   return {
     basis: needsSections ? 'specifications' : 'documents',

@@ -5,10 +5,11 @@ import {
   type Opportunity,
 } from '@leads/contract/search/document-filters';
 import { specifiedStandings } from '@leads/contract/standing/standing';
-import { parsePhrase } from '@leads/contract/text/phrase';
+import { parsePhrase, type Phrase } from '@leads/contract/text/phrase';
 import { sql } from 'kysely';
 import { allOf, oneOf, type Condition } from './conditions';
 import { toTsquery } from './tsvector';
+import { pairsRequiredBy } from './word-pairs';
 
 /** Few projects have any, and those have an index of their own. */
 export const hasDocuments: Condition = sql`document_count > 0`;
@@ -27,23 +28,32 @@ const opportunities: Record<Opportunity, Condition> = {
 function startsWithAny(column: string, prefixes: string[] | undefined): Condition | undefined {
   if (!prefixes?.length) return undefined;
   const number = sql`${sql.ref(column)} collate "C"`;
+  // Without "coalesce", the planner expects the second test to leave almost nothing.
   const tests = prefixes.map(
     (prefix) => sql`${number} like ${`${prefix.slice(0, 5)}%`}
-      and rpad(replace(${number}, '.', ''), ${Math.max(6, prefix.length)}, '0') like ${`${prefix}%`}`,
+      and coalesce(rpad(replace(${number}, '.', ''), ${Math.max(6, prefix.length)}, '0')
+        like ${`${prefix}%`}, false)`,
   );
   return sql.join(tests, sql` or `) as Condition;
 }
 
+/** Over `document_passages`. */
+export function hasPhrase(phrase: Phrase): Condition {
+  if (phrase.readings.length === 0) return sql`false`;
+  const pairs = pairsRequiredBy(phrase);
+  return allOf(
+    pairs.length > 0 ? sql`pairs @> ${pairs}::smallint[]` : undefined,
+    sql`document_passages.search @@ ${toTsquery(phrase)}::tsquery`,
+  );
+}
+
 /** Over `document_passages`, joined to `documents`. */
 export function passageCondition(phrase: string): Condition {
-  const parsed = parsePhrase(phrase);
   return allOf(
     sql`document_passages.document_id = documents.id`,
     sql`document_passages.project_id = documents.project_id`,
     isIndexed,
-    parsed.readings.length > 0
-      ? sql`document_passages.search @@ ${toTsquery(parsed)}::tsquery`
-      : sql`false`,
+    hasPhrase(parsePhrase(phrase)),
   );
 }
 

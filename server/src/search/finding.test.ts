@@ -184,7 +184,7 @@ describe('on generated data', () => {
     const passage = { projectId: oldest, documentId: oldest, page: 1, part: 1 };
     await server.db
       .insertInto('documentPassages')
-      .values({ ...passage, search: passagesOf('basalt')[0] })
+      .values({ ...passage, ...passagesOf('basalt')[0] })
       .execute();
     const { items } = await search(users[0], { filters: { phrase: 'basalt' }, limit: 2 });
     expect(idsOf(items)).toEqual([oldest]);

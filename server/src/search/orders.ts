@@ -40,7 +40,7 @@ const deadline: SortKey = { value: sql`deadline`, shape: calendarDate };
 const currency: SortKey = { value: sql`currency`, shape: text(3) };
 const value: SortKey = { value: sql`coalesce(value_max, value_min)`, shape: z.number() };
 
-function newestFirst(where?: Condition): Stretch {
+export function newestFirst(where?: Condition): Stretch {
   return { where, keys: [updatedAt], direction: 'desc', isIndexedByStage: true };
 }
 
@@ -73,8 +73,18 @@ export function orderOf({ kind, sort, filters }: SearchRequest, standpoint: Stan
   if (chosen === 'bidDate' && kind === 'project') {
     const today = earliestCurrentDate(standpoint.now);
     return [
-      { where: sql`bid_date >= ${today}`, keys: [bidDate], direction: 'asc', isIndexedByStage: true },
-      { where: sql`bid_date < ${today}`, keys: [bidDate], direction: 'desc', isIndexedByStage: true },
+      {
+        where: sql`bid_date >= ${today}`,
+        keys: [bidDate],
+        direction: 'asc',
+        isIndexedByStage: true,
+      },
+      {
+        where: sql`bid_date < ${today}`,
+        keys: [bidDate],
+        direction: 'desc',
+        isIndexedByStage: true,
+      },
       newestFirst(sql`bid_date is null`),
     ];
   }

@@ -1,25 +1,26 @@
 import { EARTH_RADIUS_METERS, type Point } from '@leads/contract/geography/distance';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../database/schema';
-import { allOf, oneOf, type Condition } from './conditions';
+import { allOf, rowByRow, type Condition } from './conditions';
 import { hasDocuments, phraseCondition } from './document-conditions';
 import { firstPagesWith } from './evidence';
 import { within } from './geography';
-import type { Stretch } from './orders';
+import {
+  countInSample,
+  firstOf,
+  fromNewest,
+  keysOf,
+  remaining,
+  rowsToWalk,
+  sampleOf,
+  sorted,
+  type Walk,
+} from './walk';
 
-export interface Scan {
-  table: 'projects' | 'companies';
-  stretch: Stretch;
-  filters: Condition;
-  keyword?: Condition;
+export interface Scan extends Walk {
   /** What a project's documents must say. It is not among `filters`. */
   phrase?: string;
-  /** Among `filters` too. Indexes hold the projects of one stage, or region and stage, in order. */
-  stages?: string[];
-  region?: Condition;
   radiusMeters?: number;
-  /** The keys and id of the last row already shown. */
-  after?: unknown[];
   limit: number;
 }
 
@@ -29,28 +30,10 @@ export interface ScannedRow {
   position: unknown[];
 }
 
-const SAMPLE_ROWS = 600;
-/** At a million records, a word that needs a longer walk is found sooner through the word index. */
-const LONGEST_WALK_ROWS = 8000;
 const TRIES_PER_PHRASE_ROW = 4;
 const FIRST_RING_METERS = 400;
+const MOST_RING_GROWTH = 6;
 const HALF_WAY_ROUND_METERS = Math.PI * EARTH_RADIUS_METERS;
-
-function keysOf({ keys }: Stretch): RawBuilder<unknown>[] {
-  return [...keys.map(({ value }) => value), sql`id`];
-}
-
-function sorted(stretch: Stretch): RawBuilder<unknown> {
-  return sql.join(keysOf(stretch).map((key) => sql`${key} ${sql.raw(stretch.direction)}`));
-}
-
-function remaining({ stretch, after }: Scan): Condition {
-  const beyond = stretch.direction === 'asc' ? sql`>` : sql`<`;
-  return allOf(
-    stretch.where,
-    after && sql`(${sql.join(keysOf(stretch))}) ${beyond} (${sql.join(after)})`,
-  );
-}
 
 async function firstRows(
   db: Db,
@@ -65,49 +48,40 @@ async function firstRows(
   return rows.map(Object.values).map((position) => ({ id: position.at(-1) as string, position }));
 }
 
-/** The first `most` records in order. One walk for each stage passes over no record of another. */
-function walk(scan: Scan, where: Condition, most: number): RawBuilder<unknown> {
-  const { table, stretch, stages } = scan;
-  const first = sql`order by ${sorted(stretch)} limit ${most}`;
-  const hasIndex = stretch.isIndexedByStage && stages?.length;
-  const parts = hasIndex ? [...new Set(stages)].map((one) => [one]) : [stages];
-  const walks = parts.map(
-    (part) => sql`(select * from ${sql.table(table)}
-      where ${allOf(oneOf('stage', part), remaining(scan), where)} ${first})`,
-  );
-  return sql`(select * from (${sql.join(walks, sql` union all `)}) as walks ${first})`;
+function scanWordIndex(db: Db, scan: Scan, where?: Condition): Promise<ScannedRow[]> {
+  const { table, filters, keyword } = scan;
+  // "offset 0" keeps the planner from going back to the sort's index.
+  const matches = sql`(select * from ${sql.table(table)} where ${allOf(filters, keyword)} offset 0)`;
+  return firstRows(db, scan, matches, allOf(remaining(scan), where));
 }
 
-/**
- * A common word is found fastest by walking the sort's index, and a rare one through the word
- * index. The planner often cannot tell which it has, so a short walk finds out.
- */
 async function scanForKeyword(db: Db, scan: Scan): Promise<ScannedRow[]> {
-  const { filters, keyword, region, limit } = scan;
-  const table = sql.table(scan.table);
-  const among = (most: number): Promise<ScannedRow[]> =>
-    firstRows(db, scan, walk(scan, allOf(region), most), allOf(filters, keyword));
-  const sampled = await among(SAMPLE_ROWS);
+  const { filters, keyword, indexed, limit } = scan;
+  const matches = allOf(filters, keyword);
+  const sampled = await firstRows(db, scan, sampleOf(scan), matches);
   if (sampled.length === limit) return sampled;
-  if ((sampled.length / SAMPLE_ROWS) * LONGEST_WALK_ROWS >= limit) {
-    const rows = await among(2 * LONGEST_WALK_ROWS);
-    if (rows.length === limit) return rows;
-  }
-
-  // "offset 0" keeps the planner from going back to the sort's index.
-  const matches = sql`(select * from ${table} where ${allOf(filters, keyword)} offset 0)`;
-  return firstRows(db, scan, matches, remaining(scan));
+  const most = rowsToWalk(limit, sampled.length);
+  const walked = most ? await firstRows(db, scan, firstOf(scan, indexed, most), matches) : [];
+  return walked.length === limit ? walked : scanWordIndex(db, scan);
 }
 
 /** Looks in ever wider rings, so that a dense city is not sorted whole for its nearest few. */
 async function scanOutward(db: Db, scan: Scan, centre: Point): Promise<ScannedRow[]> {
   const { filters, keyword, limit, radiusMeters = HALF_WAY_ROUND_METERS } = scan;
+  if (keyword) {
+    const found = await countInSample(db, fromNewest({ ...scan, filters: allOf() }));
+    if (!rowsToWalk(limit, found)) return scanWordIndex(db, scan, sql`lat is not null`);
+  }
+  // From its index, each ring would collect all of a common word's matches.
+  const matches = allOf(filters, rowByRow(keyword), remaining(scan));
   const start = Number(scan.after?.[0] ?? 0);
-  for (let width = FIRST_RING_METERS; ; width *= 4) {
+  for (let width = FIRST_RING_METERS; ;) {
     const ring = Math.min(start + width, radiusMeters);
-    const where = allOf(within(centre, ring), filters, keyword, remaining(scan));
+    const where = allOf(within(centre, ring), matches);
     const rows = await firstRows(db, scan, sql.table(scan.table), where);
     if (rows.length === limit || ring === radiusMeters) return rows;
+    // Wide enough for twice the rows wanted, if they lie as densely further out.
+    width *= Math.min(Math.sqrt((2 * limit) / rows.length), MOST_RING_GROWTH);
   }
 }
 
@@ -118,7 +92,7 @@ function scanRecords(db: Db, scan: Scan): Promise<ScannedRow[]> {
     return firstRows(db, scan, stretch.source, allOf(filters, keyword, remaining(scan)));
   }
   if (keyword) return scanForKeyword(db, scan);
-  return firstRows(db, scan, walk(scan, filters, scan.limit), allOf());
+  return firstRows(db, scan, firstOf(scan, filters, scan.limit), allOf());
 }
 
 /** A common phrase is on too many pages to check them all, so try the first projects in order. */

@@ -3,7 +3,7 @@ import { distanceMeters, type Point } from '@leads/contract/geography/distance';
 import { limits } from '@leads/contract/limits';
 import { asksDocuments } from '@leads/contract/search/document-filters';
 import type { Lead } from '@leads/contract/search/lead';
-import type { SearchRequest } from '@leads/contract/search/request';
+import type { SearchFilters, SearchRequest } from '@leads/contract/search/request';
 import type { SearchItem, SearchReply } from '@leads/contract/search/routes';
 import { z } from 'zod';
 import { findSummaries } from '../catalogue/summaries';
@@ -11,7 +11,7 @@ import type { Context } from '../context';
 import { badCursor, decodeCursor, toPage } from '../database/cursor';
 import type { Db } from '../database/schema';
 import { Refusal } from '../refusal';
-import { allOf, keywordCondition, oneOf, recordCondition, titleCondition } from './conditions';
+import { allOf, keywordCondition, oneOf, recordCondition, rowByRow, titleCondition } from './conditions';
 import type { Condition } from './conditions';
 import { countUpTo } from './count';
 import { findCoverage } from './coverage';
@@ -24,7 +24,7 @@ import { scanStretch, type Scan, type ScannedRow } from './scan';
 const searchCursor = z.object({ asOf: instant, stretch: z.int(), after: z.array(z.unknown()) });
 type SearchCursor = z.infer<typeof searchCursor>;
 
-type Matching = Omit<Scan, 'stretch' | 'after' | 'limit'>;
+type Sought = Omit<Scan, 'stretch' | 'after' | 'limit'>;
 
 function checkCursor({ stretch, after }: SearchCursor, order: Stretch[]): void {
   const keys = order[stretch]?.keys;
@@ -35,7 +35,7 @@ function checkCursor({ stretch, after }: SearchCursor, order: Stretch[]): void {
 
 async function scanOrder(
   db: Db,
-  matching: Matching,
+  matching: Sought,
   { order, cursor, limit }: { order: Stretch[]; cursor?: SearchCursor; limit: number },
 ): Promise<(ScannedRow & { stretch: number })[]> {
   const rows = [];
@@ -75,12 +75,20 @@ async function searchWhere(
   const order = orderOf(request, standpoint);
   if (cursor) checkCursor(cursor, order);
 
-  const matching: Matching = {
+  const stages = kind === 'project' ? filters.stage : undefined;
+  // A stage holds so many projects that its index costs more than it saves beside a word's.
+  const inStage = keyword ? rowByRow(oneOf('stage', stages)) : oneOf('stage', stages);
+  const where = (some: SearchFilters): Condition =>
+    allOf(inStage, filterCondition(kind, { ...some, stage: undefined }, standpoint));
+  const matching: Sought = {
     table: kind === 'project' ? 'projects' : 'companies',
-    filters: filterCondition(kind, { ...filters, phrase: undefined }, standpoint),
+    filters: where({ ...filters, phrase: undefined }),
     phrase: kind === 'project' ? filters.phrase : undefined,
-    stages: kind === 'project' ? filters.stage : undefined,
-    region: oneOf('region', filters.region),
+    stages,
+    indexed: allOf(
+      oneOf('region', filters.region),
+      kind === 'project' ? oneOf('building_type', filters.buildingType) : undefined,
+    ),
     radiusMeters: filters.radiusMeters,
     keyword,
   };
@@ -94,13 +102,12 @@ async function searchWhere(
     withTotal && !isWholeResult
       ? countUpTo(
           db,
-          matching.table,
-          { filters: filterCondition(kind, filters, standpoint), keyword },
+          { ...matching, filters: where(filters) },
           limits.exactTotal + 1,
         )
       : ids.length,
     withTotal && kind === 'project' && asksDocuments(filters)
-      ? findCoverage(db, filters, allOf(recordCondition(kind, filters, asOf), keyword))
+      ? findCoverage(db, filters, { ...matching, filters: recordCondition(kind, filters, asOf) })
       : null,
   ]);
   const records = ids.flatMap((id) => summaries.get(id) ?? []);

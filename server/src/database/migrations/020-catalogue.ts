@@ -11,7 +11,7 @@ export const catalogue = `
 create domain target_type as text check (value in ('project', 'company'));
 
 create table projects (
-  id identifier primary key,
+  id identifier,
   title text not null,
   stage text not null check (stage in
     ('planning', 'design', 'bidding', 'awarded', 'construction', 'on_hold', 'completed', 'cancelled')),
@@ -26,7 +26,9 @@ create table projects (
   document_count integer not null default 0,
   created_at timestamptz(3) not null,
   updated_at timestamptz(3) not null,
-  search tsvector not null
+  search tsvector not null,
+  -- Rows are wide, so what is counted or sorted for thousands of ids is read from their index.
+  primary key (id) include (stage, building_type, region, bid_date, updated_at)
 );
 
 -- Apart from projects, so that listing a project again does not rewrite it and its indexes.

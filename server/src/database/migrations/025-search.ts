@@ -1,10 +1,11 @@
 export const search = `
 create index on projects using gin (search);
 create index on projects (updated_at, id);
-create index on projects (updated_at, id) where document_count > 0;
-create index on projects (stage, updated_at, id);
+create index on projects (updated_at, id) include (stage, building_type, region)
+  where document_count > 0;
+create index on projects (stage, updated_at, id, building_type);
 create index on projects (region, updated_at);
-create index on projects (region, stage, updated_at, id) include (building_type);
+create index on projects (region, stage, updated_at, id, building_type);
 create index on projects (building_type, updated_at);
 create index on projects (bid_date, id) where bid_date is not null;
 create index on projects (stage, bid_date, id) include (region, building_type)

@@ -41,11 +41,13 @@ create table document_passages (
   page integer not null,
   part integer not null,
   search tsvector not null,
+  pairs smallint[] not null,
   primary key (document_id, page, part)
 );
 -- The index has no positions, so a phrase is checked against each row: keep vectors in the row.
-alter table document_passages alter search set storage main, set (toast_tuple_target = 8160);
-create index on document_passages using gin (project_id, search);
+alter table document_passages alter search set storage main, alter pairs set storage main,
+  set (toast_tuple_target = 8160);
+create index on document_passages using gin (project_id, search, pairs);
 
 create table document_sections (
   project_id identifier not null,
@@ -62,6 +64,7 @@ create table document_sections (
   primary key (document_id, position)
 );
 create index on document_sections (project_id);
+create index on document_sections (document_id) where position = 0;
 
 create table document_mentions (
   project_id identifier not null,

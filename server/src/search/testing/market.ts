@@ -108,7 +108,7 @@ export async function generateMarket(server, teams, count) {
     .execute();
   await db
     .insertInto('documentPassages')
-    .values(pages.map(({ text, ...page }) => ({ ...page, part: 0, search: passagesOf(text)[0] })))
+    .values(pages.map(({ text, ...page }) => ({ ...page, part: 0, ...passagesOf(text)[0] })))
     .execute();
   await insertAll(
     db,
