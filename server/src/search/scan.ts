@@ -8,19 +8,19 @@ import { within } from './geography';
 import {
   countInSample,
   firstOf,
-  fromNewest,
+  inAnyOrder,
   keysOf,
   remaining,
   rowsToWalk,
   sampleOf,
   sorted,
+  tryWalking,
   type Walk,
 } from './walk';
 
 export interface Scan extends Walk {
   /** What a project's documents must say. It is not among `filters`. */
   phrase?: string;
-  radiusMeters?: number;
   limit: number;
 }
 
@@ -31,6 +31,7 @@ export interface ScannedRow {
 }
 
 const TRIES_PER_PHRASE_ROW = 4;
+const PROJECTS_TRIED_AT_ONCE = 28;
 const FIRST_RING_METERS = 400;
 const MOST_RING_GROWTH = 6;
 const HALF_WAY_ROUND_METERS = Math.PI * EARTH_RADIUS_METERS;
@@ -56,20 +57,21 @@ function scanWordIndex(db: Db, scan: Scan, where?: Condition): Promise<ScannedRo
 }
 
 async function scanForKeyword(db: Db, scan: Scan): Promise<ScannedRow[]> {
-  const { filters, keyword, indexed, limit } = scan;
-  const matches = allOf(filters, keyword);
-  const sampled = await firstRows(db, scan, sampleOf(scan), matches);
-  if (sampled.length === limit) return sampled;
-  const most = rowsToWalk(limit, sampled.length);
-  const walked = most ? await firstRows(db, scan, firstOf(scan, indexed, most), matches) : [];
-  return walked.length === limit ? walked : scanWordIndex(db, scan);
+  const { filters, keyword, limit } = scan;
+  const find = (records: RawBuilder<unknown>): Promise<ScannedRow[]> =>
+    firstRows(db, scan, records, allOf(filters, keyword));
+  const isFull = (rows: ScannedRow[]): boolean => rows.length === limit;
+  const sampled = await find(sampleOf(scan));
+  if (isFull(sampled)) return sampled;
+  const walked = await tryWalking(db, scan, rowsToWalk(limit, sampled.length), find, isFull);
+  return walked ?? scanWordIndex(db, scan);
 }
 
 /** Looks in ever wider rings, so that a dense city is not sorted whole for its nearest few. */
 async function scanOutward(db: Db, scan: Scan, centre: Point): Promise<ScannedRow[]> {
   const { filters, keyword, limit, radiusMeters = HALF_WAY_ROUND_METERS } = scan;
   if (keyword) {
-    const found = await countInSample(db, fromNewest({ ...scan, filters: allOf() }));
+    const found = await countInSample(db, inAnyOrder({ ...scan, filters: allOf() }));
     if (!rowsToWalk(limit, found)) return scanWordIndex(db, scan, sql`lat is not null`);
   }
   // From its index, each ring would collect all of a common word's matches.
@@ -98,18 +100,25 @@ function scanRecords(db: Db, scan: Scan): Promise<ScannedRow[]> {
 /** A common phrase is on too many pages to check them all, so try the first projects in order. */
 async function scanForPhrase(db: Db, scan: Scan, phrase: string): Promise<ScannedRow[]> {
   const { filters, limit } = scan;
-  const tries = limit * TRIES_PER_PHRASE_ROW;
-  const tried = await scanRecords(db, {
+  const most = limit * TRIES_PER_PHRASE_ROW;
+  const candidates = await scanRecords(db, {
     ...scan,
     filters: allOf(filters, hasDocuments),
-    limit: tries,
+    limit: most,
   });
-  const found = new Set(
-    (await firstPagesWith(db, tried, phrase)).map(({ projectId }) => projectId),
-  );
-  if (found.size >= limit || tried.length < tries) {
-    return tried.filter(({ id }) => found.has(id)).slice(0, limit);
+  const found: ScannedRow[] = [];
+  let tried = 0;
+  while (tried < candidates.length && found.length < limit) {
+    const next = candidates.slice(tried, tried + PROJECTS_TRIED_AT_ONCE);
+    const having = new Set(
+      (await firstPagesWith(db, next, phrase)).map(({ projectId }) => projectId),
+    );
+    found.push(...next.filter(({ id }) => having.has(id)));
+    tried += next.length;
+    if (found.length * TRIES_PER_PHRASE_ROW < tried) break;
   }
+  const hasTriedAll = tried === candidates.length && tried < most;
+  if (found.length >= limit || hasTriedAll) return found.slice(0, limit);
   return scanRecords(db, { ...scan, filters: allOf(filters, phraseCondition(phrase)) });
 }
 

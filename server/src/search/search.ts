@@ -11,7 +11,14 @@ import type { Context } from '../context';
 import { badCursor, decodeCursor, toPage } from '../database/cursor';
 import type { Db } from '../database/schema';
 import { Refusal } from '../refusal';
-import { allOf, keywordCondition, oneOf, recordCondition, rowByRow, titleCondition } from './conditions';
+import {
+  allOf,
+  keywordCondition,
+  oneOf,
+  recordCondition,
+  rowByRow,
+  titleCondition,
+} from './conditions';
 import type { Condition } from './conditions';
 import { countUpTo } from './count';
 import { findCoverage } from './coverage';
@@ -75,7 +82,8 @@ async function searchWhere(
   const order = orderOf(request, standpoint);
   if (cursor) checkCursor(cursor, order);
 
-  const stages = kind === 'project' ? filters.stage : undefined;
+  const { region, near, radiusMeters } = filters;
+  const { stage: stages, buildingType }: SearchFilters = kind === 'project' ? filters : {};
   // A stage holds so many projects that its index costs more than it saves beside a word's.
   const inStage = keyword ? rowByRow(oneOf('stage', stages)) : oneOf('stage', stages);
   const where = (some: SearchFilters): Condition =>
@@ -85,11 +93,8 @@ async function searchWhere(
     filters: where({ ...filters, phrase: undefined }),
     phrase: kind === 'project' ? filters.phrase : undefined,
     stages,
-    indexed: allOf(
-      oneOf('region', filters.region),
-      kind === 'project' ? oneOf('building_type', filters.buildingType) : undefined,
-    ),
-    radiusMeters: filters.radiusMeters,
+    indexed: recordCondition(kind, { region, near, radiusMeters, buildingType }, asOf),
+    radiusMeters,
     keyword,
   };
   const rows = await scanOrder(db, matching, { order, cursor, limit: limit + 1 });
@@ -100,11 +105,7 @@ async function searchWhere(
   const [summaries, count, coverage] = await Promise.all([
     findSummaries(db, kind, ids),
     withTotal && !isWholeResult
-      ? countUpTo(
-          db,
-          { ...matching, filters: where(filters) },
-          limits.exactTotal + 1,
-        )
+      ? countUpTo(db, { ...matching, filters: where(filters) }, limits.exactTotal + 1)
       : ids.length,
     withTotal && kind === 'project' && asksDocuments(filters)
       ? findCoverage(db, filters, { ...matching, filters: recordCondition(kind, filters, asOf) })

@@ -1,15 +1,16 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../database/schema';
 import { allOf, oneOf, type Condition } from './conditions';
-import { newestFirst, type Stretch } from './orders';
+import { newestFirst, northward, type Stretch } from './orders';
 
 export interface Matching {
   table: 'projects' | 'companies';
   filters: Condition;
   keyword?: Condition;
-  /** This and `indexed` are among `filters` too. Indexes hold their records in order. */
+  /** This and `indexed` are among `filters` too. An index leads straight to their records. */
   stages?: string[];
   indexed?: Condition;
+  radiusMeters?: number;
 }
 
 export interface Walk extends Matching {
@@ -19,6 +20,8 @@ export interface Walk extends Matching {
 }
 
 const SAMPLE_ROWS = 600;
+/** So few are read sooner than the word index of a common word. */
+const FEW_ROWS = 2000;
 const TUNED_FOR_RECORDS = 1_000_000;
 
 export function keysOf({ keys }: Stretch): RawBuilder<unknown>[] {
@@ -59,8 +62,10 @@ export function sampleOf(walk: Walk): RawBuilder<unknown> {
   return firstOf(walk, walk.indexed, SAMPLE_ROWS);
 }
 
-export function fromNewest(matching: Matching): Walk {
-  return { ...matching, stretch: newestFirst(), after: undefined };
+/** In whatever order its records are quickest to reach. */
+export function inAnyOrder(matching: Matching): Walk {
+  const stretch = matching.radiusMeters ? northward : newestFirst();
+  return { ...matching, stretch, after: undefined };
 }
 
 export async function countInSample(db: Db, walk: Walk): Promise<number> {
@@ -78,4 +83,26 @@ export async function countInSample(db: Db, walk: Walk): Promise<number> {
 export function rowsToWalk(wanted: number, foundInSample: number): number | undefined {
   const expected = (wanted * SAMPLE_ROWS) / foundInSample;
   return expected <= Math.sqrt(wanted * TUNED_FOR_RECORDS) ? Math.ceil(2 * expected) : undefined;
+}
+
+async function hasFewerThan(db: Db, walk: Walk, most: number): Promise<boolean> {
+  const { rows } = await sql`
+    select from ${firstOf(walk, walk.indexed, most)} as walked offset ${most - 1}`.execute(db);
+  return rows.length === 0;
+}
+
+/** What `find` makes of a walk that gave all it wanted or reached the end. Otherwise nothing. */
+export async function tryWalking<Found>(
+  db: Db,
+  walk: Walk,
+  most: number | undefined,
+  find: (records: RawBuilder<unknown>) => Promise<Found>,
+  isEnough: (found: Found) => boolean,
+): Promise<Found | undefined> {
+  if (!most) {
+    const areFew = await hasFewerThan(db, walk, FEW_ROWS);
+    return areFew ? find(firstOf(walk, walk.indexed, FEW_ROWS)) : undefined;
+  }
+  const found = await find(firstOf(walk, walk.indexed, most));
+  return isEnough(found) || (await hasFewerThan(db, walk, most)) ? found : undefined;
 }
