@@ -48,7 +48,7 @@ async function countSections(db: Db, where: RawBuilder<unknown>): Promise<Sectio
   const { rows } = await sql<Sections[number]>`
     select number, mode() within group (order by title collate "C") as title,
       count(distinct project_id) as projects
-    from document_sections where number !~ '^0[01]' and ${where}
+    from document_sections where left(number, 2) not in ('00', '01') and ${where}
     group by number order by projects desc, number collate "C" limit ${CANDIDATES}`.execute(db);
   return rows;
 }
@@ -58,7 +58,9 @@ function sectionLike(text: string): RawBuilder<unknown> {
   const prefix = sectionPrefixOf(text);
   if (prefix) return sql`starts_with(number collate "C", ${prefix.slice(0, 6)})`;
   const hasWords = text.split(/\s+/).map((word) => sql`strpos(lower(title), lower(${word})) > 0`);
-  return sql`(${sql.join(hasWords, sql` and `)})`;
+  // Titles repeat from manual to manual, and "offset 0" has each tested once.
+  return sql`title in (select title from (select distinct title from document_sections offset 0) as titles
+    where ${sql.join(hasWords, sql` and `)})`;
 }
 
 async function namedInSections(db: Db, choices: string[]): Promise<Names> {

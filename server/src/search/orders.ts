@@ -44,11 +44,6 @@ export function newestFirst(where?: Condition): Stretch {
   return { where, keys: [updatedAt], direction: 'desc', isIndexedByStage: true };
 }
 
-export const northward: Stretch = {
-  keys: [{ value: sql`lat`, shape: z.number() }],
-  direction: 'asc',
-};
-
 function byDeadline(filters: SearchFilters, { teamId, now }: Standpoint): Stretch[] {
   if (!asksStanding(filters)) {
     throw new Refusal('invalid', 'Sorting by deadline needs a view, a brand or a standing');

@@ -1,7 +1,7 @@
 import { EARTH_RADIUS_METERS, type Point } from '@leads/contract/geography/distance';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../database/schema';
-import { allOf, rowByRow, type Condition } from './conditions';
+import { allOf, oneOf, rowByRow, type Condition } from './conditions';
 import { hasDocuments, phraseCondition } from './document-conditions';
 import { firstPagesWith } from './evidence';
 import { within } from './geography';
@@ -79,7 +79,7 @@ async function scanOutward(db: Db, scan: Scan, centre: Point): Promise<ScannedRo
   const start = Number(scan.after?.[0] ?? 0);
   for (let width = FIRST_RING_METERS; ;) {
     const ring = Math.min(start + width, radiusMeters);
-    const where = allOf(within(centre, ring), matches);
+    const where = allOf(within(centre, ring), oneOf('stage', scan.stages), matches);
     const rows = await firstRows(db, scan, sql.table(scan.table), where);
     if (rows.length === limit || ring === radiusMeters) return rows;
     // Wide enough for twice the rows wanted, if they lie as densely further out.

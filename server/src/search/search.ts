@@ -93,7 +93,8 @@ async function searchWhere(
     filters: where({ ...filters, phrase: undefined }),
     phrase: kind === 'project' ? filters.phrase : undefined,
     stages,
-    indexed: recordCondition(kind, { region, near, radiusMeters, buildingType }, asOf),
+    indexed: recordCondition(kind, { region, buildingType }, asOf),
+    near,
     radiusMeters,
     keyword,
   };

@@ -1,7 +1,9 @@
+import type { Point } from '@leads/contract/geography/distance';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../database/schema';
 import { allOf, oneOf, type Condition } from './conditions';
-import { newestFirst, northward, type Stretch } from './orders';
+import { within } from './geography';
+import { newestFirst, type Stretch } from './orders';
 
 export interface Matching {
   table: 'projects' | 'companies';
@@ -10,6 +12,7 @@ export interface Matching {
   /** This and `indexed` are among `filters` too. An index leads straight to their records. */
   stages?: string[];
   indexed?: Condition;
+  near?: Point;
   radiusMeters?: number;
 }
 
@@ -47,7 +50,8 @@ export function firstOf(
   most: number,
 ): RawBuilder<unknown> {
   const { table, stretch, stages } = walk;
-  const first = sql`order by ${sorted(stretch)} limit ${most}`;
+  const order = stretch.keys.length > 0 ? sql`order by ${sorted(stretch)}` : sql``;
+  const first = sql`${order} limit ${most}`;
   const hasIndex = stretch.isIndexedByStage && stages?.length;
   const parts = hasIndex ? [...new Set(stages)].map((one) => [one]) : [stages];
   const walks = parts.map(
@@ -64,8 +68,11 @@ export function sampleOf(walk: Walk): RawBuilder<unknown> {
 
 /** In whatever order its records are quickest to reach. */
 export function inAnyOrder(matching: Matching): Walk {
-  const stretch = matching.radiusMeters ? northward : newestFirst();
-  return { ...matching, stretch, after: undefined };
+  const { near, radiusMeters } = matching;
+  const walk = { ...matching, stretch: newestFirst(), after: undefined };
+  if (!near || !radiusMeters) return walk;
+  const indexed = allOf(matching.indexed, within(near, radiusMeters));
+  return { ...walk, indexed, stretch: { keys: [], direction: 'asc' } };
 }
 
 export async function countInSample(db: Db, walk: Walk): Promise<number> {

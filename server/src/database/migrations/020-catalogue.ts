@@ -28,7 +28,8 @@ create table projects (
   updated_at timestamptz(3) not null,
   search tsvector not null,
   -- Rows are wide, so what is counted or sorted for thousands of ids is read from their index.
-  primary key (id) include (stage, building_type, region, bid_date, updated_at)
+  primary key (id)
+    include (stage, building_type, region, bid_date, updated_at, value_min, value_max, currency)
 );
 
 -- Apart from projects, so that listing a project again does not rewrite it and its indexes.

@@ -68,8 +68,8 @@ create trigger count_updated after update on ${table}
 create trigger count_deleted after delete on ${table} referencing old table as old_rows
   execute function count_${table}_cells();
 
-create index on ${table} (lat, lon) include (${category});
-create index on ${table} (lon, lat) include (${category});
+create index on ${table} (lat, lon, ${category});
+create index on ${table} (lon, lat, ${category});
 `;
 }
 
