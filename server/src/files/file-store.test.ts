@@ -60,7 +60,7 @@ describe.each(Object.entries(kinds))('the %s store', (_, variables) => {
     await store.remove(removed.hash);
     await store.remove(removed.hash);
     expect(await store.find(removed.hash)).toBeUndefined();
-    expect(await listed(store)).toEqual([{ ...kept, storedAt: expect.any(Date) }]);
+    expect(await listed(store)).toEqual([kept]);
   });
 
   test('keeps nothing of an upload that breaks off, or of one killed long ago', async () => {

@@ -1,11 +1,6 @@
 import type { Readable } from 'node:stream';
 import type { StoredFile } from '@leads/contract/files/operator-routes';
 
-export interface ListedFile extends StoredFile {
-  /** When its content was last put. */
-  storedAt: Date;
-}
-
 /** `end` is inclusive, as in HTTP. */
 export interface ByteRange {
   start: number;
@@ -20,7 +15,7 @@ export interface FileStore {
   read(hash: string, range?: ByteRange): Promise<Readable>;
   /** For readers that need to seek. The path is good only until `use` settles. */
   withLocalPath<T>(hash: string, use: (path: string) => Promise<T>): Promise<T>;
-  list(): AsyncIterable<ListedFile>;
+  list(): AsyncIterable<StoredFile>;
   /** Does nothing if there is no such file. */
   remove(hash: string): Promise<void>;
 }

@@ -30,7 +30,7 @@ export function createFolderStore(root: string): FileStore {
         for (const hash of await readdir(join(root, folder))) {
           const file =
             fileHash.safeParse(hash).success && (await unlessMissing(stat(pathOf(hash))));
-          if (file) yield { hash, sizeBytes: file.size, storedAt: file.mtime };
+          if (file) yield { hash, sizeBytes: file.size };
         }
       }
     },

@@ -26,7 +26,9 @@ export async function* withinLimit(content: AsyncIterable<Uint8Array>): AsyncGen
 export function serveFiles(handle: Handle, { db, files }: Context): void {
   handle(fileOperatorRoutes.upload, async ({ request }) => {
     refuseOversized(Number(request.headers['content-length'] ?? 0));
-    return files.put(withinLimit(request.raw));
+    const file = await files.put(withinLimit(request.raw));
+    await spareFile(db, file.hash);
+    return file;
   });
 
   handle(fileOperatorRoutes.find, async ({ params }) => {

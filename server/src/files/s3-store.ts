@@ -98,9 +98,9 @@ export function createS3Store(settings: S3Settings, root: string): FileStore {
     async *list() {
       const folder = { Bucket: bucket, Prefix: prefix, Delimiter: '/' };
       for await (const { Contents = [] } of paginateListObjectsV2({ client }, folder)) {
-        for (const { Key = '', Size = 0, LastModified = new Date() } of Contents) {
+        for (const { Key = '', Size = 0 } of Contents) {
           const { data: hash } = fileHash.safeParse(Key.slice(prefix.length));
-          if (hash) yield { hash, sizeBytes: Size, storedAt: LastModified };
+          if (hash) yield { hash, sizeBytes: Size };
         }
       }
     },

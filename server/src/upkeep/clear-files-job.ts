@@ -3,7 +3,6 @@ import { subDays } from 'date-fns/subDays';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
-import type { ListedFile } from '../files/file-store';
 import { insertAll, isAmong } from '../intake/writing/bulk';
 import type { Job } from '../jobs/job';
 
@@ -11,7 +10,7 @@ import type { Job } from '../jobs/job';
 const GRACE_DAYS = 3;
 const FILES_PER_BATCH = 500;
 
-/** A command that learns that a file is stored will not upload it, so its grace starts again. */
+/** A file that a command uploads, or learns that it need not, is about to be used. */
 export async function spareFile(db: Db, hash: string): Promise<void> {
   await db.deleteFrom('unusedFiles').where('hash', '=', hash).execute();
 }
@@ -35,11 +34,10 @@ interface Pass {
 
 async function clearBatch(
   context: Context,
-  batch: ListedFile[],
+  hashes: string[],
   { awaited, graceBegan }: Pass,
 ): Promise<void> {
   const { db, files, clock } = context;
-  const hashes = batch.map(({ hash }) => hash);
   const isListed = isAmong('hash', hashes);
   const documents = await db.selectFrom('documents').select('hash').where(isListed).execute();
   const attached = new Set(documents.map(({ hash }) => hash));
@@ -50,11 +48,10 @@ async function clearBatch(
     .execute();
 
   const marks = await db.selectFrom('unusedFiles').selectAll().where(isListed).execute();
-  const markedAs = new Map(marks.map(({ hash, storedAt }) => [hash, storedAt]));
-  // A file that was uploaded again is new again.
-  const newlyUnused = batch
-    .filter(({ hash, storedAt }) => !isUsed(hash) && markedAs.get(hash) !== storedAt.toISOString())
-    .map(({ hash, storedAt }) => ({ hash, storedAt, noticedAt: clock.now() }));
+  const marked = new Set(marks.map(({ hash }) => hash));
+  const newlyUnused = hashes
+    .filter((hash) => !isUsed(hash) && !marked.has(hash))
+    .map((hash) => ({ hash, noticedAt: clock.now() }));
   await insertAll(db, 'unusedFiles', newlyUnused, ['hash']);
 
   for (const { hash } of marks.filter(({ noticedAt }) => noticedAt <= graceBegan)) {
@@ -80,10 +77,10 @@ export const clearFilesJob: Job = {
 
     const graceBegan = subDays(context.clock.now(), GRACE_DAYS).toISOString();
     const pass = { awaited: await filesOfImports(context), graceBegan };
-    const batch: ListedFile[] = [];
-    for await (const file of context.files.list()) {
+    const batch: string[] = [];
+    for await (const { hash } of context.files.list()) {
       stopping.throwIfAborted();
-      if (batch.push(file) === FILES_PER_BATCH) await clearBatch(context, batch.splice(0), pass);
+      if (batch.push(hash) === FILES_PER_BATCH) await clearBatch(context, batch.splice(0), pass);
     }
     await clearBatch(context, batch, pass);
     // What is still due was not listed, so it has gone some other way.

@@ -21,7 +21,6 @@ create table merged_records (
 
 create table unused_files (
   hash identifier primary key,
-  stored_at timestamptz(3) not null,
   noticed_at timestamptz(3) not null
 );
 create index on documents (hash);

@@ -55,9 +55,10 @@ test('a date is never guessed', () => {
   expect(parseDate('23/03/2027', undefined)).toBe('2027-03-23');
   expect(() => parseDate('03/04/2027', undefined)).toThrow('--date-order');
   expect(() => parseDate('23/03/2027', 'mdy')).toThrow('in mdy order');
-  for (const text of ['2027-02-30', 'March 2027', '46469', 'soon']) {
+  for (const text of ['2027-02-30', 'March 2027', 'soon']) {
     expect(() => parseDate(text, undefined)).toThrow('not a real date');
   }
+  expect(() => parseDate('46469', undefined)).toThrow('Format the column as dates');
 });
 
 test('times are read on either clock', () => {
