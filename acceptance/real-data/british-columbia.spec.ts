@@ -23,7 +23,10 @@ test('a followed project starts construction in the second quarter, and the rep 
   await expect(page.getByRole('heading', { name: 'No updates yet' })).toBeVisible();
 
   await load('q2.csv');
-  const rows = page.getByRole('region', { name: 'Updates' }).getByRole('link');
+  const rows = page
+    .getByRole('region', { name: 'Updates' })
+    .getByRole('link')
+    .filter({ hasNotText: 'Add brands' });
   await expect(rows).toContainText([STARTED]);
   await expect.poll(tray.shown).toMatchObject([{ body: STARTED }]);
 
