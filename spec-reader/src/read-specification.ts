@@ -11,7 +11,7 @@ import { deadlinesIn } from './substitutions/deadlines';
 import { policyOf } from './substitutions/policy';
 
 /** Raise it with any change to what the reader finds, so that stored readings are made again. */
-export const READER_VERSION = 6;
+export const READER_VERSION = 7;
 
 function withoutRepeats(mentions: Mention[]): Mention[] {
   const seen = new Set<string>();

@@ -5,6 +5,7 @@ import {
   hasLegalSuffix,
   isDistinctive,
   isFirm,
+  isLabel,
   isParentCompany,
   isPlace,
   isPlausible,
@@ -24,7 +25,8 @@ const BETWEEN_NAMES =
 /** What follows the name in "Thickness: As shown", and in a sentence. */
 const VALUE_FOLLOWS =
   /^(?::| [-–] )\s*(?:$|[a-z]{2,}\b(?!\.\w)|\d[\d./]* ?[a-z"”%]|(?:\S+ ){0,2}(?!series|model)[a-z]+\b(?!\.\w))/;
-const SENTENCE_FOLLOWS = /^,? (?!or\b|and\b|series|model|www|an? )[a-z]|^[^.;]*\b(?:shall|SHALL)\b/;
+const SENTENCE_FOLLOWS =
+  /^,? (?!or\b|and\b|(?:which is )?located|series|model|www|an? )[a-z]|^[^.;]*\b(?:shall|SHALL)\b/;
 
 /** The name that an entry starts with, unless the entry is a product, a property or a sentence. */
 function leadingName(
@@ -36,6 +38,7 @@ function leadingName(
   const name = names.find((candidate) => candidate.start >= start);
   if (!name || !PREAMBLE.test(text.slice(start, name.start)) || !meets(name, needs))
     return undefined;
+  if (start === 0 && isLabel(name, text)) return undefined;
   const after = text.slice(name.end);
   if (/["“]/.test(text[name.start - 1] ?? '') && /\( ?[A-Z]|\bby /.test(after)) return undefined;
   if (isFirm(name) && !/\bshall\b/i.test(after)) return name;

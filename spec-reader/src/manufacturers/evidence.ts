@@ -1,11 +1,12 @@
 import type { Evidence } from '../wording/cues';
 import { PARENT_COMPANY } from '../wording/manufacturers';
-import { INITIALISMS, NOT_MAKERS, SPECIES, STATES } from '../wording/names';
+import { INITIALISMS, LABEL_NOUNS, NOT_MAKERS, SPECIES, STATES } from '../wording/names';
 import type { Name } from './names';
 import { isCoined, isCompanyWord, isLegalSuffix, isTradeWord } from './words';
 
 const STATE_FOLLOWS = /^,? ([A-Z][A-Za-z]{1,12})\b(?![-\d])\.?(?: \d{5}|[.,;)]| \(|$| [a-z])/;
 const INITIALS_AND_SURNAME = /^(?!U\. ?S\.)[A-Z]\. ?[A-Z]\. [A-Z][a-z]/;
+const COLON_FOLLOWS = /^(?: \([^)]*\))?:/;
 const CLAUSE = /(?:[;,(]| [-–]| (?=an? [a-z]+ of|div))\s?([^;,(]+)$/i;
 
 export function hasLegalSuffix({ words }: Name): boolean {
@@ -56,6 +57,16 @@ export function isPossible(name: Name): boolean {
 export function meets(name: Name, needs: Evidence): boolean {
   if (needs === 'possible') return isPossible(name);
   return isDistinctive(name) || (isPlausible(name) && (needs === 'plausible' || isFirm(name)));
+}
+
+/** "Proprietary Product:" and "Coated Glass (GL-1):" say what follows, where "Summit Glass:" names. */
+export function isLabel(name: Name, source: string): boolean {
+  if (!COLON_FOLLOWS.test(source.slice(name.end, name.end + 40)) || isDistinctive(name))
+    return false;
+  const parts = name.words.flatMap(({ lower }) => lower.split('-'));
+  const describes = (part: string): boolean =>
+    part.length < 2 || isTradeWord(part) || (/...ed$/.test(part) && isTradeWord(part.slice(0, -2)));
+  return LABEL_NOUNS.has(parts.at(-1) ?? '') || (!isFirm(name) && parts.every(describes));
 }
 
 /** "Dayton" in "Acme, Dayton, OH", and the state itself. */

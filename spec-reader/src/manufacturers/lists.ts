@@ -24,7 +24,7 @@ function makersAfterLabel(passage: Passage, label: string, mark: string, from: n
     passage,
     from,
     isVague ? 'distinctive' : /manufacturers?$/i.test(label) ? 'possible' : 'plausible',
-    /rs$|following$/i.test(label),
+    /(?:rs|equals|equivalents|substitutes|following)$/i.test(label),
   );
 }
 
@@ -53,7 +53,7 @@ function makersInEntry(entry: Passage, needs: Evidence): Naming[] {
   if (found.length > 0 || !heading || isOnlyHeading(entry)) return found;
   // "Hinges: Acme, Zenith" under a Manufacturers heading.
   const mark = /^\s*[:\t–-]\s*/.exec(text.slice(heading.length))?.[0] ?? '';
-  return entryAt(entry, heading.length + mark.length, 'distinctive', true);
+  return entryAt(entry, heading.length + mark.length, 'distinctive', !isMakersLabel(heading));
 }
 
 /** Among makers, an entry as plain as "Standard Pipe" is one too. */

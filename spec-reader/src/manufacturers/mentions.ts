@@ -2,10 +2,11 @@ import type { Mention, MentionStanding } from '@leads/contract/reading/reading';
 import type { Item } from '../outline/outline';
 import { pageAt } from '../outline/paragraphs';
 import { quoteAround, sentenceAt } from '../outline/sentences';
-import { EMPTY_HEADING, PROPERTY_LABEL } from '../wording/manufacturers';
+import { ADDENDUM_HEADING, EMPTY_HEADING, PROPERTY_LABEL } from '../wording/manufacturers';
 import { acquaintanceOf } from './acquaintance';
 import { hardwareMakers, isSetCode, isSetRow } from './hardware-sets';
 import { listedMakers } from './lists';
+import type { Name } from './names';
 import { lineOf, passagesOf, type Naming, type Passage } from './passages';
 import { productOf, withoutModel } from './products';
 import { makersInProse } from './prose';
@@ -68,12 +69,13 @@ export function namingsIn(passages: Passage[], isTechnical: boolean): Namings {
 function articleOf({ passage, name }: Naming): string | null {
   const headings = lineOf(passage)
     .filter((lead) => lead !== passage || lead.heading.length < name.start)
-    .map(({ heading }) => heading);
+    .map(({ heading }) => heading.replace(/ [-–]$/, ''));
   return (
     headings.find(
       (heading) =>
         /[a-z]{4}(?! [A-Z]?\d)/i.test(heading) &&
         !EMPTY_HEADING.test(heading) &&
+        !ADDENDUM_HEADING.test(heading) &&
         !heading.includes(name.text),
     ) ?? null
   );
@@ -83,8 +85,9 @@ export function mentionOf(
   naming: Naming,
   standing: MentionStanding,
   section: string | null,
+  nextMaker?: Name,
 ): Mention {
-  const { passage, name, product = productOf(name, passage.text) } = naming;
+  const { passage, name, product = productOf(name, passage.text, nextMaker) } = naming;
   const sentence = sentenceAt(passage.item.text, name.start);
   return {
     section,
@@ -104,7 +107,9 @@ export function mentionsIn(outline: Item[], section: string | null): Mention[] {
   if ((section === null || section.startsWith('00')) && !hasProducts) return [];
   const isTechnical = section !== null && !section.startsWith('01');
   const namings = namingsIn(passagesOf(outline), isTechnical);
-  return [...namings.values()]
-    .flat()
-    .map((naming) => mentionOf(naming, standingOf(naming, namings), section));
+  return [...namings.values()].flatMap((inPassage) =>
+    inPassage.map((naming, at) =>
+      mentionOf(naming, standingOf(naming, namings), section, inPassage[at + 1]?.name),
+    ),
+  );
 }

@@ -1,5 +1,5 @@
 import { isAbbreviation } from '../outline/sentences';
-import { FIRM_WORDS, STOP_WORDS } from '../wording/names';
+import { FIRM_WORDS, STOP_COMPOUND, STOP_WORDS } from '../wording/names';
 import { matchesOf } from '../wording/pattern';
 import { isLegalSuffix, isOrdinaryWord, isTradeWord, type NameWord } from './words';
 
@@ -37,6 +37,7 @@ export function nameOf(source: string, words: NameWord[]): Name {
 function canBeInName({ text, lower, end }: NameWord, source: string): boolean {
   if (text === lower) return !isOrdinaryWord(text);
   if (text === 'A') return source[end] === '.';
+  if (STOP_COMPOUND.test(lower)) return false;
   if (!STOP_WORDS.has(lower)) return !MODEL_CODE.test(text);
   // "Applied Technologies" is a name, whatever its first word.
   return (

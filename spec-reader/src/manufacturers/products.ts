@@ -60,7 +60,10 @@ function productAfter(after: string): string | null {
   return tidyProduct(quoted ?? clause.split(PRODUCT_END, 1)[0] ?? '');
 }
 
-export function productOf({ start, end }: Name, source: string): string | null {
+export function productOf({ start, end }: Name, source: string, nextMaker?: Name): string | null {
   const before = source.slice(Math.max(start - 120, 0), start);
-  return productBefore(before) ?? productAfter(source.slice(end, end + 200));
+  const product = productBefore(before) ?? productAfter(source.slice(end, end + 200));
+  // "Acme 12, ZRX 9": the product stops where the next maker starts.
+  const cut = nextMaker && product ? product.indexOf(`, ${nextMaker.text}`) : -1;
+  return product && cut > 0 ? product.slice(0, cut) : product;
 }

@@ -14,7 +14,9 @@ const MAKER = anyOf(
 const ACCEPTABLE = anyOf(
   'acceptable',
   'accepted',
-  'approved',
+  '(?:pre-?|prior[- ])?approved',
+  'proprietary',
+  'sole[- ]source',
   'available',
   'alternate',
   'other',
@@ -61,6 +63,7 @@ export const MAKERS_FOLLOW = anyOf(
   'following (?:[a-z-]+ ){0,2}(?:manufacturers?|companies|suppliers|vendors|brands|firms)',
   '(?:manufacturers|products) (?:offering|that may be|which may be)',
   '(?:acceptable|approved|available) manufacturers? (?:are|is|include|shall be)',
+  'other acceptable [-–] [^.:]{1,60} manufacturers(?=:)',
   'subject to compliance with[\\w ]{0,30}requirements',
 );
 
@@ -86,7 +89,10 @@ export const NOT_A_LIST_OF_MAKERS = anyOf(
 );
 
 /** A heading that does not say what a maker is named for. */
-export const EMPTY_HEADING = pattern`^(?:(?:${ACCEPTABLE} ){0,2}(?:${MAKER}|products?|materials?|manufactured(?: units)?|general|description|colou?r|finish|type|model|substitut\w+|answer|response|specifications?|${LEGEND}|${BASIS_OF_DESIGN})(?: and | & |/| |$)){1,3}$`;
+export const EMPTY_HEADING = pattern`^(?:(?:${ACCEPTABLE} ){0,2}(?:${MAKER}|products?|materials?|manufactured(?: units)?|general|description|colou?r|finish|type|model|system|equals?|acceptable|substitut\w+|answer|response|specifications?|${LEGEND}|${BASIS_OF_DESIGN})(?: and | & |/| |$)){1,3}$`;
+
+/** Nor does the heading of a part of an addendum: "Bidders' Questions", "Product Approvals". */
+export const ADDENDUM_HEADING = /\b(?:questions?|answers?|approvals?|clarifications?)$/i;
 
 export const MAKER_COLUMN = pattern`^(?:${ACCEPTABLE} )?(?:${MAKER}|substitutes?|${BASIS_OF_DESIGN})\.?(?:\(s\))?(?:(?: and | & | ?/ ?| )(?:products?|models?|name|no\.?))?$`;
 

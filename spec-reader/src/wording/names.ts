@@ -28,12 +28,21 @@ export const STOP_WORDS = wordSet(`
   does each either ensure equal equals equivalent except fabricate fax fig figure following for
   from furnish furnished has have how if in include includes including indicated insert install
   installed into is it item its listed locate made match may model models must no none nos not
-  note number obtain of on only or other others otherwise our owner-approved p.o part per phone
-  please pre-approved provide provided question refer remove replace require required response
+  note number obtain of on only or other others otherwise our p.o part per phone
+  please preapproved provide provided question refer remove replace require required response
   revise same scheduled see selected series shall should shown similar specified style subject
   submit substitute substitutes substitution substitutions such tel than that the their there
   these this those to type types under unless use used using verify was we web website what when
   where which who why will with within without would yes you your`);
+
+/** Hyphens make one word of a phrase, and no name of it: "Basis-of-Design", "Owner-Approved". */
+export const STOP_COMPOUND =
+  /^(?:bas[ei]s-of|made-in|(?:sole|single)-source|or-equal)|-(?:approved|accepted|specified|furnished|selected|provided)$/;
+
+/** Before a colon, a phrase that ends in one of these says what follows: "Proprietary Product". */
+export const LABEL_NOUNS = wordSet(`
+  compatibility criteria item limitation limitations material option product requirement
+  requirements responsibility selection source substitution system`);
 
 /** Those who write standards and test to them, and the trade's initials. */
 export const INITIALISMS = wordSet(`
@@ -49,7 +58,7 @@ export const INITIALISMS = wordSet(`
 
 /** A name that holds one of these is a body, a party, a place or a document, and not a maker. */
 export const NOT_MAKERS = wordSet(`
-  addenda addendum administration agency appendix architect architects article association
+  act addenda addendum administration agency appendix architect architects article association
   authority avenue bidder bidders blvd boulevard brand bureau code codes commission committee
   conditions consultant consultants contractor contractors council county department district
   documents drawing drawings engineer engineers government hersey installer installers institute
