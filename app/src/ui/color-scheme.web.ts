@@ -1,16 +1,23 @@
 import { useSyncExternalStore } from 'react';
 
-// Chromium sends no event for a change that was already read from the same list. A render at that
-// moment would leave the screen half dark, as with react-native-web's hook, so there are two.
-const DARK = '(prefers-color-scheme: dark)';
-const toRead = matchMedia(DARK);
-const toWatch = matchMedia(DARK);
+// Asked once, and then only listened to. Chromium sends no event for a change that was already
+// read, which leaves react-native-web's hook half dark, and every line of text comes through here.
+const preference = matchMedia('(prefers-color-scheme: dark)');
+const listeners = new Set<() => void>();
+let isDark = preference.matches;
+
+preference.addEventListener('change', ({ matches }) => {
+  isDark = matches;
+  listeners.forEach((listener) => listener());
+});
 
 function subscribe(listener: () => void): () => void {
-  toWatch.addEventListener('change', listener);
-  return () => toWatch.removeEventListener('change', listener);
+  listeners.add(listener);
+  return () => listeners.delete(listener);
 }
 
+const current = (): boolean => isDark;
+
 export function useIsDark(): boolean {
-  return useSyncExternalStore(subscribe, () => toRead.matches);
+  return useSyncExternalStore(subscribe, current);
 }

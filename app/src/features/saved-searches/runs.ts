@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useRouter, useSegments } from 'expo-router';
+import { useCallback } from 'react';
 import { useRecordRun } from '../../api/saved-searches';
 import { locateDevice } from '../../platform/location';
 import { toParams } from '../search/search-params';
@@ -11,16 +12,19 @@ type OnSearch = (state: SearchState) => void;
 /** Puts a search among the recent ones. */
 export function useRemember(): OnSearch {
   const record = useRecordRun();
-  return (state) => {
-    if (isBlank(state)) return;
-    record({
-      search: toDefinition(state),
-      async resolve() {
-        const here = state.nearMe && (await locateDevice());
-        return toSearch(state, typeof here === 'object' ? here : undefined);
-      },
-    });
-  };
+  return useCallback(
+    (state) => {
+      if (isBlank(state)) return;
+      record({
+        search: toDefinition(state),
+        async resolve() {
+          const here = state.nearMe && (await locateDevice());
+          return toSearch(state, typeof here === 'object' ? here : undefined);
+        },
+      });
+    },
+    [record],
+  );
 }
 
 /** As `useRemember`, and the results are fetched anew to agree with the count. */

@@ -1,26 +1,67 @@
 import type { SearchItem } from '@leads/contract/search/routes';
-import type { ReactElement } from 'react';
-import type { GestureResponderEvent } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+import { useIsOnline } from '../../api/online';
 import { useUser } from '../../api/session';
 import { describeDistance } from '../../ui/format/place';
 import { insteadOfLink } from '../../ui/instead-of-link';
+import { useGutter } from '../../ui/layout';
 import { CompanyRow } from '../companies/company-row';
 import { ProjectRow } from '../projects/project-row';
-import type { Column } from './columns';
+import { useRemember } from '../saved-searches/runs';
+import { columnsFor, type Column } from './columns';
 import { EvidenceRow } from './evidence-row';
 import { TableRow } from './result-table';
+import type { SearchState } from './search-state';
+
+/** On the desktop: the room for a table, and the result shown beside it. */
+export interface Table {
+  width: number;
+  openId: string | undefined;
+  onOpen: (id: string) => void;
+}
+
+interface Rows {
+  columns: Column[];
+  renderItem: (info: { item: SearchItem }) => ReactElement;
+}
+
+/** These stay the same while further pages load, so the rows already drawn are left alone. */
+export function useResultRows(
+  state: SearchState,
+  table: Table | undefined,
+  hasStandings: boolean,
+): Rows {
+  const gutter = useGutter();
+  const isOnline = useIsOnline();
+  const remember = useRemember();
+  return useMemo(() => {
+    const columns = table ? columnsFor(state, table.width - 2 * gutter, hasStandings) : [];
+    const renderItem: Rows['renderItem'] = ({ item }) => (
+      <View style={{ paddingHorizontal: gutter }}>
+        <ResultRow
+          item={item}
+          columns={columns}
+          phrase={state.filters.phrase}
+          beside={table}
+          onUse={() => isOnline && remember(state)}
+        />
+      </View>
+    );
+    return { columns, renderItem };
+  }, [state, table, hasStandings, gutter, isOnline, remember]);
+}
 
 interface Props {
   item: SearchItem;
   /** None makes it a row of a list. */
   columns: Column[];
   phrase: string | undefined;
-  /** On the desktop, where a result opens beside the list. */
-  beside?: { openId: string | undefined; onOpen: (id: string) => void };
+  beside: Table | undefined;
   onUse: () => void;
 }
 
-export function ResultRow({ item, columns, phrase, beside, onUse }: Props): ReactElement {
+function ResultRow({ item, columns, phrase, beside, onUse }: Props): ReactElement {
   const { units } = useUser();
   const evidence = item.kind === 'project' ? item.evidence : undefined;
   const row = {

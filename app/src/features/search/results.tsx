@@ -7,7 +7,7 @@ import { useSearch, useSearchOptions } from '../../api/search';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { ErrorState } from '../../ui/error-state';
-import { useGutter } from '../../ui/layout';
+import { useMargins } from '../../ui/layout';
 import { LongList, type LongListRef } from '../../ui/long-list';
 import { Notice } from '../../ui/notice';
 import { QueryView } from '../../ui/query-view';
@@ -15,14 +15,12 @@ import { useShortcuts } from '../../ui/shortcuts';
 import { Skeleton } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
-import { useRemember } from '../saved-searches/runs';
 import { StartingPoints } from '../saved-searches/search-lists';
 import { Basis } from './basis';
-import { columnsFor } from './columns';
 import { useLocatedSearch } from './near-me';
 import { NoResults } from './no-results';
 import { PhraseOffer } from './phrase-offer';
-import { ResultRow } from './result-row';
+import { useResultRows, type Table } from './result-row';
 import { TableHead } from './result-table';
 import { activeSort, isBlank, type SearchState } from './search-state';
 import { formatTotal } from './total';
@@ -32,21 +30,18 @@ const TITLE_ONLY = 'Full search is unavailable just now, so only titles and name
 interface Props {
   state: SearchState;
   onChange: (state: SearchState) => void;
-  /** On the desktop: the room for a table, and the result shown beside it. */
-  table?: { width: number; openId: string | undefined; onOpen: (id: string) => void };
+  table?: Table;
 }
 
 export function Results({ state, onChange, table }: Props): ReactElement {
-  const gutter = useGutter();
-  const margins = { paddingHorizontal: gutter };
+  const margins = useMargins();
   const { search, device } = useLocatedSearch(state);
   const query = useSearch(search);
   const { data, isPlaceholderData: isOutdated } = query;
   const hasStandings = !!data?.items.some((item) => item.kind === 'project' && item.standing);
-  const columns = table ? columnsFor(state, table.width - 2 * gutter, hasStandings) : [];
+  const { columns, renderItem } = useResultRows(state, table, hasStandings);
 
   const isOnline = useIsOnline();
-  const remember = useRemember();
   const currencies = useSearchOptions().data?.currencies ?? [];
 
   const list = useRef<LongListRef<SearchItem>>(null);
@@ -66,20 +61,6 @@ export function Results({ state, onChange, table }: Props): ReactElement {
   function loadMore(): void {
     if (!isOnline || isOutdated) return;
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
-
-  function renderItem({ item }: { item: SearchItem }): ReactElement {
-    return (
-      <View style={margins}>
-        <ResultRow
-          item={item}
-          columns={columns}
-          phrase={state.filters.phrase}
-          beside={table}
-          onUse={() => isOnline && remember(state)}
-        />
-      </View>
-    );
   }
 
   if (!isOnline && (!data?.items.length || isOutdated)) {
