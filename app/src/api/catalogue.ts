@@ -3,6 +3,7 @@ import type { CompanyProfile, ProjectDetail } from '@leads/contract/catalogue/re
 import { catalogueRoutes } from '@leads/contract/catalogue/routes';
 import {
   useInfiniteQuery,
+  useIsRestoring,
   useQuery,
   useQueryClient,
   type UseInfiniteQueryResult,
@@ -57,7 +58,11 @@ export function useCompanyProjects(
 export function useContact(id: string): UseQueryResult<ContactDetail> {
   const api = useApi();
   const queryClient = useQueryClient();
-  const saved = useMemo(() => savedContact(queryClient, id), [queryClient, id]);
+  const isRestoring = useIsRestoring();
+  const saved = useMemo(
+    () => (isRestoring ? undefined : savedContact(queryClient, id)),
+    [queryClient, id, isRestoring],
+  );
   return useQuery({
     queryKey: ['contacts', id],
     initialData: () => (hasFailed(queryClient, ['contacts', id]) ? undefined : saved?.contact),

@@ -101,3 +101,28 @@ test('a year of notes is kept, though it is more than a file has room for', asyn
 
   expect((await relaunch()).getQueryData(['notes'])).toHaveLength(2000);
 });
+
+test('own lists are restored first, and what changes meanwhile is saved with all the rest', async () => {
+  const before = await relaunch();
+  saveAnswer(before, ['feed'], 'Old news');
+  for (let id = 0; id < 200; id++) saveAnswer(before, ['projects', id], 'Old');
+  await waitFor(
+    async () => expect((await storedText()).match(/"Old/g)).toHaveLength(201),
+    patience,
+  );
+
+  lifetime.abort();
+  lifetime = new AbortController();
+  const client = createQueryClient();
+  let atFirst;
+  await restoreQueries(client, 'ann', lifetime.signal, () => {
+    atFirst = client.getQueriesData({});
+    saveAnswer(client, ['projects', 0], 'New');
+  });
+  await saved('"New"');
+
+  expect(atFirst).toEqual([[['feed'], 'Old news']]);
+  const later = await relaunch();
+  expect(later.getQueryData(['projects', 0])).toBe('New');
+  expect(later.getQueriesData({ queryKey: ['projects'] })).toHaveLength(200);
+});

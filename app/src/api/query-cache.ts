@@ -9,6 +9,8 @@ export const SAVED_FOR_MS = 14 * 24 * 60 * 60 * 1000;
 const ROOT = 'queries';
 /** Answers are spread over files, so that saving one does not write them all. */
 const FILE_COUNT = 64;
+/** The user's own lists are all that Today needs, so they share a file that is read first. */
+const OWN_LISTS = 'lists.json';
 export const CHARACTERS_PER_FILE = 500_000;
 /** Raise this when a saved reply changes its shape. */
 const FORMAT = 1;
@@ -58,18 +60,21 @@ export function saveAnswer(
   data: unknown,
   updatedAt = Date.now(),
 ): void {
-  const options = queryClient.defaultQueryOptions({ queryKey, ...savedOnDevice });
-  queryClient
-    .getQueryCache()
-    .build(queryClient, options)
-    .setData(data, { updatedAt, manual: true });
+  savedQuery(queryClient, queryKey).setData(data, { updatedAt, manual: true });
 }
 
-const fileOf = ({ queryHash }: Query): number => stringHash(queryHash) % FILE_COUNT;
+function savedQuery(queryClient: QueryClient, queryKey: QueryKey): Query {
+  const options = queryClient.defaultQueryOptions({ queryKey, ...savedOnDevice });
+  return queryClient.getQueryCache().build(queryClient, options);
+}
+
 const hasExpired = (savedAt: number): boolean => Date.now() - savedAt >= SAVED_FOR_MS;
 
 /** Notes, follows and the feed come whole and grow with use, so they never give way. */
 const isOwnList = ({ queryKey }: Query): boolean => queryKey.length === 1;
+
+const fileOf = (query: Query): string =>
+  isOwnList(query) ? OWN_LISTS : `${stringHash(query.queryHash) % FILE_COUNT}.json`;
 
 /** The newest answers that fit and have not expired, without the failures that followed them. */
 function serialize(queries: Query[]): string {
@@ -96,14 +101,17 @@ async function readAnswers(path: string): Promise<SavedAnswer[]> {
 
 function saveChanges(
   queryClient: QueryClient,
-  pathOf: (file: number) => string,
+  folder: string,
+  restored: Promise<void>,
   closed: AbortSignal,
 ): void {
   const cache = queryClient.getQueryCache();
-  const changed = new Set<number>();
+  const changed = new Set<string>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   async function save(): Promise<void> {
+    // A file is written whole, so it must have been read.
+    await restored;
     timer = undefined;
     const files = new Map([...changed].map((file) => [file, [] as Query[]]));
     changed.clear();
@@ -113,7 +121,7 @@ function saveChanges(
     for (const [file, queries] of files) {
       // A save can fall due after the wipe.
       if (closed.aborted) return;
-      await keptFiles.write(pathOf(file), serialize(queries)).catch(() => changed.add(file));
+      await keptFiles.write(`${folder}/${file}`, serialize(queries)).catch(() => changed.add(file));
     }
   }
 
@@ -127,23 +135,41 @@ function saveChanges(
   closed.addEventListener('abort', stop);
 }
 
-/** Fills `queryClient` with what was saved for the user, then saves its changes until `closed`. */
-export async function restoreQueries(
+/**
+ * Fills `queryClient` with what was saved for the user, and saves its changes until `closed`.
+ * `onLists` is called once their own lists are in, before the many other answers are read.
+ */
+export function restoreQueries(
   queryClient: QueryClient,
   userId: string,
   closed: AbortSignal,
+  onLists?: () => void,
 ): Promise<void> {
-  const pathOf = (file: number): string => `${ROOT}/${userId}/${file}.json`;
-  // An unreadable file is as good as an empty one.
-  const files = await Promise.all(
-    Array.from({ length: FILE_COUNT }, (_, file) => readAnswers(pathOf(file)).catch(() => [])),
-  );
-  if (closed.aborted) return;
-  for (const { key, data, savedAt } of files.flat()) {
-    if (!hasExpired(savedAt)) saveAnswer(queryClient, key, data, savedAt);
+  const folder = `${ROOT}/${userId}`;
+
+  async function restoreFile(file: string): Promise<void> {
+    // An unreadable file is as good as an empty one.
+    const answers = await readAnswers(`${folder}/${file}`).catch(() => []);
+    if (closed.aborted) return;
+    for (const { key, data, savedAt } of answers) {
+      if (hasExpired(savedAt)) continue;
+      const query = savedQuery(queryClient, key);
+      if (query.state.data !== undefined) continue;
+      query.setState({ status: 'success', data, dataUpdatedAt: savedAt, isInvalidated: true });
+    }
   }
-  await queryClient.invalidateQueries({ refetchType: 'none' });
-  saveChanges(queryClient, pathOf, closed);
+
+  async function restore(): Promise<void> {
+    await restoreFile(OWN_LISTS);
+    if (closed.aborted) return;
+    onLists?.();
+    const files = await keptFiles.list(folder).catch(() => []);
+    await Promise.all(files.filter((file) => /^\d+\.json$/.test(file)).map(restoreFile));
+  }
+
+  const restored = restore();
+  saveChanges(queryClient, folder, restored, closed);
+  return restored;
 }
 
 export function wipeSavedQueries(exceptUserId?: string): Promise<void> {

@@ -27,6 +27,8 @@ export interface Session {
   queryClient: QueryClient;
   /** A reader's alone. */
   documents?: DocumentCache;
+  /** Saved answers are still being read. Screens show what there is, and fetch nothing yet. */
+  isRestoring?: boolean;
 }
 
 export interface SessionActions {
@@ -115,7 +117,9 @@ export function createSessionStore(notify: Notify): SessionStore {
     const readerId = state.status === 'signedIn' ? state.user.id : undefined;
     if (readerId) {
       if (previous.status === 'signedIn') publish(open({ status: 'starting' }));
-      await restoreQueries(next.queryClient, readerId, closed);
+      await restoreQueries(next.queryClient, readerId, closed, () =>
+        publish({ ...next, state: latest, isRestoring: true }),
+      );
       if (closed.aborted) return;
     }
     publish({ ...next, state: latest });

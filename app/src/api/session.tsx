@@ -1,5 +1,10 @@
 import type { Account } from '@leads/contract/accounts/account';
-import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import {
+  focusManager,
+  IsRestoringProvider,
+  onlineManager,
+  QueryClientProvider,
+} from '@tanstack/react-query';
 import {
   createContext,
   use,
@@ -39,7 +44,9 @@ export function SessionProvider({ notify, children }: SessionProviderProps): Rea
 
   return (
     <SessionContext value={value}>
-      <QueryClientProvider client={session.queryClient}>{children}</QueryClientProvider>
+      <QueryClientProvider client={session.queryClient}>
+        <IsRestoringProvider value={!!session.isRestoring}>{children}</IsRestoringProvider>
+      </QueryClientProvider>
     </SessionContext>
   );
 }

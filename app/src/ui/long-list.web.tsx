@@ -49,7 +49,7 @@ export function LongList<T>({ renderItem, ...props }: FlatListProps<T>): ReactEl
   return (
     <FlatList
       renderItem={(info) => <SteadyItem render={renderItem} {...info} />}
-      initialNumToRender={16}
+      initialNumToRender={8}
       windowSize={7}
       // A few rows at a time and often, so that no task holds up a scroll.
       maxToRenderPerBatch={3}
