@@ -1,12 +1,10 @@
-import { memo, type ReactElement } from 'react';
+import { createContext, memo, use, type ReactElement, type ReactNode } from 'react';
 import {
   FlatList,
   ScrollView,
   View,
   type CellRendererProps,
   type FlatListProps,
-  type ListRenderItem,
-  type ListRenderItemInfo,
   type ScrollViewProps,
 } from 'react-native';
 
@@ -21,44 +19,44 @@ function Scroller({ onScroll, ...props }: ScrollViewProps): ReactElement {
   );
 }
 
-function Cell({ onLayout, style, children }: CellRendererProps<unknown>): ReactElement {
+type RenderItem<T> = (info: { item: T; index: number }) => ReactNode;
+type CellProps = CellRendererProps<unknown>;
+
+const ItemRenderer = createContext<RenderItem<unknown>>(() => null);
+
+function Cell({ item, index, onLayout }: CellProps): ReactElement {
   return (
-    <View
-      style={style}
-      onLayout={(event) => event.nativeEvent.layout.height > 0 && onLayout?.(event)}
-    >
-      {children}
+    <View onLayout={(event) => event.nativeEvent.layout.height > 0 && onLayout?.(event)}>
+      {use(ItemRenderer)({ item, index })}
     </View>
   );
 }
 
-type ItemProps<T> = ListRenderItemInfo<T> & { render: ListRenderItem<T> | null | undefined };
+// The browser's FlatList draws every row again whenever it adds one, so the cells draw their own.
+const SteadyCell = memo(Cell, (a, b) => a.item === b.item && a.index === b.index);
 
-function Item<T>({ render, ...info }: ItemProps<T>): ReactElement | null | undefined {
-  return render?.(info);
-}
-
-/** The browser's FlatList would otherwise draw every row again whenever it adds one. */
-const SteadyItem = memo(Item) as typeof Item;
+type Props<T> = Omit<FlatListProps<T>, 'renderItem'> & { renderItem: RenderItem<T> };
 
 /**
  * On the web, FlashList 2.0 recycles rows out of document order, which derails Tab and screen
  * readers, and it loses its place while another screen hides it. This can go when neither is so.
  */
-export function LongList<T>({ renderItem, ...props }: FlatListProps<T>): ReactElement {
+export function LongList<T>({ renderItem, ...props }: Props<T>): ReactElement {
   return (
-    <FlatList
-      renderItem={(info) => <SteadyItem render={renderItem} {...info} />}
-      initialNumToRender={8}
-      windowSize={7}
-      // A few rows at a time and often, so that no task holds up a scroll.
-      maxToRenderPerBatch={3}
-      updateCellsBatchingPeriod={0}
-      renderScrollComponent={(scrollProps) => <Scroller {...scrollProps} />}
-      CellRendererComponent={Cell}
-      // A row that has not been measured yet cannot be scrolled to, which is no reason to throw.
-      onScrollToIndexFailed={() => undefined}
-      {...props}
-    />
+    <ItemRenderer value={renderItem as RenderItem<unknown>}>
+      <FlatList
+        renderItem={() => null}
+        initialNumToRender={8}
+        windowSize={7}
+        // A few rows at a time and often, so that no task holds up a scroll.
+        maxToRenderPerBatch={3}
+        updateCellsBatchingPeriod={0}
+        renderScrollComponent={(scrollProps) => <Scroller {...scrollProps} />}
+        CellRendererComponent={SteadyCell}
+        // A row that has not been measured yet cannot be scrolled to, which is no reason to throw.
+        onScrollToIndexFailed={() => undefined}
+        {...props}
+      />
+    </ItemRenderer>
   );
 }
