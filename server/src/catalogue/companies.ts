@@ -11,7 +11,7 @@ import type { Db } from '../database/schema';
 import { found } from '../refusal';
 import { findStandings } from '../search/leading-sections';
 import type { Standpoint } from '../search/matching';
-import { selectProjects, whereabouts } from './summaries';
+import { isAnyProjectOf, selectProjects, whereabouts } from './summaries';
 
 const PREFERRED_TYPES = 4;
 /** A manual names hundreds of makers, and a firm's habits change, so only its latest are read. */
@@ -45,7 +45,7 @@ function tallyProjects(db: Db, companyId: string): Promise<Tally[]> {
       sql<number>`count(${midpoint})`.as('valued'),
       sql<number>`coalesce(sum(${midpoint}), 0)`.as('valueSum'),
     ])
-    .where(involves(companyId))
+    .where(isAnyProjectOf(companyId))
     .where('stage', '!=', 'cancelled')
     .groupBy(['buildingType', 'currency'])
     .orderBy('buildingType')

@@ -1,6 +1,6 @@
 import type { CompanySummary, ProjectSummary } from '@leads/contract/catalogue/records';
 import { activeStages } from '@leads/contract/catalogue/vocabulary';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { prepared } from '../database/prepared';
 import type { Db, Tables } from '../database/schema';
 
@@ -14,11 +14,16 @@ export function selectProjects(db: Db): SelectQueryBuilder<Tables, 'projects', P
     .select(['bidDate', 'bidTime', 'documentCount', 'projects.updatedAt']);
 }
 
+/** For reading all of a firm's projects: an array is looked up in order, at half the cost of a join. */
+export function isAnyProjectOf(companyId: string | RawBuilder<unknown>): RawBuilder<boolean> {
+  return sql`projects.id = any(array(
+    select project_id from participations where company_id = ${companyId}))`;
+}
+
 export function selectCompanies(db: Db): SelectQueryBuilder<Tables, 'companies', CompanySummary> {
   const activeProjectCount = sql<number>`(
-    select count(distinct projects.id)
-    from participations join projects on projects.id = project_id
-    where company_id = companies.id and stage = any(${activeStages}))`;
+    select count(*) from projects
+    where ${isAnyProjectOf(sql`companies.id`)} and stage = any(${activeStages}))`;
   return db
     .selectFrom('companies')
     .select([sql.lit('company' as const).as('kind'), 'companies.id', 'name', 'type'])
