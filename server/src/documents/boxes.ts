@@ -5,15 +5,20 @@ import type { Page } from '@leads/spec-reader/pages/page';
 export function packBoxes({ lines, width, height }: Page): Uint8Array {
   const words = lines.flat();
   const packed = new DataView(new ArrayBuffer(words.length * 8));
+  const put = (at: number, share: number): void =>
+    packed.setUint16(at, Math.round(share * BOX_SCALE));
   words.forEach(({ left, top, right, bottom }, word) => {
-    [left / width, top / height, right / width, bottom / height].forEach((share, side) =>
-      packed.setUint16(word * 8 + side * 2, Math.round(share * BOX_SCALE)),
-    );
+    put(word * 8, left / width);
+    put(word * 8 + 2, top / height);
+    put(word * 8 + 4, right / width);
+    put(word * 8 + 6, bottom / height);
   });
   return new Uint8Array(packed.buffer);
 }
 
 export function unpackBoxes({ buffer, byteOffset, length }: Uint8Array): number[] {
   const packed = new DataView(buffer, byteOffset, length);
-  return Array.from({ length: length / 2 }, (_, index) => packed.getUint16(index * 2));
+  const sides = [];
+  for (let at = 0; at < length; at += 2) sides.push(packed.getUint16(at));
+  return sides;
 }
