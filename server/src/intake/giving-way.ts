@@ -1,28 +1,32 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
-import type { IncomingMessage } from 'node:http';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 
 const REQUESTS = 'http.server.request.start';
-const MILLISECONDS_FOR_A_REQUEST = 10;
-/** However busy the server is, an import keeps a third of its speed. */
-const MOST_REST_FOR_WORK = 2;
+/** However busy the server is, an import keeps a quarter of its speed. */
+const REST_FOR_WAITING = 3;
 
 /**
- * Does `work`, and counts the requests of users that this process takes meanwhile.
+ * Does `work`, and adds up how long users wait meanwhile for this process's replies. Slow replies
+ * therefore earn more rest than quick ones.
  * @returns For how many milliseconds to leave the cores to them.
  */
 export async function restEarnedBy(work: () => Promise<void>): Promise<number> {
-  let requests = 0;
-  const count = (message: unknown): void => {
-    const { request } = message as { request: IncomingMessage };
-    if (!request.url?.includes('/operator/')) requests += 1;
+  const waits: { from: number; to?: number }[] = [];
+  const note = (message: unknown): void => {
+    const { request, response } = message as { request: IncomingMessage; response: ServerResponse };
+    if (request.url?.includes('/operator/')) return;
+    const wait: (typeof waits)[number] = { from: performance.now() };
+    waits.push(wait);
+    response.once('close', () => (wait.to = performance.now()));
   };
   const start = performance.now();
-  subscribe(REQUESTS, count);
+  subscribe(REQUESTS, note);
   try {
     await work();
   } finally {
-    unsubscribe(REQUESTS, count);
+    unsubscribe(REQUESTS, note);
   }
-  const worked = performance.now() - start;
-  return Math.min(requests * MILLISECONDS_FOR_A_REQUEST, worked * MOST_REST_FOR_WORK);
+  const end = performance.now();
+  const waited = waits.reduce((sum, { from, to = end }) => sum + to - from, 0);
+  return Math.min(waited, end - start) * REST_FOR_WAITING;
 }

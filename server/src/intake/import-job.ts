@@ -60,6 +60,12 @@ async function refreshStatistics(db: Db, importId: string): Promise<void> {
   if (rows.length > 0) await sql`analyze projects, companies, participations`.execute(db);
 }
 
+/** A word index keeps new entries in a list, which each search reads whole until they are filed. */
+async function fileNewWords(db: Db): Promise<void> {
+  await sql`select gin_clean_pending_list('projects_search_idx'),
+    gin_clean_pending_list('companies_search_idx')`.execute(db);
+}
+
 async function load(context: Context, importId: string, stopping: AbortSignal): Promise<void> {
   const { request, cursor, startedAt, finishedAt, isSilent } = await context.db
     .selectFrom('imports')
@@ -80,9 +86,12 @@ async function load(context: Context, importId: string, stopping: AbortSignal): 
       stopping.throwIfAborted();
       const batch = await withoutBadReplacements(context, run, read, stopping);
       const rest = await restEarnedBy(() => writeBatch(context, run, batch));
-      if (rest > 0) await setTimeout(rest);
+      if (rest === 0) continue;
+      await fileNewWords(context.db);
+      await setTimeout(rest);
     }
   });
+  await fileNewWords(context.db);
   await refreshStatistics(context.db, importId);
 }
 
