@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { expect, inject, onTestFinished, test } from 'vitest';
+import PgBoss from 'pg-boss';
+import { expect, inject, onTestFinished, test, vi } from 'vitest';
 import { openDatabase } from '../database/open';
 import { createLog } from '../log';
 import { createMetrics } from '../operations/metrics';
@@ -26,7 +27,7 @@ async function setUp() {
     return queue;
   };
   const rows = async (statement) => (await statement.execute(database.db)).rows;
-  return Object.assign(open, { rows });
+  return Object.assign(open, { rows, pool: database.pool });
 }
 
 function recorder(name, fields = {}) {
@@ -123,4 +124,44 @@ test('an outage uses up no attempt, unlike a fault, an overrun or a death of the
       [1, 'It took too long'],
     ]);
   expect([patient.givenUp, deadly.done]).toEqual([[], []]);
+});
+
+test('a stop waits for the scheduler, which would otherwise meet a closed database', async () => {
+  const open = await setUp();
+  const job = recorder('scheduled');
+  await (await open('server', job)).stop();
+  await open.rows(sql`insert into pgboss.job (name, data)
+    values ('__pgboss__send-it', '{"name": "scheduled"}')`);
+
+  let answer;
+  const mayAnswer = new Promise((resolve) => (answer = resolve));
+  const { connect } = open.pool;
+  vi.spyOn(open.pool, 'connect').mockImplementation(async () => {
+    const { query, release } = await connect();
+    let isHeld = false;
+    return {
+      release: () => isHeld || release(),
+      async query(text, values) {
+        const result = await query(text, values);
+        isHeld = result.rows?.some(({ data }) => data?.name === job.name);
+        if (!isHeld) return result;
+        release();
+        return mayAnswer.then(() => result);
+      },
+    };
+  });
+  const queue = await open('server', job);
+  const ticks = () =>
+    open.rows(sql`select state from pgboss.job where data ->> 'name' = 'scheduled'`);
+  await expect.poll(ticks).toEqual([{ state: 'active' }]);
+
+  // The answer comes only once pg-boss itself has stopped.
+  const stop = PgBoss.prototype.stop;
+  const stopping = vi.spyOn(PgBoss.prototype, 'stop').mockImplementation(async function (options) {
+    await stop.call(this, options);
+    setImmediate(answer);
+  });
+  onTestFinished(() => stopping.mockRestore());
+  await queue.stop();
+  expect(await ticks()).toEqual([{ state: 'completed' }]);
 });

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
@@ -37,6 +38,25 @@ function throughTransaction(db: Db): PgBoss.Db {
   };
 }
 
+/** pg-boss's scheduler goes on querying after it was stopped, and leaves a failure unhandled. */
+function throughPool(pool: Database['pool']): PgBoss.Db & { untilIdle(): Promise<void> } {
+  const underWay = new Set<Promise<unknown>>();
+  return {
+    executeSql(text, values) {
+      const query = queryOnce(pool, text, values);
+      underWay.add(query);
+      return query.finally(() => underWay.delete(query));
+    },
+    async untilIdle() {
+      do {
+        await Promise.allSettled(underWay);
+        // An answer may lead to another query.
+        await setImmediate();
+      } while (underWay.size > 0);
+    },
+  };
+}
+
 /** One process at a time: two that create queues at once deadlock. */
 async function install(boss: PgBoss, { pool, isEmbedded }: Database, jobs: Job[]): Promise<void> {
   const session = isEmbedded ? undefined : await pool.openSession();
@@ -52,8 +72,9 @@ async function install(boss: PgBoss, { pool, isEmbedded }: Database, jobs: Job[]
 export async function openJobQueue({ database, jobs, duty, log }: QueueOptions): Promise<JobQueue> {
   const { pool } = database;
   const isServer = duty === 'server';
+  const bossDb = throughPool(pool);
   const boss = new PgBoss({
-    db: { executeSql: (text, values) => queryOnce(pool, text, values) },
+    db: bossDb,
     supervise: isServer,
     schedule: isServer,
     // The most that pg-boss allows. Locks, not time, say when a job's worker has died.
@@ -71,6 +92,7 @@ export async function openJobQueue({ database, jobs, duty, log }: QueueOptions):
   async function stop(): Promise<void> {
     await workers?.stop();
     await boss.stop({ graceful: false, close: false });
+    await bossDb.untilIdle();
   }
 
   return {
