@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { lockTeam } from '../accounts/seats';
 import type { Context } from '../context';
+import { MAX_TITLE } from '../notifications/compose';
 import { found } from '../refusal';
 import { publish } from '../sync/publish';
 import { requireAnAdminLeft } from '../team/members';
@@ -37,8 +38,8 @@ export function eraseUser(context: Context, id: string): Promise<{ name: string 
       await requireAnAdminLeft(db, teamId);
     }
 
-    // A notification of a share, alone or in a digest, names its sender.
-    const line = `\n${displayName} shared `;
+    // A notification of a share, alone or in a digest, names its sender, unless it was cut short.
+    const line = [...`\n${displayName} shared `].slice(0, MAX_TITLE).join('');
     const teammateIds = teammates.map((teammate) => teammate.id);
     await db
       .deleteFrom('notificationLog')

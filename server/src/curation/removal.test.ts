@@ -3,11 +3,14 @@ import { catalogueRoutes } from '@leads/contract/catalogue/routes';
 import { curationOperatorRoutes as routes } from '@leads/contract/curation/operator-routes';
 import { documentRoutes } from '@leads/contract/documents/routes';
 import { mapRoutes } from '@leads/contract/map/routes';
+import { savedSearchRoutes } from '@leads/contract/saved-searches/routes';
 import { shareRoutes } from '@leads/contract/shares/routes';
 import { standingRoutes } from '@leads/contract/standing/routes';
 import { updateRoutes } from '@leads/contract/updates/routes';
+import { addHours } from 'date-fns/addHours';
 import { beforeAll, expect, test } from 'vitest';
 import { addDocument, pagesWith } from '../documents/testing/documents';
+import { reconsiderHeld } from '../notifications/outbox';
 import { roofing } from '../reading/testing/manual';
 import { addBrand, seller, standingOn } from '../standing/testing/calls';
 import { connect } from '../sync/testing/client';
@@ -83,6 +86,31 @@ test('a withdrawn project is gone and stays gone, but for its notes, until reins
   expect(await notesOn(user, project('clinic'))).toEqual(['Before', 'Late']);
 });
 
+test('an alert that quiet hours hold back does not tell of a project withdrawn since', async () => {
+  const user = await server.signUp();
+  const search = { kind: 'project', query: 'stadium', filters: {}, near: null };
+  const body = { name: 'Stadiums', search, alertsOn: true };
+  await user.call(savedSearchRoutes.save, { params: { id: 'stadiums' }, body });
+  const keepQuiet = (quietStart, quietEnd) =>
+    server.db
+      .updateTable('users')
+      .set({ quietStart, quietEnd })
+      .where('id', '=', user.id)
+      .execute();
+  const timeIn = (hours) => addHours(server.clock.now(), hours).toISOString().slice(11, 16);
+  await keepQuiet(timeIn(-1), timeIn(1));
+  const projects = ['east', 'west'].map((id) => ({ id, title: 'Stadium', stage: 'design' }));
+  await loadRecords(server, { projects });
+  await notify(server);
+  expect(await notificationsOf(user)).toEqual([]);
+
+  await ask(routes.withdraw, 'project', 'west');
+  await keepQuiet(null, null);
+  await server.context.transaction((tx) => reconsiderHeld(tx, user.id, server.clock.now()));
+  await notify(server);
+  expect(await notificationsOf(user)).toMatchObject([{ body: '1 new project matches stadium' }]);
+});
+
 test('a withdrawn document leaves search, standing, history and downloads', async () => {
   const user = await seller(server, ['07'], 'Veltrane');
   await loadRecords(server, documented('arena'));
@@ -142,34 +170,40 @@ test('an erased contact is in no table, also after the same import', async () =>
   expect(participants).toMatchObject([{ company: { id: 'firm' }, contact: null }]);
 });
 
-test("an erased user is in no table and is signed out, and the team's work survives", async () => {
-  const user = await server.signUp({ displayName: 'Qzkim', email: 'qzkim@example.com' });
-  const mate = await server.signUp({ teamId: user.teamId, displayName: 'Jo' });
-  const other = await server.signUp({ teamId: user.teamId });
-  const target = await newProjectTarget(server);
-  const brandId = await addBrand(user, 'Veltrane', { sections: ['07'] });
-  await addDocument(server, target.targetId, [roofing]);
-  const body = { brandId, section: '075500', standing: 'basis_of_design' };
-  await user.call(standingRoutes.correct, { params: { id: target.targetId }, body });
-  await follow(user, target);
-  await writeNote(user, target, 'qzkim thinks');
-  await writeNote(mate, target, 'Mine');
-  await share(user, mate, target, { message: 'qzkim says' });
-  await share(other, mate, target);
-  await notify(server);
-  const [own, mates] = [await connect(server, user), await connect(server, mate)];
+test.each([
+  ['short', 'Qzkim'],
+  ['long', `Qzkim ${'é'.repeat(150)}`],
+])(
+  "an erased user with a %s name is in no table, and the team's work survives",
+  async (_, displayName) => {
+    const user = await server.signUp({ displayName, email: 'qzkim@example.com' });
+    const mate = await server.signUp({ teamId: user.teamId, displayName: 'Jo' });
+    const other = await server.signUp({ teamId: user.teamId });
+    const target = await newProjectTarget(server);
+    const brandId = await addBrand(user, 'Veltrane', { sections: ['07'] });
+    await addDocument(server, target.targetId, [roofing]);
+    const body = { brandId, section: '075500', standing: 'basis_of_design' };
+    await user.call(standingRoutes.correct, { params: { id: target.targetId }, body });
+    await follow(user, target);
+    await writeNote(user, target, 'qzkim thinks');
+    await writeNote(mate, target, 'Mine');
+    await share(user, mate, target, { message: 'qzkim says' });
+    await share(other, mate, target);
+    await notify(server);
+    const [own, mates] = [await connect(server, user), await connect(server, mate)];
 
-  const [{ id }] = await find('user', 'qzkim@');
-  await ask(routes.erase, 'user', id);
+    const [{ id }] = await find('user', 'qzkim@');
+    await ask(routes.erase, 'user', id);
 
-  expect(await own.closed).toBe(4401);
-  await expect.poll(() => mates.heard).toContain('members');
-  await expect(user.call(accountRoutes.me)).rejects.toThrow('Sign in');
-  expect(await tablesMatching(server, `(?i)qzkim|${user.id}`)).toEqual([]);
-  expect(await notesOn(mate, target)).toEqual(['Mine']);
-  expect(await notificationsOf(mate)).toHaveLength(1);
-  expect(JSON.stringify(await standingOn(mate, target.targetId))).toContain('A former teammate');
-});
+    expect(await own.closed).toBe(4401);
+    await expect.poll(() => mates.heard).toContain('members');
+    await expect(user.call(accountRoutes.me)).rejects.toThrow('Sign in');
+    expect(await tablesMatching(server, `(?i)qzkim|${user.id}`)).toEqual([]);
+    expect(await notesOn(mate, target)).toEqual(['Mine']);
+    expect(await notificationsOf(mate)).toHaveLength(1);
+    expect(JSON.stringify(await standingOn(mate, target.targetId))).toContain('A former teammate');
+  },
+);
 
 test('the last admin is erased only when nobody is left to need one', async () => {
   const admin = await server.signUp({ isAdmin: true });

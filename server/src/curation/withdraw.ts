@@ -1,4 +1,5 @@
 import type { Withdrawable } from '@leads/contract/curation/operator-routes';
+import { sql } from 'kysely';
 import type { Context, Transaction } from '../context';
 import { recountDocuments } from '../documents/count';
 import { lockProject } from '../documents/turn';
@@ -29,6 +30,11 @@ async function removeProject({ db }: Transaction, id: string): Promise<Removed> 
       .where((eb) => eb.and({ targetType: 'project', targetId: id }))
       .execute();
   }
+  // Alerts that wait to tell of it go with their matches.
+  await sql`
+    delete from alert_matches as matches using saved_searches
+    where (saved_searches.user_id, id) = (matches.user_id, search_id)
+      and target_id = ${id} and definition ->> 'kind' = 'project'`.execute(db);
   // Should it be reinstated, all that its records say is news.
   const merged = db.selectFrom('retirements').select('id').where('survivorId', '=', id);
   await db

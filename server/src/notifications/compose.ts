@@ -25,7 +25,7 @@ export interface AlertEvent {
 export type Event = UpdateEvent | ShareEvent | AlertEvent;
 
 const MAX_LINES = 3;
-const MAX_TITLE = 120;
+export const MAX_TITLE = 120;
 // Even at four bytes a character, a message stays well under a push's 4,096 bytes.
 const MAX_BODY = 500;
 const TODAY = { targetType: 'today', targetId: '' } as const;
