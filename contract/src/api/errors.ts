@@ -22,4 +22,3 @@ export const errorReply = z.object({
   code: z.enum(Object.keys(errorStatuses) as ErrorCode[]),
   message: z.string(),
 });
-export type ErrorReply = z.infer<typeof errorReply>;

@@ -4,8 +4,7 @@ import { termsOf, type Token } from '@leads/contract/text/tokens';
 // Vectors and queries are written as literals, so no Postgres parser or stemmer ever sees our text.
 // Terms hold only letters and digits, so quoting them needs no escapes.
 
-/** Postgres keeps no position beyond these, so phrases fail there. */
-export const MAX_POSITION = 16_383;
+/** Postgres keeps no more positions of one word, so phrases fail beyond them. */
 export const MAX_OCCURRENCES = 255;
 
 /** No phrase matches across two runs. */

@@ -53,9 +53,9 @@ export async function restore(path, env) {
   return env;
 }
 
-/** Every row, constraint and file, found and written in other ways than the backup's own. */
+/** Every row, constraint, trigger and file, found and written in other ways than the backup's own. */
 export async function contentsOf({ db, files }) {
-  const contents = { tables: {}, constraints: [], files: {} };
+  const contents = { tables: {}, constraints: [], triggers: [], files: {} };
   await db.transaction().execute(async (tx) => {
     const lines = async (query) => (await query.execute(tx)).rows.map(({ line }) => line).sort();
     await sql`set local timezone = 'UTC'`.execute(tx);
@@ -66,6 +66,9 @@ export async function contentsOf({ db, files }) {
     contents.constraints = await lines(sql`
       select conrelid::regclass || ' ' || pg_get_constraintdef(oid) as line from pg_constraint
       where contype = 'f' and connamespace = 'public'::regnamespace`);
+    contents.triggers = await lines(sql`
+      select concat_ws(' ', tgrelid::regclass, tgname, tgenabled) as line from pg_trigger
+      where not tgisinternal`);
   });
   for await (const { hash } of files.list()) {
     const bytes = await buffer(await files.read(hash));

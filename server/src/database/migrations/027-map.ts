@@ -73,5 +73,8 @@ create index on ${table} (lon, lat, ${category});
 `;
 }
 
-/** How many records of each stage or type lie in each square of two grids, and within what bounds. */
+/**
+ * How many records of each stage or type lie in each square of two grids, and within what bounds.
+ * Never upsert into the two tables: a recount after the updates would count the inserts twice.
+ */
 export const map = cellsOf('projects', 'stage') + cellsOf('companies', 'type');
