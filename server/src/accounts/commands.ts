@@ -44,7 +44,7 @@ export function addTeamCommands(program: Command): void {
   team
     .command('subscription')
     .description("renew or lapse a team's subscription")
-    .argument('<team-id>')
+    .argument('<team-id>', 'as `leads team list` prints it')
     .addArgument(new Argument('<status>').choices(subscriptionStatus.options))
     .addOption(jsonOption())
     .action(async (id: string, status: SubscriptionStatus, options: OutputOptions) => {
@@ -56,7 +56,7 @@ export function addTeamCommands(program: Command): void {
   team
     .command('seats')
     .description("change a team's seats")
-    .argument('<team-id>')
+    .argument('<team-id>', 'as `leads team list` prints it')
     .argument('<count>', 'a number, or "unlimited"')
     .addOption(jsonOption())
     .action(async (id: string, count: string, options: OutputOptions) => {
@@ -75,7 +75,7 @@ export function addUserCommands(program: Command): void {
     .command('add')
     .description('add a user; without a password, print an invitation link')
     .argument('<email>')
-    .requiredOption('--team <team-id>', 'the team to join')
+    .requiredOption('--team <team-id>', 'the team to join, by the id that `leads team list` prints')
     .option('--name <name>', 'the name that teammates see')
     .option('--admin', 'make them an admin of the team')
     .option('--password-stdin', 'read the password from standard input')

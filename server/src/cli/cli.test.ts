@@ -74,6 +74,11 @@ test('a second server refuses an embedded database that is in use', async () => 
 
 test.each([
   [{ PORT: 'http' }, 'PORT: must be a number\n'],
+  [{ PORT: '70000' }, 'PORT: must be a whole number from 0 to 65535\n'],
+  [
+    { LEADS_PUSH: 'apns', LEADS_LOG_LEVEL: 'loud' },
+    'LEADS_PUSH: must be local or expo\nLEADS_LOG_LEVEL: must be silent, error, warn, info or debug\n',
+  ],
   [{ DATABASE_URL: 'mysql://x' }, 'DATABASE_URL: must start with postgres://\n'],
   [{ LEADS_METRICS_KEY: 'short' }, 'LEADS_METRICS_KEY: must have at least 24 characters\n'],
   [{ LEADS_DATA_DIR: import.meta.filename }, expect.stringMatching(/^LEADS_DATA_DIR: EEXIST.*\n$/)],

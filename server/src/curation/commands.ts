@@ -10,6 +10,8 @@ import { Argument, type Command } from 'commander';
 import { withOperator } from '../cli/operator';
 import { jsonOption, printResult, type OutputOptions } from '../cli/output';
 
+const AS_FOUND = 'as `leads find` prints it';
+
 export function addCurationCommands(program: Command): void {
   const command = (name: string, kinds: string[], description: string): Command =>
     program
@@ -29,7 +31,7 @@ export function addCurationCommands(program: Command): void {
     });
 
   command('merge', targetType.options, 'merge a duplicate into another record, for good')
-    .argument('<duplicate-id>')
+    .argument('<duplicate-id>', AS_FOUND)
     .requiredOption('--into <id>', 'the record that survives')
     .action(async (kind: TargetType, id: string, options: OutputOptions & { into: string }) => {
       const body = { kind, duplicateId: id, survivorId: options.into };
@@ -40,7 +42,7 @@ export function addCurationCommands(program: Command): void {
     });
 
   command('withdraw', withdrawable.options, 'remove a project or document, and keep it out')
-    .argument('<id>')
+    .argument('<id>', AS_FOUND)
     .action(async (kind: Withdrawable, id: string, options: OutputOptions) => {
       const gone = await withOperator(({ call }) =>
         call(routes.withdraw, { params: { kind, id } }),
@@ -49,7 +51,7 @@ export function addCurationCommands(program: Command): void {
     });
 
   command('reinstate', withdrawable.options, 'let a withdrawn project or document be loaded again')
-    .argument('<id>')
+    .argument('<id>', AS_FOUND)
     .action(async (kind: Withdrawable, id: string, options: OutputOptions) => {
       const params = { kind, id };
       const lifted = await withOperator(({ call }) => call(routes.reinstate, { params }));
@@ -57,7 +59,7 @@ export function addCurationCommands(program: Command): void {
     });
 
   command('erase', erasable.options, 'erase a contact or a user, for good')
-    .argument('<id>')
+    .argument('<id>', AS_FOUND)
     .action(async (kind: Erasable, id: string, options: OutputOptions) => {
       const erased = await withOperator(({ call }) => call(routes.erase, { params: { kind, id } }));
       printResult(options, erased, [`Erased ${erased.name}`]);

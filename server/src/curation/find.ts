@@ -17,13 +17,18 @@ function holds(query: string, ...columns: string[]): Condition {
 const isListedAs = (query: string): Condition =>
   sql`id = ${query} or ${allOf(keywordCondition(query))}`;
 
+// An address may be a street alone, or already end in its town and region.
+const place = sql`
+  case when strpos(lower(address), lower(', ' || town || ',')) > 0 then address
+  else nullif(concat_ws(', ', nullif(address, ''), town, region), '') end`;
+
 const lookUps: Record<Findable, (query: string) => RawBuilder<unknown>> = {
   project: (query) => sql`
     select id, title as name,
-      concat_ws(', ', stage, nullif(address, ''), town, region, source) as detail
+      concat_ws(', ', stage, ${place}, source) as detail
     from projects left join project_listings on project_id = id where ${isListedAs(query)}`,
   company: (query) => sql`
-    select id, name, concat_ws(', ', type, nullif(address, ''), town, region) as detail
+    select id, name, concat_ws(', ', type, ${place}) as detail
     from companies where ${isListedAs(query)}`,
   document: (query) => sql`
     select documents.id, documents.title as name,

@@ -153,6 +153,21 @@ test('an id that was merged away does not withdraw its survivor, but goes with i
   expect(await find('project', 'depot')).toMatchObject([{ id: 'new' }]);
 });
 
+test('a found record names its town once', async () => {
+  const kiosk = { title: 'Kiosk', stage: 'design', town: 'Plano', region: 'TX' };
+  const projects = [
+    { ...kiosk, id: 'kiosk-1', address: '5 Plano Rd' },
+    { ...kiosk, id: 'kiosk-2', address: '5 Oak St, Plano, TX 75074' },
+    { id: 'kiosk-3', title: 'Kiosk', stage: 'design' },
+  ];
+  await loadRecords(server, { projects });
+  expect((await find('project', 'kiosk')).map(({ detail }) => detail)).toEqual([
+    'design, 5 Plano Rd, Plano, TX',
+    'design, 5 Oak St, Plano, TX 75074',
+    'design',
+  ]);
+});
+
 test('an erased contact is in no table, also after the same import', async () => {
   const records = {
     companies: [{ id: 'firm', name: 'Firm' }],

@@ -4,7 +4,10 @@ import { Refusal } from '../refusal';
 export const s3Variables = z.object({
   LEADS_S3_BUCKET: z
     .string()
-    .regex(/^[a-z0-9][a-z0-9.-]{1,61}[a-z0-9]$/, "must be a bucket's name")
+    .regex(
+      /^[a-z0-9][a-z0-9.-]{1,61}[a-z0-9]$/,
+      'must be 3 to 63 lower-case letters, digits, dots or hyphens',
+    )
     .optional(),
   LEADS_S3_PREFIX: z
     .string()

@@ -28,7 +28,7 @@ export function addSingleSignOnCommands(team: Command): void {
   sso
     .command('set')
     .description('set the provider, and print the redirect URI to register with it')
-    .argument('<team-id>')
+    .argument('<team-id>', 'as `leads team list` prints it')
     .requiredOption('--issuer <url>', "the issuer of the company's own tenant")
     .requiredOption('--client-id <id>', 'the id under which the provider knows this server')
     .requiredOption('--client-secret-stdin', 'read the client secret from standard input')
@@ -44,7 +44,7 @@ export function addSingleSignOnCommands(team: Command): void {
   sso
     .command('show')
     .description('show the provider, without its secret')
-    .argument('<team-id>')
+    .argument('<team-id>', 'as `leads team list` prints it')
     .addOption(jsonOption())
     .action(async (id: string, options: OutputOptions) => {
       const input = { params: { id } };
@@ -54,7 +54,7 @@ export function addSingleSignOnCommands(team: Command): void {
   sso
     .command('remove')
     .description('turn single sign-on off')
-    .argument('<team-id>')
+    .argument('<team-id>', 'as `leads team list` prints it')
     .addOption(jsonOption())
     .action(async (id: string, options: OutputOptions) => {
       await withOperator(({ call }) => call(routes.remove, { params: { id } }));
