@@ -62,4 +62,12 @@ afterAll(() => longTimers.forEach((timer) => clearTimeout(timer)));
 // Each request in flight listens to the session's one signal, and Node warns at eleven.
 nodeRequire('node:events').setMaxListeners(100);
 
+// Loading a file can hold the thread while the server closes a connection left by the last one.
+// Node notices that when it next polls, which it has done by the second turn.
+beforeAll(async () => {
+  const { setImmediate: nextTurn } = nodeRequire('node:timers/promises');
+  await nextTurn();
+  await nextTurn();
+});
+
 beforeEach(newPhone);
