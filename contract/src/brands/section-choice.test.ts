@@ -1,4 +1,3 @@
-import { expect, test } from 'vitest';
 import { sectionTest } from './section-choice';
 
 const sections = [

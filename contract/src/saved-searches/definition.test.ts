@@ -40,3 +40,9 @@ test('a position with no name cannot be stored', () => {
   expect(searchDefinition.safeParse({ ...base, near: position }).success).toBe(false);
   expect(searchDefinition.safeParse({ ...base, filters: { near: position } }).success).toBe(false);
 });
+
+test('a region is put in capitals, and refused if it would then not parse again', () => {
+  const search = (region) => ({ kind: 'project', query: '', filters: { region }, near: null });
+  expect(searchDefinition.parse(search(['tx']))).toEqual(search(['TX']));
+  expect(searchDefinition.safeParse(search(['ßß'])).success).toBe(false);
+});

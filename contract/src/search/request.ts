@@ -7,6 +7,9 @@ import { documentFilters } from './document-filters';
 
 const amount = z.number().nonnegative();
 
+/** Measured again, since a capital can be longer (ß, SS) and a stored search must parse again. */
+const regionCode = text(2).toUpperCase().max(2);
+
 /** Matches projects in this currency whose range overlaps it. A missing bound is open. */
 export const valueFilter = z
   .strictObject({
@@ -22,7 +25,7 @@ export const filterFields = documentFilters.extend({
   stage: z.array(stage).max(20).optional(),
   buildingType: z.array(text(200)).max(100).optional(),
   companyType: z.array(companyType).max(20).optional(),
-  region: z.array(text(2).toUpperCase()).max(100).optional(),
+  region: z.array(regionCode).max(100).optional(),
   value: valueFilter.optional(),
   bidFrom: calendarDate.optional(),
   bidTo: calendarDate.optional(),

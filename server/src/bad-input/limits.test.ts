@@ -21,7 +21,8 @@ import { useServer } from '../testing/server';
 
 // The limits on follows, alerts, notes, shares and sign-ins are tried beside their features.
 
-const server = useServer();
+// A bucket has no sparse files.
+const server = useServer({ inFolder: true });
 const MB = 2 ** 20;
 let user, projectId, peakBefore, allowedBytes;
 

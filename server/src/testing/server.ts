@@ -24,8 +24,8 @@ function createClock() {
 }
 
 /** The real server, listening on loopback, on a store of its own. */
-export async function startServer({ env = {} } = {}) {
-  const store = await copyStore(inject('template'));
+export async function startServer({ env = {}, inFolder = false } = {}) {
+  const store = await copyStore(inject('template'), { inFolder });
   const clock = createClock();
   const logLines = [];
   const log = createLog('info', {

@@ -19,12 +19,12 @@ export async function createNativeDatabase(template = 'template0') {
 }
 
 /** An empty, migrated store: native with TEST_DATABASE_URL, and in a bucket with TEST_S3_URL. */
-export async function copyStore({ scratch, dataDir, databaseName }) {
+export async function copyStore({ scratch, dataDir, databaseName }, { inFolder = false } = {}) {
   const copy = mkdtempSync(join(scratch, 'store-'));
   cpSync(dataDir, copy, { recursive: true });
   const native = databaseName ? await createNativeDatabase(databaseName) : undefined;
   return {
-    env: { LEADS_DATA_DIR: copy, DATABASE_URL: native?.url ?? '', ...emptyBucket() },
+    env: { LEADS_DATA_DIR: copy, DATABASE_URL: native?.url ?? '', ...(!inFolder && emptyBucket()) },
     async remove() {
       await native?.drop();
       rmSync(copy, { recursive: true, force: true });
