@@ -120,6 +120,8 @@ export async function saveSearch(
       .selectFrom('savedSearches')
       .select(['fingerprint', 'alertsAfterChange'])
       .where((row) => row.and(key))
+      // A match that is being recorded must be there before the old ones are deleted.
+      .forNoKeyUpdate()
       .executeTakeFirst();
     const isSameSearch = existing?.fingerprint === fields.fingerprint;
     // Renaming keeps an alert's memory. Any other change starts it from a new baseline.

@@ -7,7 +7,7 @@ import { savedSearchRoutes } from '@leads/contract/saved-searches/routes';
 import { searchRoutes } from '@leads/contract/search/routes';
 import { parse } from 'csv-parse/sync';
 import { sql } from 'kysely';
-import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { queueReindexing } from '../documents/reindex';
 import { addDocument, addProject } from '../documents/testing/documents';
 import { noteComingChanges } from '../saved-searches/changes';
@@ -57,10 +57,10 @@ describe('on documents as they arrive', () => {
     await addBrand(user, rival, 'competitor');
     return user;
   }
-  function watch(user, name, filters) {
+  function watch(user, name, filters, id = randomUUID()) {
     const search = { kind: 'project', query: '', filters, near: null };
     const body = { name, search, alertsOn: true };
-    return user.call(savedSearchRoutes.save, { params: { id: randomUUID() }, body });
+    return user.call(savedSearchRoutes.save, { params: { id }, body });
   }
   async function newCounts(user) {
     const { saved } = await user.call(savedSearchRoutes.list);
@@ -137,6 +137,29 @@ describe('on documents as they arrive', () => {
     ]);
     expect(await newCounts(user)).toEqual({ Ours: 1 });
   });
+
+  // The embedded database runs one transaction at a time.
+  test.runIf(process.env.TEST_DATABASE_URL)(
+    'an alert is edited while a match is being recorded',
+    async () => {
+      const [user, projectId] = [await server.signUp(), await addProject(server)];
+      await attach(projectId, roofing('Tarvex', 'Oakridge'));
+      await watch(user, 'Phrase', { phrase: 'nowhere said' }, 'edited');
+
+      const matcher = await server.db.startTransaction().execute();
+      onTestFinished(() => matcher.isCommitted || matcher.rollback().execute());
+      await sql`insert into alert_matches select user_id, id, ${projectId} from saved_searches
+      where id = 'edited' for no key update`.execute(matcher);
+      const saving = watch(user, 'Phrase', { phrase: 'membrane roofing' }, 'edited');
+      const blocked = sql`select from pg_locks
+      where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
+      await expect.poll(async () => (await blocked.execute(matcher)).rows).toHaveLength(1);
+      await matcher.commit().execute();
+
+      await saving;
+      expect(await newCounts(user)).toEqual({ Phrase: 0 });
+    },
+  );
 
   test('the CSV, a map card and a followed project show the standing and the closing date', async () => {
     const user = await rep();
