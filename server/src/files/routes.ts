@@ -3,7 +3,7 @@ import { limits } from '@leads/contract/limits';
 import type { Context } from '../context';
 import type { Handle } from '../http/handle';
 import { Refusal } from '../refusal';
-import { spareFile } from '../upkeep/clear-files-job';
+import { beingCleared, spareFile } from '../upkeep/spare-file';
 
 /** The largest of the limits. Imports and documents apply their own when they name the file. */
 function refuseOversized(bytes: number): void {
@@ -23,16 +23,16 @@ export async function* withinLimit(content: AsyncIterable<Uint8Array>): AsyncGen
   }
 }
 
-export function serveFiles(handle: Handle, { db, files }: Context): void {
+export function serveFiles(handle: Handle, context: Context): void {
   handle(fileOperatorRoutes.upload, async ({ request }) => {
     refuseOversized(Number(request.headers['content-length'] ?? 0));
-    const file = await files.put(withinLimit(request.raw));
-    await spareFile(db, file.hash);
+    const { hash } = await context.files.put(withinLimit(request.raw));
+    const file = await spareFile(context, hash);
+    if (!file) throw beingCleared();
     return file;
   });
 
-  handle(fileOperatorRoutes.find, async ({ params }) => {
-    await spareFile(db, params.hash);
-    return { file: (await files.find(params.hash)) ?? null };
-  });
+  handle(fileOperatorRoutes.find, async ({ params }) => ({
+    file: (await spareFile(context, params.hash)) ?? null,
+  }));
 }

@@ -2,18 +2,12 @@ import { text } from 'node:stream/consumers';
 import { subDays } from 'date-fns/subDays';
 import { sql } from 'kysely';
 import type { Context } from '../context';
-import type { Db } from '../database/schema';
 import { insertAll, isAmong } from '../intake/writing/bulk';
 import type { Job } from '../jobs/job';
 
 /** Counted from when a file is first found unused. It outlasts any upload, import or backup. */
 const GRACE_DAYS = 3;
 const FILES_PER_BATCH = 500;
-
-/** A file that a command uploads, or learns that it need not, is about to be used. */
-export async function spareFile(db: Db, hash: string): Promise<void> {
-  await db.deleteFrom('unusedFiles').where('hash', '=', hash).execute();
-}
 
 /** The lists of unfinished imports, and the PDFs that wait for them. */
 async function filesOfImports({ db, files }: Context): Promise<Set<string>> {
@@ -51,18 +45,21 @@ async function clearBatch(
   const marked = new Set(marks.map(({ hash }) => hash));
   const newlyUnused = hashes
     .filter((hash) => !isUsed(hash) && !marked.has(hash))
-    .map((hash) => ({ hash, noticedAt: clock.now() }));
+    .map((hash) => ({ hash, noticedAt: clock.now(), isGoing: false }));
   await insertAll(db, 'unusedFiles', newlyUnused, ['hash']);
 
   for (const { hash } of marks.filter(({ noticedAt }) => noticedAt <= graceBegan)) {
     const due = await db
-      .deleteFrom('unusedFiles')
+      .updateTable('unusedFiles')
+      .set({ isGoing: true })
       .where('hash', '=', hash)
       .where('noticedAt', '<=', graceBegan)
       .where(sql<boolean>`not exists (select from documents where hash = ${hash})`)
       .returning('hash')
       .executeTakeFirst();
-    if (due) await files.remove(hash);
+    if (!due) continue;
+    await files.remove(hash);
+    await db.deleteFrom('unusedFiles').where('hash', '=', hash).execute();
   }
 }
 

@@ -67,6 +67,26 @@ test('a file goes three days after it was found unused', async () => {
   expect(await server.db.selectFrom('unusedFiles').selectAll().execute()).toEqual([]);
 });
 
+test('a file that is being cleared is not offered to a command', async () => {
+  const params = { hash: await store('Going') };
+  const find = () => server.operator.call(fileOperatorRoutes.find, { params });
+  const { files } = server.context;
+  let meanwhile;
+  async function remove(hash) {
+    if (hash === params.hash) meanwhile = await find().catch(({ message }) => message);
+    await files.remove(hash);
+  }
+  const context = { ...server.context, files: { ...files, remove } };
+
+  for (const days of [0, 3]) {
+    server.clock.advance({ days });
+    await clearFilesJob.run(context, {}, new AbortController().signal);
+  }
+
+  expect(meanwhile).toContain('being cleared');
+  expect(await find()).toEqual({ file: null });
+});
+
 test('each kind of row is cleared when its time is over, and no sooner', async () => {
   const sender = await server.signUp();
   const user = await server.signUp({ teamId: sender.teamId });

@@ -21,7 +21,8 @@ create table merged_records (
 
 create table unused_files (
   hash identifier primary key,
-  noticed_at timestamptz(3) not null
+  noticed_at timestamptz(3) not null,
+  is_going boolean not null
 );
 create index on documents (hash);
 create index on notification_log (sent_at);
