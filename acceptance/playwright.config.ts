@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findBrowser } from './testing/browser';
 
@@ -8,7 +9,7 @@ export default defineConfig({
     : { testIgnore: ['real-data/**', 'cluster/**'], outputDir: 'test-results/journeys' }),
   testMatch: '**/*.spec.ts',
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: Math.min(4, Math.max(2, availableParallelism() - 1)),
   timeout: 90_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -14,7 +14,8 @@ const OWN_LISTS = 'lists.json';
 export const CHARACTERS_PER_FILE = 500_000;
 /** Raise this when a saved reply changes its shape. */
 const FORMAT = 1;
-const SAVE_DELAY_MS = 500;
+/** Gathers the answers of one reply, yet is over before anyone can close the app. */
+const SAVE_DELAY_MS = 30;
 
 interface SavedAnswer {
   key: QueryKey;
@@ -108,10 +109,10 @@ function saveChanges(
   const cache = queryClient.getQueryCache();
   const changed = new Set<string>();
   let timer: ReturnType<typeof setTimeout> | undefined;
+  // A file is written whole, so it must have been read, and saves must not overtake each other.
+  let turn = restored;
 
   async function save(): Promise<void> {
-    // A file is written whole, so it must have been read.
-    await restored;
     timer = undefined;
     const files = new Map([...changed].map((file) => [file, [] as Query[]]));
     changed.clear();
@@ -130,7 +131,7 @@ function saveChanges(
       event.type === 'updated' && ['success', 'setState'].includes(event.action.type);
     if (!(isAnswer || event.type === 'removed') || !event.query.meta?.savedOnDevice) return;
     changed.add(fileOf(event.query));
-    timer ??= setTimeout(() => void save(), SAVE_DELAY_MS);
+    timer ??= setTimeout(() => void (turn = turn.then(save)), SAVE_DELAY_MS);
   });
   closed.addEventListener('abort', stop);
 }

@@ -41,6 +41,7 @@ test.each([
   ['Siding -\n   1. Zorvex Model 7.', 'Siding'],
   ['Other Acceptable - Storefront Manufacturers:\n   1. Zorvex.', 'CLADDING'],
   ['Basis-of-Design System: Zorvex; Wall 60.', 'CLADDING'],
+  ['Note:\n   1. Zorvex Model 7.', 'CLADDING'],
   ['Product Approvals:\n   1. Zorvex Model 7.', 'CLADDING'],
 ])('in %j the maker is named for %j', (text, article) => {
   expect(readProducts(`A. ${text}`, 'CLADDING').mentions).toMatchObject([{ article }]);

@@ -89,7 +89,7 @@ export const NOT_A_LIST_OF_MAKERS = anyOf(
 );
 
 /** A heading that does not say what a maker is named for. */
-export const EMPTY_HEADING = pattern`^(?:(?:${ACCEPTABLE} ){0,2}(?:${MAKER}|products?|materials?|manufactured(?: units)?|general|description|colou?r|finish|type|model|system|equals?|acceptable|substitut\w+|answer|response|specifications?|${LEGEND}|${BASIS_OF_DESIGN})(?: and | & |/| |$)){1,3}$`;
+export const EMPTY_HEADING = pattern`^(?:(?:${ACCEPTABLE} ){0,2}(?:${MAKER}|products?|materials?|manufactured(?: units)?|general|description|colou?r|finish|type|model|system|equals?|acceptable|substitut\w+|answer|response|notes?|specifications?|${LEGEND}|${BASIS_OF_DESIGN})(?: and | & |/| |$)){1,3}$`;
 
 /** Nor does the heading of a part of an addendum: "Bidders' Questions", "Product Approvals". */
 export const ADDENDUM_HEADING = /\b(?:questions?|answers?|approvals?|clarifications?)$/i;

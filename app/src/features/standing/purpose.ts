@@ -14,8 +14,9 @@ function inSentence(heading: string): string {
   );
 }
 
-function purposeOf({ article, product }: Evidence): string | null {
-  if (!article) return null;
+function purposeOf({ article, product, standing }: Evidence): string | null {
+  // An addendum rules on the product that was put forward.
+  if (!article) return standing === 'approved' || standing === 'rejected' ? product : null;
   return NO_PURPOSE.test(article) ? product : inSentence(article.replace(/[\s:.–-]+$/, ''));
 }
 

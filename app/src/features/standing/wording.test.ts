@@ -60,6 +60,10 @@ test.each([
   expect(namedFor(articles.map((article) => ({ article, product: 'Fans' })))).toBe(purpose);
 });
 
+test('an approval under no heading is for the product that was put forward', () => {
+  expect(namedFor([{ article: null, product: 'Fans', standing: 'approved' }])).toBe('for Fans');
+});
+
 test('the list of sections narrows by number, title or maker', () => {
   const maker = (printed, standing = 'listed') => ({ printed, standing });
   const sections = [
