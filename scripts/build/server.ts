@@ -2,6 +2,7 @@ import { cpSync, existsSync, readFileSync, rmSync } from 'node:fs';
 import { basename } from 'node:path';
 import { build } from 'esbuild';
 import { glob } from 'tinyglobby';
+import { gazetteer } from './gazetteer';
 import type { Step } from './step';
 
 export const server: Step = {
@@ -10,7 +11,7 @@ export const server: Step = {
   inputs: [
     '{server,contract,places,spec-reader}/src/**',
     'server/mappings/**',
-    'places/generated/**',
+    gazetteer.output,
     'scripts/build/server.ts',
     'package.json',
   ],
