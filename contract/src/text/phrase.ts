@@ -1,3 +1,4 @@
+import { likelySpans } from './likely-spans';
 import { termsOf, tokenize, type Token } from './tokens';
 
 export interface PhraseWord {
@@ -58,9 +59,7 @@ function matchFrom(tokens: Token[], from: number, words: PhraseWord[]): number |
   return index;
 }
 
-/** Where a phrase occurs in a text, in order and without overlaps. */
-export function findPhrase(text: string, { readings }: Phrase): Span[] {
-  const tokens = tokenize(text);
+export function findAmong(tokens: Token[], { readings }: Phrase): Span[] {
   const spans: Span[] = [];
   tokens.forEach(({ start }, from) => {
     if (start < (spans.at(-1)?.end ?? 0)) return;
@@ -74,4 +73,14 @@ export function findPhrase(text: string, { readings }: Phrase): Span[] {
     }
   });
   return spans;
+}
+
+/** Where a phrase occurs in a text, in order and without overlaps. */
+export function findPhrase(text: string, phrase: Phrase): Span[] {
+  return likelySpans(text, phrase).flatMap((part) =>
+    findAmong(tokenize(text.slice(part.start, part.end)), phrase).map(({ start, end }) => ({
+      start: part.start + start,
+      end: part.start + end,
+    })),
+  );
 }
