@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import getPort from 'get-port';
+import { freePort } from '@leads/contract/testing/free-port';
 /* eslint-disable no-restricted-imports -- these only make an empty database and bucket */
 import { emptyBucket } from '../../server/src/files/testing/bucket';
 import { createNativeDatabase } from '../../server/src/testing/stores';
@@ -12,7 +12,7 @@ import { startProxy } from './proxy';
 export async function startCluster() {
   if (!process.env.TEST_DATABASE_URL || !emptyBucket())
     throw new Error('Run this under .ci/with-postgres and .ci/with-s3');
-  const ports = await Promise.all([1, 2].map(() => getPort({ host: '127.0.0.1' })));
+  const ports = await Promise.all([freePort(), freePort()]);
   const addresses = ports.map((port) => `http://127.0.0.1:${port}`);
   const [database, proxy] = await Promise.all([createNativeDatabase(), startProxy(addresses)]);
   const shared = {

@@ -9,7 +9,7 @@ import { limits } from '@leads/contract/limits';
 import { teamRoutes } from '@leads/contract/team/routes';
 import { updateRoutes } from '@leads/contract/updates/routes';
 import { makePdf } from '@leads/spec-reader/testing/pdfs';
-import getPort from 'get-port';
+import { freePort } from '@leads/contract/testing/free-port';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { newStore, scratchPath, withStore } from '../backup/testing/moves';
@@ -61,7 +61,7 @@ describe.runIf(process.env.TEST_DATABASE_URL && emptyBucket())(
     }
 
     async function startApi() {
-      const PORT = String(await getPort({ host: '127.0.0.1' }));
+      const PORT = String(await freePort());
       await start('api', { PORT });
       const url = `http://127.0.0.1:${PORT}`;
       const env = { LEADS_URL: url, LEADS_OPERATOR_KEY };
