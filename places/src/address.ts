@@ -1,7 +1,7 @@
 import { fold } from '@leads/contract/text/tokens';
 import { findTowns } from './gazetteer';
 import { townKey, townKeyOfWords } from './names';
-import { regionCode } from './regions';
+import { regionCode, statedRegionCode } from './regions';
 import { isDirection, isSuffix } from './streets';
 
 export interface Address {
@@ -14,6 +14,11 @@ export interface Address {
 
 const COUNTRY =
   /(?:^|[\s,])(?:u\.?s\.?a?\.?|united states(?: of america)?|(?<!little |la )canada)$/i;
+/** After a province or its postal code, CA is not California. */
+const CANADA_AS_CA =
+  /(?<=[ ,](?:AB|BC|MB|NB|NL|NS|NT|NU|ON|PE|QC|SK|YT|[A-Z]\d[A-Z] ?\d[A-Z]\d)),? CAN?$/;
+/** Spreadsheets drop the zero that ZIP codes begin with in these states. */
+const SHORT_ZIP = /(?<=[ ,](?:CT|MA|ME|NH|NJ|RI|VT),? )\d{4}$/;
 const ZIP = /(?:^|[\s,])(\d{5})(?:-?\d{4})?$/;
 const ENDS_BEFORE_A_NUMBER = /(?:\b(?:box|suite|ste|unit|apt|room|no)\.?|#)$/i;
 const CANADIAN_POSTAL_CODE = /(?:^|[\s,])[a-z]\d[a-z](?:[ -]?\d[a-z]\d)?$/i;
@@ -69,7 +74,7 @@ function regionReadings(lines: string[]) {
   const readings = [];
   for (let at = Math.max(0, words.length - MAX_REGION_WORDS); at < words.length; at++) {
     const written = words.slice(at).join(' ');
-    const region = regionCode(written);
+    const region = at === 0 && lines.length > 1 ? statedRegionCode(written) : regionCode(written);
     if (!region) continue;
     const rest = [...lines.slice(0, -1), words.slice(0, at).join(' ')].filter(Boolean);
     // Ontario's Norfolk County is a town.
@@ -124,7 +129,10 @@ function readLines(
 export function parseAddress(text: string, isBesideTown = false): Address {
   const trim = (rest: string) => rest.replace(/[ ,.]{1,4}$/, '');
   const oneLine = text.trim().replace(/[\n;]/g, ',').replace(/\s+/g, ' ');
-  const whole = trim(trim(oneLine).replace(COUNTRY, ''));
+  const whole = trim(trim(oneLine).replace(COUNTRY, '').replace(CANADA_AS_CA, '')).replace(
+    SHORT_ZIP,
+    '0$&',
+  );
   const postal = ZIP.exec(whole) ?? CANADIAN_POSTAL_CODE.exec(whole);
   const isPostal = postal !== null && !ENDS_BEFORE_A_NUMBER.test(whole.slice(0, postal.index));
   const lines = (isPostal ? whole.slice(0, postal.index) : whole)

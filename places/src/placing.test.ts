@@ -25,6 +25,19 @@ test('columns place a record as its address would', () => {
   );
 });
 
+test.each([
+  ['5 Elm St, Holyoke, Mass.', '5 Elm St, Holyoke, MA'],
+  ['5 Elm St, Holyoke, MA 1040', '5 Elm St, Holyoke, MA 01040'],
+  ['Wheeling, W. Va.', 'Wheeling, WV'],
+  ['5 Elm St, Toronto, Ont. M5H 2N2', '5 Elm St, Toronto, ON'],
+  ['5 Elm St, Toronto, ON, CA', '5 Elm St, Toronto, ON'],
+  ['5 Elm St, Toronto, ON M5H 2N2, CA', '5 Elm St, Toronto, ON'],
+  ['5 Elm St, Ontario, CA', '5 Elm St, Ontario, California'],
+  ['5 Via Alta 80202', '5 Via Alta, Denver, CO 80202'],
+])('"%s" is "%s"', (written, address) => {
+  expect(place({ address: written })).toEqual({ ...place({ address }), lat: expect.any(Number) });
+});
+
 test("a borough agrees with its neighbourhoods' ZIPs, and so does the city", () => {
   for (const town of ['Queens', 'New York']) {
     const placement = place({ town, region: 'NY', postalCode: '11432' });

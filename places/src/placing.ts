@@ -3,7 +3,7 @@ import { parseAddress, type Address } from './address';
 import { agree, townOfZip } from './agreement';
 import { findCounty, findZip, type Locality, type Zip } from './gazetteer';
 import { countyKey, townKey } from './names';
-import { isProvince, regionCode } from './regions';
+import { isProvince, statedRegionCode } from './regions';
 import { streetKey } from './streets';
 import { FAR_FROM_TOWN_METERS, matchTown, type Clues } from './town-matching';
 
@@ -58,7 +58,7 @@ function readAddress(record: Whereabouts, warn: Warn): Address {
   const isBesideTown = town !== null && !text.includes(',');
   const parsed = text ? parseAddress(text, isBesideTown) : NO_ADDRESS;
   const writtenRegion = record.region?.trim();
-  const region = writtenRegion ? regionCode(writtenRegion) : null;
+  const region = writtenRegion ? statedRegionCode(writtenRegion) : null;
   if (writtenRegion && !region) warn(`"${writtenRegion}" is not a state or province`);
   // Spreadsheets drop a ZIP's leading zero.
   const zip = /^(\d{4,5})(?:-?\d{4})?$/.exec(record.postalCode?.trim() ?? '')?.[1];

@@ -85,6 +85,20 @@ export function regionCode(text: string): string | null {
   return codesBySpelling.get(text.toLowerCase()) ?? codesBySpelling.get(fold(text)) ?? null;
 }
 
+const olderAbbreviations = new Map(
+  `ala AL, ariz AZ, ark AR, cal CA, calif CA, colo CO, conn CT, del DE, fla FL, ill IL, ind IN,
+  kan KS, kans KS, mass MA, mich MI, minn MN, miss MS, mont MT, neb NE, nebr NE, nev NV, okla OK,
+  ore OR, penn PA, tenn TN, tex TX, wash WA, wva WV, wis WI, wisc WI, wyo WY,
+  alta AB, man MB, nfld NL, nwt NT, ont ON, pei PE, pq QC, que QC, sask SK`
+    .split(',')
+    .map((pair) => pair.trim().split(' ') as [string, string]),
+);
+
+/** For a text that stands where a region does, and so may also be "Calif." or "Ont". */
+export function statedRegionCode(text: string): string | null {
+  return regionCode(text) ?? olderAbbreviations.get(fold(text).replaceAll(' ', '')) ?? null;
+}
+
 export function isProvince(code: string): boolean {
   return Object.hasOwn(provinces, code);
 }
