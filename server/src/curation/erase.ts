@@ -8,10 +8,13 @@ import { requireAnAdminLeft } from '../team/members';
 import { curate } from './curate';
 import { retire } from './retirements';
 
+/** An operator who gave an e-mail address must not conclude that nothing is held on its owner. */
+const byId = (kind: string): string => `${kind} id. Look the person up with: leads find ${kind}`;
+
 export function eraseContact(context: Context, id: string): Promise<{ name: string }> {
   return curate(context, async ({ db }, now) => {
     const contact = db.deleteFrom('contacts').where('id', '=', id).returning('name');
-    const erased = found(await contact.executeTakeFirst(), 'contact');
+    const erased = found(await contact.executeTakeFirst(), byId('contact'));
     await retire(db, { kind: 'contact', id, name: '', retiredAt: now });
     return erased;
   });
@@ -21,7 +24,7 @@ export function eraseContact(context: Context, id: string): Promise<{ name: stri
 export function eraseUser(context: Context, id: string): Promise<{ name: string }> {
   return context.transaction(async ({ db }) => {
     const user = db.selectFrom('users').select('teamId').where('id', '=', id);
-    const { teamId } = found(await user.executeTakeFirst(), 'user');
+    const { teamId } = found(await user.executeTakeFirst(), byId('user'));
     await lockTeam(db, teamId);
     const deleted = db.deleteFrom('users').where('id', '=', id).returningAll();
     const { email, displayName, isAdmin, hasJoined, isDeactivated } = found(
