@@ -23,6 +23,7 @@ interface Pdf {
   projectId: string;
   file: string;
   type: DocumentType;
+  title: string;
 }
 
 interface Rejection {
@@ -35,6 +36,12 @@ export interface AttachReport {
   /** Files that were refused, or stored but not indexed. */
   rejected: Rejection[];
   unmatchedFolders: string[];
+  /** In a project's folder, but not PDFs. */
+  skippedFiles: string[];
+}
+
+function described(projectId: string, file: string, name: string): Pdf {
+  return { projectId, file, type: inferType(name), title: inferTitle(name) };
 }
 
 async function projectExists({ call }: Operator, id: string): Promise<boolean> {
@@ -51,15 +58,19 @@ async function attachAll(
   operator: Operator,
   pdfs: Pdf[],
   details: Details,
-): Promise<Omit<AttachReport, 'unmatchedFolders'>> {
+): Promise<Pick<AttachReport, 'documents' | 'rejected'>> {
   const attached: (Attachment & { file: string })[] = [];
   const rejected: Rejection[] = [];
-  for (const [index, { projectId, file, type }] of pdfs.entries()) {
+  for (const [index, { projectId, file, type, title }] of pdfs.entries()) {
     console.error(printable(`[${index + 1}/${pdfs.length}] ${file}`));
     try {
       const { hash } = await uploadPdf(operator, file);
-      const title = details.title ?? inferTitle(file);
-      const body = { hash, title, type: details.type ?? type, issuedAt: details.issued };
+      const body = {
+        hash,
+        title: details.title ?? title,
+        type: details.type ?? type,
+        issuedAt: details.issued,
+      };
       attached.push({
         file,
         ...(await operator.call(routes.attach, { params: { id: projectId }, body })),
@@ -103,13 +114,13 @@ export async function attachFiles(
   if (!(await projectExists(operator, projectId))) {
     throw new Refusal('not_found', `No project has the id ${projectId}`);
   }
-  const pdfs = files.map((file) => ({ projectId, file, type: inferType(basename(file)) }));
+  const pdfs = files.map((file) => described(projectId, file, basename(file)));
   const { documents, rejected } = await attachAll(operator, pdfs, details);
   for (const [index, document] of documents.entries()) {
     if (document.outcome === 'unchanged')
       documents[index] = await correct(operator, document, details);
   }
-  return { documents, rejected, unmatchedFolders: [] };
+  return { documents, rejected, unmatchedFolders: [], skippedFiles: [] };
 }
 
 export async function attachFolder(
@@ -120,12 +131,14 @@ export async function attachFolder(
   const { folders, strays } = await scanFolder(root);
   const pdfs: Pdf[] = [];
   const unmatchedFolders: string[] = [];
-  for (const { projectId, path, pdfs: names } of folders) {
-    if (!(await projectExists(operator, projectId))) unmatchedFolders.push(projectId);
-    else
-      pdfs.push(
-        ...names.map((name) => ({ projectId, file: join(path, name), type: inferType(name) })),
-      );
+  const skippedFiles: string[] = [];
+  for (const { projectId, path, pdfs: names, others } of folders) {
+    if (!(await projectExists(operator, projectId))) {
+      unmatchedFolders.push(projectId);
+      continue;
+    }
+    for (const name of names) pdfs.push(described(projectId, join(path, name), name));
+    for (const name of others) skippedFiles.push(join(path, name));
   }
   const { documents, rejected } = await attachAll(operator, pdfs, details);
   const message = "Not in a subfolder named by a project's id";
@@ -133,5 +146,6 @@ export async function attachFolder(
     documents,
     rejected: [...strays.map((file) => ({ file, message })), ...rejected],
     unmatchedFolders,
+    skippedFiles,
   };
 }

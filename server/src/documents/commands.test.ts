@@ -106,6 +106,7 @@ test('a folder loads by project id, reports what matches none, and sends nothing
   expect(first.json()).toMatchObject({
     documents: [{ type: 'addendum' }, { type: 'plan' }],
     unmatchedFolders: ['pool'],
+    skippedFiles: [path('gym/notes.txt')],
     rejected: [],
   });
   expect(first.stderr).toContain('Skipped the folder pool');

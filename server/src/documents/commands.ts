@@ -43,9 +43,10 @@ function describe(document: AttachReport['documents'][number]): string {
 }
 
 function print(report: AttachReport, options: OutputOptions): void {
-  const { documents, rejected, unmatchedFolders } = report;
+  const { documents, rejected, unmatchedFolders, skippedFiles } = report;
   for (const name of unmatchedFolders)
     console.error(printable(`Skipped the folder ${name}: no project has that id`));
+  for (const file of skippedFiles) console.error(printable(`Skipped ${file}: it is not a PDF`));
   for (const { file, message } of rejected) console.error(printable(`${file}: ${message}`));
   const changed = documents.filter(({ outcome }) => outcome !== 'unchanged');
   const added = changed.filter(({ outcome }) => outcome === 'created');

@@ -15,7 +15,9 @@ test.each([
   ['270112 Drawings.pdf', 'plan', '270112 Drawings'],
   ['A-101.pdf', 'plan', 'A-101'],
   ['a4.20_wall_details.pdf', 'plan', 'A4.20 Wall Details'],
-  ['Addenda/3.pdf', 'addendum', '3'],
+  ['Addenda/3.pdf', 'addendum', 'Addendum 3'],
+  ['Gym%20Plans%20%26%20Details.pdf', 'plan', 'Gym Plans & Details'],
+  ['100%CD Drawings.pdf', 'plan', '100%CD Drawings'],
   ['plan_holders.pdf', 'other', 'Plan Holders'],
   ['2027-01-12 special inspections.pdf', 'other', '2027-01-12 Special Inspections'],
 ])('%s is of type %s, titled %j', (name, type, title) => {

@@ -1,4 +1,5 @@
 import { basename, dirname, sep } from 'node:path';
+import { unescape } from 'node:querystring';
 import type { DocumentType } from '@leads/contract/documents/document';
 
 export const PDF_EXTENSION = /\.pdf$/i;
@@ -18,13 +19,17 @@ const typePatterns: [DocumentType, RegExp][] = [
 const LEADING_DATE = /^(19|20)\d\d \d\d \d\d\b ?/;
 const MINOR_WORDS = new Set(['and', 'at', 'for', 'in', 'of', 'on', 'the', 'to']);
 
+/** A download may keep its address's escapes, as in "Project%20Manual.pdf". */
+const stem = (name: string): string =>
+  (name.includes('%20') ? unescape(name) : name).replace(PDF_EXTENSION, '');
+
 function spaced(name: string): string {
-  return name.replace(PDF_EXTENSION, '').replace(/(?<=\p{Ll}{2})(?=\p{Lu}\p{Ll})/gu, ' ');
+  return name.replace(/(?<=\p{Ll}{2})(?=\p{Lu}\p{Ll})/gu, ' ');
 }
 
 function typeOfName(name: string): DocumentType | undefined {
   const words =
-    spaced(name)
+    spaced(stem(name))
       .toLowerCase()
       .match(/[\p{L}\p{N}]+/gu) ?? [];
   const text = words.join(' ').replace(LEADING_DATE, '');
@@ -39,7 +44,8 @@ export function inferType(path: string): DocumentType {
 
 /** "087100_door_hardware.pdf" is "087100 Door Hardware". Capitals already there are kept. */
 export function inferTitle(path: string): string {
-  const name = basename(path).replace(PDF_EXTENSION, '');
+  const name = stem(basename(path));
+  if (/^\d{1,3}$/.test(name) && inferType(path) === 'addendum') return `Addendum ${Number(name)}`;
   const isParted = /[_ ]/.test(name);
   const parted = isParted ? name : spaced(name).replace(/(?<=\p{L}{3})-|-(?=\p{L}{3})/gu, ' ');
   const words = parted.match(/[^\s_\p{C}]+/gu) ?? ['Document'];

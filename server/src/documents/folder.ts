@@ -8,16 +8,23 @@ export interface ProjectFolder {
   path: string;
   /** Relative to `path`. */
   pdfs: string[];
+  /** Files of other kinds, such as a zip file of drawings. */
+  others: string[];
 }
 
 const nameOrder = new Intl.Collator('en', { numeric: true });
+const SYSTEM_NAMES = ['__MACOSX', 'Thumbs.db', 'desktop.ini'];
 
 /** Such as the "._manual.pdf" that macOS leaves on shared drives and in archives. */
 function isHidden(path: string): boolean {
-  return path.split(sep).some((name) => name.startsWith('.') || name === '__MACOSX');
+  return path.split(sep).some((name) => name.startsWith('.') || SYSTEM_NAMES.includes(name));
 }
 
-/** Each subfolder of `root` with its PDFs at any depth, and the PDFs that lie in none. */
+function isFolder(path: string): boolean {
+  return statSync(path, { throwIfNoEntry: false })?.isDirectory() ?? false;
+}
+
+/** Each subfolder of `root` with its files at any depth, and the PDFs that lie in none. */
 export async function scanFolder(
   root: string,
 ): Promise<{ folders: ProjectFolder[]; strays: string[] }> {
@@ -28,9 +35,11 @@ export async function scanFolder(
 
   for (const name of await visible(root, false)) {
     const path = join(root, name);
-    if (statSync(path, { throwIfNoEntry: false })?.isDirectory()) {
-      const pdfs = (await visible(path, true)).filter((file) => PDF_EXTENSION.test(file));
-      folders.push({ projectId: name, path, pdfs });
+    if (isFolder(path)) {
+      const files = (await visible(path, true)).filter((file) => !isFolder(join(path, file)));
+      const pdfs = files.filter((file) => PDF_EXTENSION.test(file));
+      const others = files.filter((file) => !PDF_EXTENSION.test(file));
+      folders.push({ projectId: name, path, pdfs, others });
     } else if (PDF_EXTENSION.test(name)) strays.push(path);
   }
   return { folders, strays };
