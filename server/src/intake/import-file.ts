@@ -31,6 +31,7 @@ const formats: Record<string, ListFormat> = {
   '.xlsx': 'xlsx',
   '.xlsm': 'xlsx',
   '.json': 'json',
+  '.geojson': 'json',
   '.jsonl': 'jsonl',
   '.ndjson': 'jsonl',
 };

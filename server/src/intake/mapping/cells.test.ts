@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { firmKey } from '../firm-names';
+import { parseBounds } from './bounds';
 import { parseDate, parseTime } from './dates';
 import { parseAmount, parseDegrees } from './numbers';
 
@@ -28,6 +29,30 @@ test('where the decimal mark is in doubt, only an amount that depends on it is r
   expect(() => parseAmount('1.234', 'either')).toThrow('--decimal-mark');
   expect(['-96,797', '-9.6797E+01'].map(parseDegrees)).toEqual([-96.797, -96.797]);
 });
+
+test.each([
+  ['$1.2M', 1, 1_200_000, 1_200_000],
+  ['1.125 billion', 1000, 1_125_000_000, 1_125_000_000],
+  ['1.125', 1000, 1125, 1125],
+  ['1.25E-01', 1000, 125, 125],
+  ['$500,000 - $1,000,000', 1, 500_000, 1_000_000],
+  ['Between $500,000 and $1 million', 1, 500_000, 1_000_000],
+  ['750k to 2MM', 1, 750_000, 2_000_000],
+  ['$1–2.5M', 1, 1_000_000, 2_500_000],
+  ['5-10', 1e6, 5_000_000, 10_000_000],
+  ['< $25,000', 1, undefined, 25_000],
+  ['Over $10 million', 1, 10_000_000, undefined],
+  ['$10M+', 1, 10_000_000, undefined],
+])('%s in units of %d runs from %s to %s', (text, unit, valueMin, valueMax) => {
+  expect(parseBounds(text, undefined, unit)).toEqual({ valueMin, valueMax });
+});
+
+test.each(['500-1M', '10-5', '5-Jan', '2027-03-23', 'Under review', '5 km', 'M', '1-2-3'])(
+  '%s gives no bounds',
+  (text) => {
+    expect(() => parseBounds(text, undefined, 1)).toThrow(/is not a (number|range)/);
+  },
+);
 
 test('a date is read back from its usual spellings', () => {
   const days = fc.date({ min: new Date(2001, 0), max: new Date(2098, 0), noInvalidDate: true });

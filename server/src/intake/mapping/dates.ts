@@ -9,8 +9,10 @@ const MONTHS =
     ' ',
   );
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
-const TIME_AFTER_DATE = /(?<=\d)(?:t|,? (?:at )?)(\d{1,2}(?::\d\d| ?[ap]\.?m\b).*)$/;
+const TIME_AFTER_DATE = /(?<=\d)(?:t|,? (?:(?:at|by|[@–-]) ?)?)(\d{1,2}(?::\d\d| ?[ap]\.?m\b).*)$/;
 const PACKED = /^(\d{4})(\d\d)(\d\d)$/;
+/** Milliseconds since 1970, as ArcGIS and JavaScript write a date. */
+const INSTANT = /^\d{13}$/;
 const TIME = /^(?:\d{4}-\d\d-\d\d[t ])?(\d{1,2})(?::(\d\d)(?::[\d.]+z?)?)? ?(?:([ap])\.?m\.?)?$/;
 
 const twoDigits = (number: number): string => String(number).padStart(2, '0');
@@ -30,6 +32,7 @@ function inOrder(parts: string[], order: Order): string | undefined {
 
 /** Without an `order`, a date is read only if it can mean just one day. */
 export function parseDate(cell: string, order: Order | undefined): string {
+  if (INSTANT.test(cell)) return new Date(Number(cell)).toISOString().slice(0, 10);
   const text = cell.toLowerCase().replace(WEEKDAY, '').replace(TIME_AFTER_DATE, '');
   const parts = text.replace(PACKED, '$1-$2-$3').split(/[\s,./-]+/);
   const speaksForItself = parts.some((part) => /^[a-z]/.test(part));

@@ -1,15 +1,18 @@
 import type { Conventions } from '@leads/contract/intake/operator-routes';
 import { BadRecord, quote } from '../bad-record';
-import { columnKey, type Cell } from '../reading/header';
+import { columnKey, isSpreadsheetError, type Cell } from '../reading/header';
+import { parseBounds } from './bounds';
 import { parseDate, parseTime, timeAfterDate } from './dates';
 import type { Rule } from './mapping';
-import { parseAmount, parseDegrees, type DecimalMark } from './numbers';
+import { parseDegrees, type DecimalMark } from './numbers';
 
 export interface Layout {
   /** Each column's place in a row, by its `columnKey`. */
   positions: Map<string, number>;
   dateOrder: Conventions['dateOrder'];
-  decimalMark: DecimalMark;
+  decimalMark: DecimalMark | undefined;
+  /** Splits every cell, where the file's own form lets one hold several values. */
+  itemSeparator?: string;
 }
 
 /** A field's values in one row: none if its cell is blank, several if its rule splits the cell. */
@@ -29,12 +32,19 @@ const valueKey = (cell: Cell): string => tidy(String(cell), false).toLowerCase()
 
 /** What people and spreadsheets write for "nothing here". */
 const PLACEHOLDER =
-  /^(?:#?n\/a|n\.a\.|t\.?b\.?[acd]\.?|to be (?:announced|confirmed|determined)|unknown|none|null|[-–—?]+)$/i;
+  /^(?:#?n\/a|n\.a\.|t\.?b\.?[acd]\.?|to be (?:announced|confirmed|determined)|not (?:applicable|available)|unknown|none|null|\$? *[-–—?]+)$/i;
+/** What R, pandas and databases write for it. In another case these may be names. */
+const MISSING_VALUE = /^(?:NA|<NA>|NaN|nan|NaT|\\N)$/;
+/** What databases and spreadsheets give for a date that was never set. */
+const NO_DATE = /^(?:1753|1899|1900|9999)-|^1970-01-01/;
 /** A row cannot do without these, so they are taken as written. */
 const LITERAL_FIELDS = ['id', 'key', 'title', 'stage'];
 
-/** Spreadsheets take a code for a number, and write 4893 as 4893.0 or 4,893. */
+const isPlaceholder = (text: string): boolean => PLACEHOLDER.test(text) || MISSING_VALUE.test(text);
+
+/** Spreadsheets write the code 4893 as 4893.0 or 4,893, and publishers as ="4893" to stop them. */
 function asCode(text: string): string {
+  if (/^=".*"$/.test(text)) return text.slice(2, -1);
   if (/^\d[.,]\d+e\+\d+$/i.test(text)) {
     throw new BadRecord(
       `${quote(text)} is a code that a spreadsheet has rounded. Import the original file, or format the column as text`,
@@ -46,15 +56,17 @@ function asCode(text: string): string {
 
 function parserOf(field: string, { unit = 1 }: Rule, layout: Layout): (cell: Cell) => Cell {
   switch (field) {
-    case 'value':
     case 'valueMin':
     case 'valueMax':
-      return (cell) => Math.round(parseAmount(cell, layout.decimalMark) * unit * 100) / 100;
+      return (cell) => parseBounds(cell, layout.decimalMark, unit)[field] ?? '';
     case 'lat':
     case 'lon':
       return parseDegrees;
     case 'bidDate':
-      return (cell) => parseDate(String(cell), layout.dateOrder);
+      return (cell) => {
+        const date = parseDate(String(cell), layout.dateOrder);
+        return NO_DATE.test(date) ? '' : date;
+      };
     case 'bidTime':
       return (cell) => parseTime(String(cell));
     case 'timeAfterDate':
@@ -73,18 +85,19 @@ function parserOf(field: string, { unit = 1 }: Rule, layout: Layout): (cell: Cel
 }
 
 /** The cells that a rule names, joined and split as it says. */
-function sourceOf(field: string, rule: Rule, { positions }: Layout): FieldReader {
+function sourceOf(field: string, rule: Rule, { positions, itemSeparator }: Layout): FieldReader {
   const { column = [], join = ' ', constant, split = [], matching } = rule;
   if (constant !== undefined) return () => [constant];
   const places = column.flatMap((name) => positions.get(columnKey(name)) ?? []);
+  const separators = itemSeparator ? [itemSeparator, ...split] : split;
   const keepsLines = field === 'description';
   const dropsPlaceholders = !rule.values && !LITERAL_FIELDS.includes(field);
   const isFilled = (part: Cell): boolean =>
-    part !== '' && !(dropsPlaceholders && PLACEHOLDER.test(String(part).trim()));
+    part !== '' && !(dropsPlaceholders && isPlaceholder(String(part).trim()));
   return (cells) => {
     // Before the split too, or "N/A" would name the firms "N" and "A".
     let parts = places.map((place) => cells[place] ?? '').filter(isFilled);
-    for (const separator of split) {
+    for (const separator of separators) {
       parts = parts.flatMap<Cell>((part) =>
         typeof part === 'string' ? part.split(separator) : part,
       );
@@ -112,9 +125,14 @@ function compileRule(
   return (cells) => {
     const values = [];
     for (const cell of source(cells).filter(isKnown)) {
+      if (isSpreadsheetError(cell))
+        throw new BadRecord(
+          `${quote(cell)} is not a value. Correct the cell in a spreadsheet, and save it again`,
+        );
       const value = rule.values ? table.get(valueKey(cell)) : cell;
       if (value === undefined) return { unlisted: cell };
-      if (value !== '') values.push(parse(value));
+      const parsed = value === '' ? '' : parse(value);
+      if (parsed !== '') values.push(parsed);
     }
     // "$0" and "0.00" are as unknown as "0".
     return values.filter(isKnown);

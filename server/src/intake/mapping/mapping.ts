@@ -70,6 +70,7 @@ const mappingFile = z
     name: name.optional(),
     title: name.optional(),
     sheet: name.optional(),
+    records: name.regex(/^[^.]+(?:\.[^.]+)*$/, 'Give a path like result.records').optional(),
     ...conventions.shape,
     idPrefix: text(100).optional(),
     key: oneOrMore(name).optional(),

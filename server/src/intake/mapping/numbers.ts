@@ -15,13 +15,13 @@ function readWithPoint(text: string): number | undefined {
 }
 
 /** `mark` decides only what could be read both ways, such as 1,234. */
-export function parseAmount(cell: Cell, mark: DecimalMark): number {
-  if (typeof cell === 'number') return cell;
+export function parseAmount(cell: string, mark: DecimalMark): number {
   const text = cell.replace(/^\$\s*|\s?\$$/g, '').replace('−', '-');
   const [withPoint, withComma] = [readWithPoint(text), readWithPoint(swapMarks(text))];
   const number = mark === ',' ? (withComma ?? withPoint) : (withPoint ?? withComma);
   if (number === undefined) throw new BadRecord(`${quote(cell)} is not a number`);
-  if (mark === 'either' && !cell.startsWith('$') && (withComma ?? number) !== number) {
+  const isInDollars = cell.startsWith('$') && cell.includes(',');
+  if (mark === 'either' && !isInDollars && (withComma ?? number) !== number) {
     throw new BadRecord(
       `${quote(cell)} could be ${withPoint} or ${withComma}. Pass --decimal-mark . or --decimal-mark ,`,
     );

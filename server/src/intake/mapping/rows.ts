@@ -15,12 +15,16 @@ export interface MappedRow {
 type Fields = Partial<Record<string, Rule[]>>;
 type Values = Partial<Record<string, Cell>>;
 
+function presentIn({ positions }: Layout, rules: Rule[] = []): Rule[] {
+  return rules.filter(
+    ({ column }) => column?.some((name) => positions.has(columnKey(name))) ?? true,
+  );
+}
+
 /** Reads the first value of each field that the row has. */
 function compileFields(fields: Fields, layout: Layout): (cells: Cell[]) => Values {
-  const isPresent = ({ column }: Rule): boolean =>
-    column?.some((name) => layout.positions.has(columnKey(name))) ?? true;
   const readers = Object.entries(fields).flatMap(([field, rules = []]) =>
-    rules.some(isPresent) ? { field, read: compileField(field, rules, layout) } : [],
+    presentIn(layout, rules).length > 0 ? { field, read: compileField(field, rules, layout) } : [],
   );
   return (cells) => {
     const values: Values = {};
@@ -42,9 +46,7 @@ function validateAs<Shape extends AnyObjectSchema>(
     return validate(shape, values);
   } catch (error) {
     if (!(error instanceof BadRecord && error.column)) throw error;
-    const isFromValue = error.column.startsWith('value') && values[error.column] === values.value;
-    const rules = fields[isFromValue ? 'value' : error.column];
-    throw new BadRecord(error.message, columnOf(rules?.at(-1)) ?? error.column);
+    throw new BadRecord(error.message, columnOf(fields[error.column]?.at(-1)) ?? error.column);
   }
 }
 
@@ -73,10 +75,13 @@ function compileFirms(
 
 /** @returns A function that throws `BadRecord` for a row that it cannot read. */
 export function compileMapping(mapping: Mapping, layout: Layout): (cells: Cell[]) => MappedRow {
-  const readProject = compileFields(
-    { ...mapping.project, timeAfterDate: mapping.project.bidDate },
-    layout,
-  );
+  const { value = [], valueMin = [], valueMax = [], ...others } = mapping.project;
+  const fields = {
+    ...others,
+    valueMin: presentIn(layout, [...valueMin, ...value]),
+    valueMax: presentIn(layout, [...valueMax, ...value]),
+  };
+  const readProject = compileFields({ ...fields, timeAfterDate: fields.bidDate }, layout);
   const readKey = mapping.key && compileKey(mapping.key, layout);
   const firmReaders = mapping.firms.map((firm) => compileFirms(firm, layout));
   return (cells) => {
@@ -84,12 +89,8 @@ export function compileMapping(mapping: Mapping, layout: Layout): (cells: Cell[]
     if (timeAfterDate) values.bidTime ??= timeAfterDate;
     const id = readKey ? readKey(cells) : values.id;
     if (id !== undefined) values.id = `${mapping.idPrefix}${id}`;
-    if (values.value !== undefined) {
-      values.valueMin ??= values.value;
-      values.valueMax ??= values.value;
-    }
     return {
-      record: validateAs(shapes.projects, values, mapping.project),
+      record: validateAs(shapes.projects, values, fields),
       firms: firmReaders.flatMap((read) => read(cells)),
     };
   };

@@ -7,6 +7,13 @@ import { reason } from './json';
 import { readText, type TextFile } from './text';
 
 const EXPECTED = `The file must be an object of these arrays: ${tableNames.join(', ')}`;
+const OTHER_SHAPES =
+  "Name a publisher's own array as a mapping's records. A file with a record on each line must end in .jsonl";
+
+export interface JsonFile extends TextFile {
+  /** The path to a publisher's array of projects, such as "result.records". */
+  records?: string;
+}
 
 type OnToken = (token: ParsedTokenInfo) => void;
 
@@ -21,7 +28,7 @@ function checkingTables(next: OnToken): OnToken {
     const { token, value } = info;
     if (isValue) {
       if (token !== TokenType.LEFT_BRACKET || !tableNames.includes(name as TableName))
-        throw new Refusal('invalid', `${EXPECTED}. ${quote(name)} is not one`);
+        throw new Refusal('invalid', `${EXPECTED}. ${quote(name)} is not one. ${OTHER_SHAPES}`);
       if (seen.has(name)) throw new Refusal('invalid', `The file has ${quote(name)} twice`);
       seen.add(name);
     }
@@ -33,22 +40,24 @@ function checkingTables(next: OnToken): OnToken {
 }
 
 /** A JSON file's records in its own order, a few at a time. An array on its own is the projects. */
-async function* scan(file: TextFile): AsyncGenerator<[TableName, unknown][]> {
+async function* scan(file: JsonFile): AsyncGenerator<[TableName, unknown][]> {
   const records: [TableName, unknown][] = [];
   let parser: TokenParser | undefined;
   let [offset, unfinished] = [0, 0];
   const tokenizer = new Tokenizer();
-  tokenizer.onToken = checkingTables((info) => {
+  const onToken: OnToken = (info) => {
     if (!parser) {
       const isList = info.token === TokenType.LEFT_BRACKET;
       if (!isList && info.token !== TokenType.LEFT_BRACE) throw new Refusal('invalid', EXPECTED);
-      parser = new TokenParser({ paths: [isList ? '$.*' : '$.*.*'], keepStack: false });
+      const path = isList ? '$.*' : `$.${file.records ?? '*'}.*`;
+      parser = new TokenParser({ paths: [path], keepStack: false });
       parser.onValue = ({ value, stack }) =>
-        records.push([isList ? 'projects' : (stack[1]?.key as TableName), value]);
+        records.push([isList || file.records ? 'projects' : (stack[1]?.key as TableName), value]);
     }
     offset = info.offset;
     parser.write(info);
-  });
+  };
+  tokenizer.onToken = file.records ? onToken : checkingTables(onToken);
 
   function write(text: string): void {
     try {
@@ -73,16 +82,18 @@ async function* scan(file: TextFile): AsyncGenerator<[TableName, unknown][]> {
 }
 
 /** Reads the whole file, so a fault anywhere in it is found. */
-export async function countRecords(file: TextFile): Promise<Map<TableName, number>> {
+export async function countRecords(file: JsonFile): Promise<Map<TableName, number>> {
   const counts = new Map<TableName, number>();
   for await (const records of scan(file)) {
     for (const [table] of records) counts.set(table, (counts.get(table) ?? 0) + 1);
   }
+  if (file.records && counts.size === 0)
+    throw new Refusal('invalid', `The file has no records at ${quote(file.records)}`);
   return counts;
 }
 
 /** Reads the file as far as the end of one table, since tables load in an order of their own. */
-export async function* readRecords(file: TextFile, wanted: TableName): AsyncGenerator<unknown> {
+export async function* readRecords(file: JsonFile, wanted: TableName): AsyncGenerator<unknown> {
   let hasBegun = false;
   for await (const records of scan(file)) {
     for (const [table, record] of records) {

@@ -4,28 +4,56 @@ import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseSample } from 'csv-parse/sync';
 import { Refusal } from '../../refusal';
 import { BadRecord } from '../bad-record';
-import { chooseReading, matchHeader, ROWS_ABOVE_HEADER, type Cell, type Table } from './header';
+import { chooseReading, matchHeader, ROWS_ABOVE_HEADER } from './header';
+import type { Cell, HeaderMatch, Table } from './header';
 import { readText, type TextFile } from './text';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+
+const CUT_SHORT =
+  'The file ends in the middle of this row, as a broken download does. If the row is whole, end it with a line break';
 
 const lenient: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   // For inches, as in: 12" pipe
   relax_quotes: true,
+  // For a space before a quoted cell, as in: Gym, "Plano, TX"
+  ltrim: true,
   max_record_size: limits.listRowBytes,
 };
 
+/** @param onCutShort Told of a last row that ends early and with no line break, where no other is short. */
 async function* readRows(
   file: TextFile,
-  delimiter: string,
-  headerRow: number,
+  { delimiter, header, headerRow }: HeaderMatch & { delimiter: string },
+  onCutShort: (cells: string[]) => void,
 ): AsyncGenerator<string[]> {
   const parser = parse({ ...lenient, delimiter, from: headerRow + 1 });
+  let ending = '';
+  async function* text(): AsyncGenerator<string> {
+    for await (const chunk of readText(file)) {
+      ending = chunk.at(-1) ?? ending;
+      yield chunk;
+    }
+  }
+  const isShort = (cells: string[]): boolean => cells.length < header.length && cells.join() !== '';
+  let last: string[] | undefined;
+  let wereFull: boolean | undefined;
   try {
     // The loop throws whatever the callback is given.
-    yield* pipeline(readText(file), parser, () => undefined);
+    for await (const cells of pipeline(text(), parser, () => undefined) as AsyncIterable<
+      string[]
+    >) {
+      if (last) {
+        wereFull = wereFull !== false && !isShort(last);
+        yield last;
+      }
+      last = cells;
+    }
+    if (!last) return;
+    if (wereFull && isShort(last) && !'\r\n'.includes(ending)) onCutShort(last);
+    yield last;
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const cause =
@@ -56,13 +84,18 @@ async function readStart({ path, encoding }: TextFile): Promise<string> {
 export async function readCsv(file: TextFile, columns: string[]): Promise<Table> {
   const start = await readStart(file);
   const sample = { ...lenient, to: ROWS_ABOVE_HEADER, skip_records_with_error: true };
-  const { delimiter, header, headerRow } = chooseReading(
+  const reading = chooseReading(
     DELIMITERS.map((delimiter) => ({
       delimiter,
       ...matchHeader(parseSample(start, { ...sample, delimiter }), columns),
     })),
   );
-  const rows = readRows(file, delimiter, headerRow);
-  const refuseBroken = (cells: Cell[]): void => refuseBrokenRow(cells, header.length);
+  const { delimiter, header, headerRow } = reading;
+  let cutShort: Cell[] | undefined;
+  const rows = readRows(file, reading, (cells) => (cutShort = cells));
+  const refuseBroken = (cells: Cell[]): void => {
+    if (cells === cutShort) throw new BadRecord(CUT_SHORT);
+    refuseBrokenRow(cells, header.length);
+  };
   return { header, headerRow, rows, refuseBroken, mayHaveDecimalCommas: delimiter === ';' };
 }

@@ -9,8 +9,9 @@ import { shapes, tableNames, validate } from '../records';
 import type { FirmRecord, RecordOf, TableName } from '../records';
 import { countRecords, readRecords } from './bundle';
 import { readCsv } from './csv';
-import { columnKey, toCell, type Table } from './header';
-import { parseLine, readLines, tableOf } from './json';
+import { columnKey, isSpreadsheetError, type Table } from './header';
+import { parseLine, readableLines, readLines, tableOf } from './json';
+import { cellAt, ITEM_SEPARATOR, refuseMissingColumns, watchIgnoredFields } from './objects';
 import { withSheet } from './workbook';
 
 export interface Reading {
@@ -25,7 +26,7 @@ export interface Entry {
   table: TableName;
   row: number;
   progress: number;
-  /** About the file as a whole, and so on its first entry only. */
+  /** About the file as a whole, and so only on the first entry that shows it. */
   warning?: string;
   /** @throws BadRecord */
   read(): Reading;
@@ -42,7 +43,7 @@ function layoutOf(header: string[], mapping: Mapping, mayHaveDecimalCommas = fal
   return {
     positions: new Map(keys.map((key, position) => [key, position])),
     dateOrder: mapping.dateOrder,
-    decimalMark: mapping.decimalMark ?? (mayHaveDecimalCommas ? 'either' : '.'),
+    decimalMark: mapping.decimalMark ?? (mayHaveDecimalCommas ? 'either' : undefined),
   };
 }
 
@@ -67,7 +68,7 @@ async function* tableEntries(
   let row = headerRow;
   for await (const cells of rows) {
     row += 1;
-    if (cells.every((cell) => String(cell).trim() === '')) continue;
+    if (cells.every((cell) => String(cell).trim() === '' || isSpreadsheetError(cell))) continue;
     const read = (): Reading => {
       table.refuseBroken?.(cells);
       return { ...mapRow(cells), written: cells.join('\t') };
@@ -82,17 +83,16 @@ const readOwnShape: RecordReader = (table, given) => ({
   written: JSON.stringify(given),
 });
 
-/** An object is a row whose columns are its keys. */
 function mappedObjects(mapping: Mapping): RecordReader {
-  const header = [...new Set(columnsOf(mapping).all.map(columnKey))];
-  const mapRow = compileMapping(mapping, layoutOf(header, mapping));
+  const header = [
+    ...new Map(columnsOf(mapping).all.map((name) => [columnKey(name), name])).values(),
+  ];
+  const layout = { ...layoutOf(header, mapping), itemSeparator: ITEM_SEPARATOR };
+  const mapRow = compileMapping(mapping, layout);
   return (table, given) => {
     if (table !== 'projects') throw new BadRecord('A mapping reads only projects');
-    const values = new Map(
-      Object.entries(given ?? {}).map(([key, value]) => [columnKey(key), value]),
-    );
     return {
-      ...mapRow(header.map((key) => toCell(values.get(key)))),
+      ...mapRow(header.map((column) => cellAt(given, column))),
       written: JSON.stringify(given),
     };
   };
@@ -113,13 +113,11 @@ export async function* readEntries(path: string, request: ImportRequest): AsyncG
   const mapping = mappingOf(request);
   const { needed } = columnsOf(mapping);
   const readRecord = request.mapping ? mappedObjects(mapping) : readOwnShape;
+  const ignoredFields = request.mapping ? () => undefined : watchIgnoredFields();
   const { size } = await stat(path);
   let bytesRead = 0;
-  const file = {
-    path,
-    encoding: mapping.encoding,
-    onBytes: (count: number) => void (bytesRead += count),
-  };
+  const source = { path, encoding: mapping.encoding, records: mapping.records };
+  const file = { ...source, onBytes: (count: number) => void (bytesRead += count) };
 
   if (request.format === 'csv') {
     yield* tableEntries(await readCsv(file, needed), mapping, () => bytesRead / size);
@@ -127,6 +125,7 @@ export async function* readEntries(path: string, request: ImportRequest): AsyncG
     const wanted = { columns: needed, sheetName: mapping.sheet };
     yield* withSheet(path, wanted, (sheet, progress) => tableEntries(sheet, mapping, progress));
   } else if (request.format === 'jsonl') {
+    if (request.mapping) await refuseMissingColumns(readableLines(source), needed);
     let row = 0;
     // An unreadable line is reported under the table of the one before it.
     let table: TableName = 'projects';
@@ -134,20 +133,23 @@ export async function* readEntries(path: string, request: ImportRequest): AsyncG
       row += 1;
       if (!line.trim()) continue;
       let read: Entry['read'];
+      let warning: string | undefined;
       try {
         const given = parseLine(line);
         const own: TableName = request.mapping ? table : tableOf(given);
         read = () => readRecord(own, given);
+        warning = ignoredFields(own, given);
         table = own;
       } catch (error) {
         read = () => {
           throw error;
         };
       }
-      yield { table, row, progress: bytesRead / size, read };
+      yield { table, row, progress: bytesRead / size, warning, read };
     }
   } else {
     const counts = await countRecords(file);
+    if (request.mapping) await refuseMissingColumns(readRecords(file, 'projects'), needed);
     const total = [...counts.values()].reduce((sum, count) => sum + count, 0);
     let done = 0;
     for (const table of tableNames.filter((name) => counts.has(name))) {
@@ -155,7 +157,8 @@ export async function* readEntries(path: string, request: ImportRequest): AsyncG
       for await (const given of readRecords(file, table)) {
         row += 1;
         done += 1;
-        yield { table, row, progress: done / total, read: () => readRecord(table, given) };
+        const warning = ignoredFields(table, given);
+        yield { table, row, progress: done / total, warning, read: () => readRecord(table, given) };
       }
     }
   }

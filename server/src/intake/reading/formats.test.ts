@@ -1,33 +1,10 @@
-import { randomBytes, randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { randomBytes } from 'node:crypto';
 import { zipSync } from 'fflate';
-import { afterAll, expect, test } from 'vitest';
-import { readBatches } from '../batches';
+import { expect, test } from 'vitest';
 import { refuseOversizedList } from '../size-limit';
 import { toCell } from './header';
+import { read } from './testing/lists';
 import { workbook } from './testing/workbooks';
-
-const folder = mkdtempSync(join(tmpdir(), 'leads-lists-'));
-afterAll(() => rmSync(folder, { recursive: true }));
-
-async function read(contents, request = {}) {
-  const path = join(folder, randomUUID());
-  writeFileSync(path, contents);
-  const result = { projects: [], firms: [], rejected: [], warnings: [] };
-  for await (const batch of readBatches({
-    path,
-    request: { format: 'csv', ...request },
-    cursor: 0,
-  })) {
-    result.projects.push(...batch.items.map(({ draft }) => draft.fresh));
-    result.firms.push(...batch.items.flatMap(({ draft }) => draft.firms));
-    result.rejected.push(...batch.rejected);
-    result.warnings.push(...batch.warnings);
-  }
-  return result;
-}
 
 const header = ['id', 'title', 'stage', 'valueMin', 'bidDate'];
 const cells = ['a', 'École', 'on_hold', 1500.5, '2027-03-23'];
@@ -36,6 +13,7 @@ const csv = `${header}\n${cells}\n`;
 
 test.each([
   ['CSV', csv],
+  ['spaces before quoted cells', `${header.join(', ')}\n"${cells.join('", "')}"\n`],
   ['UTF-16 with tabs', Buffer.from(`\ufeff${csv.replaceAll(',', '\t')}`, 'utf16le')],
   ['Windows-1252', Buffer.from(csv, 'latin1'), { encoding: 'windows-1252' }],
   [
@@ -164,6 +142,8 @@ firms: [{ role: owner, name: Owner, phone: { column: Phone, matching: '${pattern
 test.each([
   ['23 Mar 2027 2:30 PM', '', '14:30'],
   ['23 Mar 2027 at 2 p.m.', '', '14:00'],
+  ['Tuesday March 23 2027 @ 2:00 PM', '', '14:00'],
+  ['3/23/2027 - 2:00 PM', '', '14:00'],
   ['23 Mar 2027 2:30 PM', '10:00', '10:00'],
   [toCell(new Date('2027-03-23T13:59:59.999Z')), '', '14:00'],
   [toCell(new Date('2027-03-23')), '', null],
@@ -184,4 +164,122 @@ test('a rounded id, a bad value, a day number and an unknown town are each named
     ],
     warnings: [{ row: 4, message: expect.stringContaining('"Zzyx" is not a known place') }],
   });
+});
+
+test.each([
+  ['CSV', (value) => `id,title,stage,value\na,Gym,design,${value}\n`],
+  ['TSV', (value) => `id\ttitle\tstage\tvalue\na\tGym\tdesign\t${value}\n`],
+  [
+    'XLSX',
+    (value) =>
+      workbook({
+        A: [
+          ['id', 'title', 'stage', 'value'],
+          ['a', 'Gym', 'design', value],
+        ],
+      }),
+    { format: 'xlsx' },
+  ],
+])('in %s, 950.000 is not taken for 950 dollars', async (_, fileWith, request = {}) => {
+  for (const value of ['950.000', '$950.000']) {
+    const { rejected } = await read(fileWith(value), request);
+    expect(rejected).toMatchObject([{ message: expect.stringContaining('950 or 950000') }]);
+  }
+  for (const [decimalMark, valueMin] of [
+    ['.', 950],
+    [',', 950_000],
+  ]) {
+    const { projects } = await read(fileWith('950.000'), { ...request, decimalMark });
+    expect(projects).toMatchObject([{ valueMin }]);
+  }
+});
+
+test('a range fills both bounds, and a column of its own wins over it', async () => {
+  const rows =
+    'id,title,stage,value,valueMax\na,Gym,design,$500K - $1M,\nb,Gym,design,Under 90,\nc,Gym,design,5-10,20';
+  expect((await read(rows)).projects).toMatchObject([
+    { valueMin: 500_000, valueMax: 1_000_000 },
+    { valueMin: null, valueMax: 90 },
+    { valueMin: 5, valueMax: 20 },
+  ]);
+});
+
+test('what programs write for nothing is a blank cell', async () => {
+  const rows = [
+    'id,title,stage,value,bidDate,buildingType',
+    'a,Gym,design,NA,NA,NA',
+    'b,Gym,design,NaN,NaT,nan',
+    'c,Gym,design, $ -   ,1900-01-01,\\N',
+    'd,Gym,design,Not available,12/31/9999,',
+  ];
+  const blank = { valueMin: null, bidDate: null, buildingType: null };
+  expect((await read(rows.join('\n'))).projects).toMatchObject(Array(4).fill(blank));
+});
+
+test('a download that broke off in a row does not shorten its value', async () => {
+  const whole = 'id,title,stage,value,town\na,Gym,design,5,\nb,Pool,design,1250000,';
+  expect((await read(whole)).projects).toMatchObject([{}, { valueMin: 1_250_000 }]);
+  expect(await read(whole.slice(0, -6))).toMatchObject({
+    projects: [{ id: 'a' }],
+    rejected: [{ row: 3, message: expect.stringContaining('ends in the middle') }],
+  });
+  // Some writers leave out every row's last blank cells.
+  expect((await read(whole.replace(/,$/gm, ''))).projects).toHaveLength(2);
+});
+
+const text = (value) => `<c t="str"><v>${value}</v></c>`;
+const row = (...cells) =>
+  `<row>${cells.map((cell) => (cell[0] === '<' ? cell : text(cell))).join('')}</row>`;
+
+test('a formula without a result is reported, unless its row holds nothing else', async () => {
+  const error = '<c t="e"><v>#REF!</v></c>';
+  const sheet = [
+    row('id', 'title', 'stage', 'buildingType'),
+    row('a', 'Gym', 'design', error),
+    row('b', 'Gym', 'design', '<c><f>B1</f><v/></c>'),
+    row('c', 'Gym', 'design', '<c t="str"><f>""</f><v/></c>'),
+    row('', '', '', error),
+  ].join('');
+  const rejection = (row, cell) => ({
+    row,
+    column: 'buildingType',
+    message: expect.stringContaining(cell),
+  });
+  expect(await read(workbook({ sheet }), { format: 'xlsx' })).toMatchObject({
+    projects: [{ id: 'c' }],
+    rejected: [rejection(2, '#REF!'), rejection(3, '#UNCALCULATED!')],
+  });
+  const { rejected } = await read('id,title,stage,buildingType\na,Gym,design,#REF!');
+  expect(rejected).toMatchObject([rejection(2, '#REF!')]);
+});
+
+test('a cell merged down several rows belongs to each of them', async () => {
+  const sheet = [
+    row('id', 'title', 'stage', 'address'),
+    row(),
+    row('a', 'Gym', 'design', 'Plano, TX'),
+    row(),
+    row('b', 'Pool'),
+    row('c', 'Rink', 'bidding'),
+    row('d', 'Hall', 'bidding'),
+    ...['A1:A2', 'C3:C5', 'D3:D6'].map((cells) => `<mergeCell ref="${cells}"/>`),
+  ].join('');
+  expect(await read(workbook({ sheet }), { format: 'xlsx' })).toMatchObject({
+    projects: [
+      { stage: 'design', town: 'Plano' },
+      { stage: 'design', town: 'Plano' },
+      { stage: 'bidding', town: 'Plano' },
+      { stage: 'bidding', town: null },
+    ],
+    rejected: [],
+  });
+});
+
+test('an id keeps the leading zeros that a spreadsheet shows', async () => {
+  const styles = `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="00000"/></numFmts>
+    <cellXfs><xf/><xf numFmtId="164"/></cellXfs></styleSheet>`;
+  const sheet = row('id', 'title', 'stage') + row('<c s="1"><v>317</v></c>', 'Gym', 'design');
+  const padded = { projects: [{ id: '00317' }] };
+  expect(await read(workbook({ sheet }, { styles }), { format: 'xlsx' })).toMatchObject(padded);
+  expect(await read('id,title,stage\n="00317",Gym,design')).toMatchObject(padded);
 });

@@ -16,6 +16,14 @@ export function toCell(value: unknown): Cell {
   return value == null ? '' : JSON.stringify(value);
 }
 
+/** Stands for a formula that a program wrote, and no spreadsheet has worked out since. */
+export const UNCALCULATED = '#UNCALCULATED!';
+const ERROR = /^#(?:(?:DIV\/0|NULL|NUM|REF|VALUE|SPILL|CALC|ERROR)!|NAME\?|#{2,})$/;
+
+export function isSpreadsheetError(cell: Cell): boolean {
+  return typeof cell === 'string' && cell[0] === '#' && (cell === UNCALCULATED || ERROR.test(cell));
+}
+
 export interface Table {
   header: string[];
   /** The header's row, from 1. */

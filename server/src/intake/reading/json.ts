@@ -34,6 +34,17 @@ export function tableOf(line: unknown): TableName {
   throw new BadRecord(message, 'table');
 }
 
+/** Passes over the lines that are not JSON, which are reported when their turn comes. */
+export async function* readableLines(file: TextFile): AsyncGenerator<unknown> {
+  for await (const line of readLines(file)) {
+    try {
+      yield JSON.parse(line);
+    } catch {
+      continue;
+    }
+  }
+}
+
 export function parseLine(line: string): unknown {
   try {
     return JSON.parse(line);

@@ -66,7 +66,7 @@ test("a workbook's cells are read as a spreadsheet shows them, in their rows and
   expect(await rowsOf(workbook({ sheet }, { sharedStrings }))).toEqual([
     [],
     ['', 'R&D lab\n2', '', 2],
-    ['', 'true', '007'],
+    ['#REF!', 'true', '007'],
     [...Array(27).fill(''), '2027-03-23T14:00:00'],
   ]);
 });

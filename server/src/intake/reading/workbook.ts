@@ -4,6 +4,7 @@ import { chooseReading, columnKey, matchHeader, ROWS_ABOVE_HEADER } from './head
 import type { Cell, HeaderMatch, Table } from './header';
 import { loadStrings, readRows, type Workbook } from './xlsx/cells';
 import { readContents } from './xlsx/contents';
+import { withMergedCells } from './xlsx/merged';
 import { openPackage } from './xlsx/package';
 import { createStringTable } from './xlsx/string-table';
 
@@ -46,10 +47,6 @@ async function chooseSheet(
   return chooseReading(readings);
 }
 
-async function* after<Item>(count: number, items: AsyncIterable<Item>): AsyncGenerator<Item> {
-  for await (const item of items) if (count-- <= 0) yield item;
-}
-
 /** Gives `use` the one sheet that has the columns, among those whose name starts with `sheetName`. */
 export async function* withSheet<Item>(
   path: string,
@@ -63,8 +60,9 @@ export async function* withSheet<Item>(
     await loadStrings(workbook);
     const { part, header, headerRow } = await chooseSheet(workbook, columns, sheetName);
     let progress = 0;
-    const rows = readRows(workbook, part, (share) => (progress = share));
-    yield* use({ header, headerRow, rows: after(headerRow, rows) }, () => progress);
+    const stored = readRows(workbook, part, (share) => (progress = share));
+    const rows = withMergedCells(zip, { part, headerRow }, stored);
+    yield* use({ header, headerRow, rows }, () => progress);
   } finally {
     strings.close();
     zip.close();

@@ -1,7 +1,7 @@
 import { limits } from '@leads/contract/limits';
 import { millisecondsInDay } from 'date-fns/constants';
 import { Refusal } from '../../../refusal';
-import { toCell, type Cell } from '../header';
+import { toCell, UNCALCULATED, type Cell } from '../header';
 import type { Contents } from './contents';
 import { damaged, type Attributes, type Package, type XmlListener } from './package';
 import type { StringTable } from './string-table';
@@ -41,15 +41,16 @@ export async function loadStrings({ zip, strings, stringsPart }: Workbook): Prom
 }
 
 function valueOf(workbook: Workbook, { t: type = 'n', s = '0' }: Attributes, text: string): Cell {
-  if (text === '' || type === 'e') return '';
+  if (text === '' || (type === 'e' && text === '#N/A')) return '';
   if (type === 'b') return String(text === '1');
   if (type === 'd') return text.replace(/(\.\d+)?Z?$/, '');
   if (type !== 's' && type !== 'n') return text;
   const number = Number(text);
   if (Number.isNaN(number)) throw damaged();
   if (type === 'n') {
-    const isDate = workbook.isDateStyle[Number(s)];
-    return isDate ? toCell(new Date(workbook.dayZero + number * millisecondsInDay)) : number;
+    const { isDate, digits } = workbook.styles[Number(s)] ?? {};
+    if (isDate) return toCell(new Date(workbook.dayZero + number * millisecondsInDay));
+    return digits && /^\d+$/.test(text) ? text.padStart(digits, '0') : number;
   }
   const shared = workbook.strings.get(number);
   if (shared === undefined) throw damaged();
@@ -57,7 +58,7 @@ function valueOf(workbook: Workbook, { t: type = 'n', s = '0' }: Attributes, tex
 }
 
 /** From 0, for a reference such as "AB12". */
-function columnOf(reference: string): number {
+export function columnOf(reference: string): number {
   let column = 0;
   for (const letter of reference.replace(/\d+$/, ''))
     column = column * 26 + parseInt(letter, 36) - 9;
@@ -73,11 +74,13 @@ export async function* readRows(
   const finished: { row: number; cells: Cell[] }[] = [];
   let cells: Cell[] = [];
   let cell: Attributes = {};
+  let hasFormula = false;
   let [row, column, characters] = [0, 0, 0];
   const values = textOfEach('c', (text) => {
     column = cell.r ? columnOf(cell.r) : column + 1;
     if (!(column >= 0 && column < SHEET_SIZE.columns)) throw damaged();
-    const value = valueOf(workbook, cell, text);
+    const isUncalculated = hasFormula && text === '' && cell.t !== 'str';
+    const value = isUncalculated ? UNCALCULATED : valueOf(workbook, cell, text);
     if (value === '') return;
     if ((characters += String(value).length) > limits.listRowBytes)
       throw new Refusal('invalid', `Row ${row} is longer than ${limits.listRowBytes / 2 ** 20} MB`);
@@ -88,7 +91,8 @@ export async function* readRows(
     text: values.text,
     open(name, attributes) {
       values.open(name, attributes);
-      if (name === 'c') cell = attributes;
+      if (name === 'c') [cell, hasFormula] = [attributes, false];
+      if (name === 'f') hasFormula = true;
       if (name !== 'row') return;
       const next = Number(attributes.r ?? row + 1);
       if (!(next > row && next <= SHEET_SIZE.rows)) throw damaged();

@@ -5,8 +5,8 @@ import type { Package } from './package';
 export interface Contents {
   sheets: { sheet: string; part: string }[];
   stringsPart: string | undefined;
-  /** By a cell's style: a date is a number that is formatted as one. */
-  isDateStyle: boolean[];
+  /** A date is a number that is formatted as one, and so may be a code with leading zeros. */
+  styles: { isDate: boolean; digits?: number }[];
   /** The instant that the number 0 stands for. */
   dayZero: number;
 }
@@ -20,7 +20,7 @@ const BUILT_IN_DATE_FORMATS = [
   [71, 81],
 ] as const;
 
-async function readDateStyles(zip: Package, part: string): Promise<boolean[]> {
+async function readStyles(zip: Package, part: string): Promise<Contents['styles']> {
   const patterns = new Map<number, string>();
   const formats: number[] = [];
   let list: string | undefined;
@@ -36,8 +36,9 @@ async function readDateStyles(zip: Package, part: string): Promise<boolean[]> {
   });
   return formats.map((id) => {
     const pattern = patterns.get(id);
-    if (pattern) return isDateFormat(pattern);
-    return BUILT_IN_DATE_FORMATS.some(([first, last]) => first <= id && id <= last);
+    if (pattern)
+      return { isDate: isDateFormat(pattern), digits: /^00+$/.exec(pattern)?.[0].length };
+    return { isDate: BUILT_IN_DATE_FORMATS.some(([first, last]) => first <= id && id <= last) };
   });
 }
 
@@ -65,7 +66,7 @@ export async function readContents(zip: Package): Promise<Contents> {
 
   const partOf = (kind: string): string | undefined =>
     links.find((link) => link.kind === kind)?.part;
-  const styles = partOf('styles');
-  const isDateStyle = styles ? await readDateStyles(zip, styles) : [];
-  return { sheets, stringsPart: partOf('sharedStrings'), isDateStyle, dayZero };
+  const stylesPart = partOf('styles');
+  const styles = stylesPart ? await readStyles(zip, stylesPart) : [];
+  return { sheets, stringsPart: partOf('sharedStrings'), styles, dayZero };
 }

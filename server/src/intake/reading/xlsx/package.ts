@@ -14,6 +14,8 @@ export interface XmlListener {
 
 /** The zip file that a workbook is. */
 export interface Package {
+  /** A part's XML in pieces, each with the share of it that has been read. */
+  text(part: string): AsyncGenerator<{ text: string; share: number }>;
   /** Pauses after each piece of a part, with the share of it that has been read. */
   stream(part: string, listener: XmlListener): AsyncGenerator<number>;
   read(part: string, listener: XmlListener): Promise<void>;
@@ -64,15 +66,27 @@ export async function openPackage(path: string): Promise<Package> {
     return blameFile(error);
   });
 
-  async function* stream(part: string, listener: XmlListener): AsyncGenerator<number> {
+  async function* text(part: string): ReturnType<Package['text']> {
     const entry = parts.get(part.toLowerCase());
     if (!entry) throw damaged();
-    const [parser, decoder] = [parserFor(listener), new TextDecoder('utf-8', { fatal: true })];
+    const decoder = new TextDecoder('utf-8', { fatal: true });
     let bytesRead = 0;
     try {
       for await (const bytes of (await zip.openReadStreamPromise(entry)) as AsyncIterable<Buffer>) {
-        parser.write(decoder.decode(bytes, { stream: true }));
-        yield (bytesRead += bytes.length) / entry.uncompressedSize;
+        const share = (bytesRead += bytes.length) / entry.uncompressedSize;
+        yield { text: decoder.decode(bytes, { stream: true }), share };
+      }
+    } catch (error) {
+      blameFile(error);
+    }
+  }
+
+  async function* stream(part: string, listener: XmlListener): AsyncGenerator<number> {
+    const parser = parserFor(listener);
+    try {
+      for await (const piece of text(part)) {
+        parser.write(piece.text);
+        yield piece.share;
       }
       parser.close();
     } catch (error) {
@@ -81,6 +95,7 @@ export async function openPackage(path: string): Promise<Package> {
   }
 
   return {
+    text,
     stream,
     async read(part, listener) {
       const pieces = stream(part, listener);
