@@ -46,7 +46,7 @@ async function logAndPush(
     insert into pushes (token, notification_id, state, due_at)
     select token, logged.id, 'pending', sent_at
     from logged join sessions using (user_id) join push_tokens on session_id = sessions.id
-    order by logged.id`.execute(db);
+    order by logged.id for key share of push_tokens`.execute(db);
 }
 
 /** Each share is a message, and all other news is one. A digest holds everything. */

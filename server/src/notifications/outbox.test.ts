@@ -1,12 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { notificationRoutes } from '@leads/contract/notifications/routes';
 import { settingsRoutes } from '@leads/contract/settings/routes';
 import { updateRoutes } from '@leads/contract/updates/routes';
-import { expect, test } from 'vitest';
+import { sql } from 'kysely';
+import { expect, test, vi } from 'vitest';
+import * as alerts from '../saved-searches/matcher';
 import { follow, newProjectTarget, notificationsOf, notify, share } from '../testing/activity';
 import { insertCompanies } from '../testing/rows';
 import { useServer } from '../testing/server';
 import { recordUpdates } from '../updates/record';
+import { emptyOutbox } from './empty-outbox';
+import { notifyJob } from './notify-job';
 
 const server = useServer();
 const TODAY = { targetType: 'today', targetId: '' };
@@ -19,6 +24,17 @@ function record(tx, target, summary, fields = {}) {
   return recordUpdates(tx, [
     { ...target, projectId: target.targetId, kind: 'new_bidder', summary, createdAt, ...fields },
   ]);
+}
+
+/** Unlike any other update, an import's starts no job. */
+async function importing(tx, target, summary) {
+  const [id, now] = [randomUUID(), server.clock.now()];
+  const request = { request: {}, isSilent: false, tally: {} };
+  await tx.db
+    .insertInto('imports')
+    .values({ id, ...request, startedAt: now, finishedAt: now })
+    .execute();
+  await record(tx, target, summary, { importId: id });
 }
 
 async function happen(...update) {
@@ -81,6 +97,16 @@ test('turning quiet hours off releases what they held, shares included', async (
   expect(await bodiesOf(user)).toEqual(['Ana shared Library\nLibrary: Held']);
 });
 
+test('quiet hours are kept in a zone that goes by three letters', async () => {
+  server.clock.set('2027-03-02T07:00Z');
+  const quietHours = { start: '22:00', end: '07:00' };
+  const { user, target } = await follower({ quietHours, timeZone: 'PST' });
+  const awake = await server.signUp();
+  await follow(awake, target);
+  await happen(target, 'Late');
+  expect([await bodiesOf(user), await bodiesOf(awake)]).toEqual([[], ['Late']]);
+});
+
 test('a muted type is on Today but never sent, even once it is turned on again', async () => {
   const { user, target } = await follower({ mutedTypes: ['new_bidder', 'share'] });
   await share(await server.signUp({ teamId: user.teamId }), user, target);
@@ -108,30 +134,31 @@ test("a company's new project notifies its followers only", async () => {
   expect(await notificationsOf(other)).toEqual([]);
 });
 
+test('a fault in matching alerts holds up no other notification', async () => {
+  const { user, target } = await follower();
+  await server.context.transaction((tx) => importing(tx, target, 'News'));
+  const matcher = vi.spyOn(alerts, 'matchAlerts').mockRejectedValue(new Error('A fault'));
+
+  const run = notifyJob.run(server.context, {}, new AbortController().signal);
+
+  await expect(run.finally(() => matcher.mockRestore())).rejects.toThrow('A fault');
+  expect(await bodiesOf(user)).toEqual(['News']);
+});
+
 test.runIf(process.env.TEST_DATABASE_URL)(
   'an import that commits after a later one still notifies, and each does so once',
   async () => {
     const { user, target } = await follower();
-    async function importing(tx, summary) {
-      const [id, now] = [randomUUID(), server.clock.now()];
-      const request = { request: {}, isSilent: false, tally: {} };
-      await tx.db
-        .insertInto('imports')
-        .values({ id, ...request, startedAt: now, finishedAt: now })
-        .execute();
-      await record(tx, target, summary, { importId: id });
-    }
-
     const steps = new EventTarget();
     const written = once(steps, 'written');
     const earlier = server.context.transaction(async (tx) => {
-      await importing(tx, 'Earlier');
+      await importing(tx, target, 'Earlier');
       steps.dispatchEvent(new Event('written'));
       await once(steps, 'commit');
     });
     await Promise.race([written, earlier]);
     try {
-      await server.context.transaction((tx) => importing(tx, 'Later'));
+      await server.context.transaction((tx) => importing(tx, target, 'Later'));
       await notify(server);
       expect(await bodiesOf(user)).toEqual(['Later']);
     } finally {
@@ -140,5 +167,27 @@ test.runIf(process.env.TEST_DATABASE_URL)(
     }
     await notify(server);
     expect(await bodiesOf(user)).toEqual(['Later', 'Earlier']);
+  },
+);
+
+test.runIf(process.env.TEST_DATABASE_URL)(
+  'a sign-out while the outbox is being emptied fails no notification',
+  async () => {
+    const { user, target } = await follower();
+    await user.call(notificationRoutes.register, { body: { service: 'local', token: user.id } });
+    const blocked = sql`select from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock'`;
+
+    let emptying;
+    await server.context.transaction(async ({ db }) => {
+      await db.deleteFrom('sessions').where('userId', '=', user.id).execute();
+      await server.context.transaction((tx) => importing(tx, target, 'News'));
+      emptying = emptyOutbox(server.context, new AbortController().signal).catch((error) => error);
+      await expect.poll(async () => (await blocked.execute(server.db)).rows).not.toEqual([]);
+    });
+
+    expect(await emptying).not.toBeInstanceOf(Error);
+    server.clock.advance({ seconds: 1 });
+    expect(await bodiesOf(user)).toEqual(['News']);
   },
 );

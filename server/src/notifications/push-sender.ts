@@ -19,3 +19,13 @@ export interface PushSender {
   /** By ticket. One that is missing has no receipt yet. */
   receipts?(tickets: string[]): Promise<Record<string, PushOutcome>>;
 }
+
+/** A refusal other than "slow down" will not change by asking again. */
+export function outcomeOfError({ statusCode }: { statusCode?: number }): PushOutcome {
+  const isFinal =
+    statusCode !== undefined && statusCode >= 400 && statusCode < 500 && statusCode !== 429;
+  return {
+    status: isFinal ? 'failed' : 'retry',
+    reason: statusCode ? `HTTP ${statusCode}` : 'No answer',
+  };
+}

@@ -1,5 +1,7 @@
 import { accountRoutes } from '@leads/contract/accounts/routes';
 import { notificationRoutes as routes } from '@leads/contract/notifications/routes';
+import { settingsRoutes } from '@leads/contract/settings/routes';
+import { addMinutes } from 'date-fns';
 import { afterAll, expect, test } from 'vitest';
 import { newProjectTarget, notify, share } from '../testing/activity';
 import { useServer } from '../testing/server';
@@ -120,6 +122,37 @@ test('a refusal is kept as a failure, and not retried', async () => {
       .where('token', '=', token)
       .execute(),
   ).toEqual([{ state: 'failed', failure: 'InvalidCredentials' }]);
+});
+
+test("another Expo project's token fails no push that is sent with it", async () => {
+  const { user, token, tell } = await withDevice();
+  const tokens = [token, newToken(), newToken()];
+  for (const token of tokens.slice(1)) {
+    server.clock.advance({ seconds: 1 });
+    await user.call(routes.register, { body: { service: 'expo', token } });
+  }
+  expo.foreignTokens.push(tokens[1]);
+  expo.ticketErrors[tokens[1]] = 'DeviceNotRegistered';
+
+  await tell();
+
+  expect(tokens.map(bodiesTo)).toEqual([['Hello'], ['Hello'], ['Hello']]);
+  expect(await Promise.all(tokens.map(isRegistered))).toEqual([true, false, true]);
+});
+
+test('a push that an outage delays into quiet hours waits for their end', async () => {
+  await later(20);
+  const { user, token, tell } = await withDevice();
+  const timeIn = (minutes) => addMinutes(server.clock.now(), minutes).toISOString().slice(11, 16);
+  const quietHours = { start: timeIn(1), end: timeIn(60) };
+  await user.call(settingsRoutes.change, { body: { quietHours } });
+  expo.outages.push(503);
+  await tell();
+
+  await later(59);
+  expect(bodiesTo(token)).toEqual([]);
+  await later(1);
+  expect(bodiesTo(token)).toEqual(['Hello']);
 });
 
 test('250 devices are sent to in requests of at most 100', async () => {

@@ -7,8 +7,10 @@ import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
 import { outlastOutage } from '../outage';
+import { findSettingsOf } from '../settings/user-settings';
 import { publish } from '../sync/publish';
-import type { PushOutcome } from './push-sender';
+import { outcomeOfError, type PushOutcome } from './push-sender';
+import { quietUntil } from './quiet-hours';
 import type { PushSenders } from './senders';
 
 // Expo takes 100 messages a request and 600 a second, and keeps receipts for a day.
@@ -91,14 +93,20 @@ function recordAll(
   });
 }
 
-/** A refusal other than "slow down" will not change by asking again. */
-function outcomeOfError({ statusCode }: { statusCode?: number }): PushOutcome {
-  const isFinal =
-    statusCode !== undefined && statusCode >= 400 && statusCode < 500 && statusCode !== 429;
-  return {
-    status: isFinal ? 'failed' : 'retry',
-    reason: statusCode ? `HTTP ${statusCode}` : 'No answer',
-  };
+/** Puts off those that an outage or a retry has carried into quiet hours. Resolves to the rest. */
+async function holdQuiet({ db, clock }: Context, pushes: Claimed[]): Promise<Claimed[]> {
+  const settings = await findSettingsOf(
+    db,
+    pushes.map(({ userId }) => userId),
+  );
+  const due = [];
+  for (const push of pushes) {
+    const own = settings.get(push.userId);
+    const dueAt = own && quietUntil(clock.now(), own);
+    if (dueAt) await db.updateTable('pushes').set({ dueAt }).where('id', '=', push.id).execute();
+    else due.push(push);
+  }
+  return due;
 }
 
 export async function sendPushes(
@@ -110,12 +118,14 @@ export async function sendPushes(
     const sender = senders[service];
     while (sender) {
       stopping.throwIfAborted();
-      const pushes = await claim(context, {
+      const claimed = await claim(context, {
         service,
         state: 'pending',
         limit: MESSAGES_PER_REQUEST,
       });
-      if (pushes.length === 0) break;
+      if (claimed.length === 0) break;
+      const pushes = await holdQuiet(context, claimed);
+      if (pushes.length === 0) continue;
       let isRefused = false;
       const outcomes = await sender
         .send(pushes.map(({ to, title, body, data }) => ({ to, title, body, data })))

@@ -7,10 +7,12 @@ import { Temporal } from 'temporal-polyfill';
  */
 export function quietUntil(
   now: Date,
-  { quietHours, timeZone }: Pick<UserSettings, 'quietHours' | 'timeZone'>,
+  { quietHours, timeZone: name }: Pick<UserSettings, 'quietHours' | 'timeZone'>,
 ): Date | undefined {
   if (!quietHours) return undefined;
   const { start, end } = quietHours;
+  // Temporal refuses some names that Intl takes, such as "PST".
+  const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions();
   const today = Temporal.Instant.from(now.toISOString()).toZonedDateTimeISO(timeZone).toPlainDate();
   const at = (day: Temporal.PlainDate, plainTime: string): Date =>
     new Date(day.toZonedDateTime({ timeZone, plainTime }).epochMilliseconds);

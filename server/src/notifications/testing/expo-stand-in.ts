@@ -13,6 +13,8 @@ export async function startExpoStandIn() {
     /** Errors by token. */
     ticketErrors: {},
     receiptErrors: {},
+    /** The tokens that belong to another Expo project than the app's. */
+    foreignTokens: [],
     /** Statuses for the next requests; 0 drops the connection, and 'silence' never answers. */
     outages: [],
     messagesTo: (token) => expo.requests.flat().filter(({ to }) => to === token),
@@ -31,6 +33,13 @@ export async function startExpoStandIn() {
 
   function send(messages) {
     if (messages.length > 100) return { errors: [{ code: 'PUSH_TOO_MANY_NOTIFICATIONS' }] };
+    const details = {};
+    for (const { to } of messages) {
+      (details[expo.foreignTokens.includes(to) ? '@other/app' : '@own/app'] ??= []).push(to);
+    }
+    if (Object.keys(details).length > 1) {
+      return { errors: [{ code: 'PUSH_TOO_MANY_EXPERIENCE_IDS', details }] };
+    }
     expo.requests.push(messages);
     const data = messages.map((message) => {
       if (Buffer.byteLength(JSON.stringify(message)) > 4096) return failure('MessageTooBig');
