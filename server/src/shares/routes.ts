@@ -68,6 +68,13 @@ export function serveShares(handle: Handle, context: Context): void {
         .where((row) => row.and({ id: params.id, fromUserId: user.id }))
         .returning(['fromUserId', 'toUserId'])
         .execute();
+      // With it go the pushes that no device has had yet.
+      for (const { toUserId } of deleted) {
+        await db
+          .deleteFrom('notificationLog')
+          .where((row) => row.and({ userId: toUserId, shareId: params.id }))
+          .execute();
+      }
       await publishToBoth(db, deleted);
     }),
   );

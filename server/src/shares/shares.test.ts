@@ -1,3 +1,4 @@
+import { notificationRoutes } from '@leads/contract/notifications/routes';
 import { shareRoutes } from '@leads/contract/shares/routes';
 import { teamRoutes } from '@leads/contract/team/routes';
 import { expect, test } from 'vitest';
@@ -43,6 +44,19 @@ test('a share arrives unread and notifies once, though it is sent again and edit
 
   await ana.call(shareRoutes.takeBack, { params: { id } });
   expect((await box(bo, 'inbox')).items).toEqual([]);
+});
+
+test('a share that is taken back is not announced when the app is next opened', async () => {
+  const { ana, bo, target } = await setUp();
+  await bo.call(notificationRoutes.register, { body: { service: 'local', token: bo.id } });
+  const id = await share(ana, bo, target, { message: 'Meant for Cy' });
+  await share(ana, bo, target, { message: 'Yours?' });
+  await notify(server);
+
+  await ana.call(shareRoutes.takeBack, { params: { id } });
+
+  expect((await bo.call(notificationRoutes.collect)).items).toMatchObject([{ body: 'Yours?' }]);
+  expect(await notificationsOf(bo)).toMatchObject([{ body: 'Yours?' }]);
 });
 
 test('a share cannot go to oneself or another team, or run past 500 characters', async () => {
