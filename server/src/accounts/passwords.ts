@@ -3,6 +3,7 @@ import { hash, verify } from '@node-rs/argon2';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
 import { Refusal } from '../refusal';
+import { publishToTeam } from '../sync/publish';
 import { countAttempt, forgetAttempts, networkOf, type AttemptLimit } from './attempts';
 import { endSessionsOf, type Proof } from './sessions';
 
@@ -61,11 +62,13 @@ export async function replacePassword(
   change: { passwordHash: string | null; keepSessionId?: string },
 ): Promise<void> {
   const { passwordHash, keepSessionId } = change;
-  await db
+  const { teamId } = await db
     .updateTable('users')
     .set({ passwordHash, hasJoined: true })
     .where('id', '=', userId)
-    .execute();
+    .returning('teamId')
+    .executeTakeFirstOrThrow();
+  await publishToTeam(db, 'members', teamId);
   await withdrawLinks(db, userId);
   await endSessionsOf(db, userId, keepSessionId);
 }

@@ -20,3 +20,12 @@ export async function publish(db: Db, topic: Topic, userIds: string[]): Promise<
     await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(change)})`.execute(db);
   }
 }
+
+export async function publishToTeam(db: Db, topic: Topic, teamId: string): Promise<void> {
+  const members = await db.selectFrom('users').select('id').where('teamId', '=', teamId).execute();
+  await publish(
+    db,
+    topic,
+    members.map(({ id }) => id),
+  );
+}

@@ -6,6 +6,7 @@ import { teamRoutes } from '@leads/contract/team/routes';
 import { expect, test } from 'vitest';
 import { accountCalls, codeOf } from '../accounts/testing/calls';
 import { createApiClient } from '../cli/api-client';
+import { connect } from '../sync/testing/client';
 import { useServer } from '../testing/server';
 
 const server = useServer();
@@ -38,6 +39,19 @@ test('an invitation holds a seat, and withdrawing it frees the seat and ends the
 
   expect(await codeOf(openLink(url))).toBe('not_found');
   expect((await openLink((await invite(ana)).url)).user.teamId).toBe(ana.teamId);
+});
+
+test("the team's open apps hear of each change to its members, seats and roles", async () => {
+  const { teamId, ana, bo } = await newTeam();
+  const { heard } = await connect(server, bo);
+  const changes = () => heard.filter((topic) => topic === 'members').length;
+
+  const { user: cy } = await openLink((await invite(ana)).url);
+  await change(ana, cy, { isDeactivated: true });
+  const seats = { params: { id: teamId }, body: { seats: 5 } };
+  await server.operator.call(accountOperatorRoutes.setSeats, seats);
+
+  await expect.poll(changes).toBe(4);
 });
 
 test('a deactivated member is lapsed at once and at sign-in, until reactivated', async () => {
