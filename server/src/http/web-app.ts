@@ -5,6 +5,7 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { distPath } from '../dist-path';
 import type { Settings } from '../settings';
+import { unlisted } from './access';
 
 export async function addSecurityHeaders(
   app: FastifyInstance,
@@ -47,8 +48,7 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
     suppressWarning: true,
   });
 
-  const options = { config: { access: 'public' as const }, schema: { hide: true } };
-  app.get<{ Params: { '*': string } }>('/*', options, (request, reply) => {
+  app.get<{ Params: { '*': string } }>('/*', unlisted, (request, reply) => {
     const path = request.params['*'];
     if (VIEWER_PAGE.test(path)) reply.header('content-security-policy', VIEWER_POLICY);
     if (files.has(path) && HASHED_NAME.test(path)) {

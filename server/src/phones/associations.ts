@@ -1,12 +1,12 @@
 import { LINKED_PREFIXES } from '@leads/contract/phones/links';
 import type { FastifyInstance } from 'fastify';
+import { unlisted } from '../http/access';
 import type { PhoneApps } from './settings';
 
 /** A phone opens a link in the app only once the link's host has vouched for that app. */
 export function serveAssociations(app: FastifyInstance, { ios, android }: PhoneApps): void {
   function serve(name: string, content: object | '' | undefined): void {
-    const options = { config: { access: 'public' as const }, schema: { hide: true } };
-    app.get(`/.well-known/${name}`, options, (_, reply) =>
+    app.get(`/.well-known/${name}`, unlisted, (_, reply) =>
       content ? reply.send(content) : reply.callNotFound(),
     );
   }
