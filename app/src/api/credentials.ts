@@ -1,4 +1,5 @@
 import { accountRoutes, type Grant, type SigningInDevice } from '@leads/contract/accounts/routes';
+import { newId } from '../platform/ids';
 import { vault, type Credential } from '../platform/vault';
 import { ApiError, localError } from './errors';
 import { send } from './transport';
@@ -25,14 +26,16 @@ export function createCredentials(): Credentials {
     }
   }
 
-  async function keep({ refreshToken }: Grant): Promise<void> {
+  async function write(credential: Credential): Promise<void> {
     try {
-      await vault.write({ refreshToken });
+      await vault.write(credential);
       unsaved = undefined;
     } catch {
-      unsaved = { refreshToken };
+      unsaved = credential;
     }
   }
+
+  const keep = ({ refreshToken }: Grant): Promise<void> => write({ refreshToken });
 
   return {
     keep,
@@ -41,8 +44,13 @@ export function createCredentials(): Credentials {
       refreshTokenIn: vault.refreshTokenIn,
     }),
     async refresh(signal) {
-      const body = await read();
-      if (!body) throw new ApiError('unauthenticated', 'Please sign in.');
+      const held = await read();
+      // The vault may be the next user's by now.
+      if (signal.aborted) throw localError('cancelled');
+      if (!held) throw new ApiError('unauthenticated', 'Please sign in.');
+      // Stored first: if the reply is lost, only this id keeps a repeat from passing for theft.
+      const body = { ...held, attemptId: held.attemptId ?? newId() };
+      await write(body);
       const grant = await send(accountRoutes.refresh, { body, signal });
       await keep(grant);
       return grant;

@@ -111,6 +111,28 @@ describe('an expired access token', () => {
   });
 });
 
+test('a refresh whose reply was lost is repeated under its own id, even after a restart', async () => {
+  await signInAndRead();
+  const sent = [];
+  network.intercept = async ({ path, init, pass }) => {
+    const response = await pass();
+    const isLost = path === REFRESH && sent.push(JSON.parse(init.body)) === 1;
+    return isLost ? new Promise(() => undefined) : response;
+  };
+  void start();
+  await waitFor(() => expect(sent).toHaveLength(1));
+
+  await start();
+  await start();
+
+  const [lost, repeat, next] = sent;
+  expect(repeat).toEqual({ ...lost, attemptId: expect.any(String) });
+  expect([repeat.attemptId === lost.attemptId, next.attemptId === lost.attemptId]).toEqual([
+    true,
+    false,
+  ]);
+});
+
 describe('toasts', () => {
   test('a timeout offers Retry at once and after the last of three attempts, and Retry loads the data', async () => {
     const user = await signInAndRead();
@@ -283,6 +305,19 @@ describe('signing out', () => {
     await new Promise((wake) => setTimeout(wake, 1500));
     expect(cached()).toBeUndefined();
     expect(await storedText()).not.toMatch(new RegExp(`Harbour School|${first.id}`));
+  });
+
+  test('with no network reaches the server on reconnecting, though a sign-in failed meanwhile', async () => {
+    const user = await signInAndRead();
+    const body = { refreshToken: refreshToken() };
+    network.intercept = ({ path, pass }) => (path.endsWith('/sign-out') ? noRoute() : pass());
+    await store.actions.signOut();
+    await expect(store.actions.signIn({ ...user, password: 'wrong' })).rejects.toThrow('Wrong');
+
+    network.intercept = undefined;
+    await store.resume();
+
+    await expect(user.call(accountRoutes.refresh, { body })).rejects.toThrow('401');
   });
 
   test('with no network holds, and reaches the server at the next launch', async () => {

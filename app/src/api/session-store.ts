@@ -144,7 +144,10 @@ export function createSessionStore(notify: Notify): SessionStore {
   async function signInWith(request: (device: SigningInDevice) => Promise<Grant>): Promise<void> {
     // A late answer to the last user's sign-out would clear the new cookie.
     revocation.abort();
-    const grant = await request(await credentials.device());
+    const grant = await request(await credentials.device()).catch((error: unknown) => {
+      revocation = new AbortController();
+      throw error;
+    });
     // Whoever was signed in must not refresh with the new token, nor overwrite it.
     if (latest.user) await enter({ status: 'signedOut' });
     revocation.abort();

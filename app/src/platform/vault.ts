@@ -1,8 +1,11 @@
 import * as SecureStore from 'expo-secure-store';
 
-/** What proves a sign-in to the server. It is empty in a browser, where a cookie does that. */
+/** What proves a sign-in to the server. */
 export interface Credential {
+  /** Left out in a browser, where a cookie holds it. */
   refreshToken?: string;
+  /** Of a refresh that was sent, and whose reply has not come. */
+  attemptId?: string;
 }
 
 export interface Vault {

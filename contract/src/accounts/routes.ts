@@ -43,7 +43,11 @@ export const accountRoutes = {
     path: '/auth/refresh',
     summary: 'Exchange a refresh token for its successor and a new access token',
     access: 'public',
-    body: z.object({ refreshToken }),
+    body: z.object({
+      refreshToken,
+      /** Random, and kept until a reply arrives. It tells a late repeat from a stolen token. */
+      attemptId: text(200).min(16).optional(),
+    }),
     reply: grant,
   }),
   signOut: route({

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { accountOperatorRoutes } from '@leads/contract/accounts/operator-routes';
 import { accountRoutes } from '@leads/contract/accounts/routes';
 import { decodeJwt } from 'jose';
@@ -99,6 +100,29 @@ describe('refresh tokens', () => {
     expect(await codeOf(refresh(next.refreshToken))).toBe('unauthenticated');
     expect(await codeOf(me(next.accessToken))).toBe('unauthenticated');
     expect(await codeOf(refresh(otherDevice.refreshToken))).toBe('ok');
+  });
+
+  test('an attempt whose reply was lost can be repeated days later', async () => {
+    const [{ grant }, attemptId] = [await server.signUp(), randomUUID()];
+    const lost = await refresh(grant.refreshToken, attemptId);
+    server.clock.advance({ days: 3 });
+
+    const { refreshToken } = await refresh(grant.refreshToken, attemptId);
+    expect(refreshToken).toBe(lost.refreshToken);
+    expect(await codeOf(refresh(refreshToken))).toBe('ok');
+  });
+
+  test.each([
+    ['under another id', async () => randomUUID()],
+    ['once the successor was used', (next, id) => refresh(next.refreshToken).then(() => id)],
+  ])('an attempt that is repeated late %s is a replay', async (_, idToRepeat) => {
+    const [{ grant }, attemptId] = [await server.signUp(), randomUUID()];
+    const next = await refresh(grant.refreshToken, attemptId);
+    server.clock.advance({ seconds: 61 });
+
+    const repeat = refresh(grant.refreshToken, await idToRepeat(next, attemptId));
+    expect(await codeOf(repeat)).toBe('unauthenticated');
+    expect(await codeOf(me(next.accessToken))).toBe('unauthenticated');
   });
 
   test('an unused token expires after sixty days', async () => {

@@ -7,7 +7,7 @@ import type { FullGrant, Proof } from './sessions';
 
 const COOKIE = 'leads_refresh';
 
-interface Exchange<Body = { refreshToken?: string }> {
+interface Exchange<Body = { refreshToken?: string; attemptId?: string }> {
   body: Body;
   request: FastifyRequest;
   reply: FastifyReply;
@@ -47,7 +47,7 @@ export async function signInDevice(
 }
 
 export async function refreshDevice(context: Context, exchange: Exchange): Promise<Grant> {
-  const grant = await refreshSession(context, heldToken(exchange));
+  const grant = await refreshSession(context, heldToken(exchange), exchange.body.attemptId);
   return exchange.body.refreshToken ? grant : inCookie(context, grant, exchange.reply);
 }
 

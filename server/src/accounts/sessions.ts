@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Grant } from '@leads/contract/accounts/routes';
 import { addDays } from 'date-fns/addDays';
-import type { SelectQueryBuilder } from 'kysely';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Context } from '../context';
 import type { Db, Tables } from '../database/schema';
 import { randomToken, sha256, sign } from '../secrets';
@@ -11,7 +11,10 @@ import { findSessionAccount } from './accounts';
 
 export const REFRESH_TOKEN_DAYS = 60;
 
-/** A used token that comes back this soon is a retry or a second tab, and later a stolen copy. */
+/**
+ * A used token that comes back this soon is a retry or a second tab. Later it is a stolen copy,
+ * unless it repeats an attempt of that time.
+ */
 const REPEAT_GRACE_MS = 60_000;
 
 export type FullGrant = Required<Grant>;
@@ -24,6 +27,19 @@ async function storeToken(db: Db, sessionId: string, token: string, now: Date): 
     .insertInto('refreshTokens')
     .values({ hash: sha256(token), sessionId, expiresAt: addDays(now, REFRESH_TOKEN_DAYS) })
     .execute();
+}
+
+function findToken(
+  db: Db,
+  hash: string,
+  now: Date,
+): Promise<Selectable<Tables['refreshTokens']> | undefined> {
+  return db
+    .selectFrom('refreshTokens')
+    .selectAll()
+    .where('hash', '=', hash)
+    .where('expiresAt', '>', now.toISOString())
+    .executeTakeFirst();
 }
 
 async function grant(
@@ -55,11 +71,17 @@ export async function startSession(
   return grant(context, sessionId, token);
 }
 
-export async function refreshSession(context: Context, token: string): Promise<FullGrant> {
+export async function refreshSession(
+  context: Context,
+  token: string,
+  attemptId?: string,
+): Promise<FullGrant> {
   const now = context.clock.now();
   const hash = sha256(token);
   // Derived, not drawn, so that a repeat gets the same successor though only hashes are stored.
   const successor = sign(context.secrets.refreshTokens, token);
+  // Kept beside the spent token, under a hash that no token has.
+  const attempt = attemptId && `${hash} ${sha256(attemptId)}`;
 
   const sessionId = await context.transaction(async ({ db }) => {
     // The session is locked first, as deleting one does, or the two could deadlock.
@@ -69,20 +91,27 @@ export async function refreshSession(context: Context, token: string): Promise<F
       .where('id', 'in', sessionOf(db, token))
       .forUpdate()
       .execute();
-    const stored = await db
-      .selectFrom('refreshTokens')
-      .select(['sessionId', 'usedAt'])
-      .where('hash', '=', hash)
-      .where('expiresAt', '>', now.toISOString())
-      .executeTakeFirst();
+    const stored = await findToken(db, hash, now);
     if (!stored) return undefined;
 
     if (stored.usedAt === null) {
       await db.updateTable('refreshTokens').set({ usedAt: now }).where('hash', '=', hash).execute();
       await storeToken(db, stored.sessionId, successor, now);
     } else if (now.getTime() - Date.parse(stored.usedAt) > REPEAT_GRACE_MS) {
+      const wasReplyLost =
+        attempt &&
+        (await findToken(db, attempt, now)) &&
+        (await findToken(db, sha256(successor), now))?.usedAt === null;
+      if (wasReplyLost) return stored.sessionId;
       await endSession(db, token);
       return undefined;
+    }
+    if (attempt) {
+      await db
+        .insertInto('refreshTokens')
+        .values({ ...stored, hash: attempt, usedAt: now })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
     }
     return stored.sessionId;
   });

@@ -34,9 +34,9 @@ test('a wrong password is reported in the form, and the right one then opens the
 test('a relaunch signs in from the keychain, the only place that holds the token', async () => {
   const user = await server.addUser();
   await (await launchSignedIn(user)).unmountAsync();
-  const [first] = keychain.values.values();
+  const first = JSON.parse([...keychain.values.values()][0]).refreshToken;
   expect(keychain.isReadableInPocket).toBe(true);
-  expect(await storedText()).not.toContain(JSON.parse(first).refreshToken);
+  expect(await storedText()).not.toContain(first);
 
   await launchApp('/settings');
 

@@ -15,7 +15,8 @@ export function accountCalls(server) {
   const call = (route, body) => server.stranger.call(route, { body });
   return {
     signIn: (email, password = PASSWORD) => call(accountRoutes.signIn, { email, password }),
-    refresh: (refreshToken) => call(accountRoutes.refresh, { refreshToken }),
+    refresh: (refreshToken, attemptId = undefined) =>
+      call(accountRoutes.refresh, { refreshToken, attemptId }),
     me: (accessToken) => createApiClient(server.url, accessToken).call(accountRoutes.me, {}),
     openLink: (url, more = {}) =>
       call(accountRoutes.choosePassword, {
