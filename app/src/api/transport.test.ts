@@ -61,6 +61,14 @@ test.each([
   expect(network.requests).toHaveLength(1);
 });
 
+test('a server that says why it is unavailable is tried again, and then quoted', async () => {
+  const reply = { code: 'unavailable', message: 'The server has no room to save this.' };
+  network.intercept = async () => json(503, reply);
+
+  expect(await outcome()).toMatchObject({ code: 'unreachable', message: reply.message });
+  expect(network.requests).toHaveLength(3);
+});
+
 test('a network failure is retried, and its error holds no address', async () => {
   network.isConnected = false;
   const error = await outcome();

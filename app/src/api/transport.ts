@@ -81,8 +81,10 @@ async function attempt(route: Route, request: Request, accessToken?: string): Pr
 }
 
 function failure(status: number, body: unknown): ApiError {
-  if (GATEWAY_STATUSES.includes(status)) return localError('unreachable');
   const { data } = errorReply.safeParse(body);
+  if (GATEWAY_STATUSES.includes(status)) {
+    return data ? new ApiError('unreachable', data.message) : localError('unreachable');
+  }
   if (data) return new ApiError(data.code, data.message);
   if (status === 403) return new ApiError('forbidden', 'The server refused that request.');
   return localError('unexpected');

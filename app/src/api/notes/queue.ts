@@ -130,13 +130,5 @@ export function createNoteQueue({ userId, store, deliver, refresh, onStored }: O
 
 /** The other writes would fail alike. Any other failure must not hold them up. */
 function isOutOfTouch(error: unknown): boolean {
-  return hasCode(
-    error,
-    'unreachable',
-    'timeout',
-    'unavailable',
-    'vault_locked',
-    'unauthenticated',
-    'cancelled',
-  );
+  return hasCode(error, 'unreachable', 'timeout', 'vault_locked', 'unauthenticated', 'cancelled');
 }

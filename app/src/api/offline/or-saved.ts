@@ -19,9 +19,7 @@ export async function orSaved<T>(
       const read = (): Promise<T | undefined> =>
         (saved ??= readSaved(either).catch(() => undefined));
       const asked = ask(either).catch(async (error: unknown) => {
-        const answer = hasCode(error, 'unreachable', 'timeout', 'unavailable')
-          ? await read()
-          : undefined;
+        const answer = hasCode(error, 'unreachable', 'timeout') ? await read() : undefined;
         if (answer === undefined) throw error;
         return answer;
       });
