@@ -3,6 +3,7 @@ import { makePdf } from '@leads/acceptance/testing/pdfs';
 import { accountRoutes } from '@leads/contract/accounts/routes';
 import { documentRoutes } from '@leads/contract/documents/routes';
 import { limits } from '@leads/contract/limits';
+import { onlineManager } from '@tanstack/react-query';
 import { configure, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { setClockAhead } from '../../testing/clock';
@@ -119,6 +120,23 @@ test('a link that expires mid-download is signed again, and no address is stored
   expect([starts, hasPlans()]).toEqual([[0, 1, 1, 2], true]);
   expect(network.requests.filter((path) => path.endsWith('/link'))).toHaveLength(2);
   expect(await storedText()).not.toMatch(/file:\/\/|\/file\?/);
+});
+
+test('a file that the server cannot give holds up no other', async () => {
+  const [first, broken] = manuals;
+  watchPieces((_, { path }) =>
+    path.includes(broken.id) ? Promise.resolve({ status: 500 }) : undefined,
+  );
+  const held = jest.spyOn(onlineManager, 'isOnline').mockReturnValue(false);
+  await cache().request([first]);
+  setClockAhead(1000);
+  await cache().request([broken]);
+  held.mockRestore();
+
+  await cache().resume();
+
+  expect(await cache().locate(first)).toBeDefined();
+  expect(cache().current().failure).toEqual(expect.any(String));
 });
 
 test('a full device stops a download with the reason, and it goes on once there is room', async () => {

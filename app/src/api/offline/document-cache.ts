@@ -5,8 +5,8 @@ import { isMetered } from '../../platform/connectivity';
 import { otherTabs } from '../../platform/other-tabs';
 import { cancellable } from '../cancellation';
 import type { Api } from '../client';
-import { errorMessage, hasCode } from '../errors';
-import { downloadFile, downloadText, FileReplaced } from './download';
+import { errorMessage, hasCode, localError } from '../errors';
+import { downloadFile, downloadText, FileReplaced, PieceFailed } from './download';
 import { isSavedUnasked, overflow } from './room';
 import {
   isSameFile,
@@ -131,9 +131,10 @@ export function createDocumentCache(userId: string, api: Api, closed: AbortSigna
     await makeRoomFor(document);
   }
 
-  async function nextToSave(): Promise<CachedDocument | undefined> {
+  async function nextToSave(failed: Set<string>): Promise<CachedDocument | undefined> {
     await change();
-    const unfinished = state.cached?.filter((each) => !isWhole(each)) ?? [];
+    const unfinished =
+      state.cached?.filter((each) => !isWhole(each) && !failed.has(each.document.id)) ?? [];
     if (unfinished.length === 0 || closed.aborted || !onlineManager.isOnline()) return undefined;
     const metered = await isMetered();
     return unfinished
@@ -144,7 +145,8 @@ export function createDocumentCache(userId: string, api: Api, closed: AbortSigna
   async function saveAll(): Promise<void> {
     clearTimeout(retry);
     publish({ failure: undefined });
-    for (let next; (next = await nextToSave());) {
+    const failed = new Set<string>();
+    for (let next; (next = await nextToSave(failed));) {
       const wanted = next;
       active = { document: wanted.document, stop: new AbortController() };
       try {
@@ -152,9 +154,11 @@ export function createDocumentCache(userId: string, api: Api, closed: AbortSigna
       } catch (error) {
         if (error instanceof FileReplaced || hasCode(error, 'not_found')) {
           await change(() => discard([wanted.document]));
-        } else if (!hasCode(error, 'cancelled')) throw error;
+        } else if (error instanceof PieceFailed) failed.add(wanted.document.id);
+        else if (!hasCode(error, 'cancelled')) throw error;
       }
     }
+    if (failed.size > 0) throw localError('unreachable');
   }
 
   function resume(): Promise<void> {

@@ -17,6 +17,9 @@ export interface Download {
 
 export class FileReplaced extends Error {}
 
+/** The fault may be the network's, or this file's alone. */
+export class PieceFailed extends Error {}
+
 async function confirmHash(
   { api, signal }: Download,
   { id, hash }: ProjectDocument,
@@ -49,7 +52,7 @@ export async function downloadFile(
     const end = Math.min(begin + PIECE_BYTES, document.sizeBytes);
     const read = (): Promise<Uint8Array<ArrayBuffer>> => fetchRange(url, [begin, end], signal);
     return read().catch(async (error: unknown) => {
-      if (!(error instanceof LinkRefused)) throw localError('unreachable');
+      if (!(error instanceof LinkRefused)) throw new PieceFailed();
       url = await signLink(download, document);
       return read();
     });
