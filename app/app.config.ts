@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withAndroidManifest, withGradleProperties } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 import { require as requireTypeScript } from 'tsx/cjs/api';
 
 // Expo compiles this file, but nothing that it imports.
@@ -119,13 +119,4 @@ function withPlainHttpInDevelopment(base: ExpoConfig): ExpoConfig {
   });
 }
 
-/** At Android's default of 6 MB, saved projects would leave no room to write a note. */
-function withRoomForSavedData(base: ExpoConfig): ExpoConfig {
-  return withGradleProperties(base, (mod) => {
-    const { updateAndroidBuildProperty } = AndroidConfig.BuildProperties;
-    updateAndroidBuildProperty(mod.modResults, 'AsyncStorage_db_size_in_MB', '256');
-    return mod;
-  });
-}
-
-export default withRoomForSavedData(withPlainHttpInDevelopment(config));
+export default withPlainHttpInDevelopment(config);

@@ -78,7 +78,6 @@ function checkAndroid({ has, read }: Projects): void {
     manifest.includes(`android:host="${APP_LINK_HOST}" android:pathPrefix="/projects/"`),
     'Android opens https links',
   );
-  check(read('android/gradle.properties').includes('AsyncStorage_db_size'), 'Android has room');
   for (const picture of ['ic_launcher_monochrome', 'notification_icon', 'splashscreen_logo']) {
     check(has(`android/app/src/main/res/*/${picture}.*`), `Android has its ${picture}`);
   }
