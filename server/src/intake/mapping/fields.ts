@@ -38,7 +38,7 @@ const MISSING_VALUE = /^(?:NA|<NA>|NaN|nan|NaT|\\N)$/;
 /** What databases and spreadsheets give for a date that was never set. */
 const NO_DATE = /^(?:1753|1899|1900|9999)-|^1970-01-01/;
 /** A row cannot do without these, so they are taken as written. */
-const LITERAL_FIELDS = ['id', 'key', 'title', 'stage'];
+const LITERAL_FIELDS = ['id', 'title', 'stage'];
 
 const isPlaceholder = (text: string): boolean => PLACEHOLDER.test(text) || MISSING_VALUE.test(text);
 

@@ -126,6 +126,13 @@ firms: [{ role: owner, name: { column: Owner, split: / } }]`;
   });
 });
 
+test('a row keeps its id when a placeholder in its key is blanked', async () => {
+  const yaml = 'key: [Name, Street]\nproject: { title: Name, stage: { constant: design } }';
+  const rows = 'Name,Street\nGym,N/A\nGym,\nGym,Oak St';
+  const { projects } = await read(rows, { mapping: { name: 'town', yaml } });
+  expect(projects.map(({ id }) => id === projects[0].id)).toEqual([true, true, false]);
+});
+
 test('a rule takes only the cells that match its pattern', async () => {
   const mappingWith = (pattern) => ({
     name: 'town',
