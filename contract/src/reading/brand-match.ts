@@ -50,11 +50,17 @@ export function wordsOf(text: string): Word[] {
   })).filter(({ folded }) => !joiningWords.has(folded));
 }
 
-function coreOf(name: string): string[] {
+/** The words of a name that tell it from others. */
+export function coreOf(name: string): string[] {
   const words = wordsOf(name.replace(/\bL\.L\.C\b|\bU\.S\.A\b/gi, '')).map(({ folded }) => folded);
   const core = words.slice(0, words.findLastIndex((word) => !suffixes.has(word)) + 1);
   const isDistinctive = core.length > 1 || (core[0] && !commonFirstWords.has(core[0]));
   return isDistinctive ? core : words.slice(0, 2);
+}
+
+/** Whether one word could stand for a firm that has more. */
+export function standsAlone(word: string): boolean {
+  return word.length >= 3 && !commonFirstWords.has(word);
 }
 
 const consonantsOf = (word: string): string => word.replace(/[aeiouy]|(.)(?=\1)/g, '');
@@ -103,7 +109,7 @@ export function brandMatcher({ name, aliases }: BrandNames): BrandMatcher {
   /** "Carlisle" is printed for Carlisle SynTec. */
   function isShortFor(printed: string[], core: string[]): boolean {
     const [first = '', second] = printed;
-    if (!second && (first.length < 3 || commonFirstWords.has(first))) return false;
+    if (!second && !standsAlone(first)) return false;
     return isSpelling(printed.join(''), core.slice(0, printed.length).join(''));
   }
 

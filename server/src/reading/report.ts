@@ -64,10 +64,20 @@ function dates({ deadlines, bidDates }: Reading): string[] {
   ];
 }
 
+/** Divisions 00 and 01 specify no products, so they are only counted. */
+function sectionRows(numbers: string[], sections: Section[]): string[] {
+  const technical = numbers.filter((number) => !/^0[01]/.test(number));
+  const general = numbers.length - technical.length;
+  return [
+    ...(general > 0 ? [`${counted(general, 'section')} of Divisions 00 and 01`] : []),
+    ...technical.map((number) => heading(number, sections)),
+  ].map((line) => `  ${line}`);
+}
+
 function brandTable(answer: BrandAnswer, sections: Section[]): string[] {
   const { name, namings, notNamedIn, unknownIn } = answer;
   const listed = (label: string, numbers: string[]): string[] =>
-    numbers.length > 0 ? [`${label} ${numbers.map(formatSectionNumber).join(', ')}`] : [];
+    numbers.length > 0 ? ['', label, ...sectionRows(numbers, sections)] : [];
   return [
     ...(namings.length === 0 ? [`${name} is on none of the pages that could be read`] : []),
     ...bySection([], namings, sections, (naming) => [row(naming), `    “${naming.quote}”`]),

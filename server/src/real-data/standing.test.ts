@@ -105,6 +105,13 @@ test('in painting, a misspelt Sherwin-Williams is listed, and ICI is basis of de
   ]);
 });
 
+test('Johns Manville is not told that it is not named where "Manville" is listed', async () => {
+  const user = await seller(server, ['07 21 30'], 'Johns Manville');
+  expect(inBrief((await standingOn(user, KENAI)).items)).toEqual([
+    '072130 Johns Manville mentioned 88',
+  ]);
+});
+
 test('no manufacturer in the answer key is told that it is not named', async () => {
   const key = parse<Record<string, string>>(await readFile(join(documents, 'manufacturers.tsv')), {
     columns: true,

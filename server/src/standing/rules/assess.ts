@@ -8,7 +8,7 @@ import {
 } from '@leads/contract/standing/standing';
 import type { Conformed, ConformedSection, Naming } from './conform';
 import type { Correction } from './dossier';
-import type { RunningText } from './running-text';
+import { asMentioned, type RunningText } from './running-text';
 
 /** A brand, and the sections of one project in which it is looked for. */
 export interface Sought {
@@ -84,17 +84,17 @@ function standingsOf(sought: Sought, project: Conformed, text: RunningText): Bra
   const loose = withoutPagesOf(namings, text.outsideSections(matcher));
   const outside = namings.filter((one) => !isIn(sections, one) && (one.layer > 0 || !one.section));
   // What is tied to no section in hand may be about any of them, so none can say "not named".
-  const doubts = [...outside.filter((one) => !isIn(held, one)), ...loose].map((naming): Naming => ({
-    ...naming,
-    standing: 'mentioned',
-  }));
+  const doubts = [...outside.filter((one) => !isIn(held, one)), ...loose].map(asMentioned);
 
   const items = sections.map((section): BrandStanding => {
     const { number, isReadable, documentId, page } = section;
     const placed = namings.filter((naming) => naming.section === number);
     const found =
       verdict(placed, withoutPagesOf(placed, text.inSection(section, matcher))) ??
-      verdict([], [...text.byFirstWord(section, brand.name), ...doubts]);
+      verdict(
+        [],
+        [...text.tracesIn(section, brand), ...text.inAnnexes(section, matcher), ...doubts],
+      );
     const absent = { standing: isReadable ? 'not_named' : 'unknown', documentId, page } as const;
     return { ...itemOf(brand, number), ...(found ?? absent) };
   });

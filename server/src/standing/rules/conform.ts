@@ -1,4 +1,5 @@
 import type { Section } from '@leads/contract/reading/reading';
+import { covers, hasUnreadablePage } from '@leads/contract/reading/sections';
 import type { Evidence, ProjectSection, ProjectStanding } from '@leads/contract/standing/standing';
 import { closingsFor, datesOf, type LayeredClosing } from './closings';
 import type { Dossier, ReadDocument } from './dossier';
@@ -61,8 +62,8 @@ function inLayers(documents: ReadDocument[]): Layered[] {
   ];
 }
 
-export const covers = ({ firstPage, lastPage }: Section, page: number): boolean =>
-  firstPage <= page && page <= lastPage;
+/** In Division 00, where an addendum may number its own text as a section. */
+export const isOfBidding = ({ number }: Section): boolean => number.startsWith('00');
 
 export function sourceOf(document: ReadDocument): { documentId: string; documentTitle: string } {
   return { documentId: document.id, documentTitle: document.title };
@@ -82,20 +83,27 @@ function copiesInForce(documents: Layered[]): Map<string, Copy[]> {
   return copies;
 }
 
+/** None where an addendum speaks of the section in its own words. */
+function holdersOf({ sections }: Layered, { section, page }: Placed): Section[] {
+  return sections.filter((one) => one.number === section && covers(one, page));
+}
+
 function isReadWhole(copies: Copy[]): boolean {
   const base = copies.filter(({ document }) => document.layer === copies[0]?.document.layer);
   return (
     base.length > 0 &&
     base.every(({ extent }) => extent.whole) &&
     !copies.some(({ document, extent }) =>
-      document.unreadablePages.some((page) => covers(extent, page)),
+      hasUnreadablePage(extent, document.sections, document.unreadablePages),
     )
   );
 }
 
-/** It could approve anyone for anything. */
-function isUnreadAddendum({ layer, pageCount, unreadablePages }: Layered): boolean {
-  return layer > 0 && unreadablePages.length >= (pageCount ?? 0);
+/** Any page outside the sections that it attaches could approve anyone for anything. */
+function isUnreadAddendum({ layer, pageCount, unreadablePages, sections }: Layered): boolean {
+  const isOwn = (page: number): boolean =>
+    !sections.some((extent) => covers(extent, page) && !isOfBidding(extent));
+  return layer > 0 && (!pageCount || unreadablePages.some(isOwn));
 }
 
 function otherBidDate(documents: Layered[], bidDate: string | null): Conformed['otherBidDate'] {
@@ -110,11 +118,9 @@ export function conform(dossier: Dossier): Conformed {
   const copies = copiesInForce(documents);
 
   function inForce<Item extends Placed>(document: Layered, items: Item[]): Item[] {
-    return items.filter(({ section, page }) => {
-      const holders = document.sections.filter(
-        (one) => one.number === section && covers(one, page),
-      );
-      const current = copies.get(section ?? '') ?? [];
+    return items.filter((item) => {
+      const holders = holdersOf(document, item);
+      const current = copies.get(item.section ?? '') ?? [];
       return holders.length === 0 || current.some(({ extent }) => holders.includes(extent));
     });
   }
@@ -133,7 +139,7 @@ export function conform(dossier: Dossier): Conformed {
       ...sourceOf(document),
       ...datesOf(rule, dossier),
       layer: document.layer,
-      amends: !document.sections.some((extent) => covers(extent, rule.page)),
+      amends: holdersOf(document, rule).length === 0,
     })),
   );
   const areAddendaRead = !documents.some(isUnreadAddendum);

@@ -20,6 +20,12 @@ import { rowsOf } from './rows';
 
 const listed = manual({ mentions: [mention('Veltrane', 'listed')] });
 const basis = manual({ mentions: [mention('Veltrane Inc.', 'basis_of_design')] });
+const followedBy = (number, title, fields) =>
+  manual({
+    sections: [section(), section({ number, title, firstPage: 4, lastPage: 5 })],
+    ...fields,
+  });
+const ownText = [section({ number: '009113', firstPage: 1 })];
 const rival = (name) => brand(name, { relation: 'competitor', sections: [] });
 
 describe('a standing', () => {
@@ -33,7 +39,22 @@ describe('a standing', () => {
     ],
     ['unknown in an excerpt', [manual({ sections: [section({ whole: false })] })], 'unknown'],
     ['unknown with an unreadable page', [manual({ unreadablePages: [3] })], 'unknown'],
-    ['unmoved by an unreadable page elsewhere', [manual({ unreadablePages: [4] })], 'not_named'],
+    ['unknown with an unreadable page just behind', [manual({ unreadablePages: [4] })], 'unknown'],
+    [
+      'unmoved by an unreadable page elsewhere',
+      [followedBy('099000', 'Painting', { unreadablePages: [1, 4] })],
+      'not_named',
+    ],
+    [
+      'unknown while one page of an addendum is unread',
+      [manual(), addendum(1, { unreadablePages: [2] })],
+      'unknown',
+    ],
+    [
+      'unmoved by an unread page of another section that an addendum attaches',
+      [manual(), addendum(1, { unreadablePages: [2], sections: [section({ number: '099000' })] })],
+      'not_named',
+    ],
     [
       'unknown while an addendum is unread',
       [manual(), addendum(1, { pageCount: null })],
@@ -56,8 +77,24 @@ describe('a standing', () => {
     ],
     [
       'not mentioned by a page of the manual outside it',
-      [manual({ text: { 4: 'Veltrane' } })],
+      [followedBy('099000', 'Painting', { text: { 1: 'Veltrane', 4: 'Veltrane' } })],
       'not_named',
+    ],
+    ['mentioned by a sheet bound behind it', [manual({ text: { 4: 'Veltrane' } })], 'mentioned'],
+    [
+      'mentioned by the schedule of finishes',
+      [followedBy('090600', 'Schedule for Finishes', { text: { 4: 'Veltrane' } })],
+      'mentioned',
+    ],
+    [
+      "not mentioned by another trade's schedule",
+      [followedBy('080671', 'Hardware Schedule', { text: { 4: 'Veltrane' } })],
+      'not_named',
+    ],
+    [
+      'mentioned in an addendum that is numbered as a section',
+      [manual(), addendum(1, { sections: ownText, text: { 2: 'Is Veltrane fine?' } })],
+      'mentioned',
     ],
     ['mentioned on a drawing', [manual(), drawings({ text: { 1: 'R-1 VELTRANE' } })], 'mentioned'],
     [
@@ -105,9 +142,22 @@ describe('a standing', () => {
   test.each([
     ['York', 'Comply with New York rules.', 'not_named'],
     ['Veltrane Polymer', 'Use Veltrane primer.', 'mentioned'],
+    ['J. R. Veltrane', 'Use Veltrane primer.', 'mentioned'],
+    ['Orvo', 'Seal with Orvoflex 1a.', 'mentioned'],
+    ['James Tollan', 'Siding: TollanPlank.', 'mentioned'],
+    ['Summit', 'Summits: Flash them.', 'not_named'],
+    ['Weather Co.', 'Weatherproof each seam until it is weatherproof.', 'not_named'],
     ['Summit Polymer', 'Summit lines: flash each summit.', 'not_named'],
   ])('of %s, given %j, is %s', (name, text, standing) => {
     expect(judge([manual({ text: { 2: text } })], [brand(name)]).items[0].standing).toBe(standing);
+  });
+
+  test.each([
+    ['Halden', 'mentioned'],
+    ['Orvo Halden', 'not_named'],
+  ])('of Marsh Halden, where %j is listed, is %s', (printed, standing) => {
+    const documents = [manual({ mentions: [mention(printed, 'listed')] })];
+    expect(judge(documents, [brand('Marsh Halden')]).items[0].standing).toBe(standing);
   });
 
   test('outside the sections has an item of its own, and an alias finds it', () => {
@@ -197,6 +247,12 @@ describe('requests close', () => {
   const attached = [section({ number: '002113', firstPage: 1, lastPage: 1 })];
   test.each([
     ['in place of the general rule', [rule(7)], { deadlines: [until20th()] }, ['2027-03-20']],
+    [
+      'in text that is numbered as a section',
+      [rule(7)],
+      { deadlines: [until20th()], sections: ownText },
+      ['2027-03-20'],
+    ],
     [
       "beside the section's own rule",
       [rule(14, { section: ROOFING })],

@@ -1,17 +1,13 @@
-import {
-  brandMatcher,
-  wordsOf,
-  type BrandMatcher,
-  type Word,
-} from '@leads/contract/reading/brand-match';
-import { lineAt, sectionAt } from '@leads/contract/reading/sections';
+import { wordsOf, type BrandMatcher, type BrandNames } from '@leads/contract/reading/brand-match';
+import { brandTraces, type WordedText } from '@leads/contract/reading/brand-traces';
+import { covers, lineAt, sectionAt } from '@leads/contract/reading/sections';
 import type { Span } from '@leads/contract/text/phrase';
+import { annexesOf, type Annex } from './annexes';
 import {
-  covers,
+  isOfBidding,
   sourceOf,
   type Conformed,
   type ConformedSection,
-  type Copy,
   type Layered,
   type Naming,
 } from './conform';
@@ -26,29 +22,32 @@ export interface PageRange {
 /** Finds names that the reader did not place, once a page. */
 export interface RunningText {
   inSection(section: ConformedSection, brand: BrandMatcher): Naming[];
-  /** "Carlisle" alone, for Carlisle SynTec, unless the section also uses it as an ordinary word. */
-  byFirstWord(section: ConformedSection, name: string): Naming[];
+  /** What may stand for the brand there: "Carlisle" alone, for Carlisle SynTec. */
+  tracesIn(section: ConformedSection, brand: BrandNames): Naming[];
+  inAnnexes(section: ConformedSection, brand: BrandMatcher): Naming[];
   /** In an addendum's own text, on drawings, and in documents that have no sections. */
   outsideSections(brand: BrandMatcher): Naming[];
 }
 
-interface Page extends PageText {
-  words: Word[];
-}
+type Page = PageText & WordedText;
+/** Whether a line of a page is among those to look in. */
+type LineTest = (page: number, line: number) => boolean;
 
 const QUOTE_CONTEXT = 100;
+
+export const asMentioned = (naming: Naming): Naming => ({ ...naming, standing: 'mentioned' });
 
 const hasLooseText = ({ layer, type, sections }: Layered): boolean =>
   layer > 0 || type === 'plan' || sections.length === 0;
 
 /** The pages that `runningText` needs, to answer for these sections. */
-export function pagesToScan({ documents }: Conformed, sections: ConformedSection[]): PageRange[] {
-  const copies = sections.flatMap((section) => section.copies);
+export function pagesToScan(project: Conformed, sections: ConformedSection[]): PageRange[] {
+  const spans = sections.flatMap((section) => [...section.copies, ...annexesOf(project, section)]);
   return [
-    ...documents
+    ...project.documents
       .filter(hasLooseText)
       .map(({ id, pageCount }) => ({ documentId: id, firstPage: 1, lastPage: pageCount ?? 0 })),
-    ...copies.map(({ document, extent: { firstPage, lastPage } }) => ({
+    ...spans.map(({ document, extent: { firstPage, lastPage } }) => ({
       documentId: document.id,
       firstPage,
       lastPage,
@@ -67,14 +66,10 @@ function find(
   document: Layered,
   pages: Page[],
   section: string | null,
+  isSought: LineTest = () => true,
 ): Naming[] {
   return pages.flatMap(({ page, text, words }) => {
-    const span = brand.findIn(text, words).find(({ start }) => {
-      const holder = sectionAt(document.sections, page, lineAt(text, start));
-      // An addendum's own text may end on the page where its first attachment starts.
-      const isAbove = holder?.firstPage === page && lineAt(text, start) < holder.firstLine;
-      return section === null ? !holder || isAbove : holder?.number === section;
-    });
+    const span = brand.findIn(text, words).find(({ start }) => isSought(page, lineAt(text, start)));
     if (!span) return [];
     return {
       ...sourceOf(document),
@@ -90,29 +85,45 @@ function find(
   });
 }
 
-export function runningText({ documents }: Conformed, texts: PageText[]): RunningText {
+function linesIn({ sections }: Layered, number: string): LineTest {
+  return (page, line) => sectionAt(sections, page, line)?.number === number;
+}
+
+function looseLines({ sections }: Layered): LineTest {
+  return (page, line) => {
+    const holder = sectionAt(sections, page, line);
+    // An addendum's own text may end on the page where its first attachment starts.
+    return !holder || isOfBidding(holder) || (holder.firstPage === page && line < holder.firstLine);
+  };
+}
+
+export function runningText(project: Conformed, texts: PageText[]): RunningText {
   const pages = texts.map((page) => ({ ...page, words: wordsOf(page.text) }));
   const pagesOf = ({ id }: Layered): Page[] => pages.filter(({ documentId }) => documentId === id);
-  const pagesIn = ({ document, extent }: Copy): Page[] =>
+  const pagesIn = ({ document, extent }: Annex): Page[] =>
     pagesOf(document).filter(({ page }) => covers(extent, page));
   const inSection: RunningText['inSection'] = ({ number, copies }, brand) =>
-    copies.flatMap((copy) => find(brand, copy.document, pagesIn(copy), number));
+    copies.flatMap((copy) =>
+      find(brand, copy.document, pagesIn(copy), number, linesIn(copy.document, number)),
+    );
 
   return {
     inSection,
-    byFirstWord(section, name) {
-      const [first, second] = wordsOf(name).map(({ folded }) => folded);
-      if (!first || !second || !brandMatcher({ name, aliases: [] }).isNamedBy(first)) return [];
-      const isOrdinary = section.copies
-        .flatMap(pagesIn)
-        .some(({ text, words }) =>
-          words.some(({ folded, start }) => folded === first && text.startsWith(first, start)),
-        );
-      return isOrdinary ? [] : inSection(section, brandMatcher({ name: first, aliases: [] }));
+    tracesIn(section, brand) {
+      const traces = brandTraces(brand, section.copies.flatMap(pagesIn));
+      const placed = project.namings.filter(
+        (one) =>
+          (one.section ?? section.number) === section.number && traces.isNamedBy(one.printed),
+      );
+      return placed.length > 0 ? placed.map(asMentioned) : inSection(section, traces);
     },
+    inAnnexes: (section, brand) =>
+      annexesOf(project, section).flatMap((annex) =>
+        find(brand, annex.document, pagesIn(annex), section.number),
+      ),
     outsideSections: (brand) =>
-      documents
+      project.documents
         .filter(hasLooseText)
-        .flatMap((document) => find(brand, document, pagesOf(document), null)),
+        .flatMap((one) => find(brand, one, pagesOf(one), null, looseLines(one))),
   };
 }
