@@ -1,6 +1,7 @@
 import type { Mention, Reading } from '@leads/contract/reading/reading';
 import { addendumNumberOf } from './addenda/addendum-number';
 import { rulingsIn } from './addenda/rulings';
+import { sectionConcerned } from './addenda/section-concerned';
 import { bodyPages } from './lines/body';
 import type { TextPage } from './lines/text-page';
 import { mentionsIn } from './manufacturers/mentions';
@@ -9,9 +10,10 @@ import { stretchesOf } from './sections/stretches';
 import { bidDatesIn, withoutWrongYears } from './substitutions/bid-dates';
 import { deadlinesIn } from './substitutions/deadlines';
 import { policyOf } from './substitutions/policy';
+import { ADDENDUM_SECTION } from './wording/addenda';
 
 /** Raise it with any change to what the reader finds, so that stored readings are made again. */
-export const READER_VERSION = 7;
+export const READER_VERSION = 8;
 
 function withoutRepeats(mentions: Mention[]): Mention[] {
   const seen = new Set<string>();
@@ -31,11 +33,15 @@ export function readSpecification(textPages: TextPage[]): Reading {
   const readings = stretchesOf(pages, addendumNumber !== null).map(({ section, rows }) => {
     const outline = outlineOf(rows);
     const number = section?.number ?? null;
-    const isAddendum = !section && (addendumNumber ?? addendumNumberOf(rows)) !== null;
+    const isAddendum = section
+      ? ADDENDUM_SECTION.test(`${number} ${section.title}`)
+      : (addendumNumber ?? addendumNumberOf(rows)) !== null;
     return {
       sections: section ? [{ ...section, substitutions: policyOf(outline) }] : [],
       mentions: withoutRepeats(isAddendum ? rulingsIn(outline) : mentionsIn(outline, number)),
-      deadlines: deadlinesIn(outline, number),
+      deadlines: deadlinesIn(outline, ({ text, item }) =>
+        isAddendum ? sectionConcerned(text, item, outline) : number,
+      ),
       bidDates: !number || number.startsWith('00') ? bidDatesIn(outline) : [],
     };
   });

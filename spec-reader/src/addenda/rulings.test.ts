@@ -50,6 +50,27 @@ test.each([
   ['1. Zorvex has not been approved as a manufacturer.', ['!Zorvex']],
   ['1. Zorvex cannot be approved as a manufacturer.', ['!Zorvex']],
   ['1. Zorvex will not be added as a manufacturer.', ['!Zorvex']],
+  [
+    '1. Delete 2.1.A and replace with:\n   A. Manufacturers: Zorvex, Summit.',
+    ['+Zorvex', '+Summit'],
+  ],
+  ['1. Remove the carpet and provide Zorvex 12 or equal.', ['+Zorvex']],
+  ['1. Delete "Zorvex" and substitute "Tollan".', ['!Zorvex', '+Tollan']],
+  ['1. Change the basis of design from Zorvex to Tollan.', ['!Zorvex', '*Tollan']],
+  ['1. Zorvex is an approved manufacturer, however plastic is not acceptable.', ['+Zorvex']],
+  ['1. Use locks manufactured by Zorvex. Substitutions will not be accepted.', ['Zorvex']],
+  ['1. Manufacturers other than Zorvex will not be accepted.', ['Zorvex']],
+  ['1. The request by Summit has been denied.', ['!Summit']],
+  ['The following makers are approved:\n1. Hinges: Summit; Orbit', ['+Summit', '+Orbit']],
+  [
+    '1.0 APPROVED SUBSTITUTIONS\n1.1 Tile: Zorvex.\n2.0 REJECTED SUBSTITUTIONS\n2.1 Tile: Tollan.',
+    ['+Zorvex', '!Tollan'],
+  ],
+  ['Q1: We ask that Zorvex be allowed.\nA1: Not approved.', ['!Zorvex']],
+  ['Q1: The basis of design is Zorvex. Is Tollan acceptable?\nA1: No.', ['!Tollan']],
+  ['Q1: Is Zorvex the only acceptable manufacturer?\nA1: No.', []],
+  ['Q1: Is Zorbook required for submittals?\nA1: Yes.', []],
+  ['1. Delete Quick Ship Option from the products.', []],
   ['1. Do not add Zorvex as a manufacturer.', []],
   ['1. Do not delete Zorvex as a manufacturer.', []],
   ['1. Add Room 104 to the product schedule.', []],
@@ -93,4 +114,31 @@ test('an attached section is read as any other', () => {
   );
   expect(reading.sections).toMatchObject([{ number: '077233', firstPage: 2, whole: true }]);
   expect(makersOf(reading)).toEqual(['Summit']);
+});
+
+test('a table of requests rules on the maker proposed, and not on the one specified', () => {
+  const table = [
+    'Section      Specified     Proposed Manufacturer     Status',
+    '03 30 00     Zorvex        Summit                    Approved',
+    '08 33 23     Tollan        Orbit                     Rejected',
+  ];
+  expect(makersOf(addendum(table.join('\n')))).toEqual(['+Summit', '!Orbit']);
+});
+
+test('a centred heading over its changes does not reissue the section', () => {
+  const heading = `${' '.repeat(32)}SECTION 07 54 00 - ROOFING`;
+  expect(addendum(`${heading}\n1. Paragraph 2.1.A: Add Zorvex as a manufacturer.`)).toMatchObject({
+    sections: [],
+    mentions: [{ manufacturer: 'Zorvex', standing: 'approved', section: '075400', article: null }],
+  });
+});
+
+test('an addendum may be numbered as a document', () => {
+  const text = 'DOCUMENT 00 91 13\nADDENDUM 1\n1. Section 07 54 00: Zorvex is approved.';
+  expect(read(text).mentions).toMatchObject([{ standing: 'approved', section: '075400' }]);
+});
+
+test('a new deadline for one section is not given to the others', () => {
+  const text = '1. Section 07 54 00: Substitution requests are due 3 days before the bid.';
+  expect(addendum(text).deadlines).toMatchObject([{ days: 3, section: '075400' }]);
 });

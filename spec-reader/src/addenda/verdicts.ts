@@ -1,7 +1,17 @@
 import type { MentionStanding } from '@leads/contract/reading/reading';
 import type { Passage } from '../manufacturers/passages';
 import { sentenceAt } from '../outline/sentences';
-import { ADDS, ANSWER, ANSWERS_NO, APPROVED, QUESTION, REMOVES } from '../wording/addenda';
+import {
+  ADDS,
+  ANSWER,
+  ANSWERS_NO,
+  APPROVED,
+  ASKS_LEAVE,
+  OTHERS_REFUSED,
+  QUESTION,
+  REMOVES,
+  REWRITES,
+} from '../wording/addenda';
 import { REFUSED } from '../wording/manufacturers';
 import { lastMatch } from '../wording/pattern';
 
@@ -10,11 +20,13 @@ export type Verdict = Extract<MentionStanding, 'approved' | 'rejected'>;
 const MAX_PASSAGES_TO_ANSWER = 8;
 
 /** What a text rules. "Delete paragraph B and add:" goes by its last word on the matter. */
-export function verdictIn(text: string): Verdict | undefined {
+export function verdictIn(whole: string): Verdict | undefined {
+  const text = whole.split(OTHERS_REFUSED).join(' ');
   const [removal = -1, addition = -1] = [REMOVES, ADDS].map(
     (words) => lastMatch(words, text)?.index,
   );
-  if (REFUSED.test(text) || removal > addition) return 'rejected';
+  if (REFUSED.test(text)) return 'rejected';
+  if (removal > addition) return REWRITES.test(text.slice(removal)) ? 'approved' : 'rejected';
   return addition >= 0 || APPROVED.test(text) ? 'approved' : undefined;
 }
 
@@ -34,7 +46,7 @@ export function answerTo(passages: Passage[], at: number): Verdict | undefined {
   const next = following.find((passage) => isAnswer(passage) || isQuestion(passage));
   const reply = inline ?? (next && isAnswer(next) ? next : following[0])?.text ?? '?';
   const { text } = sentenceAt(reply.replace(ANSWER, ''), 0);
-  if (text.endsWith('?')) return undefined;
+  if (text.endsWith('?') || !ASKS_LEAVE.test(`${question.text} ${text}`)) return undefined;
   if (ANSWERS_NO.test(text) || REFUSED.test(text)) return 'rejected';
   return APPROVED.test(text) ? 'approved' : undefined;
 }

@@ -24,7 +24,8 @@ const MAX_CHANGING_ROWS = 2;
 const NEIGHBOURS = [-2, -1, 1, 2];
 const MAX_DRIFT = 4;
 
-const OUTLINE_ROW = /^(?:PART\s\d|\d\.\d\d?\s|\w{1,2}[.)]\s|\d+\s(?:EA|SET|PR)\b)/i;
+const OUTLINE_ROW =
+  /^(?:PART\s\d|\d\.\d\d?\s|(?:\d\d?|[a-z])[.)]\s(?![a-z]\. )|\d+\s(?:EA|SET|PR)\b)/i;
 
 interface EdgeRow {
   row: Row;

@@ -1,3 +1,4 @@
+import { REGIONS } from '../wording/names';
 import { hasLegalSuffix } from './evidence';
 import { nameOf, type Name } from './names';
 import type { Naming, Passage } from './passages';
@@ -23,7 +24,8 @@ export function acquaintanceOf(passages: Passage[], listed: Naming[]): Acquainta
     const { words } = longest.get(key) ?? name;
     if (name.words.length >= words.length) longest.set(key, name);
     const differs = name.words.findIndex(({ lower }, at) => lower !== (words[at]?.lower ?? lower));
-    if (differs > 0) shared.set(key, Math.min(shared.get(key) ?? differs, differs));
+    if (differs > 0 && !REGIONS.has(key))
+      shared.set(key, Math.min(shared.get(key) ?? differs, differs));
   }
   const keys = listed
     .map(({ name }) => keyOf(name))

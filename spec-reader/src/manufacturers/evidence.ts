@@ -1,16 +1,36 @@
 import type { Evidence } from '../wording/cues';
 import { PARENT_COMPANY } from '../wording/manufacturers';
-import { INITIALISMS, LABEL_NOUNS, NOT_MAKERS, SPECIES, STATES } from '../wording/names';
+import {
+  FIRM_WORDS,
+  INITIALISMS,
+  LABEL_NOUNS,
+  NEVER_FIRST,
+  NOT_MAKERS,
+  SPECIES,
+  STATES,
+} from '../wording/names';
 import type { Name } from './names';
-import { isCoined, isCompanyWord, isLegalSuffix, isTradeWord } from './words';
+import {
+  isCapitals,
+  isCoined,
+  isCompanyWord,
+  isLegalSuffix,
+  isOrdinaryWord,
+  isTradeWord,
+} from './words';
 
 const STATE_FOLLOWS = /^,? ([A-Z][A-Za-z]{1,12})\b(?![-\d])\.?(?: \d{5}|[.,;)]| \(|$| [a-z])/;
 const INITIALS_AND_SURNAME = /^(?!U\. ?S\.)[A-Z]\. ?[A-Z]\. [A-Z][a-z]/;
+const LATIN_FOLLOWS = /^ (?:x )?([a-z]{3,}(?:a|um|[iou]s|ii|ens|ides|enne))\b/;
 const COLON_FOLLOWS = /^(?: \([^)]*\))?:/;
 const CLAUSE = /(?:[;,(]| [-–]| (?=an? [a-z]+ of|div))\s?([^;,(]+)$/i;
 
 export function hasLegalSuffix({ words }: Name): boolean {
   return words.some(isLegalSuffix);
+}
+
+function hasFirmWord({ words }: Name): boolean {
+  return words.some((word, at) => isLegalSuffix(word) || (at > 0 && FIRM_WORDS.has(word.lower)));
 }
 
 /** "Acme Inc." and "Summit Products", but not "Roofing Products". */
@@ -25,9 +45,9 @@ export function isRuledOut(name: Name): boolean {
   const [first] = words;
   if (!first || isLegalSuffix(first) || words.every(({ text }) => text.length < 2)) return true;
   if (words.some(({ lower }) => NOT_MAKERS.has(lower))) return true;
-  if (SPECIES.has(words.at(-1)?.lower ?? '') || /^\w{1,3}DOT$/.test(first.text)) return true;
+  if (SPECIES.has(words.at(-1)?.lower ?? '') || NEVER_FIRST.test(first.text)) return true;
   const initials = first.lower.replace(/\d+$/, '').split(/[-/]/);
-  return initials.some((part) => INITIALISMS.has(part)) && !hasLegalSuffix(name);
+  return initials.some((part) => INITIALISMS.has(part)) && !hasFirmWord(name);
 }
 
 /** Nothing speaks against it. Makers have names such as "Best" and "Pioneer". */
@@ -45,8 +65,7 @@ export function isDistinctive(name: Name): boolean {
     .slice(0, 2)
     .some(isCoined);
   return (
-    (hasOwnWord || hasLegalSuffix(name) || INITIALS_AND_SURNAME.test(name.text)) &&
-    isPlausible(name)
+    (hasOwnWord || hasFirmWord(name) || INITIALS_AND_SURNAME.test(name.text)) && isPlausible(name)
   );
 }
 
@@ -54,15 +73,23 @@ export function isPossible(name: Name): boolean {
   return name.words.length > 1 ? !isRuledOut(name) : isPlausible(name);
 }
 
+/** Capitals that no sentence calls for: "Red Summit". */
+export function isTitled(name: Name): boolean {
+  return name.words.length > 1 && !isCapitals(name);
+}
+
 export function meets(name: Name, needs: Evidence): boolean {
   if (needs === 'possible') return isPossible(name);
-  return isDistinctive(name) || (isPlausible(name) && (needs === 'plausible' || isFirm(name)));
+  return (
+    isDistinctive(name) ||
+    (isPlausible(name) &&
+      (needs === 'plausible' || isFirm(name) || (needs === 'titled' && isTitled(name))))
+  );
 }
 
 /** "Proprietary Product:" and "Coated Glass (GL-1):" say what follows, where "Summit Glass:" names. */
 export function isLabel(name: Name, source: string): boolean {
-  if (!COLON_FOLLOWS.test(source.slice(name.end, name.end + 40)) || isDistinctive(name))
-    return false;
+  if (!COLON_FOLLOWS.test(source.slice(name.end, name.end + 40))) return false;
   const parts = name.words.flatMap(({ lower }) => lower.split('-'));
   const describes = (part: string): boolean =>
     part.length < 2 || isTradeWord(part) || (/...ed$/.test(part) && isTradeWord(part.slice(0, -2)));
@@ -75,6 +102,12 @@ export function isPlace(name: Name, source: string): boolean {
   const state = STATE_FOLLOWS.exec(source.slice(name.end, name.end + 24))?.[1] ?? '';
   const isState = name.words.length <= 2 && STATES.has(name.words.at(-1)?.lower ?? '');
   return isState || STATES.has(state.toLowerCase());
+}
+
+/** A genus, which its species follows: "Acer rubrum". */
+export function isPlant({ words, end }: Name, source: string): boolean {
+  const epithet = LATIN_FOLLOWS.exec(source.slice(end, end + 24))?.[1];
+  return words.length === 1 && epithet !== undefined && !isOrdinaryWord(epithet);
 }
 
 /** Whether the name is in a clause such as "a division of Acme" or "an Acme company". */

@@ -1,15 +1,15 @@
 import { sentencesOf } from '../outline/sentences';
 import type { Evidence } from '../wording/cues';
-import { MAKERS_FOLLOW } from '../wording/manufacturers';
+import { MAKERS_FOLLOW, NOT_A_LIST_OF_MAKERS, PROPERTY } from '../wording/manufacturers';
 import { matchesOf } from '../wording/pattern';
 import { entryAt, reversedEntryAt } from './entries';
-import { isDistinctive, isRuledOut, meets } from './evidence';
+import { hasLegalSuffix, isDistinctive, isRuledOut, meets } from './evidence';
 import { isMakersLabel, listUnder, PRODUCTS_LABEL } from './lead-ins';
 import { isOnlyHeading, type Naming, type Passage } from './passages';
 
 /** A label, and the colon, dash or verb that leads from it to a name. */
 const LABEL_END = /(?::| [-–])\s|\t|\b(?:are|is|include|shall be) /g;
-const AFTER_PLAIN_NAME = /^(?:\.?$|; [A-Z\d"“]|,? ["“])/;
+const AFTER_PLAIN_NAME = /^(?:\.?$|; [A-Z\d"“]|,? ["“]|,? (?:Model|Series) |: www\.)/;
 const MAX_LABELS = 4;
 const MAX_LABEL_LENGTH = 90;
 
@@ -24,7 +24,7 @@ function makersAfterLabel(passage: Passage, label: string, mark: string, from: n
     passage,
     from,
     isVague ? 'distinctive' : /manufacturers?$/i.test(label) ? 'possible' : 'plausible',
-    /(?:rs|equals|equivalents|substitutes|following)$/i.test(label),
+    /manufacturers|(?:rs|equals|equivalents|substitutes|following)$/i.test(label),
   );
 }
 
@@ -49,26 +49,32 @@ function labelledMakers(passage: Passage): Naming[] {
 function makersInEntry(entry: Passage, needs: Evidence): Naming[] {
   const { text, heading, names, children } = entry;
   if (children.length > 0 && text.trim().endsWith(':') && !names.some(isDistinctive)) return [];
+  if (NOT_A_LIST_OF_MAKERS.test(heading) && !isOnlyHeading(entry)) return [];
   const found = entryAt(entry, 0, needs);
   if (found.length > 0 || !heading || isOnlyHeading(entry)) return found;
   // "Hinges: Acme, Zenith" under a Manufacturers heading.
   const mark = /^\s*[:\t–-]\s*/.exec(text.slice(heading.length))?.[0] ?? '';
-  return entryAt(entry, heading.length + mark.length, 'distinctive', !isMakersLabel(heading));
+  const [from, isPlural] = [heading.length + mark.length, !isMakersLabel(heading)];
+  const series = PROPERTY.test(heading) ? [] : entryAt(entry, from, 'plausible', isPlural);
+  return series.length > 1 ? series : entryAt(entry, from, 'distinctive', isPlural);
 }
 
-/** Among makers, an entry as plain as "Standard Pipe" is one too. */
-function plainEntry(entry: Passage): Naming[] {
+/** Among makers, an entry as plain as "Standard Pipe" is one too. `isAnnounced` admits one word. */
+function plainEntry(entry: Passage, isAnnounced: boolean): Naming[] {
   const [name] = entry.names;
   const isWhole = name?.start === 0 && AFTER_PLAIN_NAME.test(entry.text.slice(name.end));
-  const isName =
-    isWhole && name.words.length > 1 && entry.children.length === 0 && !isRuledOut(name);
+  if (!isWhole || entry.children.length > 0) return [];
+  const isInitials = isAnnounced && /^[A-Z]{2,4}$/.test(name.text);
+  const isName = isInitials || ((isAnnounced || /[ -]/.test(name.text)) && !isRuledOut(name));
   return isName ? [{ passage: entry, name }] : [];
 }
 
 /** "Zorvex", "Zorvex; Sureseal": an entry that needs no lead-in to be seen as a maker's. */
 function speaksForItself({ text, names: [name], children }: Passage): boolean {
   const isBare =
-    name?.start === 0 && children.length === 0 && AFTER_PLAIN_NAME.test(text.slice(name.end));
+    name?.start === 0 &&
+    children.length === 0 &&
+    (hasLegalSuffix(name) || AFTER_PLAIN_NAME.test(text.slice(name.end)));
   return isBare && meets(name, 'distinctive');
 }
 
@@ -103,8 +109,9 @@ function makersUnder(lead: Passage): Naming[] {
   });
   const named = entries.filter(({ found }) => found.length > 0);
   const isOfMakers = needs === 'plausible' && named.length >= children.length / 3;
+  const isAnnounced = isOfMakers && !lead.item.isArticle && /manufacturers/i.test(lead.text);
   return entries.flatMap(({ entry, found }) =>
-    found.length === 0 && isOfMakers ? plainEntry(entry) : found,
+    found.length === 0 && isOfMakers ? plainEntry(entry, isAnnounced) : found,
   );
 }
 

@@ -2,8 +2,14 @@ import type { Mention, MentionStanding } from '@leads/contract/reading/reading';
 import type { Item } from '../outline/outline';
 import { pageAt } from '../outline/paragraphs';
 import { quoteAround, sentenceAt } from '../outline/sentences';
-import { ADDENDUM_HEADING, EMPTY_HEADING, PROPERTY_LABEL } from '../wording/manufacturers';
+import {
+  ADDENDUM_HEADING,
+  EMPTY_HEADING,
+  PROPERTY_LABEL,
+  REFERENCE,
+} from '../wording/manufacturers';
 import { acquaintanceOf } from './acquaintance';
+import { hasLegalSuffix } from './evidence';
 import { hardwareMakers, isSetCode, isSetRow } from './hardware-sets';
 import { listedMakers } from './lists';
 import type { Name } from './names';
@@ -11,7 +17,7 @@ import { lineOf, passagesOf, type Naming, type Passage } from './passages';
 import { productOf, withoutModel } from './products';
 import { makersInProse } from './prose';
 import { standingOf, type Namings } from './standing';
-import { tabledMakers } from './tables';
+import { columnMakers, tabledMakers } from './tables';
 
 const TURNS_TO_OTHERS = /\b(?:by|from|equal|equivalent|comparable)\b|\. /i;
 /** After a semicolon or a colon these offer products of one maker: "Acme; Sureseal or Toughseal". */
@@ -23,6 +29,8 @@ function isBesideListed({ passage: { text }, name }: Naming, listed: Naming[]): 
   if (!previous)
     return listed.some((other) => sentenceAt(text, other.name.start).start <= name.start);
   const between = text.slice(previous.end, name.start);
+  // "SPC, Summit Products Corp." is a brand and the firm behind it.
+  if (between === ', ' && hasLegalSuffix(name)) return false;
   return !TURNS_TO_OTHERS.test(between) && !CHOICE.test(between);
 }
 
@@ -34,9 +42,15 @@ function isProperty({ passage, name }: Naming, maker: Passage | undefined): bool
   return isValue && isOfMaker && /manufacturer$/i.test(maker.heading);
 }
 
+/** Some offices name their makers in Part 1, in an article for the purpose. */
+function isAmongProducts(passage: Passage): boolean {
+  if (passage.item.part !== 1) return !isSetRow(passage);
+  return /manufacturers$/i.test(lineOf(passage).at(-1)?.heading ?? '');
+}
+
 /** `isTechnical` for a section that specifies products, where weaker cues are trusted. */
 export function namingsIn(passages: Passage[], isTechnical: boolean): Namings {
-  const placed = [hardwareMakers, tabledMakers, listedMakers]
+  const placed = [hardwareMakers, tabledMakers, columnMakers, listedMakers]
     .flatMap((find) => find(passages))
     .filter((naming) => !isSetCode(naming));
   const acquaintance = acquaintanceOf(passages, placed);
@@ -46,11 +60,11 @@ export function namingsIn(passages: Passage[], isTechnical: boolean): Namings {
 
   let latest: Passage | undefined;
   for (const [passage, listed] of namings) {
-    const inProse = makersInProse(
-      passage,
-      acquaintance,
-      isTechnical && passage.item.part !== 1 && !isSetRow(passage),
-    );
+    const inProse = makersInProse(passage, acquaintance, isTechnical && isAmongProducts(passage));
+    if (listed.length + inProse.length === 0) {
+      namings.delete(passage);
+      continue;
+    }
     const found = [
       ...listed,
       ...inProse.filter((naming) => listed.length === 0 || !isBesideListed(naming, listed)),
@@ -69,7 +83,12 @@ export function namingsIn(passages: Passage[], isTechnical: boolean): Namings {
 function articleOf({ passage, name }: Naming): string | null {
   const headings = lineOf(passage)
     .filter((lead) => lead !== passage || lead.heading.length < name.start)
-    .map(({ heading }) => heading.replace(/ [-–]$/, ''));
+    .map(({ heading }) =>
+      heading
+        .split(REFERENCE)
+        .join('')
+        .replace(/ [-–]?$/, ''),
+    );
   return (
     headings.find(
       (heading) =>

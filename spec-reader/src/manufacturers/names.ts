@@ -1,7 +1,7 @@
 import { isAbbreviation } from '../outline/sentences';
 import { FIRM_WORDS, STOP_COMPOUND, STOP_WORDS } from '../wording/names';
 import { matchesOf } from '../wording/pattern';
-import { isLegalSuffix, isOrdinaryWord, isTradeWord, type NameWord } from './words';
+import { isCompanyWord, isLegalSuffix, isOrdinaryWord, isTradeWord, type NameWord } from './words';
 
 /** A run of capitalised words, which may or may not name a maker. */
 export interface Name {
@@ -16,7 +16,7 @@ const CAPITAL = 'A-ZÀ-Þ';
 const LETTER = 'A-Za-zÀ-ÿ0-9';
 /** It starts with a capital, is like "3M" or "nVent", or is in lower case where a name is due. */
 const WORD = new RegExp(
-  `(?<![${LETTER}'’/.-])(?:[${CAPITAL}]|[a-z0-9](?=[A-Z])|\\d(?=[a-z]{4})|(?<=^|: |\\b(?:by|on) )(?=[a-z]{6,20}(?:[.;,]|$| [A-Z])))` +
+  `(?<![${LETTER}'’/.-])(?:[${CAPITAL}]|(?:[a-z]{1,4}|\\d)(?=[A-Z])|\\d(?=[a-z]{4})|(?<=^|: |\\b(?:by|on) )(?=[a-z]{6,20}(?:[.;,]|$| [A-Z])|[a-z ]{4,20},? (?:Inc|LLC)))` +
     `[${LETTER}]*(?:(?:[-/&+.]|['’](?![sS]\\b))[${LETTER}]+){0,6}`,
   'g',
 );
@@ -54,6 +54,7 @@ function joins(words: NameWord[], next: NameWord, source: string): boolean {
   if (isLegalSuffix(next)) return JOINT_BEFORE_SUFFIX.test(gap) && !isColorado;
   if (isLegalSuffix(last) || /\d/.test(next.text)) return false;
   if (gap === ', ') return GIVEN_NAME.test(source.slice(last.end, last.end + 30));
+  if (/^['’]s $/.test(gap)) return isCompanyWord(next);
   if (gap === ' of ') return next.lower === 'america';
   // "W. R. Acme" goes on after a stop, where "Class A. Acme" does not.
   if (gap === '. ') return isAbbreviation(last.text) && !isTradeWord(words.at(-2)?.text ?? '');
@@ -74,7 +75,8 @@ function splitLastInSeries(
   const after = source.slice(words.at(-1)?.end);
   const endsSeries = /^[^.;:]{0,25}, $/.test(before) && !/^,? (?:or|and) |^, [A-Z]/.test(after);
   const isPlural =
-    /^\.? (?:are|have|as (?:\w+ )?manufacturers)\b/.test(after) || /\bare $/.test(before);
+    /^\.? (?:are|have|will be considered|as (?:\w+ )?manufacturers)\b/.test(after) ||
+    /\bare $/.test(before);
   return endsSeries || isPlural ? [words.slice(0, at), words.slice(at)] : [words];
 }
 

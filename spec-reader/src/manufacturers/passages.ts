@@ -1,5 +1,6 @@
 import type { MentionStanding } from '@leads/contract/reading/reading';
 import type { Item } from '../outline/outline';
+import { NOT_A_LIST_OF_MAKERS } from '../wording/manufacturers';
 import { namesIn, type Name } from './names';
 
 /** An item of the outline, ready to be searched for makers. */
@@ -9,6 +10,8 @@ export interface Passage {
   text: string;
   /** What stands before its colon, or the whole of one that is only a heading. Else empty. */
   heading: string;
+  /** It stands under a heading such as Submittals or Installer, where firms are not makers. */
+  isAboutOthers: boolean;
   names: Name[];
   parent?: Passage;
   children: Passage[];
@@ -38,10 +41,12 @@ export function passagesOf(items: Item[]): Passage[] {
   for (const item of items) {
     const text = item.text.replace(MASTER_TEXT, ({ length }) => ' '.repeat(length));
     const parent = passages.get(item.parent);
+    const heading = headingOf(text);
     const passage = {
       item,
       text,
-      heading: headingOf(text),
+      heading,
+      isAboutOthers: Boolean(parent?.isAboutOthers) || NOT_A_LIST_OF_MAKERS.test(heading),
       names: namesIn(text),
       parent,
       children: [],

@@ -1,49 +1,43 @@
 import { sentencesOf } from '../outline/sentences';
 import { CUES, NEXT_IN_SERIES, PRODUCT_FOLLOWS } from '../wording/cues';
-import { CITES_STANDARD, MAKER_FOLLOWS, NOT_A_LIST_OF_MAKERS } from '../wording/manufacturers';
-import { isListed, makerWithin, type Acquaintance } from './acquaintance';
+import { CITES_STANDARD, COLOUR_LABEL, MAKER_FOLLOWS } from '../wording/manufacturers';
+import type { Acquaintance } from './acquaintance';
+import { candidatesIn, MAX_BEFORE, type Candidate } from './candidates';
+import { choicesAmong } from './choices';
 import {
-  isDistinctive,
+  hasLegalSuffix,
   isFirm,
   isParentCompany,
   isPlace,
+  isPlant,
   isPlausible,
-  isPossible,
+  isTitled,
 } from './evidence';
 import type { Name } from './names';
-import { lineOf, type Naming, type Passage } from './passages';
-import { isOrdinaryWord, isTradeWord } from './words';
+import type { Naming, Passage } from './passages';
+import { isTradeWord } from './words';
 
-/** A name, with as much of the text around it as its cues may stand in. */
-interface Candidate {
-  name: Name;
-  before: string;
-  after: string;
-  isDistinct: boolean;
-}
-
-const MAX_BEFORE = 60;
-const MAX_AFTER = 130;
 const BEFORE_OWN_PRODUCT = /^(?:[:;]| [-–]) $/;
+/** "by Acme Co.; Zenith; Orbit or equal", where no semicolon leads to a product. */
+const SEMICOLON_SERIES = /\bby [^;:\d]{2,50}(?:; [^;\d]{2,40}){1,8};? or (?:approved )?equal/;
 const OPEN_QUOTE = /(?:^|[\s(])["“][^"“”]*$/;
-
-/** Most capitals only start a sentence, and are not worth the cues' time. */
-function opensSentence({ words, text, start, end }: Name, source: string): boolean {
-  const isFirst = start === 0 || source[start - 2] === '.';
-  return (
-    isFirst && words.length === 1 && /[a-z]/.test(source[end + 1] ?? '') && isOrdinaryWord(text)
-  );
-}
 
 function isCued({ name, before, after, isDistinct }: Candidate, isAmongProducts: boolean): boolean {
   if (isAmongProducts && isDistinct && isFirm(name)) return true;
-  const met = { possible: true, plausible: isPlausible(name), distinctive: isDistinct };
+  const plausible = isDistinct || isPlausible(name);
+  const met = {
+    possible: true,
+    plausible,
+    titled: plausible && isTitled(name),
+    distinctive: isDistinct,
+  };
+  // What follows is tried first: it is anchored at its start, and so fails sooner.
   return CUES.some(
     (cue) =>
       met[cue.needs] &&
       (isAmongProducts || !cue.amongProducts) &&
-      (cue.before?.test(before) ?? true) &&
-      (cue.after?.test(after) ?? true),
+      (cue.after?.test(after) ?? true) &&
+      (cue.before?.test(before) ?? true),
   );
 }
 
@@ -51,15 +45,19 @@ function isCued({ name, before, after, isDistinct }: Candidate, isAmongProducts:
 function continuesSeries({ name, after, isDistinct }: Candidate, between: string): boolean {
   if (between.length > MAX_BEFORE || !NEXT_IN_SERIES.test(between)) return false;
   if (sentencesOf(`${between}A`).length > 1) return false;
-  const isBare = /^,? (?:or |and )?$/.test(between) && /^(?:[,.;]| or | and |$)/.test(after);
+  if (isDistinct) return true;
+  // Without a conjunction, "Acme, Harbor Mist, Grey" goes on to describe a product.
+  const hasConjunction = /\b(?:or|and)\b/i.test(between + after);
+  if (/^[,;]? (?:or |and )?$/.test(between) && /^(?:[,.;]| or | and | are |$)/.test(after))
+    return hasConjunction;
   return (
-    isDistinct ||
-    isBare ||
-    (isPlausible(name) && PRODUCT_FOLLOWS.some((product) => product.test(after)))
+    (hasConjunction || /[\d"”]/.test(between)) &&
+    isPlausible(name) &&
+    PRODUCT_FOLLOWS.some((product) => product.test(after))
   );
 }
 
-/** A product, a heading, a town or a maker's owner. */
+/** A product, a heading, a colour, a town, a plant or a maker's owner. */
 function isSomethingElse({ name, before, after }: Candidate, source: string): boolean {
   const isQuoted = OPEN_QUOTE.test(before) && /^[^"“”]{0,60}["”](?!\w)/.test(after);
   const last = name.words.at(-1)?.text ?? '';
@@ -68,8 +66,10 @@ function isSomethingElse({ name, before, after }: Candidate, source: string): bo
     isQuoted ||
     isHeading ||
     CITES_STANDARD.test(before) ||
-    MAKER_FOLLOWS.test(after) ||
+    COLOUR_LABEL.test(before) ||
+    (MAKER_FOLLOWS.test(after) && !hasLegalSuffix(name)) ||
     isPlace(name, source) ||
+    isPlant(name, source) ||
     isParentCompany(name, source)
   );
 }
@@ -81,24 +81,20 @@ export function makersInProse(
   isAmongProducts: boolean,
 ): Naming[] {
   const { text } = passage;
+  if (passage.names.length === 0 || passage.isAboutOthers) return [];
   const found: Name[] = [];
-  for (const whole of passage.names.filter(
-    (name) => !opensSentence(name, text) && isPossible(name),
-  )) {
-    const name = makerWithin(whole, text, acquaintance);
-    const candidate = {
-      name,
-      before: text.slice(Math.max(name.start - MAX_BEFORE, 0), name.start),
-      after: text.slice(name.end, name.end + MAX_AFTER),
-      isDistinct: isDistinctive(name) || isListed(name, acquaintance),
-    };
+  const candidates = candidatesIn(passage, acquaintance);
+  const choices = isAmongProducts ? choicesAmong(candidates, text) : [];
+  for (const candidate of candidates) {
+    const { name } = candidate;
     const previous = found.at(-1);
     const between = previous ? text.slice(previous.end, name.start) : '';
-    if (BEFORE_OWN_PRODUCT.test(between)) continue;
-    const isNamed = isCued(candidate, isAmongProducts) || continuesSeries(candidate, between);
+    if (BEFORE_OWN_PRODUCT.test(between) && !SEMICOLON_SERIES.test(text)) continue;
+    const isNamed =
+      choices.includes(candidate) ||
+      isCued(candidate, isAmongProducts) ||
+      continuesSeries(candidate, between);
     if (isNamed && !isSomethingElse(candidate, text)) found.push(name);
   }
-  const isAboutOthers =
-    found.length > 0 && lineOf(passage).some(({ heading }) => NOT_A_LIST_OF_MAKERS.test(heading));
-  return isAboutOthers ? [] : found.map((name) => ({ passage, name }));
+  return found.map((name) => ({ passage, name }));
 }

@@ -4,6 +4,7 @@ import {
   ALTERNATIVES,
   BASIS_OF_DESIGN,
   BASIS_OF_DESIGN_AFTER,
+  EXCEPTED,
   REFUSED_AFTER,
   REFUSED_BEFORE,
 } from '../wording/manufacturers';
@@ -28,7 +29,8 @@ function standingUnder(lead: Passage | undefined, namings: Namings): MentionStan
   const { text, heading, item } = lead;
   if (REFUSED_BEFORE.test(text)) return 'rejected';
   if (item.isArticle) return BASIS_OF_DESIGN.test(text) ? 'basis_of_design' : 'listed';
-  if ((heading !== '' || text.trim().endsWith(':')) && endsInBasis(text)) return 'basis_of_design';
+  if ((heading !== '' || /:\s*$|\bfollowing\b/.test(text)) && endsInBasis(text))
+    return 'basis_of_design';
   // "Storefront:" between a Basis of Design heading and its maker.
   const isBetween = isOnlyHeading(lead) && !ALTERNATIVES.test(text) && !/manufacturers/i.test(text);
   return isBetween ? standingUnder(lead.parent, namings) : 'listed';
@@ -40,7 +42,8 @@ export function standingOf({ passage, name, standing }: Naming, namings: Namings
   const next = namings.get(passage)?.find((other) => other.name.start > name.start);
   const before = text.slice(sentenceAt(text, name.start).start, name.start);
   const after = text.slice(name.end, next?.name.start);
-  if (REFUSED_AFTER.test(after) || REFUSED_BEFORE.test(before)) return 'rejected';
+  const isRefused = REFUSED_AFTER.test(after) || REFUSED_BEFORE.test(before);
+  if (isRefused && !EXCEPTED.test(before)) return 'rejected';
   if (endsInBasis(before) || BASIS_OF_DESIGN_AFTER.test(after)) return 'basis_of_design';
   return ALTERNATIVES.test(before) ? 'listed' : standingUnder(parent, namings);
 }

@@ -18,17 +18,23 @@ const trade = new Set(
   [...TRADE_WORDS].flatMap((word) => [word, `${word}s`, `${word}es`, word.replace(/y$/, 'ies')]),
 );
 
-const PREFIX = /^(?:non|pre|post|un|re|anti|multi|semi|sub)(?=.{4})/;
+const PREFIX = /^(?:non(?=.{3})|(?:pre|post|un|re|anti|multi|semi|sub|milli|kilo)(?=.{4}))/;
 const CAMEL_CASE = /^[A-Z][a-z]+[A-Z][a-z]/;
 /** "EPDM", "RTUs", "UL-listed", and a placeholder such as "WDxx". */
-const INITIALS = /^[A-Z]{1,4}(?:s?$|-[a-z]|xx)/;
+const INITIALS = /^[A-Z]{1,4}(?:(?:\/[A-Z]{1,4})*s?$|-[a-z]|xx)/;
 
 let englishWords: ReadonlySet<string> | undefined;
 
 /** Loads the lists on first use, so that importing the reader's version costs nothing. */
 function isEnglish(word: string): boolean {
   englishWords ??= new Set(WORD_LISTS.flatMap((list) => load(list) as string[]));
-  return englishWords.has(word) || englishWords.has(word.replace(PREFIX, ''));
+  const stem = word.replace(PREFIX, '');
+  if (englishWords.has(word) || englishWords.has(stem)) return true;
+  // The trade makes a verb of any noun: "flanged", "gasketed".
+  return (
+    /....ed$/.test(stem) &&
+    (englishWords.has(stem.slice(0, -1)) || englishWords.has(stem.slice(0, -2)))
+  );
 }
 
 function everyPart(word: string, isListed: (part: string) => boolean): boolean {

@@ -8,7 +8,7 @@ export interface Label {
   length: number;
 }
 
-const PART = /^PART\s([1-4]|I{1,3}|one|two|three)\b\.?\s?[-–—:.]?\s?/i;
+const PART = /^PART\s?(?:[-–] )?([1-4]|I{1,3}|one|two|three)\b\.?\s?[-–—:.]?\s?/i;
 const PART_NAMES = [/^(?:1|I|one)$/i, /^(?:2|II|two)$/i, /^(?:3|III|three)$/i];
 const ARTICLE = /^([1-9])\.\s?\d{1,2}\.?\s(?:[-–]\s)?(?=\p{Lu}[\p{L} -])/u;
 const SUBARTICLE = /^[1-9](?:\.\d{1,2}){2,4}\.?\s(?=\p{Lu})/u;

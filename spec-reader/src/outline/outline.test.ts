@@ -65,3 +65,12 @@ test('a long quotation is cut to the words around the name', () => {
     /^… (before ){9,30}Summit( after){9,30} …$/,
   );
 });
+
+test('rows of double-spaced text are joined', () => {
+  const rows = [
+    'A. Hatches shall be of steel, with a spring hinge, and shall be',
+    '   shipped in one piece, as they are manufactured by Red Summit',
+    '   Metals.',
+  ];
+  expect(paths(rows.join('\n\n'))).toEqual([expect.stringContaining('Red Summit Metals')]);
+});

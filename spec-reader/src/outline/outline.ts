@@ -3,7 +3,7 @@ import { paragraphsOf, type Paragraph } from './paragraphs';
 
 /** A paragraph in its place in the outline. */
 export interface Item extends Paragraph {
-  /** The item that it stands under. An article has none. */
+  /** The item that it stands under. An article seldom has one. */
   parent?: Item;
   /** 1 General, 2 Products, 3 Execution. Unknown until a part or an article says. */
   part?: number;
@@ -43,11 +43,19 @@ function depthByLabel(open: Item[], paragraph: Paragraph): number | undefined {
   return another || startsDeeper || label.style === '.1' ? undefined : open.indexOf(only);
 }
 
+/** An addendum's "2.1" stands under its "2.0 APPROVALS". */
+function depthOfHeading([top]: Item[], { label }: Paragraph): number {
+  const isGroup = top?.rows[0].text.split(/\s/, 1)[0] === `${label?.ordinal}.0`;
+  return isGroup && !PART_TITLES.some((title) => title.test(top.text)) ? 1 : 0;
+}
+
 function depthByIndent(open: Item[], paragraph: Paragraph): number {
   const isAbove = (item: Item): boolean => {
     const offset = indentOf(paragraph) - indentOf(item);
     const isAlike = item.label !== undefined && item.label.style === paragraph.label?.style;
-    const leadsIn = item.text.endsWith(':') && !paragraph.text.includes(':') && !isAlike;
+    const isBullet = paragraph.label?.style === '•';
+    const leadsIn =
+      !isAlike && (isBullet || (item.text.endsWith(':') && !paragraph.text.includes(':')));
     return item.isArticle || offset > SAME_INDENT || (leadsIn && offset >= -SAME_INDENT);
   };
   return open.findLastIndex(isAbove) + 1;
@@ -80,7 +88,9 @@ export function outlineOf(rows: Row[]): Item[] {
     const isArticle =
       label?.style === 'article' || (isAtMargin && !isPart && BARE_HEADING.test(text));
     const depth =
-      isPart || isArticle ? 0 : (depthByLabel(open, paragraph) ?? depthByIndent(open, paragraph));
+      isPart || isArticle
+        ? depthOfHeading(open, paragraph)
+        : (depthByLabel(open, paragraph) ?? depthByIndent(open, paragraph));
     open.length = Math.min(depth, MAX_DEPTH);
     const item = Object.assign(paragraph, { parent: open.at(-1), part, isArticle });
     if (!isPart) open.push(item);

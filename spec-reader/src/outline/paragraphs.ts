@@ -10,10 +10,21 @@ export interface Paragraph {
   rowStarts: number[];
 }
 
+/** How a section is set. */
+interface Setting {
+  /** How far to the right each page's text runs. */
+  margins: Map<number, number>;
+  /** The space between the rows of one paragraph. */
+  leading: number;
+}
+
 /** Longer text goes on in another paragraph, which bounds the rules' running time. */
 const MAX_PARAGRAPH_LENGTH = 2000;
 const SAME_INDENT = 4;
 const MAX_HANGING_INDENT = 75;
+const ROWS_TO_MEASURE = 150;
+const MAX_LEADING = 16;
+const WRAPPED = /^[a-z]{2,} /;
 const UNFINISHED = /(?:[,&/-]|\b(?:and|or|of|by|the|to|for|with|an?))$/i;
 const RUN_IN_HEADING = /^\p{Lu}[\p{L}\d-]*(?: \p{Lu}[\p{L}-]*){0,3}:/u;
 const INITIALS = /^[B-Z]\. ?[A-Z]\. /;
@@ -35,7 +46,6 @@ function itemsIn(row: Row): Row[] {
   return starts.map((start, at) => rowOf(row, cells.slice(start, starts[at + 1])));
 }
 
-/** How far to the right each page's text runs. */
 function marginsOf(rows: Row[]): Map<number, number> {
   const rights = new Float64Array(rows.map((row) => row.right)).sort();
   const usual = rights[Math.floor(rights.length * 0.9)] ?? 0;
@@ -43,6 +53,15 @@ function marginsOf(rows: Row[]): Map<number, number> {
   for (const { page, right } of rows)
     margins.set(page, Math.max(margins.get(page) ?? usual, right));
   return margins;
+}
+
+/** A row that starts in lower case is sure to go on from the one above. */
+function leadingOf(rows: Row[]): number {
+  const gaps = rows
+    .slice(0, ROWS_TO_MEASURE)
+    .map((row, at) => (WRAPPED.test(row.text) ? row.top - (rows[at - 1]?.bottom ?? 0) : NaN))
+    .filter((gap) => Math.abs(gap) <= MAX_LEADING);
+  return gaps.sort((a, b) => a - b)[Math.floor(gaps.length / 4)] ?? 0;
 }
 
 /** Whether the next row's first word would not have fitted on this one. */
@@ -58,8 +77,9 @@ function isTableRow({ text, cells }: Row): boolean {
   return cells.length > 1 && /[^:.]\t/.test(text.slice(labelOf(text)?.length));
 }
 
-function isApart(last: Row, row: Row): boolean {
-  return row.page === last.page && row.top - last.bottom > (row.bottom - row.top) / 2;
+function isApart(last: Row, row: Row, { leading }: Setting): boolean {
+  const widest = Math.max((row.bottom - row.top) / 2, leading + 2);
+  return row.page === last.page && row.top - last.bottom > widest;
 }
 
 /** A wrapped row may start like a label: "as made by", "W. Acme". */
@@ -67,21 +87,27 @@ function labelledRowWraps(open: Paragraph, last: Row, row: Row, label: Label): b
   const startsItem =
     label.ordinal <= 1 || label.style === open.label?.style || row.cells.length > 1;
   const isIndented = row.left - open.rows[0].left > SAME_INDENT;
-  return !startsItem && isIndented && !FINISHED.test(last.text) && !isApart(last, row);
+  return !startsItem && isIndented && !FINISHED.test(last.text);
 }
 
-function continues(open: Paragraph, row: Row, label: Label | undefined, margin: number): boolean {
+function continues(open: Paragraph, row: Row, label: Label | undefined, setting: Setting): boolean {
   const [first] = open.rows;
   const last = open.rows.at(-1) ?? first;
   if (open.text.length > MAX_PARAGRAPH_LENGTH || open.label?.style === 'part') return false;
   if (open.text === '') return !label;
-  if (label) return labelledRowWraps(open, last, row, label) && isFull(last, row, margin);
+  const margin = setting.margins.get(last.page) ?? 0;
+  if (label)
+    return (
+      labelledRowWraps(open, last, row, label) &&
+      !isApart(last, row, setting) &&
+      isFull(last, row, margin)
+    );
 
   const ending = last.text.slice(-6);
   const isFinished = FINISHED.test(ending);
   const indent = row.left - first.left;
   if (!isFinished && /^[a-z]/.test(row.text)) return true;
-  if (isApart(last, row) || isTableRow(row) || indent > MAX_HANGING_INDENT) return false;
+  if (isApart(last, row, setting) || isTableRow(row) || indent > MAX_HANGING_INDENT) return false;
   if (indent < -SAME_INDENT && row.page === last.page && !open.label) return false;
   if (UNFINISHED.test(ending)) return true;
   if (isFinished && !open.label && RUN_IN_HEADING.test(row.text)) return false;
@@ -93,14 +119,14 @@ function continues(open: Paragraph, row: Row, label: Label | undefined, margin: 
 
 /** Joins rows that wrap, across pages too. */
 export function paragraphsOf(rows: Row[]): Paragraph[] {
-  const margins = marginsOf(rows);
+  const setting = { margins: marginsOf(rows), leading: leadingOf(rows) };
   const paragraphs: Paragraph[] = [];
 
   function add(row: Row): void {
     const open = paragraphs.at(-1);
     const last = open?.rows.at(-1);
     const label = !open?.label && INITIALS.test(row.text) ? undefined : labelOf(row.text);
-    if (open && last && continues(open, row, label, margins.get(last.page) ?? 0)) {
+    if (open && last && continues(open, row, label, setting)) {
       const isHyphenated = last.text.endsWith('-') && !last.text.endsWith(' -');
       if (open.text !== '' && !isHyphenated) open.text += ' ';
       open.rows.push(row);

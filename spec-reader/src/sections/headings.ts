@@ -16,9 +16,12 @@ export interface Heading {
   /** It says SECTION, and stands where a new section would: atop the page or after an end. */
   isInPlace: boolean;
   isCentred: boolean;
+  /** It is in capitals and a list starts under it, as in an outline specification. */
+  leadsList: boolean;
 }
 
 const HEADING = pattern`^(${SECTION_WORD}\s?)?(${SECTION_NUMBER})(?:\s?[-–—:.]+\s?|\s|$)(.*)`;
+const FIRST_ITEM = /^[A1]\.\s/;
 const CONTINUED = /\(?\bcont(?:inued|['’]?d|\.)\)?$/i;
 /** Room for a wrapped title, a date and a note before Part 1. */
 const MAX_ROWS_TO_OPENING = 6;
@@ -35,6 +38,14 @@ function plain(text: string): string {
     )
     .replace(/^(section \d\d)[-.](\d\d)[-.](\d\d)/i, '$1$2$3')
     .replaceAll('\t', ' ');
+}
+
+/** The number may stand at the right, across from the title or the division's. */
+function numberFirst({ text, cells }: Row): string {
+  const [left, right] = cells;
+  if (cells.length > 2 || !left || !right?.text.startsWith('SECTION ') || labelOf(text))
+    return text;
+  return /\d$/.test(right.text) ? `${right.text} ${left.text}` : right.text;
 }
 
 function isTitle(text: string): boolean {
@@ -66,7 +77,8 @@ function opensPartOne(below: Row[]): boolean {
 /** `following` is the next page's body, where Part 1 may fall. */
 export function headingsOf({ body, width }: BodyPage, following: Row[]): Heading[] {
   const candidates = body.flatMap((row, at) => {
-    const match = /^[SsDd\d]/.test(row.text) && HEADING.exec(plain(row.text));
+    const text = numberFirst(row);
+    const match = /^[SsDd\d]/.test(text) && HEADING.exec(plain(text));
     return match ? { row, at, match } : [];
   });
   const isContents = candidates.length >= MIN_CONTENTS_ENTRIES;
@@ -89,6 +101,7 @@ export function headingsOf({ body, width }: BodyPage, following: Row[]): Heading
       opens: opensPartOne(below),
       isInPlace: isProminent && (followsEnd || isTop || (isCentred && !isContents)),
       isCentred,
+      leadsList: /^[^a-z]{4,}$/.test(rest) && FIRST_ITEM.test(below[0]?.text ?? ''),
     };
   });
 }

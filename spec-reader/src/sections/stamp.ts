@@ -17,7 +17,7 @@ export interface Stamp {
 const NUMBER_FORMS = [
   pattern`\b${SECTION_WORD}\s(${SECTION_NUMBER})`,
   pattern`(?<![-/#]|no\. )(${SECTION_NUMBER})\s?(?:[-–—/]\s?|[-–—,]?\s?page\s)\d{1,3}(?![\d/-])`,
-  pattern`(?=\d\d \d\d ?\d\d)(${SECTION_NUMBER})`,
+  pattern`(?=\d\d \d\d ?\d\d)(?<!(?:issued|dated?|revised|no\.):? )(${SECTION_NUMBER})`,
 ];
 const PAGE_IN_SECTION = pattern`(?:${SECTION_NUMBER}\s?[-–—/]\s?|\bpage\s)(\d{1,3})\b(?: of (\d+))?`;
 const NOT_TITLE = pattern`\b${SECTION_WORD}(?=\s\d)|${PAGE_IN_SECTION}|${SECTION_NUMBER}`;
@@ -35,21 +35,30 @@ function titleNear(row: Row, printed: string, running: Row[]): string {
   return titles.find((text) => /^\D{4,}$/.test(text)) ?? '';
 }
 
-export function stampOf(running: Row[]): Stamp | undefined {
+function numbersIn(running: Row[]): { row: Row; printed: string }[] {
   for (const form of NUMBER_FORMS) {
-    for (const row of running) {
+    const found = running.flatMap((row) => {
       const printed = form.exec(row.text)?.[1];
-      if (!printed) continue;
-      const text = [row, ...running].map((other) => other.text).join('\n');
-      const [, page, pageCount] = PAGE_IN_SECTION.exec(text) ?? [];
-      return {
-        number: packed(printed),
-        pdfPage: row.page,
-        title: titleNear(row, printed, running),
-        page: page ? Number(page) : undefined,
-        pageCount: pageCount ? Number(pageCount) : undefined,
-      };
-    }
+      return printed ? { row, printed } : [];
+    });
+    if (found.length > 0) return found;
   }
-  return undefined;
+  return [];
+}
+
+/** A project's number may look like a section's, so one that is `expected` goes before others. */
+export function stampOf(running: Row[], expected: (string | undefined)[]): Stamp | undefined {
+  const numbers = numbersIn(running);
+  const chosen = numbers.find(({ printed }) => expected.includes(packed(printed))) ?? numbers[0];
+  if (!chosen) return undefined;
+  const { row, printed } = chosen;
+  const text = [row, ...running].map((other) => other.text).join('\n');
+  const [, page, pageCount] = PAGE_IN_SECTION.exec(text) ?? [];
+  return {
+    number: packed(printed),
+    pdfPage: row.page,
+    title: titleNear(row, printed, running),
+    page: page ? Number(page) : undefined,
+    pageCount: pageCount ? Number(pageCount) : undefined,
+  };
 }

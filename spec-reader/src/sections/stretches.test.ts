@@ -19,6 +19,8 @@ test.each([
   ['08 71 00 - DOOR HARDWARE', '087100'],
   ['DOCUMENT 00 71 00 - DOOR HARDWARE', '007100'],
   ['SECTION 08 71 00.00 10\n\nDOOR HARDWARE\n02/24', '087100.0010'],
+  ['SECTION - 08710 - DOOR HARDWARE', '08710'],
+  ['DOOR HARDWARE          SECTION 08 71 00', '087100'],
   ['DIVISION 08 - OPENINGS\nSECTION 08 71 00\nDOOR HARDWARE', '087100'],
 ])('%j starts section %s', (heading, number) => {
   expect(read(`${heading}\n${GENERAL}\n${END}`).sections).toMatchObject([
@@ -148,4 +150,23 @@ test('a project number or a postcode in a footer is no section', () => {
   expect(
     spans('Notice to bidders\n_Project No. 210045 - 1      Salem, MA 01970-1234      Page 1'),
   ).toEqual([]);
+});
+
+test('a project number in the footer does not cut a section short', () => {
+  const footer = (page) => `_07 92 00 - ${page}\n_12026-01`;
+  expect(
+    spans(`SECTION 07 92 00 - SEALANTS\n${GENERAL}\n${footer(1)}`, `${END}\n${footer(2)}`),
+  ).toEqual(['079200 1-2']);
+});
+
+test('a header that starts with an abbreviation still names the section', () => {
+  const header = '^St. Elm Hospital          SECTION 07 92 00';
+  expect(spans(`${header}\n${GENERAL}`, `${header}\n${END}`)).toEqual(['079200 1-2']);
+});
+
+test('an outline specification has sections without parts, none known to be whole', () => {
+  expect(spans('07 31 13 SHINGLES\n  A. Laminated.\n07 46 46 SIDING\n  A. Smooth.')).toEqual([
+    '073113 1-1 excerpt',
+    '074646 1-1 excerpt',
+  ]);
 });

@@ -68,7 +68,16 @@ function startsSection(
   if (heading.opens) return true;
   if (heading.number === stamp?.number) return heading.isInPlace || heading.at === 0;
   if (stamp && belongs(stamp, open) && !open.hasEnd && (stamp.page ?? 1) > 1) return false;
-  return heading.isInPlace && (heading.isCentred || !inAddendum);
+  return heading.isInPlace && (!inAddendum || isAttachedForm(heading));
+}
+
+function isAttachedForm({ isCentred, at, leadsList }: Heading): boolean {
+  return isCentred && at === 0 && !leadsList;
+}
+
+/** Sections without parts, ends or footers of their own. Nothing shows that one of them is whole. */
+function continuesOutline({ leadsList }: Heading, stamp: Stamp | undefined, open: Draft): boolean {
+  return leadsList && !stamp && (!open.reached || open.hasEnd);
 }
 
 /** The draft that takes the rows above a page's first heading. */
@@ -127,9 +136,16 @@ export function stretchesOf(pages: BodyPage[], inAddendum: boolean): Stretch[] {
 
   for (const [index, page] of pages.entries()) {
     if (isBlank(page)) continue;
-    const stamp = stampOf(page.running);
-    const headings = headingsOf(page, pages[index + 1]?.body ?? []).filter((heading) =>
-      startsSection(heading, stamp, open, inAddendum),
+    const candidates = headingsOf(page, pages[index + 1]?.body ?? []);
+    const stamp = stampOf(page.running, [
+      open.name?.number,
+      ...candidates.map((one) => one.number),
+    ]);
+    const sure = candidates.filter((heading) => startsSection(heading, stamp, open, inAddendum));
+    const headings = candidates.filter(
+      (heading) =>
+        sure.includes(heading) ||
+        (!inAddendum && !sure.some(({ opens }) => opens) && continuesOutline(heading, stamp, open)),
     );
     const starts = new Map(headings.map((heading) => [heading.at, heading]));
     if (!starts.has(0)) begin(draftAtTop(page, stamp, headings, open));
@@ -140,7 +156,7 @@ export function stretchesOf(pages: BodyPage[], inAddendum: boolean): Stretch[] {
       const heading = starts.get(at);
       if (heading && (heading.number !== open.name?.number || open.hasEnd)) {
         const title = heading.title || (stamp?.title ?? '');
-        begin(draft({ number: heading.number, title }, true));
+        begin(draft({ number: heading.number, title }, sure.includes(heading)));
       }
       take(row, open, drafts.length === 1);
     }

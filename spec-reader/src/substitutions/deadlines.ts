@@ -1,6 +1,7 @@
 import type { Deadline } from '@leads/contract/reading/reading';
 import { ancestorsOf, type Item } from '../outline/outline';
 import { quoteAround } from '../outline/sentences';
+import { ANSWER } from '../wording/addenda';
 import { NUMBER, numberFrom } from '../wording/numbers';
 import { lastMatch, matchesOf, pattern } from '../wording/pattern';
 import {
@@ -64,19 +65,26 @@ function isForSomethingElse(before: string): boolean {
   if (!other) return ANOTHERS_DUTY.test(before);
   const [earlier, later] = [before.slice(0, other.index), before.slice(other.index)];
   // "Substitution requests and questions are due …" is a deadline for both.
-  const isJoint = /(?:and|or|,) $/i.test(earlier);
+  const isJoint = /(?:and|or|,) $/i.test(earlier) && !/\bdays?\b|\d{4}/i.test(earlier.slice(-40));
   return !ABOUT_SUBSTITUTION.test(isJoint ? before : later) || ANOTHERS_DUTY.test(before);
 }
 
-function isForSubstitutions({ text, item, earlier }: Statement, { offset }: Rule): boolean {
+function isForSubstitutions(
+  { text, item, earlier, previous }: Statement,
+  { offset }: Rule,
+): boolean {
   if (isForSomethingElse(text.slice(0, offset))) return false;
   if (ABOUT_SUBSTITUTION.test(text)) return true;
-  const context = [earlier, ...ancestorsOf(item).map((lead) => lead.text)];
+  const question = ANSWER.test(item.text) ? previous : '';
+  const context = [earlier, question, ...ancestorsOf(item).map((lead) => lead.text)];
   return ABOUT_ASKING.test(text) && context.some((lead) => ABOUT_SUBSTITUTION.test(lead));
 }
 
 /** When requests for substitution close, as a section or the text between sections has it. */
-export function deadlinesIn(outline: Item[], section: string | null): Deadline[] {
+export function deadlinesIn(
+  outline: Item[],
+  sectionOf: (statement: Statement) => string | null,
+): Deadline[] {
   return statementsIn(outline, KEYWORD).flatMap((statement) => {
     const { text } = statement;
     const periods = periodsIn(text);
@@ -87,7 +95,7 @@ export function deadlinesIn(outline: Item[], section: string | null): Deadline[]
       .filter((rule) => isForSubstitutions(statement, rule))
       .map(({ offset, ...rule }) => ({
         page: statement.pageAt(offset),
-        section,
+        section: sectionOf(statement),
         ...rule,
         quote: quoteAround(text, offset),
       }));

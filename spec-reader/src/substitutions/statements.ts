@@ -8,6 +8,8 @@ export interface Statement {
   item: Item;
   /** The paragraph's text before it. */
   earlier: string;
+  /** The paragraph before its own. */
+  previous: string;
   pageAt(offset: number): number;
 }
 
@@ -28,6 +30,7 @@ function runsOn(open: Paragraph, next: Item): boolean {
 
 /** The sentences of the paragraphs that hold a keyword. */
 export function statementsIn(outline: Item[], keyword: RegExp): Statement[] {
+  if (!outline.some(({ text }) => keyword.test(text))) return [];
   const joined: Item[] = [];
   for (const item of outline) {
     const open = joined.at(-1);
@@ -43,14 +46,14 @@ export function statementsIn(outline: Item[], keyword: RegExp): Statement[] {
         ],
       };
   }
-  return joined
-    .filter(({ text }) => keyword.test(text))
-    .flatMap((item) =>
-      sentencesOf(item.text.replaceAll('\t', ' ')).map(({ text, start }) => ({
-        text,
-        item,
-        earlier: item.text.slice(0, start),
-        pageAt: (offset) => pageAt(item, start + offset),
-      })),
-    );
+  return joined.flatMap((item, at) => {
+    if (!keyword.test(item.text)) return [];
+    return sentencesOf(item.text.replaceAll('\t', ' ')).map(({ text, start }) => ({
+      text,
+      item,
+      earlier: item.text.slice(0, start),
+      previous: joined[at - 1]?.text ?? '',
+      pageAt: (offset) => pageAt(item, start + offset),
+    }));
+  });
 }

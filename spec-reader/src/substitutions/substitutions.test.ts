@@ -61,6 +61,13 @@ describe('deadlines', () => {
   test.each([
     ['one hundred twenty (120) days after award', { days: 120 }],
     ['ten days (10) before the bid date', { days: 10 }],
+    ['by the fifth day before bids are opened', { days: 5 }],
+    ['10 days minimum prior to bid', { days: 10 }],
+    [
+      '9 days before the date and time that the Invitation sets for the opening of bids',
+      { days: 9 },
+    ],
+    ['by March 3, 2027 and questions by March 5, 2027', { date: '2027-03-03' }],
     ['two working weeks before bid', { days: 10, unit: 'working' }],
     ['16 business hours before bid', { days: 2, unit: 'working' }],
     ['10 days before bid, excluding weekends and holidays', { days: 10, unit: 'working' }],
@@ -97,6 +104,9 @@ describe('deadlines', () => {
   test.each([
     'A. Installer shall be pre-approved by the maker 10 days before bid.',
     'A. Submit questions 7 days before the bid date.',
+    'A. Approved substitutions will be posted 3 days before the bid.',
+    'A. Ask to substitute securities for retention within 10 days after award.',
+    'A. Prior Approval:\n   1. Submit shop drawings within 30 days after award.',
     'A. Substitutions:\n   1. Submit questions 7 days before the bid date.',
     'A. Approved substitutions go in an addendum issued 4 days before bids are due.',
     'A. Architect will notify Contractor of a substitution decision within 15 days of receipt.',

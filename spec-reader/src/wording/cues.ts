@@ -1,8 +1,8 @@
-import { BASIS_OF_DESIGN, BASIS_OF_DESIGN_AFTER, REFUSED_AFTER } from './manufacturers';
+import { BASIS_OF_DESIGN, BASIS_OF_DESIGN_AFTER, PROPERTY, REFUSED_AFTER } from './manufacturers';
 import { pattern } from './pattern';
 
-/** How much a name must look like a maker's. In turn: "Standard Pipe", "Summit", "Zorvex". */
-export type Evidence = 'possible' | 'plausible' | 'distinctive';
+/** How much a name looks like a maker's: "Standard Pipe", "Summit", "Red Summit", "Zorvex". */
+export type Evidence = 'possible' | 'plausible' | 'titled' | 'distinctive';
 
 /** A way in which running text names a maker. */
 export interface Cue {
@@ -15,15 +15,22 @@ export interface Cue {
 }
 
 const THE = /(?:the |either )?$/;
+/** The colon after what is specified, and not after one of its properties. */
+const ITEM_LABEL = pattern`(?<!${PROPERTY}): $`;
 const PROVIDE = /\b(?:provide|furnish|install|use|be)(?: an?)? $/i;
 const EQUAL_TO = /\b(?:equal|equivalent|similar|comparable)(?: to|:) (?:the |an? |that of )?$/i;
 
 const OR_EQUAL = pattern`^[^.;]{0,70}(?:\.[^ ;][^.;]{0,30})?[.,;]? ?\(?\bor,? (?:an? |other |[a-z'’/]{3,12}[- ]){0,3}(?:equal|equivalent|substitut|comparable|alternat)`;
 const MODEL_WORD =
-  /^[®™]?,? ?(?:model|series|cat(?:alog|\.)|fig(?:ure|\.)|part n|no\.|#|(?:style|type) \S*\d)/i;
+  /^[®™]?(?: \(\w{2,4}\))?,? ?(?:model|p\/n|series|cat(?:alog|\.)|fig(?:ure|\.)|part n|no\.|#|(?:style|type) \S*\d)/i;
 /** A number that is not a measure, or a code such as "CFL-PL". */
 const MODEL_NUMBER =
-  /^[®™]?(?:[:;,]| [-–])? (?:[A-Z][\w-]* ){0,3}(?:[A-Z]{2,}-[A-Z]|[A-Z#-]{0,6}\d(?![\d.,/-]* ?(?:psi|pounds|percent|%|deg|inch|in\b|mm|mils?\b|lbs?\b|feet|ft|ga(?:uge)?\b|volts?|["”])))/;
+  /^[®™]?(?:[:;,]| [-–])? (?:[A-Z][\w-]* ){0,3}(?:[A-Z]{2,}-[A-Z]|[A-Z#-]{0,6}\d(?!\d\d[-.]\d{3}[-.]\d{4}|[\d.,/-]* ?(?:psi|pounds|percent|%|deg|inch|in\b|mm|mils?\b|lbs?\b|feet|ft|ga(?:uge)?\b|volts?|(?<! )["”])))/;
+/** One that is surely no size, rating or grade: "I-25", "9500SS", "No. 1630". */
+const CATALOGUE_NUMBER =
+  /^[®™]? (?:(?!(?:R[GJS]|US|IP)-?\d|[A-Z]\d\d\b|[A-Z]\d+\.\d)[A-Z]{1,5}-?\d\d|[A-Z]{2,}-[A-Z]{2}|\d{3,}-?(?!V[AD]|BASE|[KCGPRB][A-Z]{2}\b)[A-Z]{2}|(?:#|No\. )\d{3})/;
+const ADDRESS =
+  /^,? \(?www\.|^, (?:\d{2,5} (?:[NSEW]\.? )?[A-Z][a-z]+ [A-Z]|(?:[A-Z][a-z.]+ ?){1,3}, [A-Z]{2}\b(?![-\d]))/;
 const QUOTED = /^[®™]?[,;:]? ?["“]\w/;
 
 /** After a name that follows another in a series, any of these shows that it is a maker too. */
@@ -32,15 +39,33 @@ export const PRODUCT_FOLLOWS = [MODEL_WORD, MODEL_NUMBER, QUOTED];
 /** What parts one name from the next, after the first one's product: "Acme 12, Zenith 9 or Orbit". */
 export const NEXT_IN_SERIES = pattern`(?:[,;/]|\bor|\band) ?(?:(?:approved )?(?:equal|equivalent) )?(?:by |from )?${THE}`;
 
+const PRODUCT =
+  /[®™]?(?: (?:model|series|no\.|fig\.|#?[a-z./-]{0,12}\d[\w./+-]{0,20}|["“][^"“”]{1,30}["”])){0,4}/i;
+const IS_ACCEPTED =
+  /(?: [a-z]+){0,4}? (?:(?:is|are|will be|shall be)(?: also)?(?: an?)? (?:acceptable|approved|considered|equal)|may be (?:used|substituted))/;
+
+/** Around and between the names of a choice: "Rotors: Summit 12, Zorvex or Orbit." */
+export const CHOICE_STARTS = pattern`^$|[.;] $| [-–] $|${ITEM_LABEL}|${PROVIDE}|\b(?:by|with|such as) $`;
+export const CHOICE_LINK = pattern`^${PRODUCT}(?:[,;] |[,;]? (?:or|and) )$`;
+export const CHOICE_ENDS = pattern`^${PRODUCT}(?:[.;]|$|,? or |${IS_ACCEPTED})`;
+
 export const CUES: Cue[] = [
   // as manufactured by Summit; or equal by Summit
   {
     before: pattern`\b(?:manufactured|mfd\.?|mfg\.?|as made|produced|marketed)(?: and \w+)? by:? ${THE}`,
     needs: 'possible',
   },
+  { before: pattern`\b(?:equal|equivalent) by:? ${THE}`, needs: 'possible' },
   {
-    before: pattern`\b(?:equal|equivalent|products?|comparable|hardware) (?:by|from):? ${THE}`,
+    before: pattern`\b(?:(?:equal|equivalent|comparable)(?: \w+s)?|products?|units|hardware) (?:by|from):? ${THE}`,
     needs: 'plausible',
+  },
+  // Sureseal 20 by Summit
+  {
+    before: /(?:[\d"”®™]|[A-Z]{2}|\b[A-Z][\w-]*(?<!ed|ing|ion)) by (?:[Tt]he )?$/,
+    after: /^(?!:)/,
+    needs: 'plausible',
+    amongProducts: true,
   },
   // "Sureseal" (Summit); (Summit) "Sureseal"
   {
@@ -64,17 +89,29 @@ export const CUES: Cue[] = [
     amongProducts: true,
   },
   {
+    before: pattern`${ITEM_LABEL}|${PROVIDE}`,
+    after: CATALOGUE_NUMBER,
+    needs: 'plausible',
+    amongProducts: true,
+  },
+  {
     before: /\b(?:equal|equivalent|similar) to $/,
     after: MODEL_NUMBER,
     needs: 'plausible',
     amongProducts: true,
   },
   {
-    before: /\b(?:[Pp]rovide|be) $/,
+    before: /\b(?:[Pp]rovide|be)(?: an?)? $/,
     after: pattern`(?=${MODEL_NUMBER}|${QUOTED}|,? or )${OR_EQUAL}`,
     needs: 'plausible',
     amongProducts: true,
   },
+  {
+    after: new RegExp(`${CATALOGUE_NUMBER.source}\\S*,? or (?:approved )?equ`),
+    needs: 'plausible',
+    amongProducts: true,
+  },
+  { before: /\bbe equal to $/, after: /^\.?$/, needs: 'plausible', amongProducts: true },
   // shall be Summit, Pioneer or Orbit; Provide Zorvex connectors
   {
     before: PROVIDE,
@@ -83,6 +120,26 @@ export const CUES: Cue[] = [
     amongProducts: true,
   },
   { before: PROVIDE, needs: 'distinctive', amongProducts: true },
+  // Grout: Red Summit or equal; from Red Summit, Dayton, OH
+  {
+    before: ITEM_LABEL,
+    after: pattern`^(?=,? or )${OR_EQUAL}`,
+    needs: 'titled',
+    amongProducts: true,
+  },
+  {
+    before: /\b(?:by|from|of) $|["”],? $/,
+    after: ADDRESS,
+    needs: 'plausible',
+    amongProducts: true,
+  },
+  {
+    before: pattern`\b(?:products? of|available (?:from|through)|(?:made|distributed) by|equal to) $`,
+    needs: 'titled',
+    amongProducts: true,
+  },
+  // Sheathing: Zorvex Toughboard
+  { before: ITEM_LABEL, after: /^[®™]?,? [A-Z]/, needs: 'distinctive', amongProducts: true },
   // a product of Zorvex; Sureseal by Zorvex
   {
     before: pattern`\b(?:products? of|those of|(?:available|obtained) (?:from|through)) ${THE}`,
@@ -122,4 +179,5 @@ export const CUES: Cue[] = [
   },
   { after: BASIS_OF_DESIGN_AFTER, needs: 'distinctive' },
   { after: REFUSED_AFTER, needs: 'distinctive' },
+  { before: /^$|\. $/, after: pattern`^${IS_ACCEPTED}`, needs: 'distinctive', amongProducts: true },
 ];

@@ -15,6 +15,9 @@ export const COMPANY_WORDS = wordSet(`
   america americas canada group international intl laboratories labs manufacturing mills
   products solutions systems technology u.s.a usa works`);
 
+/** No English word list has them, but unrelated firms share them as a first word. */
+export const REGIONS = wordSet('american atlantic canadian');
+
 export const ABBREVIATIONS = wordSet(`
   approx assoc bldg bros cat co corp dist div dr elec ft ga inc ind intl ltd mfg mfr mfrs mr mt
   no nos prod sec spec st`);
@@ -24,16 +27,17 @@ export const STOP_WORDS = wordSet(`
   about above accept acceptable accepted add added additional after all allow allowed also
   alternate alternative an and another answer any apply approval approvals approve approved are
   as at available based basis be before below both but by can catalog catalogue change
-  comparable comply complying conform conforming contact coordinate could delete div division do
-  does each either ensure equal equals equivalent except fabricate fax fig figure following for
-  from furnish furnished has have how if in include includes including indicated insert install
-  installed into is it item its listed locate made match may model models must no none nos not
-  note number obtain of on only or other others otherwise our p.o part per phone
-  please preapproved provide provided question refer remove replace require required response
-  revise same scheduled see selected series shall should shown similar specified style subject
-  submit substitute substitutes substitution substitutions such tel than that the their there
-  these this those to type types under unless use used using verify was we web website what when
-  where which who why will with within without would yes you your`);
+  comparable comply complying confirm confirmed conform conforming contact coordinate could
+  delete denied div division do does each either ensure equal equals equivalent except fabricate
+  fax fig figure following for from furnish furnished has have how if in include includes
+  including indicated insert install installed into is it item its listed locate made match may
+  model models must no none nos not note number obtain of on only or other others otherwise our
+  p.o part per phone please preapproved provide provided question refer rejected remove replace
+  require required response revise same scheduled see selected series shall should shown similar
+  specified status style subject submit substitute substitutes substitution substitutions such
+  tel than that the their there these this those to type types under unless use used using
+  verify was we web website what when where which who why will with within without would yes you
+  your`);
 
 /** Hyphens make one word of a phrase, and no name of it: "Basis-of-Design", "Owner-Approved". */
 export const STOP_COMPOUND =
@@ -46,15 +50,20 @@ export const LABEL_NOUNS = wordSet(`
 
 /** Those who write standards and test to them, and the trade's initials. */
 export const INITIALISMS = wordSet(`
-  aa aabc aama aashto abs ac aci ada adaag ahj ahri aia aisc aisi aitc amca ansi apa api ari arl
-  asce ashrae asme aspe asse astm awg awi awmac awpa aws awwa bas bhma bicsi bms cda cfm cfr
-  cgsb cisca cispi cmu cpsc cpvc cri crsi csa csi cul dc ddc dft dhi doc dot eia eifs emt en epa
-  epdm eps etl fcc fda fgia fm fmg frp fs fsc ga gana gfci gfi hdpe hmma hpva hvac iapmo ibc icc
-  icea iec ieee ies iesna igcc imc ip iso its lan lcd led leed mdf mil mpi mss naamm nace nebb
-  nec neca nema neta nfpa nfrc nist npt nrca nrtl nsf ntma od oem osb osha pci pdf pdi poe ptfe
-  pvc pvdf pwm rcsc rfi rmc sae scaqmd scs sdi sgcc sji smacna spib spri ss sspc stc tbd tcna
-  tefc thhn thwn tia tms tpo ufc ufgs ul ulc ups usb usda usgbc uv vac vdc vfd voc wclib wdma wh
-  wwpa xhhw xps`);
+  aa aabc aama aashto aatcc abaa abma abs ac acgih aci acpa ada adaag afpa aga agma aha aham ahj
+  ahri aia aime aisc aisi aitc alsc amca anab ansi apa api apwa ari arl arma asa asce ashrae
+  asla asme aspa aspe asse astm awci awfs awg awi awmac awpa aws awwa bas bhma bia bicsi bifma
+  bms boca caltrans carb cbc cda cec cfci cfm cfr cgsb chps cisc cisca cispi clfmi cmaa cmu cpa
+  cpsc cpvc crca cri crrc crsi csa csi cssb cssbi cti cul dasma dc ddc dft dhi dipra doc dot
+  eemac eia eifs eima ejma emt en epa epdm eps esr etl faa fcc fda fema fgia fhwa fm fmg frp fs
+  fsc fsma ga gana gfci gfi hdpe hi hmma hpd hpva hud hvac iapmo ibc icbo icc iccb icea icpi
+  icri iec ieee ies iesna igcc igma imc ip ipcea isa isea iso issfa its lan lcd led leed lpi
+  mbma mdf mfma mia mil mpi mss naamm nace nbc ncma nebb nec neca nelma nema neta nfpa nfrc nhla
+  nic nicet niosh nist nlga nofma nomma npca npt nrca nrmca nrtl nsf ntma nwfa nwwda od oem ofci
+  ofoi opss osb osha pca pci pdf pdi pei poe ptfe pvc pvdf pwm rcsc rfci rfi rma rmc rohs sae
+  sbcci scaqmd scs scte sdi sefa sfia sgcc sji smacna spib spri ss ssma sspc stc swri tabb tas
+  tbd tca tcna tefc thhn thwn tia tms tpo ttmac ubc ufas ufc ufgs ul ulc ups usb uscg usda usgbc
+  uv vac vdc vfd voc wclib wdma wh whi wi wic wri wwpa xhhw xps`);
 
 /** A name that holds one of these is a body, a party, a place or a document, and not a maker. */
 export const NOT_MAKERS = wordSet(`
@@ -66,10 +75,13 @@ export const NOT_MAKERS = wordSet(`
   section sections society specification specifications street subcontractor suite supplier
   suppliers underwriter underwriters university vendor`);
 
+/** No name starts with a roads department, a grass, a question's number or a column's heading. */
+export const NEVER_FIRST = /^(?:\w{1,3}DOT|\w+grass|[AQR]\d|Mf[gr])$/;
+
 /** A name that ends in one of these is a kind of wood or seed. */
 export const SPECIES = wordSet(`
-  ash birch bluegrass cedar cherry fescue fir hem-fir hemlock larch mahogany maple oak pine
-  poplar redwood ryegrass spruce walnut`);
+  ash birch cedar cherry fescue fir hem-fir hemlock larch mahogany maple oak pine poplar redwood
+  spruce walnut`);
 
 export const STATES = wordSet(`
   ab ak al ar az bc ca co ct dc de fl ga hi ia id il in ks ky la ma mb md me mi mn mo ms mt nb

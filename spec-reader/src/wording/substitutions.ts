@@ -68,13 +68,15 @@ export const TERM_DISCUSSED = anyOf(
   '(?:words?|phrase|term|notation|followed by) ["“\'](?:no substitut\\w+|sole[- ]source)',
 );
 
+const NOT_PRODUCTS = '(?:securit|suret|subcontractor|personnel|superintendent|[DMW]V?BE)';
+
 export const ABOUT_SUBSTITUTION = anyOf(
-  'substit\\w+',
+  `substit\\w+(?! (?:of )?(?:an?y? |the )?(?:listed )?${NOT_PRODUCTS})`,
   'prior approvals?',
   'pre-?approv\\w+',
-  '(?:or|approved|as|an)[- "“]+equals?',
-  'other than (?:the|those|that) (?:approved|specified|named|listed)',
-  '(?:alternate|alternative|other|unnamed|unlisted|equivalent|equal|comparable) (?:manufacturers?|products?|materials?|equipment|systems?)',
+  '(?:or|approved|proposed|as|an)[- "“]+equals?',
+  'other than (?:the|those|that|(?:the )?ones?) (?:approved|specified|named|listed)',
+  '(?:alternate|alternative|(?:an)?other|unnamed|unlisted|equivalent|equal|comparable) (?:manufacturers?|products?|materials?|equipment|systems?)',
   '(?:manufacturers?|products?) not (?:\\w+ )?(?:listed|named|specified)',
   'requests? for approval',
   '(?:manufacturers?|products?) (?:seeking|requesting|desiring|wishing) \\w*\\s?approv\\w+',
@@ -85,7 +87,7 @@ export const ABOUT_SUBSTITUTION = anyOf(
 export const ABOUT_ASKING = anyOf(
   'requests?',
   'requested',
-  'submit(?:ted|tals?)?',
+  'submit(?:ted|tals?)?(?! (?:\\w+ ){0,2}(?:shop drawings|list|schedule))',
   'received',
   'considered',
   'applications?',
@@ -98,22 +100,29 @@ export const ABOUT_SOMETHING_ELSE = anyOf(
   'interpretations?',
   'clarifications?',
   'addend(?:um|a)',
+  'complete the work',
 );
 
 /** Before a period in which the architect answers, or in which an installer must qualify. */
 export const ANOTHERS_DUTY = anyOf(
   '(?:architect|engineer|consultant|owner|representative) (?:will|shall) (?:notify|reply|respond|review|issue|request)',
+  '(?:will|shall) be (?:posted|published|notified|announced)',
   '(?:contractor|installer|applicator)s? (?:shall|must) be [a-z-]*approved',
 );
 
 const BID = /(?:bid(?:s|ding)?|proposals?|tenders?|offers|quotations?|letting|closing)\b/;
-const BEFORE = /(?:prior to|before|in advance of|preceding|ahead of)/;
+const BEFORE =
+  /(?:(?:or more|minimum),? )?(?:prior(?: to)?|before|in advance of|preceding|ahead of)/;
 const AFTER = /(?:after|of|from|following)/;
 const FILLER = /(?: [a-z/'’"“”-]{1,14}){0,8}? ["“]?/;
 
 /** What follows a period, and what the period is then counted from. */
 export const ANCHORS: [Deadline['anchor'], RegExp][] = [
   ['before_bid', pattern`^${BEFORE}${FILLER}${BID}`],
+  [
+    'before_bid',
+    pattern`^${BEFORE} the (?:date|day|time)[\w ]{0,70} (?:opening|receipt) of ${BID}`,
+  ],
   ['after_start', pattern`^${AFTER}${FILLER}(?:notice[- ]to[- ]proceed|commencement|start of|NTP)`],
   ['after_award', pattern`^${AFTER}${FILLER}(?:award|agreement|contract|execution|signing)`],
   [
