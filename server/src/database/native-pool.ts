@@ -52,7 +52,8 @@ export function createNativePool(connectionString: string, log: Logger): Listeni
   }
   const drop = ({ connection }: pg.Client): void => void connection.stream.destroy();
 
-  const pool = new pg.Pool({ ...config, max: 12 });
+  // A new connection must plan its statements and map the shared buffers all over again.
+  const pool = new pg.Pool({ ...config, max: 12, idleTimeoutMillis: 10 * 60_000 });
   pool.on('connect', (client) => track(client as unknown as pg.Client));
   pool.on('error', (err) => log.warn({ err }, 'Lost an idle database connection'));
 

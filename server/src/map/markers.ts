@@ -6,9 +6,10 @@ import { sql } from 'kysely';
 import { findSummaries } from '../catalogue/summaries';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
-import { allOf, keywordCondition, type Condition } from '../search/conditions';
+import { allOf, keywordCondition, rowByRow, type Condition } from '../search/conditions';
 import { withStandings } from '../search/leading-sections';
 import { filterCondition } from '../search/matching';
+import { lookUpWords } from '../search/word-index';
 import { countCells, tables } from './cells';
 import { clusterCells, countOf } from './clusters';
 
@@ -38,11 +39,15 @@ export async function findMarkers(
   const { query, filters, viewport } = request;
   const kinds = [...new Set(request.kinds)];
   const standpoint = { teamId, now: clock.now() };
-  const matching = (kind: TargetType): Condition =>
-    allOf(filterCondition(kind, filters, standpoint), keywordCondition(query));
+  const keyword = keywordCondition(query);
+  const matching = (kind: TargetType, words: Condition | undefined): Condition =>
+    allOf(filterCondition(kind, filters, standpoint), words);
 
   const cells = await Promise.all(
-    kinds.map((kind) => countCells(db, kind, matching(kind), request)),
+    kinds.map(async (kind) => {
+      const words = keyword && (await lookUpWords(db, kind, request).condition());
+      return countCells(db, kind, matching(kind, words), request);
+    }),
   );
   const clusters = clusterCells(cells.flat(), viewport.zoom);
   const pins = clusters.filter((cluster) => countOf(cluster) === 1);
@@ -51,7 +56,7 @@ export async function findMarkers(
       recordsAt(
         db,
         kind,
-        matching(kind),
+        matching(kind, rowByRow(keyword)),
         pins.filter((pin) => pin[tables[kind]] === 1),
       ),
     ),

@@ -26,10 +26,13 @@ export function oneOf(column: string, values: string[] | undefined): Condition |
 }
 
 /** Nothing for a blank query. One with no letters or digits matches nothing. */
-export function keywordCondition(query: string): Condition | undefined {
+export function keywordCondition(query: string, completions?: string[]): Condition | undefined {
   if (query.trim() === '') return undefined;
   const { required, excluded } = parseKeywords(query);
-  const terms = [...required.map(toTsquery), ...excluded.map((phrase) => `!${toTsquery(phrase)}`)];
+  const terms = [
+    ...required.map((phrase) => toTsquery(phrase, completions)),
+    ...excluded.map((phrase) => `!${toTsquery(phrase)}`),
+  ];
   return terms.length > 0 ? sql`search @@ ${terms.join(' & ')}::tsquery` : sql`false`;
 }
 

@@ -6,9 +6,9 @@ import { hasDocuments, phraseCondition } from './document-conditions';
 import { firstPagesWith } from './evidence';
 import { within } from './geography';
 import {
+  asLookup,
   countInSample,
   firstOf,
-  inAnyOrder,
   keysOf,
   remaining,
   rowsToWalk,
@@ -49,30 +49,30 @@ async function firstRows(
   return rows.map(Object.values).map((position) => ({ id: position.at(-1) as string, position }));
 }
 
-function scanWordIndex(db: Db, scan: Scan, where?: Condition): Promise<ScannedRow[]> {
-  const { table, filters, keyword } = scan;
+async function sortMatches(db: Db, scan: Scan, where?: Condition): Promise<ScannedRow[]> {
   // "offset 0" keeps the planner from going back to the sort's index.
-  const matches = sql`(select * from ${sql.table(table)} where ${allOf(filters, keyword)} offset 0)`;
+  const matches = sql`(select * from ${sql.table(scan.table)} where ${await asLookup(scan)} offset 0)`;
   return firstRows(db, scan, matches, allOf(remaining(scan), where));
 }
 
-async function scanForKeyword(db: Db, scan: Scan): Promise<ScannedRow[]> {
+async function scanBySample(db: Db, scan: Scan): Promise<ScannedRow[]> {
   const { filters, keyword, limit } = scan;
   const find = (records: RawBuilder<unknown>): Promise<ScannedRow[]> =>
     firstRows(db, scan, records, allOf(filters, keyword));
   const isFull = (rows: ScannedRow[]): boolean => rows.length === limit;
   const sampled = await find(sampleOf(scan));
   if (isFull(sampled)) return sampled;
-  const walked = await tryWalking(db, scan, rowsToWalk(limit, sampled.length), find, isFull);
-  return walked ?? scanWordIndex(db, scan);
+  const most = rowsToWalk(scan, { wanted: limit, foundInSample: sampled.length, task: 'sort' });
+  return (await tryWalking(db, scan, most, find, isFull)) ?? sortMatches(db, scan);
 }
 
 /** Looks in ever wider rings, so that a dense city is not sorted whole for its nearest few. */
 async function scanOutward(db: Db, scan: Scan, centre: Point): Promise<ScannedRow[]> {
   const { filters, keyword, limit, radiusMeters = HALF_WAY_ROUND_METERS } = scan;
   if (keyword) {
-    const found = await countInSample(db, inAnyOrder({ ...scan, filters: allOf() }));
-    if (!rowsToWalk(limit, found)) return scanWordIndex(db, scan, sql`lat is not null`);
+    const foundInSample = await countInSample(db, scan);
+    const isCommon = rowsToWalk(scan, { wanted: limit, foundInSample, task: 'sort' });
+    if (!isCommon) return sortMatches(db, scan, sql`lat is not null`);
   }
   // From its index, each ring would collect all of a common word's matches.
   const matches = allOf(filters, rowByRow(keyword), remaining(scan));
@@ -88,12 +88,13 @@ async function scanOutward(db: Db, scan: Scan, centre: Point): Promise<ScannedRo
 }
 
 function scanRecords(db: Db, scan: Scan): Promise<ScannedRow[]> {
-  const { stretch, filters, keyword } = scan;
+  const { stretch, filters, keyword, radiusMeters } = scan;
   if (stretch.centre) return scanOutward(db, scan, stretch.centre);
   if (stretch.source) {
     return firstRows(db, scan, stretch.source, allOf(filters, keyword, remaining(scan)));
   }
-  if (keyword) return scanForKeyword(db, scan);
+  // The planner misjudges a circle too, since it takes latitude and longitude for unrelated.
+  if (keyword || radiusMeters) return scanBySample(db, scan);
   return firstRows(db, scan, firstOf(scan, filters, scan.limit), allOf());
 }
 

@@ -26,6 +26,7 @@ import { withStandings } from './leading-sections';
 import { filterCondition } from './matching';
 import { orderOf, type Stretch } from './orders';
 import { scanStretch, type Scan, type ScannedRow } from './scan';
+import { lookUpWords } from './word-index';
 
 /** `asOf` keeps "today" and "the last 7 days" the same on every page. */
 const searchCursor = z.object({ asOf: instant, stretch: z.int(), after: z.array(z.unknown()) });
@@ -73,7 +74,7 @@ async function searchWhere(
   { db, clock }: Context,
   teamId: string,
   request: SearchRequest,
-  keyword: Condition | undefined,
+  { keyword, lookup }: Pick<Sought, 'keyword' | 'lookup'>,
 ): Promise<Omit<SearchReply, 'titleOnly'>> {
   const { kind, filters, limit, withTotal } = request;
   const cursor = request.cursor ? decodeCursor(request.cursor, searchCursor) : undefined;
@@ -97,6 +98,7 @@ async function searchWhere(
     near,
     radiusMeters,
     keyword,
+    lookup,
   };
   const rows = await scanOrder(db, matching, { order, cursor, limit: limit + 1 });
   const page = toPage(rows, limit, ({ stretch, position }) => ({ asOf, stretch, after: position }));
@@ -129,13 +131,17 @@ export async function search(
   request: SearchRequest,
 ): Promise<SearchReply> {
   const keyword = keywordCondition(request.query);
+  const lookup = keyword && lookUpWords(context.db, request.kind, request);
   try {
-    return { ...(await searchWhere(context, teamId, request, keyword)), titleOnly: false };
+    return {
+      ...(await searchWhere(context, teamId, request, { keyword, lookup })),
+      titleOnly: false,
+    };
   } catch (err) {
     if (!keyword || err instanceof Refusal) throw err;
     // Only the code: the message can quote what was searched for.
     context.log.warn({ code: (err as { code?: string }).code }, 'Full-text search failed');
-    const byTitle = titleCondition(request.kind, request.query);
+    const byTitle = { keyword: titleCondition(request.kind, request.query) };
     return { ...(await searchWhere(context, teamId, request, byTitle)), titleOnly: true };
   }
 }

@@ -24,12 +24,15 @@ export function toTsvector(...runs: Token[][]): string {
   return [...positions.values()].join(' ');
 }
 
-function wordQuery({ stem, prefix }: PhraseWord): string {
+function wordQuery({ stem, prefix }: PhraseWord, completions?: string[]): string {
   if (prefix === undefined) return `'${stem}'`;
+  if (completions) return `('${[stem, ...completions].join("' | '")}')`;
   return stem === prefix ? `'${prefix}':*` : `('${stem}' | '${prefix}':*)`;
 }
 
-/** The phrase must have a reading. */
-export function toTsquery({ readings }: Phrase): string {
-  return `(${readings.map((words) => words.map(wordQuery).join(' <-> ')).join(' | ')})`;
+/** The phrase must have a reading. `completions` stand in for its prefix. */
+export function toTsquery({ readings }: Phrase, completions?: string[]): string {
+  const inRow = (words: PhraseWord[]): string =>
+    words.map((word) => wordQuery(word, completions)).join(' <-> ');
+  return `(${readings.map(inRow).join(' | ')})`;
 }

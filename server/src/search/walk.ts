@@ -4,11 +4,13 @@ import type { Db } from '../database/schema';
 import { allOf, oneOf, type Condition } from './conditions';
 import { within } from './geography';
 import { newestFirst, type Stretch } from './orders';
+import type { WordLookup } from './word-index';
 
 export interface Matching {
   table: 'projects' | 'companies';
   filters: Condition;
   keyword?: Condition;
+  lookup?: WordLookup;
   /** This and `indexed` are among `filters` too. An index leads straight to their records. */
   stages?: string[];
   indexed?: Condition;
@@ -26,6 +28,8 @@ const SAMPLE_ROWS = 600;
 /** So few are read sooner than the word index of a common word. */
 const FEW_ROWS = 2000;
 const TUNED_FOR_RECORDS = 1_000_000;
+/** In rows walked: to pass an entry of the word index, and then to count or to sort its record. */
+const INDEX_COSTS = { pass: 0.1, count: 0.35, sort: 1.2 };
 
 export function keysOf({ keys }: Stretch): RawBuilder<unknown>[] {
   return [...keys.map(({ value }) => value), sql`id`];
@@ -75,11 +79,13 @@ export function inAnyOrder(matching: Matching): Walk {
   return { ...walk, indexed, stretch: { keys: [], direction: 'asc' } };
 }
 
-export async function countInSample(db: Db, walk: Walk): Promise<number> {
-  const { table, filters, keyword } = walk;
+/** A circle is slow to sample, so the keyword alone is tried on the newest records in its place. */
+export async function countInSample(db: Db, matching: Matching): Promise<number> {
+  const { table, keyword, near } = matching;
+  const walk = inAnyOrder(near ? { table, keyword, filters: allOf() } : matching);
   const { rows } = await sql<{ count: number }>`
     select count(*) from ${sampleOf(walk)} as ${sql.table(table)}
-    where ${allOf(filters, keyword)}`.execute(db);
+    where ${allOf(walk.filters, keyword)}`.execute(db);
   return rows[0]?.count ?? 0;
 }
 
@@ -87,9 +93,24 @@ export async function countInSample(db: Db, walk: Walk): Promise<number> {
  * Enough rows to hold the `wanted` matches, or nothing if the word index is quicker. A walk costs
  * less the commoner a word is, and the index more, and the planner often cannot tell which it has.
  */
-export function rowsToWalk(wanted: number, foundInSample: number): number | undefined {
-  const expected = (wanted * SAMPLE_ROWS) / foundInSample;
-  return expected <= Math.sqrt(wanted * TUNED_FOR_RECORDS) ? Math.ceil(2 * expected) : undefined;
+export function rowsToWalk(
+  { lookup }: Matching,
+  {
+    wanted,
+    foundInSample,
+    task,
+  }: { wanted: number; foundInSample: number; task: 'count' | 'sort' },
+): number | undefined {
+  const frequency = foundInSample / SAMPLE_ROWS;
+  const expected = wanted / frequency;
+  const forEachEntry = INDEX_COSTS.pass + (lookup?.share ?? 1) * INDEX_COSTS[task];
+  const isQuicker = expected <= frequency * TUNED_FOR_RECORDS * forEachEntry;
+  return isQuicker ? Math.ceil(2 * expected) : undefined;
+}
+
+/** All that is asked for, in the form for looking it up and not for walking. */
+export async function asLookup({ filters, keyword, lookup }: Matching): Promise<Condition> {
+  return allOf(filters, (await lookup?.condition()) ?? keyword);
 }
 
 async function hasFewerThan(db: Db, walk: Walk, most: number): Promise<boolean> {
@@ -107,7 +128,7 @@ export async function tryWalking<Found>(
   isEnough: (found: Found) => boolean,
 ): Promise<Found | undefined> {
   if (!most) {
-    const areFew = await hasFewerThan(db, walk, FEW_ROWS);
+    const areFew = !walk.radiusMeters && (await hasFewerThan(db, walk, FEW_ROWS));
     return areFew ? find(firstOf(walk, walk.indexed, FEW_ROWS)) : undefined;
   }
   const found = await find(firstOf(walk, walk.indexed, most));
