@@ -2,6 +2,7 @@ import { accountOperatorRoutes } from '@leads/contract/accounts/operator-routes'
 import { accountRoutes } from '@leads/contract/accounts/routes';
 import { searchRoutes } from '@leads/contract/search/routes';
 import { expect, test } from 'vitest';
+import { insertProjects } from '../testing/rows';
 import { useServer } from '../testing/server';
 import { buildApp } from './app';
 import { operationsOf } from './testing/requests';
@@ -86,6 +87,20 @@ test.each([
     status,
     expect.stringMatching(message),
   ]);
+});
+
+test('a route without a body takes a request that names JSON and sends nothing', async () => {
+  const { grant } = await server.signUp();
+  const [{ id }] = await insertProjects(server, {});
+  const headers = {
+    authorization: `Bearer ${grant.accessToken}`,
+    'content-type': 'application/json',
+  };
+  const send = async (method, path) =>
+    (await fetch(`${server.url}/api/v1${path}`, { method, headers })).status;
+  expect(await send('PUT', `/follows/project/${id}`)).toBe(204);
+  expect(await send('DELETE', `/follows/project/${id}`)).toBe(204);
+  expect(await send('POST', '/search')).toBe(400);
 });
 
 test('logs name the route, never the address or what was searched for', async () => {

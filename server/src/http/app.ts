@@ -65,6 +65,13 @@ function createApp(context: Context): FastifyInstance {
   app.setNotFoundHandler((request, reply) =>
     replyWithError(new Refusal('not_found', 'No such route'), request, reply),
   );
+  // Scripts often name JSON on every request, with a body or without.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
+  );
   // An upload's handler streams the body itself.
   app.addContentTypeParser('application/octet-stream', (_request, _body, done) => done(null));
 
