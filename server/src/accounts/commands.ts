@@ -4,6 +4,7 @@ import { Argument, type Command } from 'commander';
 import { withOperator } from '../cli/operator';
 import { jsonOption, printResult, type OutputOptions } from '../cli/output';
 import { readSecret } from '../cli/secret-input';
+import { Refusal } from '../refusal';
 import { addSingleSignOnCommands } from '../single-sign-on/commands';
 
 interface UserOptions extends OutputOptions {
@@ -13,6 +14,12 @@ interface UserOptions extends OutputOptions {
   passwordStdin?: boolean;
 }
 
+function parseSeats(count: string): number | undefined {
+  if (count === 'unlimited') return undefined;
+  if (/^\d+$/.test(count)) return Number(count);
+  throw new Refusal('invalid', 'Seats must be a whole number, or "unlimited"');
+}
+
 export function addTeamCommands(program: Command): void {
   const team = program.command('team').description('manage teams and their subscriptions');
 
@@ -20,10 +27,10 @@ export function addTeamCommands(program: Command): void {
     .command('add')
     .description('add a team with an active subscription')
     .argument('<name>')
-    .option('--seats <count>', 'how many users it may have (default: no limit)', Number)
+    .option('--seats <count>', 'how many users it may have', 'unlimited')
     .addOption(jsonOption())
-    .action(async (name: string, options: OutputOptions & { seats?: number }) => {
-      const body = { name, seats: options.seats };
+    .action(async (name: string, options: OutputOptions & { seats: string }) => {
+      const body = { name, seats: parseSeats(options.seats) };
       const added = await withOperator(({ call }) => call(routes.addTeam, { body }));
       printResult(options, added, [`Added the team ${name}, with id ${added.id}`]);
     });
@@ -60,7 +67,7 @@ export function addTeamCommands(program: Command): void {
     .argument('<count>', 'a number, or "unlimited"')
     .addOption(jsonOption())
     .action(async (id: string, count: string, options: OutputOptions) => {
-      const body = { seats: count === 'unlimited' ? undefined : Number(count) };
+      const body = { seats: parseSeats(count) };
       await withOperator(({ call }) => call(routes.setSeats, { params: { id }, body }));
       printResult(options, { id, ...body }, [`The team now has ${count} seats`]);
     });

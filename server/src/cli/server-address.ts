@@ -1,6 +1,6 @@
-import { rm, writeFile } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { readProcessFile } from '../process-file';
+import { readProcessFile, writeProcessFile } from '../process-file';
 
 /** How operator commands reach a server. */
 export interface ServerAddress {
@@ -15,11 +15,10 @@ export async function announceAddress(
   dataDir: string,
   address: ServerAddress,
 ): Promise<() => Promise<void>> {
-  const contents = JSON.stringify({ pid: process.pid, ...address });
-  await writeFile(fileIn(dataDir), contents, { mode: 0o600 });
+  await writeProcessFile(fileIn(dataDir), address);
   return () => rm(fileIn(dataDir), { force: true });
 }
 
 export function findAddress(dataDir: string): Promise<ServerAddress | undefined> {
-  return readProcessFile<ServerAddress & { pid: number }>(fileIn(dataDir));
+  return readProcessFile<ServerAddress>(fileIn(dataDir));
 }
