@@ -121,8 +121,11 @@ test('signing out with no network holds after a reload', async ({
   await page.route('**/api/**', (route) => route.abort());
   await button(page, 'Sign out').click();
   await expectSignInScreen(page);
+  // A request that is sent while the page unloads passes its routes.
+  await context.setOffline(true);
   await page.goto('about:blank');
   await page.unrouteAll();
+  await context.setOffline(false);
   expect(await context.cookies()).toHaveLength(1);
 
   await page.goto('/settings');

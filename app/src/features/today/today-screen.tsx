@@ -21,8 +21,7 @@ export function TodayScreen(): ReactElement {
     setIsRefreshing(true);
     const [{ error }] = await Promise.all([feed.refetch(), follows.refetch()]);
     setIsRefreshing(false);
-    if (hasCode(error, 'unreachable', 'internal', 'unavailable', 'unexpected'))
-      showToast(errorMessage(error));
+    if (hasCode(error, 'unreachable', 'internal', 'unexpected')) showToast(errorMessage(error));
   }
 
   const count = follows.data?.length ?? 0;
