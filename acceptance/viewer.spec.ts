@@ -46,8 +46,24 @@ test('buttons and gestures zoom, about the place that is pointed at', async ({
   const pdf = makePdf(5, (number) => ({ texts: number === 3 ? [note] : [] }));
   const viewer = await open(page, installation, pdf, '?q=scupper');
   await viewer.expectMarkOn(/^scupper$/);
+  const { width } = await page.locator('iframe').boundingBox();
+  if (isMobile) {
+    await test.step('a hit opens without its margins, and with every line whole', async () => {
+      await expect.poll(() => viewer.sheetWidth(3)).toBeGreaterThan(1.5 * width);
+      for (const line of ['General requirements', note.text]) {
+        const margin = async () => {
+          const box = await viewer.sheet(3).getByText(line).boundingBox();
+          // The text is hidden while its page is drawn again.
+          return box ? Math.min(box.x, width - box.x - box.width) : 0;
+        };
+        await expect.poll(margin).toBeGreaterThan(0);
+      }
+    });
+    await page.keyboard.press('0');
+  }
+  await expect.poll(() => viewer.sheetWidth(3)).toBeLessThan(width);
   const fitted = await viewer.sheetWidth(3);
-  expect(fitted).toBeGreaterThan((await page.locator('iframe').boundingBox()).width - 40);
+  expect(fitted).toBeGreaterThan(width - 40);
   const expectZoom = (times) =>
     expect.poll(async () => (await viewer.sheetWidth(3)) / fitted).toBeCloseTo(times, 1);
 

@@ -1,12 +1,20 @@
 import type { Rectangle } from '@leads/contract/documents/highlights';
 import { measureAround, pageView, scroller, viewer } from './pages';
+import { textBlockOf } from './text-block';
 import { fitScale, GUTTER, isZoomChosen } from './zoom';
 
 /** A page that fits only below this scale is a drawing sheet, whose words are then specks. */
 const SHEET_SCALE = 0.35;
 const SPECK_PIXELS = 5;
+const SMALL_PRINT_PIXELS = 10;
 const LEGIBLE_PIXELS = 15;
 const USUAL_LETTER_PIXELS = 18;
+
+interface Framing {
+  scale: number;
+  /** What to centre, as a share of the page's width. */
+  middle: number;
+}
 
 let latestMove = 0;
 
@@ -14,13 +22,10 @@ function clamp(value: number, least: number, most: number): number {
   return Math.max(least, Math.min(value, most));
 }
 
-/** Moves once the page's size is known, unless another move was asked for meanwhile. */
-async function moveTo(page: number, move: () => void): Promise<void> {
+/** A move waits for its page, and gives way to any other that is asked for meanwhile. */
+function beginMove(): () => boolean {
   const thisMove = ++latestMove;
-  await measureAround(page);
-  if (thisMove !== latestMove) return;
-  move();
-  viewer.update();
+  return () => thisMove === latestMove;
 }
 
 function scrollToTopOf(page: number, scale: number): void {
@@ -33,34 +38,55 @@ function usualScale(page: number): number {
   return isZoomChosen() ? viewer.currentScale : fitScale(page);
 }
 
-export function goToPage(wanted: number): Promise<void> {
+export async function goToPage(wanted: number): Promise<void> {
   const page = clamp(wanted, 1, viewer.pagesCount);
-  return moveTo(page, () => scrollToTopOf(page, usualScale(page)));
+  const isLatest = beginMove();
+  await measureAround(page);
+  if (!isLatest()) return;
+  scrollToTopOf(page, usualScale(page));
+  viewer.update();
 }
 
-function legibleScale(page: number, { left, top, right, bottom }: Rectangle): number {
-  const usual = usualScale(page);
+/** A hit's width and the height of its letters, at a scale of one. */
+function sizeOf(page: number, hit: Rectangle): { across: number; letters: number } {
   const { width, height, scale } = pageView(page);
-  const across = ((right - left) * width) / scale;
-  const down = ((bottom - top) * height) / scale;
+  const across = ((hit.right - hit.left) * width) / scale;
+  const down = ((hit.bottom - hit.top) * height) / scale;
   // The shorter side is the height of the letters, unless the box is of a whole block of CAD notes.
-  const letters = Math.min(across, down, USUAL_LETTER_PIXELS);
-  if (usual >= SHEET_SCALE && letters * usual >= SPECK_PIXELS) return usual;
-  const allInView = (scroller.clientWidth - 4 * GUTTER) / across;
-  return clamp(Math.min(LEGIBLE_PIXELS / letters, allInView), usual, 3);
+  return { across, letters: Math.min(across, down, USUAL_LETTER_PIXELS) };
+}
+
+/** A sheet is entered at its hit. Small print loses its margins, but no part of any line. */
+async function framingOf(page: number, hit: Rectangle): Promise<Framing> {
+  const usual = usualScale(page);
+  const { across, letters } = sizeOf(page, hit);
+  const legible = LEGIBLE_PIXELS / letters;
+  const middle = (hit.left + hit.right) / 2;
+  if (usual < SHEET_SCALE || letters * usual < SPECK_PIXELS) {
+    const allInView = (scroller.clientWidth - 4 * GUTTER) / across;
+    return { scale: clamp(Math.min(legible, allInView), usual, 3), middle };
+  }
+  const isSmall = !isZoomChosen() && letters * usual < SMALL_PRINT_PIXELS;
+  const block = isSmall && (await textBlockOf(page).catch(() => undefined));
+  if (!block || middle < block.left || middle > block.right) return { scale: usual, middle };
+  const scale = clamp(fitScale(page) / (block.right - block.left), usual, legible);
+  return { scale, middle: (block.left + block.right) / 2 };
 }
 
 /** Centres a hit, as nearly as can be without scrolling its page's neighbours into view. */
 export async function reveal(page: number, [hit]: Rectangle[]): Promise<void> {
   if (!hit || page > viewer.pagesCount) return goToPage(page);
-  return moveTo(page, () => {
-    scrollToTopOf(page, legibleScale(page, hit));
-    const { offsetLeft, offsetTop, offsetWidth, offsetHeight } = pageView(page).div;
-    const x = ((hit.left + hit.right) / 2) * offsetWidth - scroller.clientWidth / 2;
-    const y = ((hit.top + hit.bottom) / 2) * offsetHeight - scroller.clientHeight / 2;
-    scroller.scrollTo(
-      offsetLeft + clamp(x, -GUTTER, offsetWidth + GUTTER - scroller.clientWidth),
-      offsetTop + clamp(y, -GUTTER, offsetHeight + GUTTER - scroller.clientHeight),
-    );
-  });
+  const isLatest = beginMove();
+  await measureAround(page);
+  const { scale, middle } = await framingOf(page, hit);
+  if (!isLatest()) return;
+  scrollToTopOf(page, scale);
+  const { offsetLeft, offsetTop, offsetWidth, offsetHeight } = pageView(page).div;
+  const x = middle * offsetWidth - scroller.clientWidth / 2;
+  const y = ((hit.top + hit.bottom) / 2) * offsetHeight - scroller.clientHeight / 2;
+  scroller.scrollTo(
+    offsetLeft + clamp(x, -GUTTER, offsetWidth + GUTTER - scroller.clientWidth),
+    offsetTop + clamp(y, -GUTTER, offsetHeight + GUTTER - scroller.clientHeight),
+  );
+  viewer.update();
 }
