@@ -13,6 +13,8 @@ interface Props {
   onClose: () => void;
   /** Buttons that stay in view while the rest scrolls. */
   footer?: ReactNode;
+  /** Keeps one height, so that a field stays put while what it finds comes and goes below it. */
+  tall?: boolean;
   children: ReactNode;
 }
 
@@ -20,7 +22,7 @@ interface Props {
  * A bottom sheet on a phone and a dialog on the desktop, open for as long as it is mounted.
  * Modal holds the focus inside, gives it back afterwards, and closes on Escape or Android's Back.
  */
-export function Sheet({ title, onClose, footer, children }: Props): ReactElement {
+export function Sheet({ title, onClose, footer, tall, children }: Props): ReactElement {
   const styles = useStyles();
   const isDesktop = useIsDesktop();
   const isInFront = useIsFocused();
@@ -55,7 +57,11 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
         />
         <View
           onAccessibilityEscape={onClose}
-          style={[styles.panel, isDesktop ? styles.dialog : { paddingBottom: insets.bottom }]}
+          style={[
+            styles.panel,
+            isDesktop ? styles.dialog : { paddingBottom: insets.bottom },
+            tall && (isDesktop ? styles.tallDialog : styles.tall),
+          ]}
         >
           <View style={[styles.header, gutter]}>
             <Text variant="title" level={2} style={styles.title}>
@@ -95,6 +101,8 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.sheet,
     borderWidth: 1,
   },
+  tall: { flexGrow: 1 },
+  tallDialog: { height: 640 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -79,7 +79,7 @@ export function BrandSheet({ brand, listed, onClose }: Props): ReactElement {
     );
   const newTitle = relation === 'ours' ? 'Add a brand' : 'Add a competitor';
   return (
-    <Sheet title={id ? brand.name : newTitle} onClose={close} footer={footer}>
+    <Sheet title={id ? brand.name : newTitle} onClose={close} footer={footer} tall>
       <View style={styles.body}>
         {failure && <Notice tone="danger" message={errorMessage(failure)} />}
         {!!id && (
@@ -95,7 +95,7 @@ export function BrandSheet({ brand, listed, onClose }: Props): ReactElement {
         <EntriesField
           label="Other names"
           noun="name"
-          placeholder="A former name, a parent or a product line"
+          placeholder="A former name or a product line"
           value={aliases}
           error={errors.aliases}
           onChange={setAliases}

@@ -5,7 +5,7 @@ import { substitutionLabels } from '@leads/contract/reading/labels';
 import { formatSectionNumber } from '@leads/contract/reading/sections';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useOutline } from '../../api/documents';
 import { EmptyState } from '../../ui/empty-state';
 import { joinFacts } from '../../ui/format/line';
@@ -64,7 +64,6 @@ interface Props {
 export function OutlineSheet({ document, page, onJump, onClose }: Props): ReactElement {
   const outline = useOutline(document);
   const [filter, setFilter] = useState('');
-  const { height } = useWindowDimensions();
   const isLong = document.sectionCount >= SECTIONS_WORTH_A_FILTER;
 
   function jumpTo({ firstPage }: OutlineSection): void {
@@ -87,9 +86,8 @@ export function OutlineSheet({ document, page, onJump, onClose }: Props): ReactE
   }
 
   return (
-    <Sheet title={`Sections of ${document.title}`} onClose={onClose}>
-      {/* A sheet that shrank with its list would move the field from under the thumb. */}
-      <View style={isLong && { minHeight: height, paddingTop: space.md }}>
+    <Sheet title={`Sections of ${document.title}`} onClose={onClose} tall={isLong}>
+      <View style={isLong && { paddingTop: space.md }}>
         {isLong && (
           <SearchField label="Number, title or maker" value={filter} onChangeText={setFilter} />
         )}
