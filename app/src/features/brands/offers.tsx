@@ -1,13 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/button';
 import { plural } from '../../ui/format/count';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 
-const SHOWN = 5;
+const SHOWN_AT_FIRST = 5;
 
 export interface Offer {
   value: string;
@@ -24,13 +25,15 @@ interface Props {
 
 /** What the catalogue's documents suggest, each taken with one tap. */
 export function Offers({ title, offers, onTake }: Props): ReactElement | null {
+  const [showsAll, setShowsAll] = useState(false);
   if (offers.length === 0) return null;
+  const shown = showsAll ? offers : offers.slice(0, SHOWN_AT_FIRST);
   return (
     <View role="group" aria-label={title} style={styles.offers}>
       <Text variant="heading" color="quietInk">
         {title}
       </Text>
-      {offers.slice(0, SHOWN).map(({ value, label, projects }) => (
+      {shown.map(({ value, label, projects }) => (
         <Row
           key={value}
           onPress={() => onTake(value)}
@@ -44,6 +47,13 @@ export function Offers({ title, offers, onTake }: Props): ReactElement | null {
           <Text numberOfLines={2}>{label}</Text>
         </Row>
       ))}
+      {shown.length < offers.length && (
+        <Button
+          label={`Show ${offers.length - shown.length} more`}
+          variant="plain"
+          onPress={() => setShowsAll(true)}
+        />
+      )}
     </View>
   );
 }
