@@ -230,9 +230,13 @@ test('a project leads to its firm and on to a contact, and Back retraces it', as
 test('a long list of bidders starts short and can be filtered', async ({ page }) => {
   await page.goto('/projects/quillon-library');
   const firms = page.getByRole('link', { name: /Tendril/ });
+  const header = page.getByRole('heading', { level: 1 });
   await expect(firms).toHaveCount(5);
+  await expect(header).toHaveText('Project');
   await button(page, 'Show 50 more').click();
   await expect(firms).toHaveCount(55);
+  await firms.last().scrollIntoViewIfNeeded();
+  await expect(header).toHaveText('Quillon Library');
   await page.getByLabel('Filter bidders').fill('159');
   await expect(firms).toHaveText([/Tendril Builders 159/]);
 });

@@ -1,17 +1,35 @@
 import { useIsFocused, useRouter, type Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { useDocumentTitle } from './document-title';
+import { joinFacts } from './format/line';
 import { useGutter, useIsDesktop } from './layout';
 import { OfflineBanner } from './offline-banner';
 import { Text } from './text';
 import { size, space, themedStyles } from './theme';
 
+/** About where the name at the top of a page has left the screen. */
+const PAST_NAME = 64;
+
+const ReportScrolled = createContext<(isPastName: boolean) => void>(() => undefined);
+
 interface ScreenProps {
   title: string;
+  /** What the screen is part of, such as a document's project. */
+  subtitle?: string;
+  /** Heads the `Page`, and takes the title's place once it has scrolled away. */
+  name?: string;
   /** For the browser's tab, where `title` says too little. */
   documentTitle?: string;
   /** Shows Back, which leads here when the screen was opened by a link and has no history. */
@@ -23,7 +41,9 @@ interface ScreenProps {
 /** A header, and below it the children, which do their own scrolling (see `Page`). */
 export function Screen({
   title,
-  documentTitle = title,
+  subtitle,
+  name,
+  documentTitle = name ?? joinFacts(title, subtitle),
   parent,
   actions,
   children,
@@ -33,6 +53,7 @@ export function Screen({
   const gutter = useGutter();
   const isDesktop = useIsDesktop();
   const isFocused = useIsFocused();
+  const [isPastName, setIsPastName] = useState(false);
   useDocumentTitle(documentTitle);
   return (
     <KeyboardAvoidingView
@@ -49,20 +70,27 @@ export function Screen({
         ]}
       >
         {parent && <BackButton parent={parent} />}
-        <Text
-          variant={parent ? 'name' : 'display'}
-          level={1}
-          numberOfLines={1}
-          style={parent ? styles.title : styles.tabTitle}
-        >
-          {title}
-        </Text>
+        <View style={parent ? styles.title : styles.tabTitle}>
+          <Text
+            variant={parent ? 'name' : 'display'}
+            level={1}
+            aria-label={name && title}
+            numberOfLines={1}
+          >
+            {isPastName && name ? name : title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="detail" color="quietInk" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
         {actions && <View style={styles.actions}>{actions}</View>}
       </View>
       {isFocused && (
         <OfflineBanner style={{ marginHorizontal: gutter, marginVertical: space.sm }} />
       )}
-      {children}
+      <ReportScrolled value={setIsPastName}>{children}</ReportScrolled>
     </KeyboardAvoidingView>
   );
 }
@@ -80,8 +108,12 @@ export function Page({ wide, children }: PropsWithChildren<{ wide?: boolean }>):
     paddingHorizontal: useGutter(),
     paddingBottom: useSafeAreaInsets().bottom + space.xxxl,
   };
+  const report = use(ReportScrolled);
+  useEffect(() => () => report(false), [report]);
   return (
     <ScrollView
+      onScroll={({ nativeEvent }) => report(nativeEvent.contentOffset.y > PAST_NAME)}
+      scrollEventThrottle={50}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
       contentContainerStyle={margins}
@@ -100,5 +132,10 @@ const useStyles = themedStyles((colors) => ({
   tab: { flexWrap: 'wrap', paddingBottom: space.xs },
   title: { flex: 1 },
   tabTitle: { flexShrink: 1 },
-  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: 'auto',
+    marginRight: -space.sm,
+  },
 }));

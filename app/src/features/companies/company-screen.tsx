@@ -7,7 +7,7 @@ import { CompanyDetails } from './company-details';
 export function CompanyScreen(): ReactElement {
   const { id } = useRouteParams<{ id: string }>();
   return (
-    <Screen title="Company" documentTitle={useCompany(id).data?.name} parent="/search">
+    <Screen title="Company" name={useCompany(id).data?.name} parent="/search">
       <CompanyDetails id={id} />
     </Screen>
   );

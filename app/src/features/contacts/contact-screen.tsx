@@ -22,7 +22,7 @@ export function ContactScreen(): ReactElement {
   const query = useContact(id);
   const parent = query.data ? linkTo('company', query.data.companyId) : '/search';
   return (
-    <Screen title="Contact" documentTitle={query.data?.name} parent={parent}>
+    <Screen title="Contact" name={query.data?.name} parent={parent}>
       <Page>
         <QueryView query={query}>{(contact) => <Details contact={contact} />}</QueryView>
       </Page>

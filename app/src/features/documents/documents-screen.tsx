@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useProject } from '../../api/catalogue';
 import { EmptyState } from '../../ui/empty-state';
-import { joinFacts } from '../../ui/format/line';
 import { useIsDesktop } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { themedStyles } from '../../ui/theme';
@@ -17,7 +16,8 @@ export function DocumentsScreen(): ReactElement {
   const project = useProject(id);
   return (
     <Screen
-      title={joinFacts('Documents', project.data?.title)}
+      title="Documents"
+      subtitle={project.data?.title}
       parent={{ pathname: '/projects/[id]', params: { id } }}
     >
       <View style={styles.columns}>

@@ -1,10 +1,12 @@
+import Building2 from 'lucide-react-native/icons/building-2';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDocument } from '../../api/documents';
-import { joinFacts } from '../../ui/format/line';
+import { HeaderButton } from '../../ui/header-button';
 import { useIsDesktop } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { linkTo } from '../navigation/links';
 import { useRouteParams, useSetRouteParams } from '../navigation/route-params';
 import { DocumentBrowser } from './document-browser';
 import { PageSkeleton } from './page-skeleton';
@@ -46,9 +48,14 @@ export function ViewerScreen(): ReactElement {
 
   return (
     <Screen
-      title={joinFacts(title, isDesktop && projectTitle)}
-      documentTitle={joinFacts(title, projectTitle)}
+      title={title}
+      subtitle={projectTitle}
       parent={projectId ? documentsHref(projectId, listQuery) : '/search'}
+      actions={
+        !!projectId && (
+          <HeaderButton label="Open project" icon={Building2} href={linkTo('project', projectId)} />
+        )
+      }
     >
       <View style={styles.columns}>
         {isDesktop && projectId && (

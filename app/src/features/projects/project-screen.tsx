@@ -7,7 +7,7 @@ import { ProjectDetails } from './project-details';
 export function ProjectScreen(): ReactElement {
   const { id } = useRouteParams<{ id: string }>();
   return (
-    <Screen title="Project" documentTitle={useProject(id).data?.title} parent="/search">
+    <Screen title="Project" name={useProject(id).data?.title} parent="/search">
       <ProjectDetails id={id} />
     </Screen>
   );

@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBrands } from '../../api/brands';
+import { useProject } from '../../api/catalogue';
 import { useProjectStanding } from '../../api/standing';
 import { Blank } from '../../ui/blank';
 import { Checkbox } from '../../ui/checkbox';
@@ -35,7 +36,11 @@ export function SectionsScreen(): ReactElement {
     </View>
   );
   return (
-    <Screen title="Sections and manufacturers" parent={linkTo('project', id)}>
+    <Screen
+      title="Sections and manufacturers"
+      subtitle={useProject(id).data?.title}
+      parent={linkTo('project', id)}
+    >
       <QueryView query={useProjectStanding(id)} skeleton={skeleton}>
         {({ sections }) => <Sections sections={sections} query={String(q)} />}
       </QueryView>
@@ -66,7 +71,7 @@ function Sections({ sections, query }: SectionsProps): ReactElement {
         <SearchField label="Section or manufacturer" value={filter} onChangeText={setFilter} />
         {empty > 0 && filter === '' && (
           <Checkbox
-            label={`Include sections that name nobody (${empty})`}
+            label={`Sections that name nobody (${empty})`}
             checked={showsEmpty}
             onChange={setShowsEmpty}
           />
