@@ -1,24 +1,16 @@
 import type { Participant } from '@leads/contract/catalogue/records';
 import { role, tradeLabels, type Role } from '@leads/contract/catalogue/vocabulary';
-import { formatDate } from '@leads/contract/dates/calendar';
 import { fold } from '@leads/contract/text/tokens';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Blank } from '../../ui/blank';
 import { Button } from '../../ui/button';
 import { formatCount } from '../../ui/format/count';
 import { joinFacts } from '../../ui/format/line';
-import { formatTown } from '../../ui/format/place';
-import { Icon } from '../../ui/icon';
 import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
 import { Input } from '../../ui/text-field';
-import { size, space, themedStyles } from '../../ui/theme';
-import { useToday } from '../../ui/today';
-import { Touchable } from '../../ui/touchable';
-import { ContactLine } from '../contacts/contact-line';
-import { linkTo } from '../navigation/links';
+import { space } from '../../ui/theme';
+import { ParticipantRow } from './participant-row';
 
 const SHOWN_AT_FIRST = 5;
 const SHOWN_PER_PRESS = 50;
@@ -43,7 +35,6 @@ export function Participants({ participants }: { participants: Participant[] }):
 }
 
 function RoleGroup({ role, members }: { role: Role; members: Participant[] }): ReactElement {
-  const styles = useStyles();
   const [filter, setFilter] = useState('');
   const [limit, setLimit] = useState(
     members.length < WORTH_FILTERING ? WORTH_FILTERING : SHOWN_AT_FIRST,
@@ -69,7 +60,7 @@ function RoleGroup({ role, members }: { role: Role; members: Participant[] }): R
         </View>
       )}
       {matches.slice(0, limit).map((member) => (
-        <Member key={`${member.company.id}/${member.contact?.id}`} {...member} />
+        <ParticipantRow key={`${member.company.id}/${member.contact?.id}`} {...member} />
       ))}
       {matches.length === 0 && <Blank message="None match. Try fewer letters." />}
       {more > 0 && (
@@ -83,40 +74,4 @@ function RoleGroup({ role, members }: { role: Role; members: Participant[] }): R
   );
 }
 
-function Member({ company, contact, interestedSince }: Participant): ReactElement {
-  const today = useToday();
-  const styles = useStyles();
-  const since = interestedSince && `Interested since ${formatDate(interestedSince, today)}`;
-  const details = joinFacts(formatTown(company), since);
-  return (
-    <View style={styles.member}>
-      <Touchable href={linkTo('company', company.id)} style={styles.firm}>
-        <View style={styles.lines}>
-          <Text variant="name">{company.name}</Text>
-          {!!details && (
-            <Text variant="detail" color="quietInk">
-              {details}
-            </Text>
-          )}
-        </View>
-        <Icon glyph={ChevronRight} size={16} color="quietInk" />
-      </Touchable>
-      {contact && <ContactLine contact={contact} />}
-    </View>
-  );
-}
-
-const useStyles = themedStyles((colors) => ({
-  filter: { marginTop: space.md, marginBottom: space.xs },
-  member: { paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.rule },
-  firm: {
-    minHeight: size.target,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    marginHorizontal: -space.sm,
-    paddingLeft: space.sm,
-    paddingRight: space.md,
-  },
-  lines: { flex: 1 },
-}));
+const styles = StyleSheet.create({ filter: { marginTop: space.md, marginBottom: space.xs } });

@@ -1,4 +1,4 @@
-import type { ProjectDetail } from '@leads/contract/catalogue/records';
+import type { Participant, ProjectDetail } from '@leads/contract/catalogue/records';
 import { formatDate } from '@leads/contract/dates/calendar';
 import type { ProjectStanding as Standings } from '@leads/contract/standing/standing';
 import { useState, type ReactElement } from 'react';
@@ -16,6 +16,7 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { ProductsPrompt } from '../brands/products-prompt';
 import { viewerHref } from '../documents/place';
+import { isHeadingToBid } from '../projects/bid-status';
 import { StandingMark } from './standing-mark';
 import { isAbsent, verdictsOf } from './verdict';
 import { VerdictBlock } from './verdict-block';
@@ -24,7 +25,7 @@ const TITLE = 'Your standing';
 const SHOWN_AT_FIRST = 4;
 
 export function ProjectStanding({ project }: { project: ProjectDetail }): ReactElement {
-  return project.documentCount > 0 ? <FromDocuments id={project.id} /> : <WithoutDocuments />;
+  return project.documentCount > 0 ? <FromDocuments {...project} /> : <WithoutDocuments />;
 }
 
 function WithoutDocuments(): ReactElement | null {
@@ -38,17 +39,27 @@ function WithoutDocuments(): ReactElement | null {
   );
 }
 
-function FromDocuments({ id }: { id: string }): ReactElement {
+function FromDocuments({ id, stage, participants }: ProjectDetail): ReactElement {
+  const designer = isHeadingToBid(stage)
+    ? (participants.find(({ role }) => role === 'architect') ??
+      participants.find(({ role }) => role === 'engineer'))
+    : undefined;
   return (
     <Section title={TITLE}>
       <QueryView query={useProjectStanding(id)} skeleton={<Skeleton rows={2} />}>
-        {(project) => <Verdicts id={id} project={project} />}
+        {(project) => <Verdicts id={id} project={project} designer={designer} />}
       </QueryView>
     </Section>
   );
 }
 
-function Verdicts({ id, project }: { id: string; project: Standings }): ReactElement {
+interface VerdictsProps {
+  id: string;
+  project: Standings;
+  designer: Participant | undefined;
+}
+
+function Verdicts({ id, project, designer }: VerdictsProps): ReactElement {
   const [showsAll, setShowsAll] = useState(false);
   const verdicts = verdictsOf(project);
   const shown = showsAll ? verdicts : verdicts.slice(0, SHOWN_AT_FIRST);
@@ -63,6 +74,7 @@ function Verdicts({ id, project }: { id: string; project: Standings }): ReactEle
           projectId={id}
           project={project}
           verdict={verdict}
+          designer={designer}
           startsOpen={index === 0 && (!!verdict.number || !verdict.items.every(isAbsent))}
         />
       ))}

@@ -1,8 +1,8 @@
 import type { Evidence } from '@leads/contract/standing/standing';
 
-/** Headings that name no product, as an addendum's "01-02 Plan Holder Question" does not. */
+/** Headings that name no product, like an addendum's "01-02 Bidder Question" or "Section 07 54 23". */
 const NO_PURPOSE =
-  /^\d+[-.]\d|\b(?:questions?|clarifications?|manufacturers?)\b|^(?:general|products?|materials?)$/i;
+  /^\d+[-.]\d|^section \d|\b(?:questions?|clarifications?|manufacturers?)\b|^(?:general|products?|materials?)$/i;
 /** In a heading that is all capitals, what is no ordinary word. */
 const ACRONYM = /^(?:[^AEIOUY]+|.*\d.*|ADA|CMU|EIFS|EPDM|EPS|HVAC|LED|RTUS?|TPO|VAV)$/;
 

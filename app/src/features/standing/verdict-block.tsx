@@ -1,3 +1,4 @@
+import type { Participant } from '@leads/contract/catalogue/records';
 import type { ProjectStanding } from '@leads/contract/standing/standing';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -9,19 +10,28 @@ import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { useToday } from '../../ui/today';
+import { ParticipantRow } from '../projects/participant-row';
 import { BrandRows } from './brand-rows';
 import { RequestRows } from './request-rows';
-import { headline, titleOf, whyUnknown, type Verdict } from './verdict';
+import { headline, isWorthAsking, titleOf, whyUnknown, type Verdict } from './verdict';
 
 interface Props {
   projectId: string;
   project: ProjectStanding;
   verdict: Verdict;
+  /** Who would approve a substitution. */
+  designer: Participant | undefined;
   startsOpen: boolean;
 }
 
 /** One section's answer in a line, over the rows that prove it. */
-export function VerdictBlock({ projectId, project, verdict, startsOpen }: Props): ReactElement {
+export function VerdictBlock({
+  projectId,
+  project,
+  verdict,
+  designer,
+  startsOpen,
+}: Props): ReactElement {
   const today = useToday();
   const [chosen, setChosen] = useState<boolean>();
   const isOpen = chosen ?? startsOpen;
@@ -57,7 +67,14 @@ export function VerdictBlock({ projectId, project, verdict, startsOpen }: Props)
         <View style={styles.proof}>
           <Columns
             first={<BrandRows projectId={projectId} verdict={verdict} />}
-            second={<RequestRows verdict={verdict} bidDate={project.bidDate} />}
+            second={
+              <>
+                <RequestRows verdict={verdict} bidDate={project.bidDate} />
+                {designer && isWorthAsking(verdict, today) && (
+                  <ParticipantRow {...designer} note={`The ${designer.role} to ask`} />
+                )}
+              </>
+            }
           />
         </View>
       )}

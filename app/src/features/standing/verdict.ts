@@ -100,6 +100,13 @@ export function headline(verdict: Verdict, today: string): Sentence[] {
   return [...standings, aboutRequests(verdict, today)].filter((one) => one !== undefined);
 }
 
+/** We are not specified, and nothing says that it is too late to ask. */
+export function isWorthAsking({ section, items, closings }: Verdict, today: string): boolean {
+  const ours = items.find(({ relation }) => relation === 'ours');
+  if (!ours || ours.standing === 'unknown' || isSpecified(ours.standing)) return false;
+  return section?.substitutions !== 'closed' && (closings[0]?.closesOn ?? today) >= today;
+}
+
 export function whyUnknown({ number }: Verdict, project: ProjectStanding): string {
   const unread = project.unreadDocuments.map(({ title }) => title).join(', ');
   const caveat = unread && ` Not read whole: ${unread}.`;

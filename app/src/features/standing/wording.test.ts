@@ -1,7 +1,7 @@
 import { listings } from './makers';
 import { namedFor } from './purpose';
 import { arithmetic, history, keyWords, statusOf } from './requests';
-import { headline, verdictsOf } from './verdict';
+import { headline, isWorthAsking, verdictsOf } from './verdict';
 
 const rule = (fields = {}) => ({
   anchor: 'before_bid',
@@ -55,6 +55,7 @@ test.each([
   [['TPO MEMBRANE'], 'for TPO membrane'],
   [['Foam (XPS) Board:', 'Trim -', 'TRIM'], 'for foam (XPS) board, trim'],
   [['3.1 Bidder Question'], 'for Fans'],
+  [['SECTION 23 34 00'], 'for Fans'],
   [['Trim', null], undefined],
 ])('a maker under %j is named %s', (articles, purpose) => {
   expect(namedFor(articles.map((article) => ({ article, product: 'Fans' })))).toBe(purpose);
@@ -63,6 +64,25 @@ test.each([
 test('an approval under no heading is for the product that was put forward', () => {
   expect(namedFor([{ article: null, product: 'Fans', standing: 'approved' }])).toBe('for Fans');
 });
+
+test.each([
+  ['not_named', 'allowed', '2031-03-11', true],
+  ['rejected', 'unstated', null, true],
+  ['not_named', 'allowed', '2031-03-10', false],
+  ['not_named', 'closed', '2031-03-11', false],
+  ['listed', 'allowed', '2031-03-11', false],
+  ['unknown', 'allowed', '2031-03-11', false],
+])(
+  '%s, with substitutions %s until %s, is worth asking about on 11 March: %s',
+  (standing, substitutions, closesOn, isWorth) => {
+    const verdict = {
+      section: { substitutions },
+      items: [{ relation: 'ours', standing }],
+      closings: closesOn ? [rule({ closesOn })] : [],
+    };
+    expect(isWorthAsking(verdict, '2031-03-11')).toBe(isWorth);
+  },
+);
 
 test('the list of sections narrows by number, title or maker', () => {
   const maker = (printed, standing = 'listed') => ({ printed, standing });
