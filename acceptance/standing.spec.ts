@@ -62,6 +62,7 @@ test('a rep lists their products, reads their standing, opens the proof and corr
     await press('Save');
     await press(/^Ridgeway Membranes \d+ project/);
     await expect(page.getByRole('button', { name: /^Ridgeway Membranes.*Edit/ })).toBeVisible();
+    await expect(page.getByRole('button', { name: /^We're specified [1-9]/ })).toBeVisible();
 
     await press('Add a competitor');
     await page.getByLabel('Name', { exact: true }).fill('tamarack boards');
@@ -87,6 +88,10 @@ test('a rep lists their products, reads their standing, opens the proof and corr
     await roofing.row(/^Ridgeway/).click();
     await viewerOn(page).expectPage(3);
     await viewerOn(page).expectMarkOn(/Ridgeway Membranes/);
+    await expect(page.getByRole('link', { name: 'Open project' })).toHaveAttribute(
+      'href',
+      `/projects/${id}`,
+    );
     await page.goBack();
   });
 

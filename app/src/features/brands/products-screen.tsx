@@ -23,6 +23,7 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
+import { Opportunities } from '../search/opportunities';
 import { BrandSheet } from './brand-sheet';
 import { Offers } from './offers';
 
@@ -99,6 +100,7 @@ function Lists({ list: { items, isApplying }, onEdit }: ListsProps): ReactElemen
           </>
         }
       />
+      {of('ours').length > 0 && <Opportunities />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { target, type Target } from '@leads/contract/catalogue/target';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { insteadOfLink } from '../../ui/instead-of-link';
 import { useIsDesktop } from '../../ui/layout';
@@ -31,20 +31,28 @@ export function useOpensBeside(): (target: Target) => RowProps {
   });
 }
 
+interface Props {
+  /** Stands beside the list while nothing is chosen. */
+  otherwise?: ReactNode;
+  children: ReactNode;
+}
+
 /** A list's screen, and on the desktop the project or company that was chosen from it. */
-export function BesideDetail({ children }: PropsWithChildren): ReactElement {
+export function BesideDetail({ otherwise, children }: Props): ReactElement {
   const [opened, open] = useOpened();
   const room = useWindowDimensions().width - size.sidebar;
   return (
     <View style={styles.split}>
       {children}
-      {opened && (
+      {opened ? (
         <DetailPane
           kind={opened.targetType}
           id={opened.targetId}
           width={Math.max(room - LIST_WIDTH, room / 2)}
           onClose={() => open()}
         />
+      ) : (
+        otherwise
       )}
     </View>
   );

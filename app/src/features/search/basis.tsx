@@ -37,6 +37,6 @@ export function MapBasis({ search }: { search: Search }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  basis: { paddingTop: space.sm },
+  basis: { paddingTop: space.sm, paddingBottom: space.xs },
   aboveMap: { paddingBottom: space.sm },
 });

@@ -1,9 +1,11 @@
-import type { ProjectSummary } from '@leads/contract/catalogue/records';
 import { calendarDateOf, daysBetween, startOf } from '@leads/contract/dates/calendar';
 import type { Follow } from '@leads/contract/follows/routes';
+import type { ProjectLead } from '@leads/contract/search/lead';
+import { isSpecified } from '@leads/contract/standing/standing';
 import type { Update } from '@leads/contract/updates/routes';
 import { format } from 'date-fns/format';
 import { isHeadingToBid } from '../projects/bid-status';
+import { isBrandNews } from '../updates/brand-news';
 
 const SOON_DAYS = 14;
 const LINES_PER_KIND = 2;
@@ -16,14 +18,29 @@ export interface Day {
   stories: Story[];
 }
 
-/** Followed projects that bid from today until two weeks from now, soonest first. */
-export function biddingSoon(follows: Follow[], today: string): ProjectSummary[] {
-  const due = ({ bidDate, bidTime }: ProjectSummary): string => `${bidDate} ${bidTime ?? '24:00'}`;
+/** The last day to ask for a substitution, for as long as the team has reason to. */
+export function lastDayToAsk({ stage, standing }: ProjectLead, today: string): string | undefined {
+  if (!isHeadingToBid(stage) || !standing?.closesOn || standing.isClosed) return undefined;
+  const areWeIn = !!standing.ours && isSpecified(standing.ours.standing);
+  return areWeIn || standing.closesOn < today ? undefined : standing.closesOn;
+}
+
+function nextDeadline(project: ProjectLead, today: string): string | undefined {
+  const days = [lastDayToAsk(project, today), project.bidDate];
+  return days.flatMap((day) => (day && day >= today ? [day] : [])).sort()[0];
+}
+
+/** Followed projects with a deadline from today until two weeks from now, soonest first. */
+export function dueSoon(follows: Follow[], today: string): ProjectLead[] {
+  const due = (project: ProjectLead): string =>
+    `${nextDeadline(project, today)} ${project.bidDate} ${project.bidTime ?? '24:00'}`;
   return follows
     .flatMap(({ target }) => (target.kind === 'project' ? [target] : []))
-    .filter(({ stage, bidDate }) => {
-      const days = bidDate ? daysBetween(today, bidDate) : -1;
-      return isHeadingToBid(stage) && days >= 0 && days <= SOON_DAYS;
+    .filter((project) => {
+      const deadline = nextDeadline(project, today);
+      return (
+        isHeadingToBid(project.stage) && !!deadline && daysBetween(today, deadline) <= SOON_DAYS
+      );
     })
     .sort((a, b) => due(a).localeCompare(due(b)));
 }
@@ -49,12 +66,17 @@ export function dayTitle(date: string, today: string): string {
   return name ?? format(startOf(date), `EEEE d MMMM${year}`);
 }
 
-/** The newest of each kind, so that a run of bidders cannot hide a moved bid date. */
+/**
+ * What documents say of the team's brands, then the newest of each kind, so that a run of drawings
+ * cannot hide a rejection, nor a run of bidders a moved bid date.
+ */
 export function headlines(story: Story): Update[] {
   const counts = new Map<string, number>();
-  return story.filter(({ kind }) => {
-    const count = (counts.get(kind) ?? 0) + 1;
-    counts.set(kind, count);
+  const others = story.filter((update) => {
+    if (isBrandNews(update)) return false;
+    const count = (counts.get(update.kind) ?? 0) + 1;
+    counts.set(update.kind, count);
     return count <= LINES_PER_KIND;
   });
+  return [...story.filter(isBrandNews), ...others];
 }

@@ -15,8 +15,8 @@ import { space, useColors } from '../../ui/theme';
 import { useToday } from '../../ui/today';
 import { ProductsPrompt } from '../brands/products-prompt';
 import { PermissionPrompt } from '../notifications/permission-prompt';
-import { biddingSoon, byDay, dayTitle, type Story } from './agenda';
-import { BiddingSoon } from './bidding-soon';
+import { byDay, dayTitle, dueSoon, type Story } from './agenda';
+import { DueSoon } from './due-soon';
 import { StoryRow } from './story-row';
 
 /** A day's date, or a row under it. */
@@ -71,7 +71,7 @@ export function Feed({ isRefreshing, onRefresh }: Props): ReactElement {
         <View style={margins}>
           {!!follows.data?.length && <PermissionPrompt />}
           <ProductsPrompt />
-          <BiddingSoon projects={biddingSoon(follows.data ?? [], today)} />
+          <DueSoon projects={dueSoon(follows.data ?? [], today)} />
         </View>
       }
       ListEmptyComponent={

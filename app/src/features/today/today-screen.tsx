@@ -10,6 +10,7 @@ import { space } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { BesideDetail } from '../navigation/beside-detail';
 import { Feed } from './feed';
+import { Prospects } from './prospects';
 
 export function TodayScreen(): ReactElement {
   const feed = useFeed();
@@ -38,7 +39,7 @@ export function TodayScreen(): ReactElement {
     </>
   );
   return (
-    <BesideDetail>
+    <BesideDetail otherwise={<Prospects />}>
       <Screen title="Today" actions={actions}>
         <Feed isRefreshing={isRefreshing} onRefresh={() => void refresh()} />
       </Screen>
@@ -46,4 +47,4 @@ export function TodayScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ refresh: { marginRight: -space.md }, busy: { opacity: 0.4 } });
+const styles = StyleSheet.create({ refresh: { marginRight: -space.xs }, busy: { opacity: 0.4 } });

@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { isBrandNews } from './brand-news';
 
 const glyphs: Record<UpdateKind, Glyph> = {
   stage_change: Milestone,
@@ -25,7 +26,7 @@ export function UpdateLine({ update }: { update: Update }): ReactElement {
       <View style={styles.icon}>
         <Icon glyph={glyphs[update.kind]} size={16} color="quietInk" />
       </View>
-      <Text numberOfLines={3} style={styles.summary}>
+      <Text bold={isBrandNews(update)} style={styles.summary}>
         {update.summary}
       </Text>
     </View>
