@@ -5,6 +5,7 @@ import { savedSearchRoutes } from '@leads/contract/saved-searches/routes';
 import { expect, type Page } from '@playwright/test';
 import { expectAccessible, signIn, test } from './testing/fixtures';
 import { makePdf } from './testing/pdfs';
+import { verdictOn } from './testing/standing';
 import { viewerOn } from './testing/viewer';
 
 function manual(makers) {
@@ -31,6 +32,7 @@ const press = (page: Page, name: string | RegExp) => page.getByRole('button', { 
 test('a rep finds where a competitor is specified, is alerted, and opens the page of a phrase', async ({
   page,
   installation,
+  isMobile,
 }) => {
   const today = calendarDateOf(new Date());
   const project = (name, days, lat) => ({
@@ -48,7 +50,12 @@ test('a rep finds where a competitor is specified, is alerted, and opens the pag
     project('Clinic', 14, 41.5),
     project('Pool', 20, 42),
   ];
-  await installation.load({ projects });
+  const firm = { id: randomUUID(), name: 'Sedge Studio', type: 'architect', phone: '402-555-0117' };
+  await installation.load({
+    projects,
+    companies: [firm],
+    participations: [{ projectId: projects[2].id, companyId: firm.id, role: 'architect' }],
+  });
   const file = await installation.file('roof.pdf', await manual(['Tarvex', 'Oakridge']));
   const attach = ({ id }) => installation.leads('attach', id, file, '--title', 'Project Manual');
   await Promise.all(projects.slice(0, 3).map(attach));
@@ -93,7 +100,20 @@ test('a rep finds where a competitor is specified, is alerted, and opens the pag
     .toBe(1);
 
   await page.emulateMedia({ colorScheme: 'dark' });
+  if (!isMobile) {
+    await page.getByRole('link', { name: 'Today', exact: true }).click();
+    const prospects = page.getByRole('complementary', { name: 'Prospects' });
+    const views = prospects.getByRole('group', { name: 'Find work' });
+    await expect(views.getByRole('button', view)).toHaveText(/\D4$/);
+    await expect(prospects.getByRole('link', { name: /Requests/ })).toHaveText([
+      /Clinic/,
+      /Pool/,
+      /Library/,
+    ]);
+  }
   await page.goto('/search?q=basalt ballast');
+  await expect(page.getByRole('heading', { name: 'Found inside documents' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Show 4 projects' })).toBeVisible();
   await press(page, 'Look inside documents for “basalt ballast”');
   const quotation = results.getByRole('link', { name: /^Project Manual, page 2/ }).first();
   await expect(quotation).toContainText('Lay the basalt ballast evenly');
@@ -110,4 +130,7 @@ test('a rep finds where a competitor is specified, is alerted, and opens the pag
   await expect
     .poll(async () => (await user.call(savedSearchRoutes.list)).recent[0].search.query)
     .toBe('Wrenfield Clinic');
+  const roofing = verdictOn(page, /^07 59 17/);
+  await expect(roofing.row(/^Sedge Studio/)).toContainText('The architect to ask');
+  await expect(roofing.row(/^Call the office/)).toHaveAttribute('href', 'tel:4025550117');
 });

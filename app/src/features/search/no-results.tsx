@@ -1,20 +1,50 @@
+import type { Point } from '@leads/contract/geography/distance';
 import { asksStanding } from '@leads/contract/search/document-filters';
+import FileSearch from 'lucide-react-native/icons/file-search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
+import { useSearch } from '../../api/search';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { useSubmitSearch } from '../saved-searches/runs';
 import { useHasBrand } from './has-brand';
-import { activeFilters, nouns, type SearchState } from './search-state';
+import { activeFilters, insideDocuments, nouns, toSearch, type SearchState } from './search-state';
+import { formatTotal } from './total';
 
 interface Props {
   state: SearchState;
+  /** The device's position, for a search near it. */
+  here: Point | undefined;
   onChange: (state: SearchState) => void;
 }
 
-export function NoResults({ state, onChange }: Props): ReactElement {
+export function NoResults({ state, here, onChange }: Props): ReactElement {
   const [, many] = nouns[state.kind];
   const hasOurs = useHasBrand('ours');
   const hasCompetitor = useHasBrand('competitor');
+  const submit = useSubmitSearch();
+  // A brand or a section number is in no title, and "no match" would be the wrong answer for it.
+  const inside = insideDocuments(state);
+  const found = useSearch(inside && toSearch(inside, here));
+  if (inside && found.data?.total && !found.isPlaceholderData) {
+    return (
+      <EmptyState
+        icon={FileSearch}
+        title="Found inside documents"
+        message={`No title or description says “${inside.filters.phrase}”, but documents do.`}
+        action={
+          <Button
+            label={`Show ${formatTotal('project', found.data)}`}
+            variant="filled"
+            onPress={() => {
+              onChange(inside);
+              submit(inside);
+            }}
+          />
+        }
+      />
+    );
+  }
   if (hasOurs === false && asksStanding(activeFilters(state))) {
     return (
       <EmptyState

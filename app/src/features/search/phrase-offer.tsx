@@ -1,11 +1,10 @@
-import { documentQuery } from '@leads/contract/documents/routes';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import type { ReactElement } from 'react';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { useSubmitSearch } from '../saved-searches/runs';
-import type { SearchState } from './search-state';
+import { insideDocuments, type SearchState } from './search-state';
 
 interface Props {
   state: SearchState;
@@ -15,9 +14,8 @@ interface Props {
 /** Offers to look for the typed words inside documents instead. */
 export function PhraseOffer({ state, onChange }: Props): ReactElement | null {
   const submit = useSubmitSearch();
-  const phrase = documentQuery.safeParse(state.query.replace(/^\s*["“]|["”]\s*$/g, '')).data;
-  if (state.kind !== 'project' || state.filters.phrase || !phrase) return null;
-  const next = { ...state, query: '', filters: { ...state.filters, phrase } };
+  const next = insideDocuments(state);
+  if (!next) return null;
   return (
     <Row
       leading={<Icon glyph={FileSearch} size={18} color="accent" />}
@@ -27,7 +25,7 @@ export function PhraseOffer({ state, onChange }: Props): ReactElement | null {
       }}
     >
       <Text variant="label" color="accent" numberOfLines={1}>
-        Look inside documents for “{phrase}”
+        Look inside documents for “{next.filters.phrase}”
       </Text>
     </Row>
   );

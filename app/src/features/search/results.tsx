@@ -126,7 +126,7 @@ export function Results({ state, onChange, table }: Props): ReactElement {
         {data.coverage && <Basis filters={state.filters} coverage={data.coverage} />}
       </View>
       {data.items.length === 0 ? (
-        <NoResults state={state} onChange={onChange} />
+        <NoResults state={state} here={device.point} onChange={onChange} />
       ) : (
         <>
           {isHeadFixed && <View style={margins}>{head}</View>}

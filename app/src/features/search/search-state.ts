@@ -1,4 +1,5 @@
 import type { TargetType } from '@leads/contract/catalogue/vocabulary';
+import { documentQuery } from '@leads/contract/documents/routes';
 import type { Point } from '@leads/contract/geography/distance';
 import { asksStanding } from '@leads/contract/search/document-filters';
 import type { SearchFilters, SearchSort } from '@leads/contract/search/request';
@@ -62,6 +63,13 @@ export function sortChoices(state: SearchState): SearchSort[] {
 export function activeSort(state: SearchState): SearchSort {
   const choices = sortChoices(state);
   return choices.find((choice) => choice === state.sort) ?? choices[0] ?? 'updated';
+}
+
+/** The same search, with its typed words looked for inside documents instead. */
+export function insideDocuments(state: SearchState): SearchState | undefined {
+  const phrase = documentQuery.safeParse(state.query.replace(/^\s*["“]|["”]\s*$/g, '')).data;
+  if (state.kind !== 'project' || state.filters.phrase || !phrase) return undefined;
+  return { ...state, query: '', filters: { ...state.filters, phrase } };
 }
 
 /** A search near the device cannot be made without `here`. */
