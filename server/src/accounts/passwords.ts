@@ -3,7 +3,7 @@ import { hash, verify } from '@node-rs/argon2';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
 import { Refusal } from '../refusal';
-import { publishToTeam } from '../sync/publish';
+import { publishToTeams } from '../sync/publish';
 import { countAttempt, forgetAttempts, networkOf, type AttemptLimit } from './attempts';
 import { endSessionsOf, type Proof } from './sessions';
 
@@ -68,7 +68,7 @@ export async function replacePassword(
     .where('id', '=', userId)
     .returning('teamId')
     .executeTakeFirstOrThrow();
-  await publishToTeam(db, 'members', teamId);
+  await publishToTeams(db, 'members', [teamId]);
   await withdrawLinks(db, userId);
   await endSessionsOf(db, userId, keepSessionId);
 }

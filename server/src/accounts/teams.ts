@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
 import { found, Refusal } from '../refusal';
-import { publishToTeam } from '../sync/publish';
+import { publishToTeams } from '../sync/publish';
 import { issueLink } from './password-links';
 import { hashPassword, withdrawLinks } from './passwords';
 import { lockTeam, requireEnoughSeats } from './seats';
@@ -33,7 +33,7 @@ export async function setSubscription(
     .returning('id')
     .executeTakeFirst();
   found(team, 'team');
-  await publishToTeam(db, 'account', teamId);
+  await publishToTeams(db, 'account', [teamId]);
 }
 
 export function setSeats(context: Context, teamId: string, seats: number | null): Promise<void> {
@@ -41,7 +41,7 @@ export function setSeats(context: Context, teamId: string, seats: number | null)
     await lockTeam(db, teamId);
     await db.updateTable('teams').set({ seats }).where('id', '=', teamId).execute();
     await requireEnoughSeats(db, teamId);
-    await publishToTeam(db, 'members', teamId);
+    await publishToTeams(db, 'members', [teamId]);
   });
 }
 
@@ -80,7 +80,7 @@ export async function insertUser(
     .executeTakeFirstOrThrow(() => new Refusal('conflict', `${email} already has an account`));
   await requireEnoughSeats(db, teamId);
   await withdrawLinks(db, id);
-  await publishToTeam(db, 'members', teamId);
+  await publishToTeams(db, 'members', [teamId]);
   return id;
 }
 

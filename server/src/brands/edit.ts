@@ -6,7 +6,8 @@ import { fold } from '@leads/contract/text/tokens';
 import type { Context, Transaction } from '../context';
 import { found, Refusal } from '../refusal';
 import { markTeamStale } from '../standing/stale';
-import { listBrands, publishBrands } from './brands';
+import { publishToTeams } from '../sync/publish';
+import { listBrands } from './brands';
 
 type BrandFields = Omit<Brand, 'id'>;
 
@@ -23,7 +24,7 @@ function editList<T>(
     const result = await edit(tx, before);
     if (!isDeepStrictEqual(before, await listBrands(db, [teamId]))) {
       await markTeamStale(tx, teamId);
-      await publishBrands(db, [teamId]);
+      await publishToTeams(db, 'brands', [teamId]);
     }
     return result;
   });

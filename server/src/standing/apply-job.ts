@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { publishBrands } from '../brands/brands';
 import type { Context, Transaction } from '../context';
 import type { Db } from '../database/schema';
 import { lockProject } from '../documents/turn';
@@ -8,6 +7,7 @@ import type { Job } from '../jobs/job';
 import { notifyJob } from '../notifications/notify-job';
 import { noteDocumentChange } from '../saved-searches/changes';
 import { publish } from '../sync/publish';
+import { publishToTeams } from '../sync/publish';
 import { rewriteForTeams, rewriteStandings } from './rewrite';
 
 /** Lets go the notifications that waited to learn what a document says. */
@@ -82,7 +82,7 @@ async function advanceNextTeams(tx: Transaction): Promise<boolean> {
       .execute();
   } else {
     await db.deleteFrom('staleTeams').where(isAmong('teamId', teamIds)).execute();
-    await publishBrands(db, teamIds);
+    await publishToTeams(db, 'brands', teamIds);
   }
   return true;
 }

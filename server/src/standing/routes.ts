@@ -1,9 +1,9 @@
 import { standingRoutes } from '@leads/contract/standing/routes';
-import { publishBrands } from '../brands/brands';
 import type { Context } from '../context';
 import { lockProject } from '../documents/turn';
 import type { Handle } from '../http/handle';
 import { found } from '../refusal';
+import { publishToTeams } from '../sync/publish';
 import { projectStanding } from './examine';
 import { rewriteForTeams } from './rewrite';
 
@@ -38,7 +38,7 @@ export function serveStanding(handle: Handle, context: Context): void {
           .execute();
       }
       await rewriteForTeams(tx, projectId, [user.teamId]);
-      await publishBrands(db, [user.teamId]);
+      await publishToTeams(db, 'brands', [user.teamId]);
     }),
   );
 }

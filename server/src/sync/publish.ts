@@ -21,8 +21,12 @@ export async function publish(db: Db, topic: Topic, userIds: string[]): Promise<
   }
 }
 
-export async function publishToTeam(db: Db, topic: Topic, teamId: string): Promise<void> {
-  const members = await db.selectFrom('users').select('id').where('teamId', '=', teamId).execute();
+export async function publishToTeams(db: Db, topic: Topic, teamIds: string[]): Promise<void> {
+  const members = await db
+    .selectFrom('users')
+    .select('id')
+    .where(sql<boolean>`team_id = any(${teamIds})`)
+    .execute();
   await publish(
     db,
     topic,

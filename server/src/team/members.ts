@@ -12,7 +12,7 @@ import { insertUser, type NewUser } from '../accounts/teams';
 import type { Context, Transaction } from '../context';
 import type { Db } from '../database/schema';
 import { found, Refusal } from '../refusal';
-import { publish, publishToTeam } from '../sync/publish';
+import { publish, publishToTeams } from '../sync/publish';
 
 const linksForATeam: AttemptLimit = { of: 'invitations and resets', attempts: 200, minutes: 60 };
 
@@ -125,6 +125,6 @@ export function changeMember(
       await db.deleteFrom('passwordLinks').where('shownTo', '=', id).execute();
     }
     await publish(db, 'account', [id]);
-    await publishToTeam(db, 'members', teamId);
+    await publishToTeams(db, 'members', [teamId]);
   });
 }
