@@ -1,4 +1,5 @@
 import { documentType, type ProjectDocument } from '@leads/contract/documents/document';
+import { prepared } from '../database/prepared';
 import type { Db } from '../database/schema';
 import { found } from '../refusal';
 
@@ -34,7 +35,10 @@ function inListOrder(a: ProjectDocument, b: ProjectDocument): number {
 }
 
 export async function listDocuments(db: Db, projectId: string): Promise<ProjectDocument[]> {
-  const documents = await selectDocuments(db).where('projectId', '=', projectId).execute();
+  const documents = await selectDocuments(db)
+    .where('projectId', '=', projectId)
+    .modifyEnd(prepared)
+    .execute();
   if (documents.length === 0) {
     found(
       await db.selectFrom('projects').select('id').where('id', '=', projectId).executeTakeFirst(),

@@ -65,6 +65,10 @@ export async function findStandings(
   return new Map(rows.map(({ projectId, ...summary }) => [projectId, summary]));
 }
 
+export function toLead(record: TargetSummary, standings: Map<string, StandingSummary>): Lead {
+  return record.kind === 'project' ? { ...record, standing: standings.get(record.id) } : record;
+}
+
 /** Gives each project the team's standing in it, in a section that matches `filters`. */
 export async function withStandings(
   db: Db,
@@ -74,7 +78,5 @@ export async function withStandings(
 ): Promise<Lead[]> {
   const projectIds = records.flatMap(({ kind, id }) => (kind === 'project' ? id : []));
   const standings = await findStandings(db, projectIds, filters, standpoint);
-  return records.map((record) =>
-    record.kind === 'project' ? { ...record, standing: standings.get(record.id) } : record,
-  );
+  return records.map((record) => toLead(record, standings));
 }

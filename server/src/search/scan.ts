@@ -60,7 +60,7 @@ async function scanBySample(db: Db, scan: Scan): Promise<ScannedRow[]> {
   const find = (records: RawBuilder<unknown>): Promise<ScannedRow[]> =>
     firstRows(db, scan, records, allOf(filters, keyword));
   const isFull = (rows: ScannedRow[]): boolean => rows.length === limit;
-  const sampled = await find(sampleOf(scan));
+  const sampled = await find(sampleOf(scan, 'sort'));
   if (isFull(sampled)) return sampled;
   const most = rowsToWalk(scan, { wanted: limit, foundInSample: sampled.length, task: 'sort' });
   return (await tryWalking(db, scan, most, find, isFull)) ?? sortMatches(db, scan);

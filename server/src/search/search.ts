@@ -22,7 +22,7 @@ import {
 import type { Condition } from './conditions';
 import { countUpTo } from './count';
 import { findCoverage } from './coverage';
-import { withStandings } from './leading-sections';
+import { findStandings, toLead } from './leading-sections';
 import { filterCondition } from './matching';
 import { orderOf, type Stretch } from './orders';
 import { scanStretch, type Scan, type ScannedRow } from './scan';
@@ -105,8 +105,9 @@ async function searchWhere(
   const ids = page.items.map((row) => row.id);
 
   const isWholeResult = !cursor && !page.nextCursor;
-  const [summaries, count, coverage] = await Promise.all([
+  const [summaries, standings, count, coverage] = await Promise.all([
     findSummaries(db, kind, ids),
+    findStandings(db, kind === 'project' ? ids : [], filters, standpoint),
     withTotal && !isWholeResult
       ? countUpTo(db, { ...matching, filters: where(filters) }, limits.exactTotal + 1)
       : ids.length,
@@ -115,9 +116,8 @@ async function searchWhere(
       : null,
   ]);
   const records = ids.flatMap((id) => summaries.get(id) ?? []);
-  const leads = await withStandings(db, records, standpoint, filters);
   return {
-    items: leads.map((row) => withDistance(row, filters.near)),
+    items: records.map((row) => withDistance(toLead(row, standings), filters.near)),
     nextCursor: page.nextCursor,
     total: withTotal ? Math.min(count, limits.exactTotal) : null,
     totalIsCapped: count > limits.exactTotal,

@@ -24,9 +24,10 @@ export interface Walk extends Matching {
   after?: unknown[];
 }
 
-const SAMPLE_ROWS = 600;
-/** So few are read sooner than the word index of a common word. */
-const FEW_ROWS = 2000;
+type Task = 'count' | 'sort';
+
+/** The one for sorting stops at a full page, which most words give well before its end. */
+const SAMPLE_ROWS = { count: 600, sort: 2000 };
 const TUNED_FOR_RECORDS = 1_000_000;
 /** In rows walked: to pass an entry of the word index, and then to count or to sort its record. */
 const INDEX_COSTS = { pass: 0.1, count: 0.35, sort: 1.2 };
@@ -66,8 +67,8 @@ export function firstOf(
 }
 
 /** The records among which to look for a keyword first, to learn how common it is. */
-export function sampleOf(walk: Walk): RawBuilder<unknown> {
-  return firstOf(walk, walk.indexed, SAMPLE_ROWS);
+export function sampleOf(walk: Walk, task: Task): RawBuilder<unknown> {
+  return firstOf(walk, walk.indexed, SAMPLE_ROWS[task]);
 }
 
 /** In whatever order its records are quickest to reach. */
@@ -84,7 +85,7 @@ export async function countInSample(db: Db, matching: Matching): Promise<number>
   const { table, keyword, near } = matching;
   const walk = inAnyOrder(near ? { table, keyword, filters: allOf() } : matching);
   const { rows } = await sql<{ count: number }>`
-    select count(*) from ${sampleOf(walk)} as ${sql.table(table)}
+    select count(*) from ${sampleOf(walk, 'count')} as ${sql.table(table)}
     where ${allOf(walk.filters, keyword)}`.execute(db);
   return rows[0]?.count ?? 0;
 }
@@ -95,13 +96,9 @@ export async function countInSample(db: Db, matching: Matching): Promise<number>
  */
 export function rowsToWalk(
   { lookup }: Matching,
-  {
-    wanted,
-    foundInSample,
-    task,
-  }: { wanted: number; foundInSample: number; task: 'count' | 'sort' },
+  { wanted, foundInSample, task }: { wanted: number; foundInSample: number; task: Task },
 ): number | undefined {
-  const frequency = foundInSample / SAMPLE_ROWS;
+  const frequency = foundInSample / SAMPLE_ROWS[task];
   const expected = wanted / frequency;
   const forEachEntry = INDEX_COSTS.pass + (lookup?.share ?? 1) * INDEX_COSTS[task];
   const isQuicker = expected <= frequency * TUNED_FOR_RECORDS * forEachEntry;
@@ -127,10 +124,7 @@ export async function tryWalking<Found>(
   find: (records: RawBuilder<unknown>) => Promise<Found>,
   isEnough: (found: Found) => boolean,
 ): Promise<Found | undefined> {
-  if (!most) {
-    const areFew = !walk.radiusMeters && (await hasFewerThan(db, walk, FEW_ROWS));
-    return areFew ? find(firstOf(walk, walk.indexed, FEW_ROWS)) : undefined;
-  }
+  if (!most) return undefined;
   const found = await find(firstOf(walk, walk.indexed, most));
   return isEnough(found) || (await hasFewerThan(db, walk, most)) ? found : undefined;
 }
