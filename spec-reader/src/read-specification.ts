@@ -13,7 +13,7 @@ import { policyOf } from './substitutions/policy';
 import { ADDENDUM_SECTION } from './wording/addenda';
 
 /** Raise it with any change to what the reader finds, so that stored readings are made again. */
-export const READER_VERSION = 8;
+export const READER_VERSION = 9;
 
 function withoutRepeats(mentions: Mention[]): Mention[] {
   const seen = new Set<string>();

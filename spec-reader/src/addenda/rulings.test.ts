@@ -70,6 +70,20 @@ test.each([
   ['Q1: The basis of design is Zorvex. Is Tollan acceptable?\nA1: No.', ['!Tollan']],
   ['Q1: Is Zorvex the only acceptable manufacturer?\nA1: No.', []],
   ['Q1: Is Zorbook required for submittals?\nA1: Yes.', []],
+  [
+    '1. Delete "Zorvex" and "Tollan" from the list of manufacturers and replace with Halden.',
+    ['!Zorvex', '!Tollan', '+Halden'],
+  ],
+  [
+    '1. Under Manufacturers, delete "Zorvex" and "Tollan" and add Halden.',
+    ['!Zorvex', '!Tollan', '+Halden'],
+  ],
+  [
+    'Q1: Please confirm that Zorvex is not an acceptable manufacturer.\nA1: Confirmed.',
+    ['!Zorvex'],
+  ],
+  ['Q1: Please confirm that Zorvex is an acceptable manufacturer.\nA1: Confirmed.', ['+Zorvex']],
+  ['1. Substitutions by Tollan are not approved.', ['!Tollan']],
   ['1. Delete Quick Ship Option from the products.', []],
   ['1. Do not add Zorvex as a manufacturer.', []],
   ['1. Do not delete Zorvex as a manufacturer.', []],

@@ -16,7 +16,9 @@ import {
   COMPARED_WITH,
   ORDER,
   RECALLS_SPECIFIED,
+  REMOVES,
   REPLACES,
+  REWRITES,
 } from '../wording/addenda';
 import { pattern } from '../wording/pattern';
 import { sectionConcerned } from './section-concerned';
@@ -24,11 +26,14 @@ import { isRuledOn } from './subjects';
 import { answerTo, isAnswer, isQuestion, verdictIn, type Verdict } from './verdicts';
 
 const IN_PLACE_OF = pattern`${REPLACES} (?:the |[\w -]{0,40}(?:manufacturer|design) from )?["“]?$`;
+const BRINGS_IN = pattern`${REWRITES}|\band ${ADDS}`;
 
 function verdictOn(name: Name, passage: Passage, sentence: Sentence): Verdict | undefined {
   const before = passage.text.slice(sentence.start, name.start);
   if (IN_PLACE_OF.test(before)) return 'rejected';
   if (REPLACES.test(before) && /\b(?:with|to) ["“]?$/.test(before)) return 'approved';
+  const isRemoved = REMOVES.test(before) && verdictIn(before) === 'rejected';
+  if (isRemoved && BRINGS_IN.test(sentence.text.slice(before.length))) return 'rejected';
   // One sentence may rule twice: "Delete Acme and add Zenith", "Acme is approved; Zenith is not".
   const [clause = ''] = sentence.text
     .slice(before.lastIndexOf(';') + 1)

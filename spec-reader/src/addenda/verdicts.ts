@@ -7,6 +7,8 @@ import {
   ANSWERS_NO,
   APPROVED,
   ASKS_LEAVE,
+  ASSENTS,
+  CONFIRMS_REFUSAL,
   OTHERS_REFUSED,
   QUESTION,
   REMOVES,
@@ -48,5 +50,6 @@ export function answerTo(passages: Passage[], at: number): Verdict | undefined {
   const { text } = sentenceAt(reply.replace(ANSWER, ''), 0);
   if (text.endsWith('?') || !ASKS_LEAVE.test(`${question.text} ${text}`)) return undefined;
   if (ANSWERS_NO.test(text) || REFUSED.test(text)) return 'rejected';
+  if (CONFIRMS_REFUSAL.test(question.text) && ASSENTS.test(text)) return 'rejected';
   return APPROVED.test(text) ? 'approved' : undefined;
 }

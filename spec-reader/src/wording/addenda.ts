@@ -28,7 +28,7 @@ export const REWRITES = anyOf(
   'and (?:provide|furnish|use)',
 );
 /** A refusal of everyone else, which is none of the maker named beside it. */
-export const OTHERS_REFUSED = pattern`(?:^|[.;,] )(?:substitutions|alternates|(?:all )?others?|\w+ (?:not (?:listed|named)|other than))\b[^.;:]{0,50}${REFUSED}(?!:|$)`;
+export const OTHERS_REFUSED = pattern`(?:^|[.;,] )(?:(?:substitutions|alternates)(?! by | from )|(?:all )?others?|\w+ (?:not (?:listed|named)|other than))\b[^.;:]{0,50}${REFUSED}(?!:|$)`;
 /** Before the name that goes, and before the one that comes. */
 export const REPLACES = anyOf('replace', 'change');
 /** What stands before a name that is the object of a ruling, and around one that is its subject. */
@@ -50,6 +50,9 @@ export const LISTS_RULINGS = anyOf(
 export const COMPARED_WITH =
   /\b(?:in lieu of|instead of|(?:equal|equivalent|alternate) to|substitut\w+ for) (?:the )?(?:specified )?["“]?$/i;
 export const ANSWERS_NO = /^no\b(?! exception)/i;
+export const ASSENTS = /^(?:yes|confirmed|correct)\b/i;
+/** "Please confirm that Acme is not acceptable", where a yes refuses. */
+export const CONFIRMS_REFUSAL = pattern`\b(?:confirm|correct|true)\b[^.?]{0,100}${REFUSED}`;
 
 /** Without one of these, "add" and "approved" are about something else. */
 export const ABOUT_MAKERS = anyOf(
