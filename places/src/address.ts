@@ -17,8 +17,8 @@ const COUNTRY =
 /** After a province or its postal code, CA is not California. */
 const CANADA_AS_CA =
   /(?<=[ ,](?:AB|BC|MB|NB|NL|NS|NT|NU|ON|PE|QC|SK|YT|[A-Z]\d[A-Z] ?\d[A-Z]\d)),? CAN?$/;
-/** Spreadsheets drop the zero that ZIP codes begin with in these states. */
-const SHORT_ZIP = /(?<=[ ,](?:CT|MA|ME|NH|NJ|RI|VT),? )\d{4}$/;
+/** Spreadsheets drop the zero that ZIP codes begin with in these states. CT may be a court. */
+const SHORT_ZIP = /(?<=[ ,](?:MA|ME|NH|NJ|RI|VT),? )\d{4}$|(?<=, ?CT,? )6\d{3}$/;
 const ZIP = /(?:^|[\s,])(\d{5})(?:-?\d{4})?$/;
 const ENDS_BEFORE_A_NUMBER = /(?:\b(?:box|suite|ste|unit|apt|room|no)\.?|#)$/i;
 const CANADIAN_POSTAL_CODE = /(?:^|[\s,])[a-z]\d[a-z](?:[ -]?\d[a-z]\d)?$/i;

@@ -28,6 +28,7 @@ test('columns place a record as its address would', () => {
 test.each([
   ['5 Elm St, Holyoke, Mass.', '5 Elm St, Holyoke, MA'],
   ['5 Elm St, Holyoke, MA 1040', '5 Elm St, Holyoke, MA 01040'],
+  ['5 Elm St, Hartford, CT 6103', '5 Elm St, Hartford, CT 06103'],
   ['Wheeling, W. Va.', 'Wheeling, WV'],
   ['5 Elm St, Toronto, Ont. M5H 2N2', '5 Elm St, Toronto, ON'],
   ['5 Elm St, Toronto, ON, CA', '5 Elm St, Toronto, ON'],
@@ -36,6 +37,10 @@ test.each([
   ['5 Via Alta 80202', '5 Via Alta, Denver, CO 80202'],
 ])('"%s" is "%s"', (written, address) => {
   expect(place({ address: written })).toEqual({ ...place({ address }), lat: expect.any(Number) });
+});
+
+test('a court with a unit number is not in Connecticut', () => {
+  expect(place({ address: '4500 BARTON CT 6103' })).toMatchObject({ region: null, lat: null });
 });
 
 test("a borough agrees with its neighbourhoods' ZIPs, and so does the city", () => {
