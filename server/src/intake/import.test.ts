@@ -41,6 +41,18 @@ async function summariesOf(projectId) {
 
 const project = (id, fields = {}) => ({ id, title: 'Library', stage: 'design', ...fields });
 
+test('an open range clears the bound that it leaves open, and a blank cell clears none', async () => {
+  const boundsAfter = async (cells) => {
+    await loadList(['id,title,stage,value,valueMin', `ranged,Hall,design,${cells}`]);
+    const { valueMin, valueMax } = await storedProject('ranged');
+    return [valueMin, valueMax];
+  };
+  expect(await boundsAfter('$5M - $10M,')).toEqual([5e6, 10e6]);
+  expect(await boundsAfter(',6000000')).toEqual([6e6, 10e6]);
+  expect(await boundsAfter('$10M+,')).toEqual([10e6, null]);
+  expect(await boundsAfter('Under $20M,')).toEqual([null, 20e6]);
+});
+
 test('bad records are reported by row and column while good ones load', async () => {
   await symlink(process.execPath, join(server.context.settings.dataDir, 'link.pdf'));
   const path = await saveJson({

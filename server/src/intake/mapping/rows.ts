@@ -13,7 +13,7 @@ export interface MappedRow {
 }
 
 type Fields = Partial<Record<string, Rule[]>>;
-type Values = Partial<Record<string, Cell>>;
+type Values = Partial<Record<string, Cell | null>>;
 
 function presentIn({ positions }: Layout, rules: Rule[] = []): Rule[] {
   return rules.filter(
@@ -82,11 +82,17 @@ export function compileMapping(mapping: Mapping, layout: Layout): (cells: Cell[]
     valueMax: presentIn(layout, [...valueMax, ...value]),
   };
   const readProject = compileFields({ ...fields, timeAfterDate: fields.bidDate }, layout);
+  const readRange = compileFields({ valueMin: value, valueMax: value }, layout);
   const readKey = mapping.key && compileKey(mapping.key, layout);
   const firmReaders = mapping.firms.map((firm) => compileFirms(firm, layout));
   return (cells) => {
     const { timeAfterDate, ...values } = readProject(cells);
     if (timeAfterDate) values.bidTime ??= timeAfterDate;
+    // "$10M+" says that there is no upper bound, which a blank cell does not.
+    if ('valueMin' in values !== 'valueMax' in values && Object.keys(readRange(cells)).length > 0) {
+      values.valueMin ??= null;
+      values.valueMax ??= null;
+    }
     const id = readKey ? readKey(cells) : values.id;
     if (id !== undefined) values.id = `${mapping.idPrefix}${id}`;
     return {
