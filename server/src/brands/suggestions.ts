@@ -17,24 +17,34 @@ const CANDIDATES = 100;
 
 const spelling = sql`(lower(manufacturer) collate "C")`;
 
+/** Between equals, a section names the makers of its main product before those of its accessories. */
 async function countNames(db: Db, where: RawBuilder<unknown>): Promise<Names> {
   const { rows } = await sql<Names[number]>`
     select mode() within group (order by manufacturer collate "C" desc) as name,
       count(distinct project_id) as projects
     from document_mentions where standing <> 'rejected' and ${where}
-    group by ${spelling} order by projects desc, length(${spelling}), ${spelling}
+    group by ${spelling}
+    order by projects desc, bool_or(standing = 'basis_of_design') desc, count(*) desc, min(position),
+      ${spelling}
     limit ${CANDIDATES}`.execute(db);
   return rows;
 }
 
-/** Keeps the commonest spelling of each maker. */
+type Name = Names[number];
+
+const covers = ({ name }: Name, other: Name): boolean =>
+  brandMatcher({ name, aliases: [] }).isNamedBy(other.name);
+
+/** Keeps the commonest spelling of each maker, and between equals the one that covers the other. */
 function distinctMakers(names: Names): Names {
   const kept: Names = [];
   for (const candidate of names) {
-    const isKnown = kept.some(({ name }) =>
-      brandMatcher({ name, aliases: [] }).isNamedBy(candidate.name),
+    if (kept.some((one) => covers(one, candidate))) continue;
+    const longer = kept.find(
+      (one) => one.projects === candidate.projects && covers(candidate, one),
     );
-    if (!isKnown && kept.push(candidate) === SHOWN) break;
+    if (longer) longer.name = candidate.name;
+    else if (kept.push(candidate) === SHOWN) break;
   }
   return kept;
 }

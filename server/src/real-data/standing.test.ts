@@ -1,6 +1,7 @@
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { brandRoutes } from '@leads/contract/brands/routes';
 import { updateRoutes } from '@leads/contract/updates/routes';
 import { parse } from 'csv-parse/sync';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -45,6 +46,13 @@ beforeAll(async () => {
   await attach('addendum_2.pdf');
   seen.withAddenda = await standingOn(roofing, KENAI);
 }, 300_000);
+
+test("GAF is offered the roof's makers as competitors, before those of its accessories", async () => {
+  const body = { name: 'GAF', sections: ['07 55'] };
+  const { competitors } = await cooling.call(brandRoutes.suggest, { body });
+  expect(competitors[0].name).toMatch(/^Carlisle/);
+  expect(competitors.map(({ name }) => name)).toContainEqual(expect.stringMatching(/^Firestone/));
+});
 
 test('GAF is not named against Carlisle and Firestone, and requests close on 9 March', () => {
   expect(inBrief(seen.atFirst.items.filter(({ section }) => section))).toEqual([
