@@ -11,6 +11,8 @@ export const update = target.extend({
   projectId: id.nullable(),
   kind: updateKind,
   summary: z.string(),
+  /** The summary says what a document means for the team: "Addendum 1 approves York". */
+  isBrandNews: z.boolean(),
   createdAt: instant,
 });
 export type Update = z.infer<typeof update>;

@@ -157,6 +157,9 @@ test('each team is told once what a document means for it, and nothing on a rein
   const expected = [['Addendum 1 approves Corvane'], ['New document: Addendum 1']];
   expect(await Promise.all(users.map(bodiesFor))).toEqual(expected);
   expect(await Promise.all(users.map(feedOf))).toEqual(expected);
+  const feeds = await Promise.all(users.map((user) => user.call(updateRoutes.feed)));
+  for (const { summary, isBrandNews } of feeds.flatMap(({ items }) => items))
+    expect(isBrandNews, summary).toBe(!summary.startsWith('New document'));
 });
 
 test('a damaged addendum is no news, and puts "not named" in doubt until a sound one comes', async () => {

@@ -25,7 +25,7 @@ async function listUpdates(
   const newest = sql`order by created_at desc, id desc limit ${PAGE_SIZE + 1}`;
   const { rows } = await sql<Update>`
     select page.id::text, target_type, target_id, project_id, kind, created_at,
-      ${summaryFor('page', teamId)} as summary,
+      worded.summary, worded.summary <> page.summary as is_brand_news,
       ${targetName('page')} as target_name
     from (
       select own.* from (${targets}) as targets (target_type, target_id), lateral (
@@ -34,7 +34,7 @@ async function listUpdates(
         ${newest}
       ) as own
       ${newest}
-    ) as page
+    ) as page, lateral (select ${summaryFor('page', teamId)} as summary offset 0) as worded
     order by created_at desc, page.id desc`.execute(db);
   return toPage(rows, PAGE_SIZE, ({ createdAt, id }) => [createdAt, Number(id)]);
 }

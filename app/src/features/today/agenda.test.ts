@@ -73,7 +73,9 @@ test('a run of documents does not hide the one that concerns our brands', () => 
     'Revised document: Sheet 2',
     'New document: Sheet 1',
     'Addendum 1 rejects Alder',
-  ].map((summary) => update(summary, 'a', '02', { kind: 'new_document', summary }));
+  ].map((summary) =>
+    update(summary, 'a', '02', { kind: 'new_document', isBrandNews: summary.includes('Alder') }),
+  );
   expect(ids(headlines(story))).toEqual([
     'Addendum 1 rejects Alder',
     'New document: Sheet 3',

@@ -5,7 +5,6 @@ import { isSpecified } from '@leads/contract/standing/standing';
 import type { Update } from '@leads/contract/updates/routes';
 import { format } from 'date-fns/format';
 import { isHeadingToBid } from '../projects/bid-status';
-import { isBrandNews } from '../updates/brand-news';
 
 const SOON_DAYS = 14;
 const LINES_PER_KIND = 2;
@@ -73,10 +72,10 @@ export function dayTitle(date: string, today: string): string {
 export function headlines(story: Story): Update[] {
   const counts = new Map<string, number>();
   const others = story.filter((update) => {
-    if (isBrandNews(update)) return false;
+    if (update.isBrandNews) return false;
     const count = (counts.get(update.kind) ?? 0) + 1;
     counts.set(update.kind, count);
     return count <= LINES_PER_KIND;
   });
-  return [...story.filter(isBrandNews), ...others];
+  return [...story.filter(({ isBrandNews }) => isBrandNews), ...others];
 }

@@ -10,7 +10,6 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
-import { isBrandNews } from './brand-news';
 
 const glyphs: Record<UpdateKind, Glyph> = {
   stage_change: Milestone,
@@ -26,7 +25,7 @@ export function UpdateLine({ update }: { update: Update }): ReactElement {
       <View style={styles.icon}>
         <Icon glyph={glyphs[update.kind]} size={16} color="quietInk" />
       </View>
-      <Text bold={isBrandNews(update)} style={styles.summary}>
+      <Text bold={update.isBrandNews} style={styles.summary}>
         {update.summary}
       </Text>
     </View>
