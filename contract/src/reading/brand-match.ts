@@ -24,7 +24,7 @@ const set = (words: string): Set<string> => new Set(words.split(/,\s+/));
 const suffixes = set(`co, company, companies, corp, corporation, gmbh, inc, incorporated, limited,
   llc, llp, lp, ltd, plc, brands, enterprises, group, industries, international, manufacturing,
   mfg, products, systems, usa`);
-const joiningWords = set('and, the');
+const joiningWords = ['and', 'the'];
 /** Too many firms start with one of these for it to stand for any of them. */
 const commonFirstWords = set(`air, allied, american, architectural, central, commercial,
   construction, continental, custom, general, industrial, international, metal, national, north,
@@ -43,11 +43,16 @@ const SPARE_WORDS = 2;
 const MIN_LETTERS = { forAVowel: 5, forOneSlip: 8, forTwoSlips: 12, forNoCapital: 9 };
 
 export function wordsOf(text: string): Word[] {
-  return Array.from(text.matchAll(WORD), ({ 0: word, index: start }) => ({
-    folded: /^\w+$/.test(word) ? word.toLowerCase() : fold(word),
-    start,
-    end: start + word.length,
-  })).filter(({ folded }) => !joiningWords.has(folded));
+  const words: Word[] = [];
+  let end = 0;
+  // Plain strings and indexOf take a fraction of the time of matchAll's objects.
+  for (const word of text.match(WORD) ?? []) {
+    const start = text.indexOf(word, end);
+    end = start + word.length;
+    const folded = /^\w+$/.test(word) ? word.toLowerCase() : fold(word);
+    if (!joiningWords.includes(folded)) words.push({ folded, start, end });
+  }
+  return words;
 }
 
 /** The words of a name that tell it from others. */
@@ -80,11 +85,12 @@ function isSpelling(printed: string, wanted: string): boolean {
 
 function spanFrom(words: Word[], from: number, core: string[]): Span | undefined {
   const first = words[from];
+  if (!first || first.folded[0] !== core[0]?.[0]) return undefined;
   const wanted = core.join('');
-  if (!first || first.folded[0] !== wanted[0]) return undefined;
   let printed = '';
   for (const { folded, end } of words.slice(from, from + core.length + SPARE_WORDS)) {
     printed += folded;
+    if (printed.length > 1 && printed[1] !== wanted[1]) return undefined;
     if (isSpelling(printed, wanted)) return { start: first.start, end };
   }
   return undefined;
@@ -96,11 +102,10 @@ export function brandMatcher({ name, aliases }: BrandNames): BrandMatcher {
   function occurrences(words: Word[]): Span[] {
     const spans: Span[] = [];
     words.forEach(({ folded, start }, from) => {
-      if (start < (spans.at(-1)?.end ?? 0)) return;
       for (const core of cores) {
         const span = spanFrom(words, from, core);
-        if (span && !placeNames.has(`${words[from - 1]?.folded} ${folded}`))
-          return void spans.push(span);
+        if (!span || start < (spans.at(-1)?.end ?? 0)) continue;
+        if (!placeNames.has(`${words[from - 1]?.folded} ${folded}`)) spans.push(span);
       }
     });
     return spans;

@@ -37,7 +37,8 @@ export function brandTraces({ name, aliases }: BrandNames, section: WordedText[]
 
   /** "Sikaflex" for Sika, and "HardiePlank" for James Hardie. */
   function isNamedAfter(stem: string, { folded, start }: Word, text: string): boolean {
-    if (!folded.startsWith(stem) || INFLECTION.test(folded.slice(stem.length))) return false;
+    if (folded[0] !== stem[0] || !folded.startsWith(stem)) return false;
+    if (INFLECTION.test(folded.slice(stem.length))) return false;
     if (leads.includes(stem)) return !isInLowerCase(folded, section);
     const joint = text.slice(start + stem.length - 1, start + stem.length + 1);
     return /\p{Ll}\p{Lu}/u.test(joint) && !isInLowerCase(stem, section);
