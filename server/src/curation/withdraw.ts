@@ -4,6 +4,7 @@ import type { Context, Transaction } from '../context';
 import { recountDocuments } from '../documents/count';
 import { lockProject } from '../documents/turn';
 import { found } from '../refusal';
+import { forgetUnusedWords } from '../search/word-index';
 import { markProjectsStale } from '../standing/stale';
 import { withdrawUpdates } from '../updates/record';
 import { curate } from './curate';
@@ -21,9 +22,10 @@ async function removeProject({ db }: Transaction, id: string): Promise<Removed> 
   const removed = await db
     .deleteFrom('projects')
     .where('id', '=', id)
-    .returning('title as name')
+    .returning(['title', sql<string[]>`tsvector_to_array(search)`.as('words')])
     .executeTakeFirst();
   if (!removed) return undefined;
+  await forgetUnusedWords(db, removed.words);
   for (const table of ['follows', 'shares'] as const) {
     await db
       .deleteFrom(table)
@@ -43,7 +45,7 @@ async function removeProject({ db }: Transaction, id: string): Promise<Removed> 
     .where('kind', '=', 'project')
     .where((eb) => eb.or([eb('id', '=', id), eb('id', 'in', merged)]))
     .execute();
-  return removed;
+  return { name: removed.title };
 }
 
 async function removeDocument(tx: Transaction, id: string): Promise<Removed> {

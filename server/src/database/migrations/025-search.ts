@@ -21,7 +21,7 @@ create index on companies (region);
 -- With the default sample, the planner takes every rare word for a fairly common one.
 alter table projects alter search set statistics 500;
 
--- Every word that a project has had, so that a prefix can be looked up as the words that it begins.
+-- The projects' words, so that a prefix can be looked up as the words that it begins.
 create table project_words (word text collate "C" primary key);
 
 -- Its plan is kept, and may date from when the list was short.
