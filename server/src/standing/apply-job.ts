@@ -6,8 +6,7 @@ import { isAmong } from '../intake/writing/bulk';
 import type { Job } from '../jobs/job';
 import { notifyJob } from '../notifications/notify-job';
 import { noteDocumentChange } from '../saved-searches/changes';
-import { publish } from '../sync/publish';
-import { publishToTeams } from '../sync/publish';
+import { publish, publishToTeams } from '../sync/publish';
 import { rewriteForTeams, rewriteStandings } from './rewrite';
 
 /** Lets go the notifications that waited to learn what a document says. */

@@ -47,12 +47,14 @@ export async function loadDossier(db: Db, projectId: string): Promise<Dossier> {
 
 export async function loadPages(db: Db, ranges: PageRange[]): Promise<PageText[]> {
   if (ranges.length === 0) return [];
+  // "offset 0" keeps the planner, which expects 100,000 pages here, from reading every document's.
   const { rows } = await sql<PageText>`
-    select document_id, page, text from document_pages
-    where (document_id, page) in (
-      select "documentId" collate "C", generate_series("firstPage", "lastPage")
-      from json_to_recordset(${JSON.stringify(ranges)}::text::json)
-        as ranges ("documentId" text, "firstPage" integer, "lastPage" integer))
+    select distinct on (document_id, page) document_id, page, text
+    from json_to_recordset(${JSON.stringify(ranges)}::text::json)
+      as ranges ("documentId" text, "firstPage" integer, "lastPage" integer),
+      lateral (select document_id, page, text from document_pages
+        where document_id = "documentId" collate "C" and page between "firstPage" and "lastPage"
+        offset 0) as pages
     order by document_id, page`.execute(db);
   return rows;
 }

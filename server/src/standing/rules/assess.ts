@@ -1,6 +1,6 @@
 import type { Brand } from '@leads/contract/brands/routes';
 import { sectionTest } from '@leads/contract/brands/section-choice';
-import { brandMatcher, type BrandMatcher } from '@leads/contract/reading/brand-match';
+import { brandMatcher } from '@leads/contract/reading/brand-match';
 import {
   standingOrder,
   type BrandStanding,
@@ -13,7 +13,6 @@ import { asMentioned, type RunningText } from './running-text';
 /** A brand, and the sections of one project in which it is looked for. */
 export interface Sought {
   brand: Brand;
-  matcher: BrandMatcher;
   /** Where the reader placed it, in any section or none. */
   namings: Naming[];
   sections: ConformedSection[];
@@ -28,7 +27,7 @@ export function bestOf<Item extends { standing: Standing }>(items: Item[]): Item
 export function seek({ sections, namings }: Conformed, brands: Brand[]): Sought[] {
   const found = brands.map((brand) => {
     const matcher = brandMatcher(brand);
-    return { brand, matcher, namings: namings.filter(({ printed }) => matcher.isNamedBy(printed)) };
+    return { brand, namings: namings.filter(({ printed }) => matcher.isNamedBy(printed)) };
   });
   const choices = [...new Set(brands.flatMap((brand) => brand.sections))];
   const named = new Set(found.flatMap((one) => one.namings.map(({ section }) => section)));
@@ -77,11 +76,11 @@ function verdict(placed: Naming[], unplaced: Naming[]): Partial<BrandStanding> |
 }
 
 function standingsOf(sought: Sought, project: Conformed, text: RunningText): BrandStanding[] {
-  const { brand, matcher, namings, sections } = sought;
+  const { brand, namings, sections } = sought;
   const isIn = (list: ConformedSection[], { section }: Naming): boolean =>
     list.some(({ number }) => number === section);
   const held = project.sections.filter(({ copies }) => copies.length > 0);
-  const loose = withoutPagesOf(namings, text.outsideSections(matcher));
+  const loose = withoutPagesOf(namings, text.outsideSections(brand));
   const outside = namings.filter((one) => !isIn(sections, one) && (one.layer > 0 || !one.section));
   // What is tied to no section in hand may be about any of them, so none can say "not named".
   const doubts = [...outside.filter((one) => !isIn(held, one)), ...loose].map(asMentioned);
@@ -90,11 +89,8 @@ function standingsOf(sought: Sought, project: Conformed, text: RunningText): Bra
     const { number, isReadable, documentId, page } = section;
     const placed = namings.filter((naming) => naming.section === number);
     const found =
-      verdict(placed, withoutPagesOf(placed, text.inSection(section, matcher))) ??
-      verdict(
-        [],
-        [...text.tracesIn(section, brand), ...text.inAnnexes(section, matcher), ...doubts],
-      );
+      verdict(placed, withoutPagesOf(placed, text.inSection(brand, section))) ??
+      verdict([], [...text.tracesIn(brand, section), ...text.inAnnexes(brand, section), ...doubts]);
     const absent = { standing: isReadable ? 'not_named' : 'unknown', documentId, page } as const;
     return { ...itemOf(brand, number), ...(found ?? absent) };
   });

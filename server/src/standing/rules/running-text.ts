@@ -1,4 +1,9 @@
-import { wordsOf, type BrandMatcher, type BrandNames } from '@leads/contract/reading/brand-match';
+import {
+  brandMatcher,
+  wordsOf,
+  type BrandMatcher,
+  type BrandNames,
+} from '@leads/contract/reading/brand-match';
 import { brandTraces, type WordedText } from '@leads/contract/reading/brand-traces';
 import { covers, lineAt, sectionAt } from '@leads/contract/reading/sections';
 import type { Span } from '@leads/contract/text/phrase';
@@ -19,14 +24,19 @@ export interface PageRange {
   lastPage: number;
 }
 
+type Search<Where extends ConformedSection[] = [ConformedSection]> = (
+  brand: BrandNames,
+  ...where: Where
+) => Naming[];
+
 /** Finds names that the reader did not place, once a page. */
 export interface RunningText {
-  inSection(section: ConformedSection, brand: BrandMatcher): Naming[];
+  inSection: Search;
   /** What may stand for the brand there: "Carlisle" alone, for Carlisle SynTec. */
-  tracesIn(section: ConformedSection, brand: BrandNames): Naming[];
-  inAnnexes(section: ConformedSection, brand: BrandMatcher): Naming[];
+  tracesIn: Search;
+  inAnnexes: Search;
   /** In an addendum's own text, on drawings, and in documents that have no sections. */
-  outsideSections(brand: BrandMatcher): Naming[];
+  outsideSections: Search<[]>;
 }
 
 type Page = PageText & WordedText;
@@ -97,33 +107,46 @@ function looseLines({ sections }: Layered): LineTest {
   };
 }
 
+/** Teams in one trade list the same brands, so most searches are asked for many times. */
+function once<Where extends ConformedSection[]>(search: Search<Where>): Search<Where> {
+  const answers = new Map<string, Naming[]>();
+  return (brand, ...where) => {
+    const key = JSON.stringify([brand.name, brand.aliases, where[0]?.number]);
+    const answer = answers.get(key) ?? search(brand, ...where);
+    answers.set(key, answer);
+    return answer;
+  };
+}
+
 export function runningText(project: Conformed, texts: PageText[]): RunningText {
   const pages = texts.map((page) => ({ ...page, words: wordsOf(page.text) }));
   const pagesOf = ({ id }: Layered): Page[] => pages.filter(({ documentId }) => documentId === id);
   const pagesIn = ({ document, extent }: Annex): Page[] =>
     pagesOf(document).filter(({ page }) => covers(extent, page));
-  const inSection: RunningText['inSection'] = ({ number, copies }, brand) =>
+  const findIn = ({ number, copies }: ConformedSection, matcher: BrandMatcher): Naming[] =>
     copies.flatMap((copy) =>
-      find(brand, copy.document, pagesIn(copy), number, linesIn(copy.document, number)),
+      find(matcher, copy.document, pagesIn(copy), number, linesIn(copy.document, number)),
     );
 
   return {
-    inSection,
-    tracesIn(section, brand) {
+    inSection: once((brand, section) => findIn(section, brandMatcher(brand))),
+    tracesIn: once((brand, section) => {
       const traces = brandTraces(brand, section.copies.flatMap(pagesIn));
       const placed = project.namings.filter(
         (one) =>
           (one.section ?? section.number) === section.number && traces.isNamedBy(one.printed),
       );
-      return placed.length > 0 ? placed.map(asMentioned) : inSection(section, traces);
-    },
-    inAnnexes: (section, brand) =>
+      return placed.length > 0 ? placed.map(asMentioned) : findIn(section, traces);
+    }),
+    inAnnexes: once((brand, section) =>
       annexesOf(project, section).flatMap((annex) =>
-        find(brand, annex.document, pagesIn(annex), section.number),
+        find(brandMatcher(brand), annex.document, pagesIn(annex), section.number),
       ),
-    outsideSections: (brand) =>
+    ),
+    outsideSections: once((brand) =>
       project.documents
         .filter(hasLooseText)
-        .flatMap((one) => find(brand, one, pagesOf(one), null, looseLines(one))),
+        .flatMap((one) => find(brandMatcher(brand), one, pagesOf(one), null, looseLines(one))),
+    ),
   };
 }
