@@ -84,6 +84,7 @@ export function createNativePool(connectionString: string, log: Logger): Listeni
     try {
       if (pool.ending) throw new Error('The database is closed');
       client.on('notification', ({ payload }) => listener.onPayload(payload ?? ''));
+      await query("set application_name = 'leads listener'");
       await query(`listen ${client.escapeIdentifier(channel)}`);
       ended.throwIfAborted();
     } catch (error) {

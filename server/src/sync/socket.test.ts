@@ -91,7 +91,7 @@ test.runIf(process.env.TEST_DATABASE_URL)(
     const user = await server.signUp();
     const { heard } = await connect(user);
     await sql`select pg_terminate_backend(pid) from pg_stat_activity
-    where datname = current_database() and query like 'listen %'`.execute(server.db);
+    where datname = current_database() and application_name = 'leads listener'`.execute(server.db);
     await expect.poll(() => heard).toEqual(['ready']);
     await publish(server.db, 'feed', [user.id]);
     await expect.poll(() => heard).toEqual(['ready', 'feed']);
