@@ -28,8 +28,6 @@ import {
   serve,
 } from './testing/moves';
 
-// Each opening of an embedded database takes seconds.
-vi.setConfig({ testTimeout: 300_000 });
 const withPostgres = test.runIf(process.env.TEST_DATABASE_URL);
 const server = useServer();
 

@@ -139,7 +139,7 @@ beforeAll(async () => {
   const seenIds = [...seen.matchAll(/"id":"([^"]+)"/g)].map(([, id]) => id);
   const everyId = new Set([owner.id, teamId, 'written', 'received', ...catalogueIds, ...seenIds]);
   ownersIds = [...everyId].filter((id) => id !== others.teammate.id);
-}, 120_000);
+});
 
 test('the owner has something to lose, and sees it', async () => {
   const tables = (await ownersRows()).map((row) => row.split(' ')[0]);
@@ -170,33 +170,29 @@ test.each([
   ['a lapsed user', 'lapsed', ['personal', 'team', 'catalogue']],
   ["another team's admin", 'outsider', ['personal', 'team']],
   ['a teammate', 'teammate', ['personal']],
-])(
-  "%s neither reads nor changes what is the owner's",
-  async (_, who, kept) => {
-    const [rows, view] = [await ownersRows(), await viewOf(owner)];
-    const known = { toUserId: owner.id, userId: owner.id, teamId: owner.teamId };
-    const replies = await walk(others[who], operations, { ids: ownersIds, known });
-    const routesWhere = (isWrong) => [
-      ...new Set(replies.filter(isWrong).map(({ operation }) => nameOf(operation))),
-    ];
+])("%s neither reads nor changes what is the owner's", async (_, who, kept) => {
+  const [rows, view] = [await ownersRows(), await viewOf(owner)];
+  const known = { toUserId: owner.id, userId: owner.id, teamId: owner.teamId };
+  const replies = await walk(others[who], operations, { ids: ownersIds, known });
+  const routesWhere = (isWrong) => [
+    ...new Set(replies.filter(isWrong).map(({ operation }) => nameOf(operation))),
+  ];
 
-    const hidden = [...kept.map((kind) => secrets[kind]), owner.email];
-    const leaks = ({ request, text, headers }) =>
-      hidden.some((one) => (text + headers).includes(one) && !request.body?.includes(one));
-    expect(routesWhere(leaks), 'replies that hold a secret').toEqual([]);
-    expect(
-      routesWhere(({ operation, status }) => isForOperator(operation) && status !== 401),
-      'operator routes that let them in',
-    ).toEqual([]);
+  const hidden = [...kept.map((kind) => secrets[kind]), owner.email];
+  const leaks = ({ request, text, headers }) =>
+    hidden.some((one) => (text + headers).includes(one) && !request.body?.includes(one));
+  expect(routesWhere(leaks), 'replies that hold a secret').toEqual([]);
+  expect(
+    routesWhere(({ operation, status }) => isForOperator(operation) && status !== 401),
+    'operator routes that let them in',
+  ).toEqual([]);
 
-    const rowsAfter = await ownersRows();
-    const isTheirsToo = (row) => who === 'teammate' && /^(brands|team_\w+) /.test(row);
-    expect(
-      rows.filter((row) => !rowsAfter.includes(row) && !isTheirsToo(row)),
-      'rows changed or deleted',
-    ).toEqual([]);
-    // A teammate may add to the owner's inbox.
-    if (who !== 'teammate') expect(await viewOf(owner)).toEqual(view);
-  },
-  120_000,
-);
+  const rowsAfter = await ownersRows();
+  const isTheirsToo = (row) => who === 'teammate' && /^(brands|team_\w+) /.test(row);
+  expect(
+    rows.filter((row) => !rowsAfter.includes(row) && !isTheirsToo(row)),
+    'rows changed or deleted',
+  ).toEqual([]);
+  // A teammate may add to the owner's inbox.
+  if (who !== 'teammate') expect(await viewOf(owner)).toEqual(view);
+});

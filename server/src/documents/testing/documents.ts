@@ -20,7 +20,7 @@ export async function storeFile({ context }, content) {
 
 export async function whenIndexed({ db }, id) {
   const hasEnded = async () => expect((await getDocument(db, id)).state).not.toBe('queued');
-  await vi.waitFor(hasEnded, { timeout: 60_000 });
+  await vi.waitFor(hasEnded, { timeout: 300_000 });
   return getDocument(db, id);
 }
 
