@@ -50,9 +50,13 @@ export function lookUpWords(
     return { condition: async () => allOf(keywordCondition(query)), share: 1 };
   }
   const { condition, share } = projectFacets(filters, viewport);
+  // The rows, the total and the coverage may each ask.
+  let completions: Promise<string[] | undefined> | undefined;
   return {
-    condition: async () =>
-      allOf(keywordCondition(query, await completionsOf(db, query)), condition),
+    async condition() {
+      completions ??= completionsOf(db, query);
+      return allOf(keywordCondition(query, await completions), condition);
+    },
     share,
   };
 }
