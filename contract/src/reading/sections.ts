@@ -34,9 +34,7 @@ export function sectionAt<S extends Extent>(
   page: number,
   line: number,
 ): S | undefined {
-  const onPage = sections.filter(
-    ({ firstPage, lastPage }) => firstPage <= page && page <= lastPage,
-  );
+  const onPage = sections.filter((section) => covers(section, page));
   const begun = onPage.findLast(
     ({ firstPage, firstLine }) => firstPage < page || firstLine <= line,
   );

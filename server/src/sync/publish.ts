@@ -2,6 +2,7 @@ import type { Topic } from '@leads/contract/sync/messages';
 import { sql } from 'kysely';
 import type { Db } from '../database/schema';
 import { inChunks } from '../in-chunks';
+import { isAmong } from '../intake/writing/bulk';
 
 export const CHANNEL = 'changes';
 
@@ -25,7 +26,7 @@ export async function publishToTeams(db: Db, topic: Topic, teamIds: string[]): P
   const members = await db
     .selectFrom('users')
     .select('id')
-    .where(sql<boolean>`team_id = any(${teamIds})`)
+    .where(isAmong('teamId', teamIds))
     .execute();
   await publish(
     db,
