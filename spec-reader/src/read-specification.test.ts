@@ -62,12 +62,12 @@ const piece = fc.oneof(
 );
 const page = fc.array(piece, { maxLength: 150, size: 'max' }).map((pieces) => pieces.join(' '));
 
-test('a document without text says nothing', () => {
+test('a document without text says nothing', async () => {
   const nothing = { sections: [], mentions: [], deadlines: [], bidDates: [], addendumNumber: null };
-  expect([read(), read('', '')]).toEqual([nothing, nothing]);
+  expect([await read(), await read('', '')]).toEqual([nothing, nothing]);
 });
 
-test('a section that is set sideways on its pages is read as any other', () => {
+test('a section that is set sideways on its pages is read as any other', async () => {
   const { width, height, lines, ...rest } = typeset(
     'SECTION 10 51 13 - LOCKERS\nPART 1 GENERAL\nPART 2 PRODUCTS\n2.1 MANUFACTURERS\n  A. Summit.',
   );
@@ -82,15 +82,17 @@ test('a section that is set sideways on its pages is read as any other', () => {
   );
   expect(
     makersOf(
-      readSpecification([textPageOf({ ...rest, width: height, height: width, lines: sideways })]),
+      await readSpecification([
+        textPageOf({ ...rest, width: height, height: width, lines: sideways }),
+      ]),
     ),
   ).toEqual(['Summit']);
 });
 
-test('any text gives a valid reading, whose pages exist and whose sections are in order', () => {
-  fc.assert(
-    fc.property(fc.array(page, { maxLength: 4 }), (pages) => {
-      const { sections, mentions, deadlines } = reading.parse(read(...pages));
+test('any text gives a valid reading, whose pages exist and whose sections are in order', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(page, { maxLength: 4 }), async (pages) => {
+      const { sections, mentions, deadlines } = reading.parse(await read(...pages));
       const bounds = sections.flatMap(({ firstPage, lastPage }) => [firstPage, lastPage]);
       expect(bounds).toEqual(bounds.toSorted((a, b) => a - b));
       for (const number of [...bounds, ...[...mentions, ...deadlines].map((found) => found.page)])
@@ -101,7 +103,7 @@ test('any text gives a valid reading, whose pages exist and whose sections are i
 });
 
 /** How many characters the rules hand to regular expressions, which is most of their work. */
-function workToRead(text: string): number {
+async function workToRead(text: string): number {
   const { exec } = RegExp.prototype;
   let work = 0;
   RegExp.prototype.exec = function (input) {
@@ -109,21 +111,26 @@ function workToRead(text: string): number {
     return exec.call(this, input);
   };
   try {
-    read(`SECTION 08 71 00 - DOORS\nPART 1 GENERAL\n${text}`);
-    read(`ADDENDUM NO. 1\n${text}`);
+    await read(`SECTION 08 71 00 - DOORS\nPART 1 GENERAL\n${text}`);
+    await read(`ADDENDUM NO. 1\n${text}`);
   } finally {
     RegExp.prototype.exec = exec;
   }
   return work;
 }
 
-test('three times the text takes about three times the work, whatever it repeats', () => {
-  fc.assert(
-    fc.property(fc.array(fc.constantFrom(...PIECES), { minLength: 1, maxLength: 6 }), (pieces) => {
-      const row = `${pieces.join(' ')} `.repeat(3).concat('\n');
-      const rows = Math.ceil(5000 / row.length);
-      expect(workToRead(row.repeat(rows * 3))).toBeLessThan(workToRead(row.repeat(rows)) * 4.5);
-    }),
+test('three times the text takes about three times the work, whatever it repeats', async () => {
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.constantFrom(...PIECES), { minLength: 1, maxLength: 6 }),
+      async (pieces) => {
+        const row = `${pieces.join(' ')} `.repeat(3).concat('\n');
+        const rows = Math.ceil(5000 / row.length);
+        expect(await workToRead(row.repeat(rows * 3))).toBeLessThan(
+          (await workToRead(row.repeat(rows))) * 4.5,
+        );
+      },
+    ),
     { numRuns: 15 },
   );
 });

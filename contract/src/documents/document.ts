@@ -40,9 +40,6 @@ export const projectDocument = z.object({
 });
 export type ProjectDocument = z.infer<typeof projectDocument>;
 
-/** Box coordinates are in these parts of the page's width and height. */
-export const BOX_SCALE = 10_000;
-
 export const pageWords = z.object({
   /** Words parted by one space, lines by one newline. */
   text: z.string(),

@@ -1,5 +1,6 @@
 import type { Span } from '../text/phrase';
-import { BOX_SCALE, type PageWords } from './document';
+import { BOX_SCALE } from './box-scale';
+import type { PageWords } from './document';
 
 /** In fractions of the page's width and height, from the top left of the page as it is shown. */
 export interface Rectangle {

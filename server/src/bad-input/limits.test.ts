@@ -16,7 +16,6 @@ import { makePdf } from '@leads/spec-reader/testing/pdfs';
 import { afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
 import { addDocument, addProject, pagesWith, whenIndexed } from '../documents/testing/documents';
 import { withinLimit } from '../files/routes';
-import { READER_THREADS } from '../reading/threads';
 import { useServer } from '../testing/server';
 
 // The limits on follows, alerts, notes, shares and sign-ins are tried beside their features.
@@ -163,8 +162,6 @@ test('a JSON list of 100 MB loads, and one of 5 GB is refused, like such a workb
 });
 
 test('the last of 10,000 pages is found', async () => {
-  // Every reading thread starts, each with a PDF library of its own.
-  allowedBytes += READER_THREADS * 200 * MB;
   const pages = Array(limits.pdfPages).fill(() => {});
   await addDocument(server, projectId, pages.with(-1, 'Scupper'));
   expect(await pagesWith(user, projectId, 'scupper')).toEqual([limits.pdfPages]);

@@ -6,7 +6,7 @@ import { expect, inject, onTestFinished, test } from 'vitest';
 import { runLeads, spawnLeads } from '../testing/command';
 import { copyStore } from '../testing/stores';
 import { createApiClient } from './api-client';
-import { createProgram } from './main';
+import { createProgram } from './program';
 
 async function setUp() {
   const store = await copyStore(inject('template'));
@@ -105,12 +105,22 @@ test('the embedded database cannot be split between processes', async () => {
   });
 });
 
-test('every command has --help, which explains it and each of its options', () => {
+test('a command that is named is loaded without the others', async () => {
+  const namesIn = ({ commands }) => commands.map((command) => command.name());
+  const all = namesIn(await createProgram());
+  for (const name of all) {
+    const loaded = namesIn(await createProgram(name));
+    expect(loaded).toContain(name);
+    expect(loaded, name).not.toEqual(all);
+  }
+});
+
+test('every command has --help, which explains it and each of its options', async () => {
   const withPaths = (command, path) => [
     { command, path },
     ...command.commands.flatMap((child) => withPaths(child, [...path, child.name()])),
   ];
-  const program = createProgram();
+  const program = await createProgram();
   const commands = withPaths(program, []);
   expect(commands.map(({ path }) => path.join(' '))).toContain('team add');
   for (const { command, path } of commands) {

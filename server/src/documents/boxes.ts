@@ -1,4 +1,4 @@
-import { BOX_SCALE } from '@leads/contract/documents/document';
+import { BOX_SCALE } from '@leads/contract/documents/box-scale';
 import type { Page } from '@leads/spec-reader/pages/page';
 
 /** Left, top, right and bottom of each word, in two bytes each. */

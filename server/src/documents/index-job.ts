@@ -1,7 +1,7 @@
 import { PdfError } from '@leads/spec-reader/pages/pdf-error';
 import type { Job } from '../jobs/job';
-import { spreadOverThreads } from '../reading/spread';
-import { inReaderThread, READER_THREADS } from '../reading/threads';
+import { READERS } from '../reading/readers';
+import { spreadOverReaders } from '../reading/spread';
 import { markProjectsStale } from '../standing/stale';
 import { withdrawUpdates } from '../updates/record';
 import { recountDocuments } from './count';
@@ -13,14 +13,15 @@ import { takeTurn, type DocumentRow, type IsDue, type Target, type Turn } from '
 async function index(turn: Turn, { id, hash }: DocumentRow): Promise<void> {
   const { context, target, stopping, write } = turn;
   await context.files.withLocalPath(hash, (path) =>
-    spreadOverThreads(
+    spreadOverReaders({
       path,
-      (range) => inReaderThread('readForIndex', range, stopping),
-      async (pages) => {
+      stopping,
+      read: (run, range) => run('readForIndex', range),
+      async take(pages) {
         for (const portion of inPortions(pages))
           await write(({ db }, document) => storePages(db, document, portion, 'text'));
       },
-    ),
+    }),
   );
   await settle(turn, async (tx, { awaitsOcr }, needsOcr) => {
     if (needsOcr && !awaitsOcr) await tx.enqueue(ocrJob, target);
@@ -51,7 +52,7 @@ function indexingJob(name: string, isDue: IsDue): Job<Target> {
   return {
     name,
     runsInCommands: true,
-    concurrency: Math.max(READER_THREADS, 2),
+    concurrency: Math.max(READERS, 2),
     run: (context, target, stopping) =>
       takeTurn({ context, target, stopping }, isDue, (turn, document) =>
         index(turn, document).catch((error: unknown) => {

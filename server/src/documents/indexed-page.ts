@@ -1,4 +1,4 @@
-import { BOX_SCALE } from '@leads/contract/documents/document';
+import { BOX_SCALE } from '@leads/contract/documents/box-scale';
 import type { Page } from '@leads/spec-reader/pages/page';
 import { packBoxes, unpackBoxes } from './boxes';
 import { passagesOf, type Passage } from './passages';

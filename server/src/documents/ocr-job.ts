@@ -1,7 +1,7 @@
 import { PdfError } from '@leads/spec-reader/pages/pdf-error';
 import type { Db } from '../database/schema';
 import type { Job } from '../jobs/job';
-import { inOcrThread } from '../reading/threads';
+import { withOcr } from '../reading/readers';
 import { settle } from './settle';
 import { storePages } from './store-pages';
 import { takeTurn, type DocumentRow, type IsDue, type Target, type Turn } from './turn';
@@ -24,7 +24,7 @@ async function nextPage(db: Db, documentId: string): Promise<number | undefined>
 
 async function recognise({ stopping, write }: Turn, path: string, number: number): Promise<void> {
   try {
-    const page = await inOcrThread('readForIndex', { path, number }, stopping);
+    const page = await withOcr((run) => run('readForIndex', { path, number }), stopping);
     await write(({ db }, document) => storePages(db, document, [page], 'ocr'));
   } catch (error) {
     if (!(error instanceof PdfError)) throw error;

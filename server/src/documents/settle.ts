@@ -1,7 +1,7 @@
 import type { Transaction } from '../context';
 import type { Db } from '../database/schema';
+import { withReader } from '../reading/readers';
 import { storeReading } from '../reading/store-reading';
-import { inReaderThread } from '../reading/threads';
 import type { StoredPage } from './indexed-page';
 import type { DocumentRow, Turn } from './turn';
 
@@ -18,8 +18,7 @@ async function loadPages(db: Db, id: string): Promise<(StoredPage & { awaitsOcr:
       .where((eb) => eb.between('page', last + 1, last + PAGES_PER_READ))
       .orderBy('page')
       .execute();
-    // A small Buffer is a view of a shared slab, all of which would be copied to the thread.
-    pages.push(...rows.map((row) => ({ ...row, boxes: new Uint8Array(row.boxes) })));
+    pages.push(...rows);
   }
   return pages;
 }
@@ -34,7 +33,7 @@ export async function settle(
 ): Promise<void> {
   const { id, silent = false } = target;
   const pages = await loadPages(context.db, id);
-  const reading = await inReaderThread('understandStored', pages, stopping);
+  const reading = await withReader((run) => run('understand', pages), stopping);
   const unreadablePages = pages.filter(({ readable }) => !readable).map(({ page }) => page);
   const state = unreadablePages.length > 0 ? 'partly_readable' : 'ready';
   const needsOcr = pages.some(({ awaitsOcr }) => awaitsOcr);

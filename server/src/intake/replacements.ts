@@ -1,7 +1,6 @@
 import { PdfError } from '@leads/spec-reader/pages/pdf-error';
 import type { Context } from '../context';
-import { spreadOverThreads } from '../reading/spread';
-import { inReaderThread } from '../reading/threads';
+import { spreadOverReaders } from '../reading/spread';
 import type { Batch } from './batches';
 import { byId, isAmong } from './writing/bulk';
 import type { Run } from './writing/turn';
@@ -13,11 +12,12 @@ async function faultOf(
 ): Promise<string | undefined> {
   try {
     await files.withLocalPath(hash, (path) =>
-      spreadOverThreads(
+      spreadOverReaders({
         path,
-        (range) => inReaderThread('readText', range, stopping),
-        () => undefined,
-      ),
+        stopping,
+        read: (run, range) => run('readText', range),
+        take: () => undefined,
+      }),
     );
     return undefined;
   } catch (error) {

@@ -1,88 +1,56 @@
-import { brandMatcher, wordsOf, type BrandMatcher } from '@leads/contract/reading/brand-match';
-import { brandTraces, type WordedText } from '@leads/contract/reading/brand-traces';
-import type { Mention, MentionStanding, Reading, Section } from '@leads/contract/reading/reading';
-import {
-  covers,
-  hasUnreadablePage,
-  lineAt,
-  pagesBehind,
-  sectionAt,
-} from '@leads/contract/reading/sections';
-import type { TextPage } from '@leads/spec-reader/lines/text-page';
+import type { Brand } from '@leads/contract/brands/routes';
+import type { Mention } from '@leads/contract/reading/reading';
+import type { Standing } from '@leads/contract/standing/standing';
+import { seek, standingsOf } from '../standing/rules/assess';
+import { conform, type Conformed, type Naming } from '../standing/rules/conform';
+import { runningText } from '../standing/rules/running-text';
 import type { ReadFile } from './read-file';
 
-export type Naming = Omit<Mention, 'standing'> & { standing: MentionStanding | 'mentioned' };
+export type BrandMention = Omit<Mention, 'standing'> & { standing: Standing };
 
 export interface BrandAnswer {
   name: string;
-  namings: Naming[];
+  namings: BrandMention[];
   /** Sections that were read whole, and do not hold the name. */
   notNamedIn: string[];
   /** Sections that do not hold it either, but of which part is missing or unreadable. */
   unknownIn: string[];
 }
 
-type WordedPage = TextPage & WordedText;
+const ID = 'file';
 
-function worded(page: TextPage): WordedPage {
-  const text = page.lines.map((line) => line.text).join('\n');
-  return { ...page, text, words: wordsOf(text) };
+/** As a plan, because a file may have drawings bound in, and so none of its pages is passed over. */
+function asProject({ pages, unreadablePages, reading }: ReadFile): Conformed {
+  const file = { id: ID, title: '', type: 'plan', state: 'ready' } as const;
+  const document = { ...reading, ...file, pageCount: pages.length, unreadablePages };
+  return conform({ documents: [document], bidDate: null, bidMoves: [] });
 }
 
-function occurrences(pages: WordedPage[], sections: Section[], brand: BrandMatcher): Naming[] {
-  return pages.flatMap(({ number: page, lines, text, words }) =>
-    brand.findIn(text, words).map(({ start, end }): Naming => {
-      const quoted = lines.slice(lineAt(text, start), lineAt(text, end) + 1);
-      return {
-        section: sectionAt(sections, page, quoted[0]?.index ?? 0)?.number ?? null,
-        page,
-        manufacturer: text.slice(start, end).replace(/\s/g, ' '),
-        product: null,
-        article: null,
-        standing: 'mentioned',
-        quote: quoted.flatMap((line) => line.text.split('\t')).join(' '),
-      };
-    }),
-  );
+function mentionOf(naming: Naming): BrandMention {
+  const { section, page, printed, product, article, standing, quote } = naming;
+  return { section, page, manufacturer: printed, product, article, standing, quote };
 }
 
-function tracesIn(section: Section, name: string, all: WordedPage[], reading: Reading): Naming[] {
-  const pages = all.filter(({ number }) => covers(section, number));
-  const traces = brandTraces({ name, aliases: [] }, pages);
-  const placed = reading.mentions.filter(
-    (mention) => mention.section === section.number && traces.isNamedBy(mention.manufacturer),
-  );
-  return [
-    ...placed.map((mention): Naming => ({ ...mention, standing: 'mentioned' })),
-    ...occurrences(pages, reading.sections, traces),
-  ];
-}
-
-function isSamePlace(a: Naming, b: Naming): boolean {
-  return a.section === null ? a.page === b.page : a.section === b.section;
-}
-
-/** Where one brand stands in one file. */
+/** Where one brand stands in one file, by the rules that the app follows. */
 export function answerFor(name: string, file: ReadFile): BrandAnswer {
-  const { sections, mentions } = file.reading;
-  const pages = file.pages.map(worded);
-  const brand = brandMatcher({ name, aliases: [] });
-  const namings: Naming[] = mentions.filter(({ manufacturer }) => brand.isNamedBy(manufacturer));
-  const traces = sections.flatMap((section) => tracesIn(section, name, pages, file.reading));
-  for (const found of [...occurrences(pages, sections, brand), ...traces]) {
-    if (!namings.some((known) => isSamePlace(found, known))) namings.push(found);
-  }
-
-  const without = sections.filter((one) => {
-    const behind = pagesBehind(one, sections, pages.length);
-    return !namings.some(({ section, page }) => section === one.number || covers(behind, page));
-  });
-  const uncertain = without.filter(
-    (one) => !one.whole || hasUnreadablePage(one, sections, file.unreadablePages),
+  const project = asProject(file);
+  const texts = file.pages.map(({ number, text }) => ({ documentId: ID, page: number, text }));
+  const sections = [...new Set(file.reading.sections.map(({ number }) => number))];
+  const brand: Brand = { id: ID, name, relation: 'ours', aliases: [], sections };
+  const items = seek(project, [brand]).flatMap((sought) =>
+    standingsOf(sought, project, runningText(project, texts)),
   );
-  const unknownIn = [...new Set(uncertain.map(({ number }) => number))];
-  const notNamedIn = [...new Set(without.map(({ number }) => number))].filter(
-    (number) => !unknownIn.includes(number),
-  );
-  return { name, namings: namings.sort((a, b) => a.page - b.page), notNamedIn, unknownIn };
+  // What stands outside the sections is evidence for each of them.
+  const mentions = items.flatMap(({ evidence }) => evidence.map(mentionOf));
+  const distinct = new Map(mentions.map((one) => [[one.section, one.page, one.quote].join(), one]));
+  const sectionsWhere = (standing: Standing): string[] =>
+    sections.filter((one) =>
+      items.some((item) => item.section === one && item.standing === standing),
+    );
+  return {
+    name,
+    namings: [...distinct.values()].sort((a, b) => a.page - b.page),
+    notNamedIn: sectionsWhere('not_named'),
+    unknownIn: sectionsWhere('unknown'),
+  };
 }

@@ -1,7 +1,7 @@
 import { textPageOf } from '@leads/spec-reader/lines/text-page';
 import { recognisePage } from '@leads/spec-reader/ocr/recognise-page';
 import { indexedPageOf } from '../documents/indexed-page';
-import { serveTasks } from './outcome';
+import { serveTasks } from './processes/serve-tasks';
 
 interface PageOfFile {
   path: string;
@@ -9,13 +9,10 @@ interface PageOfFile {
 }
 
 const tasks = {
-  async readText({ path, number }: PageOfFile) {
-    const page = await recognisePage(path, number);
-    return { ...textPageOf(page), readable: page.readable };
-  },
+  readText: async ({ path, number }: PageOfFile) => textPageOf(await recognisePage(path, number)),
   readForIndex: async ({ path, number }: PageOfFile) =>
     indexedPageOf(await recognisePage(path, number)),
 };
 
 export type OcrTasks = typeof tasks;
-export default serveTasks(tasks);
+serveTasks(tasks);

@@ -1,12 +1,11 @@
 import { formatDate } from '@leads/contract/dates/calendar';
 import { namePages, namePageSpan } from '@leads/contract/documents/page-names';
-import { mentionStandingLabels, substitutionLabels } from '@leads/contract/reading/labels';
+import { substitutionLabels } from '@leads/contract/reading/labels';
 import type { Deadline, Reading, Section } from '@leads/contract/reading/reading';
 import { formatSectionNumber } from '@leads/contract/reading/sections';
-import type { BrandAnswer, Naming } from './brand-answer';
+import { standingLabels } from '@leads/contract/standing/labels';
+import type { BrandAnswer, BrandMention } from './brand-answer';
 import type { ReadFile } from './read-file';
-
-const standingLabels = { ...mentionStandingLabels, mentioned: 'Mentioned' };
 
 const anchors = {
   before_bid: 'before the bid',
@@ -29,7 +28,7 @@ function heading(number: string | null, sections: Section[]): string {
   return `${formatSectionNumber(number)}  ${title}  (${facts.filter(Boolean).join('. ')})`;
 }
 
-function row({ manufacturer, standing, page, article, product }: Naming): string {
+function row({ manufacturer, standing, page, article, product }: BrandMention): string {
   const purpose = [article, product].filter(Boolean).join(': ');
   const cells = [manufacturer.padEnd(NAME_WIDTH), standingLabels[standing].padEnd(15)];
   return `  ${[...cells, `p. ${page}`.padEnd(7), purpose].join('  ')}`.trimEnd();
@@ -38,9 +37,9 @@ function row({ manufacturer, standing, page, article, product }: Naming): string
 /** Each of `numbers`, then any other place that has a naming, with the rows of its namings. */
 function bySection(
   numbers: string[],
-  namings: Naming[],
+  namings: BrandMention[],
   sections: Section[],
-  rowsOf: (naming: Naming) => string | string[],
+  rowsOf: (naming: BrandMention) => string | string[],
 ): string[] {
   return [...new Set([...numbers, ...namings.map(({ section }) => section)])].flatMap((number) => [
     heading(number, sections),

@@ -1,45 +1,70 @@
+import { stat } from 'node:fs/promises';
 import { PdfError } from '@leads/spec-reader/pages/pdf-error';
-import type { Batch, PageRange } from './reader.worker';
-import { inReaderThread, READER_THREADS } from './threads';
+import type { Run } from './processes/pool';
+import type { Batch, PageRange, ReaderTasks } from './reader.worker';
+import { READERS, withReader } from './readers';
 
-const RANGE_PAGES = { least: 32, most: 400 };
-
-/** Long at first, since each opening walks to its first page; short at the end, to finish together. */
-function rangeLength(pagesLeft: number): number {
-  const share = Math.ceil(pagesLeft / (1.5 * READER_THREADS));
-  return Math.min(Math.max(share, RANGE_PAGES.least), RANGE_PAGES.most, pagesLeft);
+interface Spread<T> {
+  path: string;
+  read(run: Run<ReaderTasks>, range: PageRange): Promise<Batch<T>>;
+  /** Gets each page once, in batches that come nearly in order. */
+  take(pages: T[]): unknown;
+  stopping?: AbortSignal;
 }
 
-/**
- * Reads every page of a file once, on all the reader's threads. Batches reach `take` in any order.
- * Each thread asks for one range at a time, so files that are read together take turns.
- */
-export async function spreadOverThreads<T>(
-  path: string,
-  read: (range: PageRange) => Promise<Batch<T>>,
-  take: (pages: T[]) => unknown,
-): Promise<void> {
-  const pageCount = await inReaderThread('countPages', path);
-  let taken = 0;
-  let anyPageOpened = false;
-  const failures: unknown[] = [];
+/** Short, so that the readers finish together. */
+const RANGE = { pages: 25, bytes: 1024 ** 2 };
+/** Files that are read together take turns of this length. */
+const TURN_MILLISECONDS = 4000;
 
-  async function readRanges(): Promise<void> {
-    while (taken < pageCount) {
-      let from = taken + 1;
-      const to = (taken += rangeLength(pageCount - taken));
-      while (from <= to && failures.length === 0) {
-        const batch = await read({ path, from, to });
-        anyPageOpened ||= batch.anyPageOpened;
-        from += batch.pages.length;
-        await take(batch.pages);
-      }
+function rangesOf(pageCount: number, bytes: number): PageRange[] {
+  const length = Math.min(Math.ceil((pageCount * RANGE.bytes) / bytes), RANGE.pages);
+  return Array.from({ length: Math.ceil(pageCount / length) }, (_, at) => ({
+    from: at * length + 1,
+    to: Math.min((at + 1) * length, pageCount),
+  }));
+}
+
+/** Reads every page of a file, with as many readers as it has work for. */
+export async function spreadOverReaders<T>(spread: Spread<T>): Promise<void> {
+  const { path, read, take, stopping } = spread;
+  const { size } = await stat(path);
+  let unread: PageRange[] | undefined;
+  let anyPageOpened = false;
+  const lanes: Promise<unknown>[] = [];
+  const failures: unknown[] = [];
+  const hasWork = (): boolean => unread?.length !== 0 && failures.length === 0;
+
+  async function readRanges(run: Run<ReaderTasks>, ranges: PageRange[]): Promise<void> {
+    const deadline = performance.now() + TURN_MILLISECONDS;
+    for (let range; hasWork() && performance.now() < deadline && (range = ranges.shift());) {
+      const batch = await read(run, range);
+      const from = range.from + batch.pages.length;
+      if (from <= range.to) ranges.unshift({ ...range, from });
+      anyPageOpened ||= batch.anyPageOpened;
+      await take(batch.pages);
     }
   }
 
-  // Every thread stops before a failure is reported, since the file may be gone after that.
-  const noteFailure = (error: unknown): number => failures.push(error);
-  await Promise.all(Array.from({ length: READER_THREADS }, () => readRanges().catch(noteFailure)));
+  async function takeTurn(run: Run<ReaderTasks>): Promise<void> {
+    if (!hasWork()) return;
+    const pageCount = await run('open', path);
+    unread ??= rangesOf(pageCount, size);
+    while (lanes.length < Math.min(READERS, unread.length)) addLane();
+    await readRanges(run, unread).finally(() => run('close'));
+  }
+
+  async function takeTurns(): Promise<void> {
+    while (hasWork()) await withReader(takeTurn, stopping);
+  }
+
+  function addLane(): void {
+    lanes.push(takeTurns().catch((error: unknown) => failures.push(error)));
+  }
+
+  addLane();
+  // The first lane adds the others. All stop before a failure is told, as the file may then go.
+  for (const lane of lanes) await lane;
   if (failures.length > 0) throw failures[0];
   if (!anyPageOpened) throw new PdfError('corrupt');
 }

@@ -11,8 +11,8 @@ test.each([
   ['A D D E N D U M 5', 5],
   ['PROJECT MANUAL', null],
   ['Bidders shall acknowledge Addendum 1 on the form.', null],
-])('a document titled %j has the addendum number %j', (title, number) => {
-  expect(read(`Elm Street Library\n${title}`).addendumNumber).toBe(number);
+])('a document titled %j has the addendum number %j', async (title, number) => {
+  expect((await read(`Elm Street Library\n${title}`)).addendumNumber).toBe(number);
 });
 
 test.each([
@@ -90,12 +90,12 @@ test.each([
   ['1. Add Room 104 to the product schedule.', []],
   ['1. Delete Sheet A101 and add Sheet A102.', []],
   ['1. Substitution requests were received from several bidders. Parking is allowed on Elm.', []],
-])('%j rules %j', (text, expected) => {
-  expect(makersOf(addendum(text))).toEqual(expected);
+])('%j rules %j', async (text, expected) => {
+  expect(makersOf(await addendum(text))).toEqual(expected);
 });
 
-test('makers named in a question are approved by its answer on the next page', () => {
-  const reading = addendum(
+test('makers named in a question are approved by its answer on the next page', async () => {
+  const reading = await addendum(
     'Question: May we offer other makes (Zorvex RTUs, Tollan Air Fans, and Tollan Air Hoods)?',
     'Response: The manufacturers listed above are acceptable.',
   );
@@ -103,8 +103,8 @@ test('makers named in a question are approved by its answer on the next page', (
   expect(reading.mentions[0]).toMatchObject({ page: 1, section: null });
 });
 
-test('a ruling belongs to the section that it changes, which is not thereby attached', () => {
-  const { mentions, sections } = addendum(
+test('a ruling belongs to the section that it changes, which is not thereby attached', async () => {
+  const { mentions, sections } = await addendum(
     [
       'SECTION 08 41 13 - STOREFRONTS',
       '   A. Article 2.2: Delete Zorvex as a manufacturer.',
@@ -121,8 +121,8 @@ test('a ruling belongs to the section that it changes, which is not thereby atta
   ]);
 });
 
-test('an attached section is read as any other', () => {
-  const reading = addendum(
+test('an attached section is read as any other', async () => {
+  const reading = await addendum(
     '1. Add the attached section.',
     'SECTION 07 72 33 - HATCHES\nPART 1 GENERAL\nPART 2 PRODUCTS\n2.1 MANUFACTURERS\n  A. Summit.\nEND OF SECTION',
   );
@@ -130,29 +130,31 @@ test('an attached section is read as any other', () => {
   expect(makersOf(reading)).toEqual(['Summit']);
 });
 
-test('a table of requests rules on the maker proposed, and not on the one specified', () => {
+test('a table of requests rules on the maker proposed, and not on the one specified', async () => {
   const table = [
     'Section      Specified     Proposed Manufacturer     Status',
     '03 30 00     Zorvex        Summit                    Approved',
     '08 33 23     Tollan        Orbit                     Rejected',
   ];
-  expect(makersOf(addendum(table.join('\n')))).toEqual(['+Summit', '!Orbit']);
+  expect(makersOf(await addendum(table.join('\n')))).toEqual(['+Summit', '!Orbit']);
 });
 
-test('a centred heading over its changes does not reissue the section', () => {
+test('a centred heading over its changes does not reissue the section', async () => {
   const heading = `${' '.repeat(32)}SECTION 07 54 00 - ROOFING`;
-  expect(addendum(`${heading}\n1. Paragraph 2.1.A: Add Zorvex as a manufacturer.`)).toMatchObject({
+  expect(
+    await addendum(`${heading}\n1. Paragraph 2.1.A: Add Zorvex as a manufacturer.`),
+  ).toMatchObject({
     sections: [],
     mentions: [{ manufacturer: 'Zorvex', standing: 'approved', section: '075400', article: null }],
   });
 });
 
-test('an addendum may be numbered as a document', () => {
+test('an addendum may be numbered as a document', async () => {
   const text = 'DOCUMENT 00 91 13\nADDENDUM 1\n1. Section 07 54 00: Zorvex is approved.';
-  expect(read(text).mentions).toMatchObject([{ standing: 'approved', section: '075400' }]);
+  expect((await read(text)).mentions).toMatchObject([{ standing: 'approved', section: '075400' }]);
 });
 
-test('a new deadline for one section is not given to the others', () => {
+test('a new deadline for one section is not given to the others', async () => {
   const text = '1. Section 07 54 00: Substitution requests are due 3 days before the bid.';
-  expect(addendum(text).deadlines).toMatchObject([{ days: 3, section: '075400' }]);
+  expect((await addendum(text)).deadlines).toMatchObject([{ days: 3, section: '075400' }]);
 });

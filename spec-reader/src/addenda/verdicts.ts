@@ -15,7 +15,7 @@ import {
   REWRITES,
 } from '../wording/addenda';
 import { REFUSED } from '../wording/manufacturers';
-import { lastMatch } from '../wording/pattern';
+import { everywhere, lastMatch } from '../wording/pattern';
 
 export type Verdict = Extract<MentionStanding, 'approved' | 'rejected'>;
 
@@ -23,7 +23,7 @@ const MAX_PASSAGES_TO_ANSWER = 8;
 
 /** What a text rules. "Delete paragraph B and add:" goes by its last word on the matter. */
 export function verdictIn(whole: string): Verdict | undefined {
-  const text = whole.split(OTHERS_REFUSED).join(' ');
+  const text = whole.replace(everywhere(OTHERS_REFUSED), ' ');
   const [removal = -1, addition = -1] = [REMOVES, ADDS].map(
     (words) => lastMatch(words, text)?.index,
   );

@@ -1,15 +1,19 @@
-import { bodyRows, textPages, typeset } from '../testing/typeset';
+import { bodyRows, collect, textPages, typeset } from '../testing/typeset';
 import { bodyPages } from './body';
 import { textPageOf } from './text-page';
 
 const texts = (rows) => rows.map(({ text }) => text);
-const bodyOf = (page) => texts(bodyPages([textPageOf(page)])[0].body);
+const bodyOf = async (page) => texts((await collect(bodyPages([textPageOf(page)])))[0].body);
 
-test('a line keeps its index, and a tab where columns part', () => {
-  expect(textPages('Title\nMark      Maker name')[0].lines[1]).toMatchObject({
-    index: 1,
-    text: 'Mark\tMaker name',
-    gaps: [92, 122],
+test('a line keeps its place, and a tab where columns part', () => {
+  expect(textPages('Title\nMark      Maker name')[0]).toMatchObject({
+    text: 'Title\nMark\tMaker name',
+    edges: Int32Array.from(
+      [
+        [142, 152, 72, 97],
+        [154, 164, 72, 92, 122, 172],
+      ].flat(),
+    ),
   });
 });
 
@@ -38,50 +42,50 @@ test.each([1, 2, 3])(
   },
 );
 
-test('pieces that the file draws apart and out of order make one row', () => {
+test('pieces that the file draws apart and out of order make one row', async () => {
   const page = typeset('A.    First\nB.    Second');
   const [[a, first], [b, second]] = page.lines;
-  expect(bodyOf({ ...page, lines: [[second], [first], [b], [a]] })).toEqual([
+  expect(await bodyOf({ ...page, lines: [[second], [first], [b], [a]] })).toEqual([
     'A.\tFirst',
     'B.\tSecond',
   ]);
 });
 
-test('a page in two columns is read a column at a time', () => {
+test('a page in two columns is read a column at a time', async () => {
   const column = (side) =>
     Array.from({ length: 8 }, (_, row) => `Row ${row} of the long text on the ${side}`);
   const left = typeset(column('left').join('\n'));
   const right = typeset(column('right').join('\n')).lines.map((line) =>
     line.map((word) => ({ ...word, left: word.left + 250, right: word.right + 250 })),
   );
-  expect(bodyOf({ ...left, lines: [...left.lines, ...right] })).toEqual([
+  expect(await bodyOf({ ...left, lines: [...left.lines, ...right] })).toEqual([
     ...column('left'),
     ...column('right'),
   ]);
 });
 
-test('headers and footers go, though their titles and page numbers change', () => {
+test('headers and footers go, though their titles and page numbers change', async () => {
   const page = (title, number) =>
     `^Elm Library\n^${title}\n^Sheet ${number}\nText of ${title}\n_Issued for bid      ${number}`;
-  expect(texts(bodyRows(page('ROOFING', 9), page('FLASHING', 10)))).toEqual([
+  expect(texts(await bodyRows(page('ROOFING', 9), page('FLASHING', 10)))).toEqual([
     'Text of ROOFING',
     'Text of FLASHING',
   ]);
 });
 
-test('an item that two pages happen to end with stays', () => {
-  expect(texts(bodyRows('One\n_a. Summit', 'Two\n_a. Summit'))).toContain('a. Summit');
+test('an item that two pages happen to end with stays', async () => {
+  expect(texts(await bodyRows('One\n_a. Summit', 'Two\n_a. Summit'))).toContain('a. Summit');
 });
 
-test('margin numbers go, and quantities stay', () => {
-  expect(texts(bodyRows('7   One\n8   Two\n9\n10  Three'))).toEqual(['One', 'Two', 'Three']);
-  expect(texts(bodyRows('3   Hinges\n1   Closer\n1   Stop'))).toEqual([
+test('margin numbers go, and quantities stay', async () => {
+  expect(texts(await bodyRows('7   One\n8   Two\n9\n10  Three'))).toEqual(['One', 'Two', 'Three']);
+  expect(texts(await bodyRows('3   Hinges\n1   Closer\n1   Stop'))).toEqual([
     '3\tHinges',
     '1\tCloser',
     '1\tStop',
   ]);
 });
 
-test('a drawing sheet has no body', () => {
-  expect(bodyOf({ ...typeset('SECTION 08 71 00'), width: 2592, height: 1728 })).toEqual([]);
+test('a drawing sheet has no body', async () => {
+  expect(await bodyOf({ ...typeset('SECTION 08 71 00'), width: 2592, height: 1728 })).toEqual([]);
 });

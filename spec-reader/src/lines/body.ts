@@ -1,3 +1,4 @@
+import { withNeighbours, type Sequence } from '../neighbours';
 import { END_OF_SECTION, PAGE_MARK } from '../wording/sections';
 import { withoutMarginNumbers } from './margin-numbers';
 import { columnsOf, type Row } from './rows';
@@ -20,8 +21,8 @@ const FOOTER_DEPTH = 0.14;
 const MAX_RUNNING_ROWS = 7;
 /** A header's title changes with the section, between rows that stay the same. */
 const MAX_CHANGING_ROWS = 2;
-/** Two, because left-hand and right-hand pages may differ. */
-const NEIGHBOURS = [-2, -1, 1, 2];
+/** On each side. Two, because left-hand and right-hand pages may differ. */
+const PAGES_COMPARED = 2;
 const MAX_DRIFT = 4;
 
 const OUTLINE_ROW =
@@ -31,6 +32,11 @@ interface EdgeRow {
   row: Row;
   /** Its words without the page number, in an order that mirrored pages share. */
   pattern: string;
+}
+
+interface LaidOutPage extends Pick<BodyPage, 'number' | 'width'> {
+  rows: Row[];
+  edges: EdgeRow[][];
 }
 
 function patternOf({ text, cells }: Row): string {
@@ -62,20 +68,29 @@ function runningRows(edge: EdgeRow[], nearby: EdgeRow[]): Row[] {
   return edge.slice(0, count).map(({ row }) => row);
 }
 
+function layOut(page: TextPage): LaidOutPage {
+  const { number, width, height } = page;
+  const isSheet = width > MIN_SHEET_WIDTH && width > height;
+  const rows = isSheet ? [] : columnsOf(page).flatMap(withoutMarginNumbers);
+  return { number, width, rows, edges: edgesOf(rows, height) };
+}
+
+async function* laidOut(pages: Sequence<TextPage>): AsyncGenerator<LaidOutPage> {
+  for await (const page of pages) yield layOut(page);
+}
+
+function bodyOf({ number, width, rows, edges }: LaidOutPage, nearby: LaidOutPage[]): BodyPage {
+  const running = edges.flatMap((edge, side) =>
+    runningRows(
+      edge,
+      nearby.flatMap((other) => other.edges[side] ?? []),
+    ),
+  );
+  return { number, width, running, body: rows.filter((row) => !running.includes(row)) };
+}
+
 /** Parts each page's own text from its running header, footer and margin numbers. */
-export function bodyPages(pages: TextPage[]): BodyPage[] {
-  const laidOut = pages.map((page) => {
-    const isSheet = page.width > MIN_SHEET_WIDTH && page.width > page.height;
-    const rows = isSheet ? [] : columnsOf(page).flatMap(withoutMarginNumbers);
-    return { page, rows, edges: edgesOf(rows, page.height) };
-  });
-  return laidOut.map(({ page: { number, width }, rows, edges }, at) => {
-    const running = edges.flatMap((edge, side) =>
-      runningRows(
-        edge,
-        NEIGHBOURS.flatMap((step) => laidOut[at + step]?.edges[side] ?? []),
-      ),
-    );
-    return { number, width, running, body: rows.filter((row) => !running.includes(row)) };
-  });
+export async function* bodyPages(pages: Sequence<TextPage>): AsyncGenerator<BodyPage> {
+  for await (const { item, before, after } of withNeighbours(laidOut(pages), PAGES_COMPARED))
+    yield bodyOf(item, [...before, ...after]);
 }

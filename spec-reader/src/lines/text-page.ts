@@ -1,45 +1,40 @@
-import type { Box, Page, Word } from '../pages/page';
+import type { Page, Word } from '../pages/page';
 
-export interface TextLine extends Box {
-  /** Its place in `Page.lines`. */
-  index: number;
-  /** Words parted by a space, or by a tab where the gap is as wide as one between columns. */
+/**
+ * As much of a page as understanding it needs, turned so that its text is upright. It is one string
+ * and one array, which cost little to keep or to send to another process.
+ */
+export interface TextPage extends Omit<Page, 'lines'> {
+  /** A line for each of the page's. A tab parts it into cells where a gap is a column's width. */
   text: string;
-  /** Where each tab's gap starts and ends, in turn. */
-  gaps?: number[];
-}
-
-/** As much of a page as understanding it needs: plain data, turned so that its text is upright. */
-export interface TextPage {
-  number: number;
-  width: number;
-  height: number;
-  lines: TextLine[];
+  /** In whole points, for each line in turn: top, bottom, and then each cell's left and right. */
+  edges: Int32Array;
 }
 
 /** In heights of the type. A number in the margin may stand closer to its line than a column. */
 const COLUMN_GAP = 1;
 const MARGIN_NUMBER_GAP = 0.5;
 
-function lineOf(words: Word[], index: number): TextLine {
-  const parts: string[] = [];
-  const gaps: number[] = [];
-  let [left, top, right, bottom] = [Infinity, Infinity, 0, 0];
-  for (const word of words) {
-    const followsNumber = parts.length === 1 && /^\d+$/.test(parts[0] ?? '');
-    const widestSpace = (followsNumber ? MARGIN_NUMBER_GAP : COLUMN_GAP) * (word.bottom - word.top);
-    if (parts.length > 0 && word.left - right > widestSpace) {
-      parts.push('\t');
-      gaps.push(right, Math.round(word.left));
-    } else if (parts.length > 0) parts.push(' ');
-    parts.push(word.text);
-    left = Math.min(left, Math.round(word.left));
-    top = Math.min(top, Math.round(word.top));
-    right = Math.max(right, Math.round(word.right));
-    bottom = Math.max(bottom, Math.round(word.bottom));
-  }
-  const line = { index, text: parts.join(''), left, top, right, bottom };
-  return gaps.length > 0 ? { ...line, gaps } : line;
+/** Adds the line's edges to those of the page, and gives its text. */
+function setLine(words: Word[], edges: number[]): string {
+  const start = edges.push(0, 0, 0) - 3;
+  const box = { left: Infinity, top: Infinity, right: 0, bottom: 0 };
+  let text = '';
+  words.forEach((word, at) => {
+    const gap = at === 1 && /^\d+$/.test(text) ? MARGIN_NUMBER_GAP : COLUMN_GAP;
+    const startsCell = at > 0 && word.left - box.right > gap * (word.bottom - word.top);
+    if (startsCell) edges.push(box.right, Math.round(word.left));
+    text += at === 0 ? word.text : (startsCell ? '\t' : ' ') + word.text;
+    box.left = Math.min(box.left, word.left);
+    box.top = Math.min(box.top, word.top);
+    box.right = Math.max(box.right, Math.round(word.right));
+    box.bottom = Math.max(box.bottom, word.bottom);
+  });
+  edges[start] = Math.round(box.top);
+  edges[start + 1] = Math.round(box.bottom);
+  edges[start + 2] = Math.round(box.left);
+  edges.push(box.right);
+  return text;
 }
 
 /** A quarter turn against the clock. */
@@ -68,6 +63,8 @@ function upright(page: Page): Page {
 }
 
 export function textPageOf(page: Page): TextPage {
-  const { number, width, height, lines } = upright(page);
-  return { number, width, height, lines: lines.map(lineOf) };
+  const { lines, ...rest } = upright(page);
+  const edges: number[] = [];
+  const text = lines.map((words) => setLine(words, edges)).join('\n');
+  return { ...rest, text, edges: new Int32Array(edges) };
 }

@@ -3,7 +3,6 @@ import { isDistinctive, isPossible } from './evidence';
 import type { Name } from './names';
 import type { Passage } from './passages';
 import { withoutModel } from './products';
-import { isOrdinaryWord } from './words';
 
 /** A name in running text, with as much of the text around it as its cues may stand in. */
 export interface Candidate {
@@ -19,10 +18,13 @@ export const MAX_BEFORE = 60;
 const MAX_AFTER = 130;
 
 /** Most capitals only start a sentence, and are not worth the cues' time. */
-function opensSentence({ words, text, start, end }: Name, source: string): boolean {
+function opensSentence({ words, start, end }: Name, source: string): boolean {
   const isFirst = start === 0 || source[start - 2] === '.';
   return (
-    isFirst && words.length === 1 && /[a-z]/.test(source[end + 1] ?? '') && isOrdinaryWord(text)
+    isFirst &&
+    words.length === 1 &&
+    words[0]?.is.ordinary === true &&
+    /[a-z]/.test(source[end + 1] ?? '')
   );
 }
 

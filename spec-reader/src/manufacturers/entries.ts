@@ -16,7 +16,6 @@ import {
 import type { Name } from './names';
 import type { Naming, Passage } from './passages';
 import { hasModel, tidyProduct } from './products';
-import { isTradeWord } from './words';
 
 /** A legend's code: "(SUM) Summit", "SM - Summit". */
 const CODE =
@@ -55,7 +54,7 @@ function leadingName(
   if (!isDistinctive(name))
     return VALUE_FOLLOWS.test(after) || SENTENCE_FOLLOWS.test(after) ? undefined : name;
   const isProperty =
-    needs === 'distinctive' && after.startsWith(':') && isTradeWord(name.words.at(-1)?.text ?? '');
+    needs === 'distinctive' && after.startsWith(':') && name.words.at(-1)?.is.trade;
   return isProperty ? undefined : name;
 }
 

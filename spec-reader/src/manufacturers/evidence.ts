@@ -1,23 +1,8 @@
 import type { Evidence } from '../wording/cues';
 import { PARENT_COMPANY } from '../wording/manufacturers';
-import {
-  FIRM_WORDS,
-  INITIALISMS,
-  LABEL_NOUNS,
-  NEVER_FIRST,
-  NOT_MAKERS,
-  SPECIES,
-  STATES,
-} from '../wording/names';
+import { LABEL_NOUNS, SPECIES, STATES } from '../wording/names';
+import { isOrdinaryWord, isTradeWord } from './dictionary';
 import type { Name } from './names';
-import {
-  isCapitals,
-  isCoined,
-  isCompanyWord,
-  isLegalSuffix,
-  isOrdinaryWord,
-  isTradeWord,
-} from './words';
 
 const STATE_FOLLOWS = /^,? ([A-Z][A-Za-z]{1,12})\b(?![-\d])\.?(?: \d{5}|[.,;)]| \(|$| [a-z])/;
 const INITIALS_AND_SURNAME = /^(?!U\. ?S\.)[A-Z]\. ?[A-Z]\. [A-Z][a-z]/;
@@ -26,35 +11,38 @@ const COLON_FOLLOWS = /^(?: \([^)]*\))?:/;
 const CLAUSE = /(?:[;,(]| [-–]| (?=an? [a-z]+ of|div))\s?([^;,(]+)$/i;
 
 export function hasLegalSuffix({ words }: Name): boolean {
-  return words.some(isLegalSuffix);
+  return words.some(({ is }) => is.legalSuffix);
 }
 
 function hasFirmWord({ words }: Name): boolean {
-  return words.some((word, at) => isLegalSuffix(word) || (at > 0 && FIRM_WORDS.has(word.lower)));
+  return words.some(({ is }, at) => is.legalSuffix || (at > 0 && is.firmWord));
+}
+
+function hasCompanyWord({ words }: Name): boolean {
+  return words.some(({ is }, at) => at > 0 && is.companyWord);
 }
 
 /** "Acme Inc." and "Summit Products", but not "Roofing Products". */
 export function isFirm(name: Name): boolean {
-  const [first, ...rest] = name.words;
-  return hasLegalSuffix(name) || (rest.some(isCompanyWord) && !isTradeWord(first?.text ?? ''));
+  return hasLegalSuffix(name) || (hasCompanyWord(name) && !name.words[0]?.is.trade);
 }
 
 /** A body that writes standards, a party to the contract, a document or a stray letter. */
 export function isRuledOut(name: Name): boolean {
   const { words } = name;
-  const [first] = words;
-  if (!first || isLegalSuffix(first) || words.every(({ text }) => text.length < 2)) return true;
-  if (words.some(({ lower }) => NOT_MAKERS.has(lower))) return true;
-  if (SPECIES.has(words.at(-1)?.lower ?? '') || NEVER_FIRST.test(first.text)) return true;
-  const initials = first.lower.replace(/\d+$/, '').split(/[-/]/);
-  return initials.some((part) => INITIALISMS.has(part)) && !hasFirmWord(name);
+  const first = words[0]?.is;
+  if (!first || first.legalSuffix || first.neverFirst) return true;
+  if (first.initialism && !hasFirmWord(name)) return true;
+  if (words.some(({ is }) => is.notMaker) || words.every(({ text }) => text.length < 2))
+    return true;
+  return SPECIES.has(words.at(-1)?.lower ?? '');
 }
 
 /** Nothing speaks against it. Makers have names such as "Best" and "Pioneer". */
 export function isPlausible(name: Name): boolean {
   const { words } = name;
-  const isDescription = words.every(({ text }) => isTradeWord(text) || /^(?:.|[IVX]+)$/.test(text));
-  const isCompany = words.length > 2 && words.slice(1).some(isCompanyWord);
+  const isDescription = words.every(({ text, is }) => is.trade || /^(?:.|[IVX]+)$/.test(text));
+  const isCompany = words.length > 2 && hasCompanyWord(name);
   return (!isDescription || isCompany) && !isRuledOut(name);
 }
 
@@ -62,8 +50,7 @@ export function isPlausible(name: Name): boolean {
 export function isDistinctive(name: Name): boolean {
   const hasOwnWord = name.words
     .filter(({ text }) => text.length > 1)
-    .slice(0, 2)
-    .some(isCoined);
+    .some(({ is }, at) => at < 2 && is.coined);
   return (
     (hasOwnWord || hasFirmWord(name) || INITIALS_AND_SURNAME.test(name.text)) && isPlausible(name)
   );
@@ -74,8 +61,8 @@ export function isPossible(name: Name): boolean {
 }
 
 /** Capitals that no sentence calls for: "Red Summit". */
-export function isTitled(name: Name): boolean {
-  return name.words.length > 1 && !isCapitals(name);
+export function isTitled({ words }: Name): boolean {
+  return words.length > 1 && !words.every(({ is }) => is.capitals);
 }
 
 export function meets(name: Name, needs: Evidence): boolean {

@@ -11,7 +11,7 @@ const CODE_BEFORE = /(?:^|\t)\(?([A-Z][A-Z\d]{1,2})(?:\) ?| ?[-–=:]\s|\s)$/;
 const CODE_AFTER = /^(?: \(|\t)([A-Z]{2,3})(?:\)|\t|$)/;
 
 export function isSetRow({ item }: Passage): boolean {
-  return item.part !== 1 && SET_ROW.test(item.rows[0].text);
+  return item.part !== 1 && item.rows[0].cells.length > 1 && SET_ROW.test(item.rows[0].text);
 }
 
 function lastCellOf({ item }: Passage): string {

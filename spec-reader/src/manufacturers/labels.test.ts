@@ -27,13 +27,13 @@ describe.each(['MANUFACTURERS', 'MATERIALS'])('under %s, a label is not a maker'
       'Other Acceptable - Aluminum-Framed Storefronts Manufacturers:\n   1. Orbit: www.example.com.',
       ['Orbit'],
     ],
-  ])('%j names %j', (text, expected) => {
-    expect(makersOf(readProducts(`A. ${text}`, article))).toEqual(expected);
+  ])('%j names %j', async (text, expected) => {
+    expect(makersOf(await readProducts(`A. ${text}`, article))).toEqual(expected);
   });
 });
 
-test("a product stops at the next maker's name", () => {
-  const { mentions } = readProducts('A. Sealant: Zorvex 795, ZRX Seal 26 or equal.');
+test("a product stops at the next maker's name", async () => {
+  const { mentions } = await readProducts('A. Sealant: Zorvex 795, ZRX Seal 26 or equal.');
   expect(mentions[0]).toMatchObject({ manufacturer: 'Zorvex', product: '795' });
 });
 
@@ -43,6 +43,6 @@ test.each([
   ['Basis-of-Design System: Zorvex; Wall 60.', 'CLADDING'],
   ['Note:\n   1. Zorvex Model 7.', 'CLADDING'],
   ['Product Approvals:\n   1. Zorvex Model 7.', 'CLADDING'],
-])('in %j the maker is named for %j', (text, article) => {
-  expect(readProducts(`A. ${text}`, 'CLADDING').mentions).toMatchObject([{ article }]);
+])('in %j the maker is named for %j', async (text, article) => {
+  expect((await readProducts(`A. ${text}`, 'CLADDING')).mentions).toMatchObject([{ article }]);
 });

@@ -30,7 +30,6 @@ function makersAfterLabel(passage: Passage, label: string, mark: string, from: n
 
 /** Makers after a label in the same paragraph: "Manufacturers: Acme, Zenith". */
 function labelledMakers(passage: Passage): Naming[] {
-  if (passage.names.every(({ start }) => start === 0)) return [];
   const marks = matchesOf(LABEL_END, passage.text).slice(0, MAX_LABELS);
   return marks.flatMap(({ 0: mark, index }) => {
     const from = index + mark.length;
@@ -70,7 +69,8 @@ function plainEntry(entry: Passage, isAnnounced: boolean): Naming[] {
 }
 
 /** "Zorvex", "Zorvex; Sureseal": an entry that needs no lead-in to be seen as a maker's. */
-function speaksForItself({ text, names: [name], children }: Passage): boolean {
+function speaksForItself({ text, names, children }: Passage): boolean {
+  const name = names[0];
   const isBare =
     name?.start === 0 &&
     children.length === 0 &&
@@ -98,7 +98,7 @@ function evidenceFor(lead: Passage): Evidence | undefined {
 
 function makersUnder(lead: Passage): Naming[] {
   const { children } = lead;
-  const needs = children.length > 0 && evidenceFor(lead);
+  const needs = evidenceFor(lead);
   if (!needs) return [];
   // One such entry may be a brand and its owner. Most of them show the order of the list.
   const reversed = children.map((entry) => reversedEntryAt(entry, 0));
@@ -117,5 +117,7 @@ function makersUnder(lead: Passage): Naming[] {
 
 /** Makers that stand in a list, under a lead-in or after a label. */
 export function listedMakers(passages: Passage[]): Naming[] {
-  return [...passages.flatMap(makersUnder), ...passages.flatMap(labelledMakers)];
+  const leads = passages.filter(({ children }) => children.length > 0);
+  const mayHaveLabels = passages.filter(({ names }) => names.some(({ start }) => start > 0));
+  return [...leads.flatMap(makersUnder), ...mayHaveLabels.flatMap(labelledMakers)];
 }

@@ -1,6 +1,6 @@
 import { makersOf, read, readProducts } from '../testing/typeset';
 
-const makers = (text, article?) => makersOf(readProducts(text, article));
+const makers = async (text, article?) => makersOf(await readProducts(text, article));
 
 describe('lists', () => {
   test.each([
@@ -14,11 +14,10 @@ describe('lists', () => {
     'Furnish equipment from the following manufacturers or an approved equal.',
     'Products: Subject to compliance with requirements, provide one of these:',
     'Firms whose products may be used include, but are not limited to, the following manufacturers:',
-  ])('%j leads a list of makers, even those named by ordinary words', (lead) => {
-    expect(makers(`A. ${lead}\n   1. Summit.\n   2. Zorvex Corp.\n   3. Approved equal.`)).toEqual([
-      'Summit',
-      'Zorvex Corp.',
-    ]);
+  ])('%j leads a list of makers, even those named by ordinary words', async (lead) => {
+    expect(
+      await makers(`A. ${lead}\n   1. Summit.\n   2. Zorvex Corp.\n   3. Approved equal.`),
+    ).toEqual(['Summit', 'Zorvex Corp.']);
   });
 
   test.each([
@@ -45,13 +44,13 @@ describe('lists', () => {
     ['4Q Company; Tape 12.', '4Q Company', 'Tape 12'],
     ['Hävela', 'Hävela', null],
     ['ZORVEX WINDOW CO., DAYTON, OH', 'ZORVEX WINDOW CO.', null],
-  ])('the entry %j names %j', (entry, manufacturer, product) => {
-    expect(readProducts(`A. Manufacturers:\n   1. ${entry}`).mentions).toMatchObject([
+  ])('the entry %j names %j', async (entry, manufacturer, product) => {
+    expect((await readProducts(`A. Manufacturers:\n   1. ${entry}`)).mentions).toMatchObject([
       { manufacturer, product },
     ]);
   });
 
-  test('a Manufacturers article lists makers directly, and by what they supply', () => {
+  test('a Manufacturers article lists makers directly, and by what they supply', async () => {
     const text = `
       A. Summit Paints
       B. Hinges:
@@ -59,7 +58,7 @@ describe('lists', () => {
       C. Closers: Zorvex, Tollan or Halden.
       D. Source Limitations: Obtain each product from one maker.
       E. Substitutions: See Section 01 6000 - Product Requirements.`;
-    expect(makers(text, 'MANUFACTURERS')).toEqual([
+    expect(await makers(text, 'MANUFACTURERS')).toEqual([
       'Summit Paints',
       'Pioneer Forge',
       'Zorvex',
@@ -76,50 +75,53 @@ describe('lists', () => {
     'Make: Summit, Zorvex, Stone & Vale.',
     'Units shall be manufactured by Summit, Zorvex, or Stone & Vale.',
     'Manufacturers: Summit "Clearline", Zorvex Model 12, Stone & Vale 400, or equal.',
-  ])('%j is a list in one paragraph', (text) => {
-    expect(makers(`A. ${text}`)).toEqual(['Summit', 'Zorvex', 'Stone & Vale']);
+  ])('%j is a list in one paragraph', async (text) => {
+    expect(await makers(`A. ${text}`)).toEqual(['Summit', 'Zorvex', 'Stone & Vale']);
   });
 
-  test('a list in two columns is read in full', () => {
+  test('a list in two columns is read in full', async () => {
     const text = `
       A. Manufacturers:
          1. Summit.             3. Tollan Corp.
          2. Zorvex.             4. Halden.`;
-    expect(makers(text).sort()).toEqual(['Halden', 'Summit', 'Tollan Corp.', 'Zorvex']);
+    expect((await makers(text)).sort()).toEqual(['Halden', 'Summit', 'Tollan Corp.', 'Zorvex']);
   });
 
-  test('a list needs no outline numbers', () => {
+  test('a list needs no outline numbers', async () => {
     const text = `
       Acceptable Manufacturers:
       Summit
       Zorvex          Tollan
       Finish: Clear anodized.`;
-    expect(makers(text)).toEqual(['Summit', 'Zorvex', 'Tollan']);
+    expect(await makers(text)).toEqual(['Summit', 'Zorvex', 'Tollan']);
   });
 
-  test('bullets and Canadian numbering make lists too', () => {
+  test('bullets and Canadian numbering make lists too', async () => {
     expect(
-      makers('.1 Acceptable materials:\n    .1 Zorvex 12.\n    .2 Summit.\n.2 Colour: Grey.'),
+      await makers('.1 Acceptable materials:\n    .1 Zorvex 12.\n    .2 Summit.\n.2 Colour: Grey.'),
     ).toEqual(['Zorvex', 'Summit']);
-    expect(makers('A. Manufacturers:\n   • Zorvex\n   • Summit')).toEqual(['Zorvex', 'Summit']);
+    expect(await makers('A. Manufacturers:\n   • Zorvex\n   • Summit')).toEqual([
+      'Zorvex',
+      'Summit',
+    ]);
   });
 
-  test('entries that are plainly makers need no lead-in', () => {
+  test('entries that are plainly makers need no lead-in', async () => {
     const text =
       'A. Curing Compound: Clear.\n   1. Zorvex; Kure 1.\n   2. Tollan; Rez.\n   3. Summit; Seal 2.';
-    expect(makers(text)).toEqual(['Zorvex', 'Tollan', 'Summit']);
+    expect(await makers(text)).toEqual(['Zorvex', 'Tollan', 'Summit']);
   });
 
-  test('among makers, a name of trade words is one too', () => {
-    expect(makers('A. Manufacturers:\n   1. Zorvex\n   2. Standard Pipe')).toEqual([
+  test('among makers, a name of trade words is one too', async () => {
+    expect(await makers('A. Manufacturers:\n   1. Zorvex\n   2. Standard Pipe')).toEqual([
       'Zorvex',
       'Standard Pipe',
     ]);
   });
 
-  test('a list goes on after a footer and a header, and each name has its own page', () => {
+  test('a list goes on after a footer and a header, and each name has its own page', async () => {
     const frame = (page) => `^Elm Street Library\n_ROOFING      07 54 00 - ${page}`;
-    const { mentions } = read(
+    const { mentions } = await read(
       `SECTION 07 54 00 - ROOFING\nPART 1 GENERAL\nPART 2 PRODUCTS\n2.1 INSULATION\n  A. Rigid Board: Faced.\n     1. Manufacturers:\n${frame(1)}`,
       `${frame(2)}\n        a. Summit.\n     2. Thickness: Two inches.\nEND OF SECTION`,
     );
@@ -165,8 +167,8 @@ describe('running text', () => {
     ['Provide Zorvex Strong-Grip connectors as shown.', ['Zorvex Strong-Grip']],
     ['Bowl with Zorvex 111 flush valve.', ['Zorvex']],
     ['Products of Zorvex are not acceptable.', ['!Zorvex']],
-  ])('%j names %j', (text, expected) => {
-    expect(makers(`A. ${text}`)).toEqual(expected);
+  ])('%j names %j', async (text, expected) => {
+    expect(await makers(`A. ${text}`)).toEqual(expected);
   });
 
   test.each([
@@ -185,14 +187,14 @@ describe('running text', () => {
     'A. Comply with Zorbook 200.',
     'A. Pipe: Schedule 40 PVC or approved equal.',
     'A. See Section 07 92 00 "Joint Sealants" and Division 26.',
-  ])('%j names no maker', (text) => {
-    expect(makers(text)).toEqual([]);
+  ])('%j names no maker', async (text) => {
+    expect(await makers(text)).toEqual([]);
   });
 });
 
 describe('basis of design', () => {
-  test('a curtain wall section gives one maker the design and lists the others', () => {
-    const reading = readProducts(
+  test('a curtain wall section gives one maker the design and lists the others', async () => {
+    const reading = await readProducts(
       `A. Basis-of-Design Product: Subject to compliance with requirements, provide Zorvex North
           America; Wall System 1600 or a comparable product by one of the following:
           1. Summit Architectural Products.
@@ -210,14 +212,17 @@ describe('basis of design', () => {
     });
   });
 
-  test('a storefront section may give it an article of its own', () => {
+  test('a storefront section may give it an article of its own', async () => {
     const text = `
       A. Center-Set, Thermally Broken:
          1. Basis of Design: Summit; Series 45: www.example.com.
       B. Other Manufacturers: Provide the product above or an equivalent by one of the following:
          1. Zorvex: www.example.com.
       C. Substitutions: See Section 01 6000 - Product Requirements.`;
-    expect(makers(text, 'BASIS OF DESIGN -- STOREFRONT FRAMING')).toEqual(['*Summit', 'Zorvex']);
+    expect(await makers(text, 'BASIS OF DESIGN -- STOREFRONT FRAMING')).toEqual([
+      '*Summit',
+      'Zorvex',
+    ]);
   });
 
   test.each([
@@ -233,55 +238,56 @@ describe('basis of design', () => {
     'A. Zorvex is the standard of quality. Products by Tollan are acceptable.',
     'A. Standard of Quality: Zorvex.\n   1. Tollan 400.',
     'Item          Scheduled Manufacturer      Acceptable Substitute\nHinges        Zorvex                      Tollan',
-  ])('%j rests on the first maker only', (text) => {
-    expect(makers(text)).toEqual(['*Zorvex', 'Tollan']);
+  ])('%j rests on the first maker only', async (text) => {
+    expect(await makers(text)).toEqual(['*Zorvex', 'Tollan']);
   });
 
-  test('a design that is only on the drawings leaves every maker listed', () => {
+  test('a design that is only on the drawings leaves every maker listed', async () => {
     const text = `
       A. Basis-of-Design Product: Provide the product indicated on Drawings or comparable product by
          one of the following:
          1. Zorvex.`;
-    expect(makers(text)).toEqual(['Zorvex']);
+    expect(await makers(text)).toEqual(['Zorvex']);
   });
 });
 
 describe('tables', () => {
-  test('makers come from the Manufacturer column alone', () => {
+  test('makers come from the Manufacturer column alone', async () => {
     const text = `
       Mark     Manufacturer        Pattern        Color
       CPT-1    Summit              Zigora         Harbor Mist
       CPT-2    Zorvex / Tollan     Lumera         Slate
       A. Adhesive: Low odor.`;
-    expect(makers(text)).toEqual(['Summit', 'Zorvex', 'Tollan']);
+    expect(await makers(text)).toEqual(['Summit', 'Zorvex', 'Tollan']);
   });
 
-  const sets = (text) =>
+  const sets = async (text) =>
     makersOf(
-      read(`SECTION 08 71 00 - DOOR HARDWARE\nPART 1 GENERAL\nPART 3 EXECUTION\n3.1 SETS\n${text}`),
+      await read(
+        `SECTION 08 71 00 - DOOR HARDWARE\nPART 1 GENERAL\nPART 3 EXECUTION\n3.1 SETS\n${text}`,
+      ),
     );
 
-  test('a hardware set names its makers at the end of its rows', () => {
-    expect(sets('3 Hinges, 4 1/2 inch        Summit\n1 Closer, 40 series         Zorvex')).toEqual([
-      'Summit',
-      'Zorvex',
-    ]);
+  test('a hardware set names its makers at the end of its rows', async () => {
+    expect(
+      await sets('3 Hinges, 4 1/2 inch        Summit\n1 Closer, 40 series         Zorvex'),
+    ).toEqual(['Summit', 'Zorvex']);
   });
 
   test.each([
     'A. Manufacturer’s Abbreviations:\n   1. SUM - Summit\n   2. ZV - Zorvex Door Controls',
     'Code     Name\nSUM      Summit\nZV       Zorvex Door Controls',
     'SUM      Summit           ZV       Zorvex Door Controls',
-  ])('a set’s codes are spelt out by the legend %j', (legend) => {
+  ])('a set’s codes are spelt out by the legend %j', async (legend) => {
     const set = '3 EA    HINGE     5B1     652     SUM\n1 EA    CLOSER    4000    689     ZV';
-    expect(sets(`${legend}\n\nSet 1\n${set}`)).toEqual(['Summit', 'Zorvex Door Controls']);
+    expect(await sets(`${legend}\n\nSet 1\n${set}`)).toEqual(['Summit', 'Zorvex Door Controls']);
   });
 
-  test('a paint schedule names a maker for each system', () => {
+  test('a paint schedule names a maker for each system', async () => {
     const text = `
       A. Gypsum Board, Eggshell:
          1. Zorvex: Ultra Coat 500 Interior Eggshell N538.
          2. Tollan-Halden: ProLine 200 Eg-Shel.`;
-    expect(makers(text, 'INTERIOR PAINT SCHEDULE')).toEqual(['Zorvex', 'Tollan-Halden']);
+    expect(await makers(text, 'INTERIOR PAINT SCHEDULE')).toEqual(['Zorvex', 'Tollan-Halden']);
   });
 });

@@ -8,6 +8,7 @@ import {
   PROPERTY_LABEL,
   REFERENCE,
 } from '../wording/manufacturers';
+import { everywhere } from '../wording/pattern';
 import { acquaintanceOf } from './acquaintance';
 import { hasLegalSuffix } from './evidence';
 import { hardwareMakers, isSetCode, isSetRow } from './hardware-sets';
@@ -54,17 +55,16 @@ export function namingsIn(passages: Passage[], isTechnical: boolean): Namings {
     .flatMap((find) => find(passages))
     .filter((naming) => !isSetCode(naming));
   const acquaintance = acquaintanceOf(passages, placed);
-  const namings = new Map(passages.map((passage): [Passage, Naming[]] => [passage, []]));
+  const placedIn = new Map<Passage, Naming[]>(placed.map(({ passage }) => [passage, []]));
   for (const naming of placed.sort((a, b) => a.name.start - b.name.start))
-    namings.get(naming.passage)?.push(naming);
+    placedIn.get(naming.passage)?.push(naming);
 
+  const namings = new Map<Passage, Naming[]>();
   let latest: Passage | undefined;
-  for (const [passage, listed] of namings) {
+  for (const passage of passages) {
+    const listed = placedIn.get(passage) ?? [];
     const inProse = makersInProse(passage, acquaintance, isTechnical && isAmongProducts(passage));
-    if (listed.length + inProse.length === 0) {
-      namings.delete(passage);
-      continue;
-    }
+    if (listed.length + inProse.length === 0) continue;
     const found = [
       ...listed,
       ...inProse.filter((naming) => listed.length === 0 || !isBesideListed(naming, listed)),
@@ -74,7 +74,6 @@ export function namingsIn(passages: Passage[], isTechnical: boolean): Namings {
       .filter((naming) => !isProperty(naming, latest))
       .map((naming) => ({ ...naming, name: withoutModel(naming.name, passage.text) }));
     if (found.length > 0) namings.set((latest = passage), found);
-    else namings.delete(passage);
   }
   return namings;
 }
@@ -83,12 +82,7 @@ export function namingsIn(passages: Passage[], isTechnical: boolean): Namings {
 function articleOf({ passage, name }: Naming): string | null {
   const headings = lineOf(passage)
     .filter((lead) => lead !== passage || lead.heading.length < name.start)
-    .map(({ heading }) =>
-      heading
-        .split(REFERENCE)
-        .join('')
-        .replace(/ [-–]?$/, ''),
-    );
+    .map(({ heading }) => heading.replace(everywhere(REFERENCE), '').replace(/ [-–]?$/, ''));
   return (
     headings.find(
       (heading) =>

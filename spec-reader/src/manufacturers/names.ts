@@ -1,7 +1,6 @@
-import { isAbbreviation } from '../outline/sentences';
-import { FIRM_WORDS, STOP_COMPOUND, STOP_WORDS } from '../wording/names';
+import { FIRM_WORDS } from '../wording/names';
 import { matchesOf } from '../wording/pattern';
-import { isCompanyWord, isLegalSuffix, isOrdinaryWord, isTradeWord, type NameWord } from './words';
+import { wordAt, type NameWord } from './words';
 
 /** A run of capitalised words, which may or may not name a maker. */
 export interface Name {
@@ -20,7 +19,6 @@ const WORD = new RegExp(
     `[${LETTER}]*(?:(?:[-/&+.]|['’](?![sS]\\b))[${LETTER}]+){0,6}`,
   'g',
 );
-const MODEL_CODE = /\d\D*\d|-\d/;
 const JOINT = /^(?:[®™]? |\.? (?:&|\+|and|AND) |\.? d[eu] )$/;
 /** What follows the surname in "Tollan, Jay R. Mfg. Co." */
 const GIVEN_NAME = /^, (?:[A-Z][a-z]+ )?[A-Z]\.(?: ?[A-Z]\.)?,? (?:Mfg|Co|Inc|Corp|&)/;
@@ -28,17 +26,17 @@ const JOINT_BEFORE_SUFFIX = /^(?:\.?,? | (?:&|and) )$/;
 
 export function nameOf(source: string, words: NameWord[]): Name {
   const start = words[0]?.start ?? 0;
-  const { text = '', end: lastEnd = 0 } = words.at(-1) ?? {};
-  const end =
-    source[lastEnd] === '.' && text.length > 1 && isAbbreviation(text) ? lastEnd + 1 : lastEnd;
-  return { text: source.slice(start, end).replace(/[®™]/g, ''), start, end, words };
+  const last = words.at(-1);
+  const hasStop = last?.is.abbreviation && last.text.length > 1 && source[last.end] === '.';
+  const end = (last?.end ?? 0) + (hasStop ? 1 : 0);
+  const printed = source.slice(start, end);
+  return { text: words.length > 1 ? printed.replace(/[®™]/g, '') : printed, start, end, words };
 }
 
-function canBeInName({ text, lower, end }: NameWord, source: string): boolean {
-  if (text === lower) return !isOrdinaryWord(text);
+function canBeInName({ text, lower, is, end }: NameWord, source: string): boolean {
+  if (text === lower) return !is.ordinary;
   if (text === 'A') return source[end] === '.';
-  if (STOP_COMPOUND.test(lower)) return false;
-  if (!STOP_WORDS.has(lower)) return !MODEL_CODE.test(text);
+  if (!is.stopWord) return !is.neverInName;
   // "Applied Technologies" is a name, whatever its first word.
   return (
     source[end] === ' ' &&
@@ -51,14 +49,20 @@ function joins(words: NameWord[], next: NameWord, source: string): boolean {
   if (!last || words.length >= MAX_WORDS || next.start - last.end > 6) return false;
   const gap = source.slice(last.end, next.start);
   const isColorado = next.text === 'CO' && gap === ', ';
-  if (isLegalSuffix(next)) return JOINT_BEFORE_SUFFIX.test(gap) && !isColorado;
-  if (isLegalSuffix(last) || /\d/.test(next.text)) return false;
+  if (next.is.legalSuffix) return JOINT_BEFORE_SUFFIX.test(gap) && !isColorado;
+  if (last.is.legalSuffix || /\d/.test(next.text)) return false;
   if (gap === ', ') return GIVEN_NAME.test(source.slice(last.end, last.end + 30));
-  if (/^['’]s $/.test(gap)) return isCompanyWord(next);
+  if (/^['’]s $/.test(gap)) return next.is.companyWord;
   if (gap === ' of ') return next.lower === 'america';
   // "W. R. Acme" goes on after a stop, where "Class A. Acme" does not.
-  if (gap === '. ') return isAbbreviation(last.text) && !isTradeWord(words.at(-2)?.text ?? '');
+  if (gap === '. ') return last.is.abbreviation && !words.at(-2)?.is.trade;
   return JOINT.test(gap);
+}
+
+function indexAfterAnd(words: NameWord[], source: string): number {
+  return words.findIndex(
+    ({ start }, at) => at > 0 && / and $/i.test(source.slice(start - 5, start)),
+  );
 }
 
 /** In "Acme, Zenith and Orbit" the "and" parts two names. In "Stone and Vale, or equal" it does not. */
@@ -67,9 +71,7 @@ function splitLastInSeries(
   previous: NameWord | undefined,
   source: string,
 ): NameWord[][] {
-  const at = words.findIndex(
-    ({ start }, index) => index > 0 && / and $/i.test(source.slice(start - 5, start)),
-  );
+  const at = indexAfterAnd(words, source);
   if (at < 0) return [words];
   const before = source.slice(previous?.end, words[0]?.start);
   const after = source.slice(words.at(-1)?.end);
@@ -82,16 +84,15 @@ function splitLastInSeries(
 
 export function namesIn(source: string): Name[] {
   const runs: NameWord[][] = [];
-  for (const { 0: text, index: start } of matchesOf(WORD, source)) {
-    const word = { text, lower: text.toLowerCase(), start, end: start + text.length };
+  for (const match of matchesOf(WORD, source)) {
+    const word = wordAt(match[0], match.index);
     if (!canBeInName(word, source)) continue;
     const run = runs.at(-1);
     if (run && joins(run, word, source)) run.push(word);
     else runs.push([word]);
   }
-  const parted =
-    /\band\b/i.test(source) && runs.some((words) => words.length > 1)
-      ? runs.flatMap((words, at) => splitLastInSeries(words, runs[at - 1]?.at(-1), source))
-      : runs;
+  const parted = runs.some((words) => indexAfterAnd(words, source) > 0)
+    ? runs.flatMap((words, at) => splitLastInSeries(words, runs[at - 1]?.at(-1), source))
+    : runs;
   return parted.map((words) => nameOf(source, words));
 }

@@ -28,18 +28,27 @@ export interface Naming {
 }
 
 const MASTER_TEXT = /\[[^[\]]{0,400}\]|<[^<>]{0,200}>/g;
-const HEADING = /^[^:\t]{1,80}?(?=:|\t| [-–] (?=.{0,30}[a-z])|\.?\s*$)/;
-const SENTENCE = /\b(?:shall|provide|furnish|is|are|must|will)\b|[a-z]{3}\. /i;
+const HEADING_END = /[:\t]| [-–] (?=.{0,30}[a-z])/;
+const MAX_HEADING_LENGTH = 80;
+const SENTENCE = /\b(?:shall|provide|furnish|is|are|must|will)\b|\. (?<=[a-z]{3}\. )/i;
 
 function headingOf(text: string): string {
-  const [heading = ''] = HEADING.exec(text) ?? [];
+  const marked = text.search(HEADING_END);
+  const whole = text.trimEnd();
+  const end = marked >= 0 ? marked : whole.length - Number(whole.endsWith('.'));
+  const heading = end > MAX_HEADING_LENGTH ? '' : text.slice(0, end);
   return SENTENCE.test(heading) ? '' : heading.trim();
+}
+
+function withoutMasterText(text: string): string {
+  const mayHaveAny = text.includes('[') || text.includes('<');
+  return mayHaveAny ? text.replace(MASTER_TEXT, ({ length }) => ' '.repeat(length)) : text;
 }
 
 export function passagesOf(items: Item[]): Passage[] {
   const passages = new Map<Item | undefined, Passage>();
   for (const item of items) {
-    const text = item.text.replace(MASTER_TEXT, ({ length }) => ' '.repeat(length));
+    const text = withoutMasterText(item.text);
     const parent = passages.get(item.parent);
     const heading = headingOf(text);
     const passage = {

@@ -2,7 +2,6 @@ import { CONTACT_DETAILS, PARENT_COMPANY } from '../wording/manufacturers';
 import { STATES } from '../wording/names';
 import { hasLegalSuffix } from './evidence';
 import { nameOf, type Name } from './names';
-import { isCapitals, isCompanyWord } from './words';
 
 const MAX_PRODUCT_LENGTH = 80;
 const ANOTHER_MAKER = /^, [A-Z][A-Za-z &-]{1,30}(?:,| is| are|,? or| and) /;
@@ -23,10 +22,10 @@ export function withoutModel(name: Name, source: string): Name {
   const after = source.slice(end, end + 8);
   const at = words.findIndex((word, index) => {
     const previous = words[index - 1];
-    if (!previous || isCapitals(previous) || word.start - previous.end > 2) return false;
+    if (!previous || previous.is.capitals || word.start - previous.end > 2) return false;
     if (word.text.length === 1) return /^[ -]series/i.test(after);
     const endsEntry = word.end === end && /^[A-Z]+$/.test(word.text) && /^(?:[.,;:]|$)/.test(after);
-    return /^[A-Z][A-Z-]+s?$/.test(word.text) && !isCompanyWord(word) && !endsEntry;
+    return /^[A-Z][A-Z-]+s?$/.test(word.text) && !word.is.companyWord && !endsEntry;
   });
   return at < 0 ? name : nameOf(source, words.slice(0, at));
 }

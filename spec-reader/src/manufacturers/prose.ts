@@ -15,7 +15,6 @@ import {
 } from './evidence';
 import type { Name } from './names';
 import type { Naming, Passage } from './passages';
-import { isTradeWord } from './words';
 
 const BEFORE_OWN_PRODUCT = /^(?:[:;]| [-–]) $/;
 /** "by Acme Co.; Zenith; Orbit or equal", where no semicolon leads to a product. */
@@ -60,8 +59,7 @@ function continuesSeries({ name, after, isDistinct }: Candidate, between: string
 /** A product, a heading, a colour, a town, a plant or a maker's owner. */
 function isSomethingElse({ name, before, after }: Candidate, source: string): boolean {
   const isQuoted = OPEN_QUOTE.test(before) && /^[^"“”]{0,60}["”](?!\w)/.test(after);
-  const last = name.words.at(-1)?.text ?? '';
-  const isHeading = name.start === 0 && isTradeWord(last) && /^[\w -]{0,30}:/.test(after);
+  const isHeading = name.start === 0 && name.words.at(-1)?.is.trade && /^[\w -]{0,30}:/.test(after);
   return (
     isQuoted ||
     isHeading ||
@@ -81,9 +79,9 @@ export function makersInProse(
   isAmongProducts: boolean,
 ): Naming[] {
   const { text } = passage;
-  if (passage.names.length === 0 || passage.isAboutOthers) return [];
+  const candidates = passage.isAboutOthers ? [] : candidatesIn(passage, acquaintance);
+  if (candidates.length === 0) return [];
   const found: Name[] = [];
-  const candidates = candidatesIn(passage, acquaintance);
   const choices = isAmongProducts ? choicesAmong(candidates, text) : [];
   for (const candidate of candidates) {
     const { name } = candidate;

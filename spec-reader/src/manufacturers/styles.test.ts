@@ -1,6 +1,6 @@
 import { makersOf, read, readProducts } from '../testing/typeset';
 
-const makers = (text, article?) => makersOf(readProducts(text, article));
+const makers = async (text, article?) => makersOf(await readProducts(text, article));
 
 describe('an engineer’s run-in text', () => {
   test.each([
@@ -35,8 +35,8 @@ describe('an engineer’s run-in text', () => {
     ['Treatment by Pressure Process: Required.', []],
     ['Provide the following:\n   1. Lolium perenne, 40 percent.\n   2. Bahiagrass', []],
     ['Acceptable balancing firms:\n   1. Zorvex Air, Inc.', []],
-  ])('%j names %j', (text, expected) => {
-    expect(makers(`A. ${text}`)).toEqual(expected);
+  ])('%j names %j', async (text, expected) => {
+    expect(await makers(`A. ${text}`)).toEqual(expected);
   });
 });
 
@@ -65,31 +65,33 @@ describe('a list', () => {
     ['Units manufactured by:\n   Zorvex\n   12 Mill Road\n   West Salem, OH 44287', ['Zorvex']],
     ['Manufacturer: Zorvex.\n   1. Local Representative: Ilya Brandvik.', ['Zorvex']],
     ['Preferred Manufacturers\n• Summit\n• Orbit', ['Summit', 'Orbit']],
-  ])('%j names %j', (text, expected) => {
-    expect(makers(`A. ${text}`)).toEqual(expected);
+  ])('%j names %j', async (text, expected) => {
+    expect(await makers(`A. ${text}`)).toEqual(expected);
   });
 
-  test('may stand in Part 1', () => {
+  test('may stand in Part 1', async () => {
     const text = 'A. The drawings were prepared using Zorvex. Tollan and Orbit will be considered.';
     expect(
-      makersOf(read(`SECTION 16231 - GENERATOR\nPART 1 GENERAL\n1.1 MANUFACTURERS\n  ${text}`)),
+      makersOf(
+        await read(`SECTION 16231 - GENERATOR\nPART 1 GENERAL\n1.1 MANUFACTURERS\n  ${text}`),
+      ),
     ).toEqual(['*Zorvex', 'Tollan', 'Orbit']);
   });
 });
 
 describe('a table', () => {
-  test('may put a maker at the head of each column', () => {
+  test('may put a maker at the head of each column', async () => {
     const text = `
       Device          Zorvex        Summit
       Switch          ZX1221        1221-2`;
-    expect(makers(text)).toEqual(['Zorvex', 'Summit']);
+    expect(await makers(text)).toEqual(['Zorvex', 'Summit']);
   });
 
-  test('may have a column of other makers, whose cells wrap', () => {
+  test('may have a column of other makers, whose cells wrap', async () => {
     const text = `
       Item:       Manufacturer:      Approved:
       Hinges      Summit             Orbit; Zorvex,
                                      Pioneer`;
-    expect(makers(text)).toEqual(['Summit', 'Orbit', 'Zorvex', 'Pioneer']);
+    expect(await makers(text)).toEqual(['Summit', 'Orbit', 'Zorvex', 'Pioneer']);
   });
 });

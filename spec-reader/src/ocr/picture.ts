@@ -1,10 +1,9 @@
 import type { Box } from '../pages/page';
-import { PdfError } from '../pages/pdf-error';
-import type { Pdfium } from '../pages/pdfium';
+import { bytesFrom, pdfium, type Ptr } from '../pages/pdfium';
 
 /** A page as it is to be drawn: turned clockwise, and then of this size in pixels. */
 export interface Canvas {
-  page: number;
+  page: Ptr;
   quarterTurns: number;
   width: number;
   height: number;
@@ -23,19 +22,26 @@ const DARK = 220;
 /** A scanner's dust, and less ink than one line of type. */
 const MAX_BLANK_INK_SHARE = 0.0002;
 
-export function drawPicture({ call, runtime }: Pdfium, canvas: Canvas, part: Box): Picture {
+export function drawPicture(canvas: Canvas, part: Box): Picture {
+  const { page, width: across, height: down, quarterTurns } = canvas;
   const [width, height] = [part.right - part.left, part.bottom - part.top];
-  const pixels = runtime.wasmExports.malloc(width * height);
-  if (!pixels) throw new PdfError('too_complex');
-  const bitmap = call.FPDFBitmap_CreateEx(width, height, GREY, pixels, width);
-  call.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
-  const placing = [-part.left, -part.top, canvas.width, canvas.height, canvas.quarterTurns];
-  call.FPDF_RenderPageBitmap(bitmap, canvas.page, ...placing, 0);
-  const greys = runtime.HEAPU8.subarray(pixels, pixels + width * height);
+  const greys = bytesFrom(width * height, (pixels) => {
+    const bitmap = pdfium.FPDFBitmap_CreateEx(width, height, GREY, pixels, width);
+    pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
+    pdfium.FPDF_RenderPageBitmap(
+      bitmap,
+      page,
+      -part.left,
+      -part.top,
+      across,
+      down,
+      quarterTurns,
+      0,
+    );
+    pdfium.FPDFBitmap_Destroy(bitmap);
+  });
   const file = Buffer.concat([Buffer.from(`P5 ${width} ${height} 255\n`), greys]);
   const ink = greys.reduce((count, grey) => count + Number(grey < DARK), 0);
-  call.FPDFBitmap_Destroy(bitmap);
-  runtime.wasmExports.free(pixels);
   return { file, isBlank: ink < MAX_BLANK_INK_SHARE * width * height };
 }
 

@@ -1,8 +1,8 @@
 import { readAnnotations } from '../pages/annotations';
-import { withPdf } from '../pages/open-pdf';
+import { openPdf } from '../pages/open-pdf';
 import type { Box, Page, Word } from '../pages/page';
 import { PdfError } from '../pages/pdf-error';
-import type { Pdfium } from '../pages/pdfium';
+import { pdfium, type Ptr } from '../pages/pdfium';
 import { readTextLayer } from '../pages/text-layer';
 import { isDrawingSheet, viewOf, type View } from '../pages/view';
 import { seeLines, type SeenWord } from './engine';
@@ -53,12 +53,7 @@ function moved(word: SeenWord, { left: x, top: y }: Box): SeenWord {
   return { ...word, left: left + x, top: top + y, right: right + x, bottom: bottom + y };
 }
 
-async function see(
-  pdfium: Pdfium,
-  page: number,
-  view: View,
-  quarterTurns: number,
-): Promise<Sighting> {
+async function see(page: Ptr, view: View, quarterTurns: number): Promise<Sighting> {
   const layout = isDrawingSheet(view) ? 'scattered' : 'prose';
   const scale = Math.min(
     DOTS_PER_INCH[layout] / POINTS_PER_INCH,
@@ -70,7 +65,7 @@ async function see(
   const lines: SeenWord[][] = [];
   let isBlank = true;
   for (const tile of tilesOf(width, height)) {
-    const picture = drawPicture(pdfium, canvas, tile);
+    const picture = drawPicture(canvas, tile);
     if (picture.isBlank) continue;
     isBlank = false;
     for (const line of await seeLines(picture.file, layout, scale * POINTS_PER_INCH)) {
@@ -81,42 +76,47 @@ async function see(
   return { lines, sureShare: isBlank ? 1 : sureShareOf(lines) };
 }
 
-async function seeUpright(pdfium: Pdfium, page: number, view: View): Promise<Sighting> {
-  let best = await see(pdfium, page, view, 0);
+async function seeUpright(page: Ptr, view: View): Promise<Sighting> {
+  let best = await see(page, view, 0);
   for (const quarterTurns of isDrawingSheet(view) ? [] : [1, 3, 2]) {
     if (best.sureShare >= UPRIGHT_SURE_SHARE) break;
-    const turned = await see(pdfium, page, view, quarterTurns);
+    const turned = await see(page, view, quarterTurns);
     if (turned.sureShare > best.sureShare) best = turned;
   }
   return best;
 }
 
-/** Reads a page from its picture. It stays unreadable when too much of it is uncertain. */
-export function recognisePage(path: string, number: number): Promise<Page> {
-  return withPdf(path, async ({ pdfium, document }) => {
-    const page = pdfium.call.FPDF_LoadPage(document, number - 1);
-    if (!page) throw new PdfError('corrupt');
-    const view = viewOf(pdfium, page);
-    const { lines, sureShare } = await seeUpright(pdfium, page, view);
-    const textLayer = readTextLayer(pdfium, page, view);
-    const typed = textLayer.isGarbled ? [] : textLayer.lines;
-    const notes = readAnnotations(pdfium, page, view);
-    pdfium.call.FPDF_ClosePage(page);
+async function recognise(page: Ptr, number: number): Promise<Page> {
+  const view = viewOf(page);
+  const { lines, sureShare } = await seeUpright(page, view);
+  const textLayer = readTextLayer(page, view);
+  const typed = textLayer.isGarbled ? [] : textLayer.lines;
+  const seen = lines.map((line) =>
+    line.flatMap(({ confidence, ...word }) =>
+      word.text && confidence >= CONFIDENCE.kept ? word : [],
+    ),
+  );
+  // A typed stamp is in the picture too, so it is added only where it was misread.
+  const seenTexts = new Set(seen.flat().map(({ text }) => text));
+  const missed = typed.filter((line) => line.some(({ text }) => !seenTexts.has(text)));
+  return {
+    number,
+    width: view.width,
+    height: view.height,
+    lines: [...seen, ...missed, ...readAnnotations(page, view)].filter((line) => line.length > 0),
+    readable: sureShare >= READABLE_SURE_SHARE,
+  };
+}
 
-    const seen = lines.map((line) =>
-      line.flatMap(({ confidence, ...word }) =>
-        word.text && confidence >= CONFIDENCE.kept ? word : [],
-      ),
-    );
-    // A typed stamp is in the picture too, so it is added only where it was misread.
-    const seenTexts = new Set(seen.flat().map(({ text }) => text));
-    const missed = typed.filter((line) => line.some(({ text }) => !seenTexts.has(text)));
-    return {
-      number,
-      width: view.width,
-      height: view.height,
-      lines: [...seen, ...missed, ...notes].filter((line) => line.length > 0),
-      readable: sureShare >= READABLE_SURE_SHARE,
-    };
-  });
+/** Reads a page from its picture. It stays unreadable when too much of it is uncertain. */
+export async function recognisePage(path: string, number: number): Promise<Page> {
+  const pdf = openPdf(path);
+  const page = pdfium.FPDF_LoadPage(pdf.document, number - 1);
+  try {
+    if (!page) throw new PdfError('corrupt');
+    return await recognise(page, number);
+  } finally {
+    pdfium.FPDF_ClosePage(page);
+    pdf.close();
+  }
 }

@@ -1,5 +1,5 @@
 import { matrixOf, objectTypes, visitObjects } from './objects';
-import type { Pdfium } from './pdfium';
+import { pdfium, type Ptr } from './pdfium';
 import type { View } from './view';
 
 const INVISIBLE = 3;
@@ -12,22 +12,21 @@ const WORDS_PER_SCANNED_PAGE = 100;
 const DECORATION_WORDS = 3;
 
 /** Whether pictures and outlines could hold more of the page's writing than its text does. */
-export function isMostlyArtwork(pdfium: Pdfium, page: number, view: View, words: number): boolean {
+export function isMostlyArtwork(page: Ptr, view: View, words: number): boolean {
   if (words >= FEW_WORDS) return false;
-  const { call } = pdfium;
   let segments = 0;
   let pictureArea = 0;
   let hasRecognisedText = false;
 
-  visitObjects(pdfium, page, (object, type, toPage) => {
-    if (type === objectTypes.path) segments += call.FPDFPath_CountSegments(object);
+  visitObjects(page, (object, type, toPage) => {
+    if (type === objectTypes.path) segments += pdfium.FPDFPath_CountSegments(object);
     if (type === objectTypes.image) {
-      const [a, b, c, d] = matrixOf(pdfium, object, toPage);
+      const [a, b, c, d] = matrixOf(object, toPage);
       pictureArea += Math.abs(a * d - b * c);
     }
     // A scanner that recognises text lays it invisibly over the picture.
     if (type === objectTypes.text)
-      hasRecognisedText ||= call.FPDFTextObj_GetTextRenderMode(object) === INVISIBLE;
+      hasRecognisedText ||= pdfium.FPDFTextObj_GetTextRenderMode(object) === INVISIBLE;
   });
   const scannedShare =
     hasRecognisedText && words > 0 ? 0 : pictureArea / (view.width * view.height);

@@ -1,55 +1,45 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
-import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
+import { createPdfRuntime, type Ptr } from '@embedpdf/engine-runtime';
 
-type Functions = Omit<WrappedPdfiumModule, 'pdfium'>;
-type Unwrapped = Record<keyof Functions, (...pointersAndNumbers: number[]) => number>;
+export { NULL_PTR, type Ptr } from '@embedpdf/engine-runtime';
 
-export interface Pdfium {
-  /** The bare exports. The package's wrappers cost more than most of the calls that they make. */
-  call: Unwrapped;
-  runtime: WrappedPdfiumModule['pdfium'];
-  /** Room for the numbers that a call returns through a pointer. */
-  scratch: number;
+/** Native code: a file that crashes it or never ends takes the process, so a server runs it apart. */
+export const { fn: pdfium, mem: memory, fileAccess } = await createPdfRuntime({ prefer: 'native' });
+
+export function offsetBy(pointer: Ptr, bytes: number): Ptr {
+  return (pointer + BigInt(bytes)) as Ptr;
 }
 
-const SCRATCH_BYTES = 32;
-const MAX_MEMORY_BYTES = 1024 ** 3;
-const WASM_PAGE_BYTES = 65_536;
-
-/** A small file can unpack to gigabytes, and a thread's own limits leave WebAssembly out. */
-function capGrowth(memory: WebAssembly.Memory): void {
-  const grow = memory.grow.bind(memory);
-  memory.grow = (pages) => {
-    const bytes = memory.buffer.byteLength + pages * WASM_PAGE_BYTES;
-    if (bytes > MAX_MEMORY_BYTES) throw new RangeError('PDFium is out of memory');
-    return grow(pages);
-  };
-}
-
-export async function loadPdfium(): Promise<Pdfium> {
-  const wasm = readFileSync(createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm'));
-  // Without its binary, the package fetches one from a CDN.
-  const { pdfium: runtime } = await init({
-    wasmBinary: new Uint8Array(wasm).buffer,
-    printErr: () => undefined,
-  });
-  const call = runtime.wasmExports as unknown as Unwrapped & { memory: WebAssembly.Memory };
-  capGrowth(call.memory);
-  call.PDFiumExt_Init();
-  return { call, runtime, scratch: runtime.wasmExports.malloc(SCRATCH_BYTES) };
-}
-
-/** One of the floats that the last call left in `scratch`. */
-export function floatAt({ runtime, scratch }: Pdfium, index: number): number {
-  return runtime.HEAPF32[scratch / 4 + index] ?? 0;
-}
-
-/** Lends `use` a copy of an ASCII string in PDFium's memory. */
-export function withString<T>({ runtime }: Pdfium, text: string, use: (at: number) => T): T {
-  const pointer = runtime.wasmExports.malloc(text.length + 1);
-  runtime.stringToUTF8(text, pointer, text.length + 1);
-  const result = use(pointer);
-  runtime.wasmExports.free(pointer);
+export function withRoom<T>(bytes: number, use: (room: Ptr) => T): T {
+  const room = memory.alloc(bytes);
+  const result = use(room);
+  memory.free(room);
   return result;
 }
+
+/** What a call returns through a pointer. */
+export function bytesFrom(bytes: number, call: (room: Ptr) => unknown): Uint8Array {
+  return withRoom(bytes, (room) => {
+    call(room);
+    return memory.readBytes(room, bytes);
+  });
+}
+
+export function floatsFrom(count: number, call: (room: Ptr) => unknown): Float32Array {
+  return new Float32Array(bytesFrom(4 * count, call).buffer);
+}
+
+/** `bytes` includes the two that end the text. */
+export function textFrom(bytes: number, call: (room: Ptr) => unknown): string {
+  return bytes > 2
+    ? Buffer.from(bytesFrom(bytes, call).buffer, 0, bytes - 2).toString('utf16le')
+    : '';
+}
+
+const CONFIG = { bytes: 64, version: 2, fontFoldersAt: 8, unusedAt: 56 };
+
+// With an empty list of font folders, a file reads the same whatever fonts the machine has.
+const config = memory.alloc(CONFIG.bytes);
+memory.writeBytes(config, new Uint8Array(CONFIG.bytes));
+memory.poke(config, 'i32', CONFIG.version);
+memory.poke(config, 'ptr', offsetBy(config, CONFIG.unusedAt), CONFIG.fontFoldersAt);
+pdfium.FPDF_InitLibraryWithConfig(config);

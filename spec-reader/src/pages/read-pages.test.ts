@@ -2,12 +2,13 @@ import fc from 'fast-check';
 import { makePdf, outlines, scan, unicodeText } from '../testing/pdfs';
 import { withFile } from '../testing/scans';
 import { PdfError } from './pdf-error';
-import { readPages } from './read-pages';
+import { openPages } from './read-pages';
 
 const read = (bytes) =>
-  withFile(bytes, async (path) => {
-    const pages = [];
-    for await (const page of readPages(path)) pages.push(page);
+  withFile(bytes, (path) => {
+    const source = openPages(path);
+    const pages = Array.from({ length: source.pageCount }, (_, at) => source.read(at + 1));
+    source.close();
     return pages;
   });
 
@@ -79,6 +80,25 @@ describe('boxes', () => {
       pdf.text('Trimmed', 100, 700);
     });
     expect(page).toMatchObject({ width: 400, height: 400, lines: [[box(50, 100, 92, 112)]] });
+  });
+
+  test('stay with their words after characters that are dropped or take two units', async () => {
+    const character = fc.constantFrom('a', '𠮷', '\u0003', '\ue001');
+    await fc.assert(
+      fc.asyncProperty(fc.array(character, { maxLength: 12 }), async (characters) => {
+        const { lines } = await readOne(unicodeText(`ab\nbb${characters.join('')}\nab`));
+        const [[first], [middle], [last]] = lines;
+        expect(middle).toMatchObject({
+          top: near(first.top + 14),
+          bottom: near(first.bottom + 14),
+        });
+        expect(last).toMatchObject({
+          left: first.left,
+          right: first.right,
+          top: near(first.top + 28),
+        });
+      }),
+    );
   });
 
   test('enclose text that runs up the page', async () => {

@@ -1,8 +1,8 @@
 import { readStrikeAnnotations } from './annotations';
-import { objectTypes, transform, visitObjects } from './objects';
+import { objectTypes, transform, visitObjects, type Matrix } from './objects';
 import type { Box, Word } from './page';
-import type { Pdfium } from './pdfium';
-import { isDrawingSheet, lastRectangle, type View } from './view';
+import { floatsFrom, offsetBy, pdfium, type Ptr } from './pdfium';
+import { isDrawingSheet, rectangleAround, type View } from './view';
 
 /** A level line across the page as it is shown. */
 export interface Strike {
@@ -29,16 +29,21 @@ function alongMiddle({ left, top, right, bottom }: Box): Strike {
   return { left, right, y: (top + bottom) / 2 };
 }
 
-function paths(pdfium: Pdfium, page: number, view: View): Box[] {
-  const { call, scratch } = pdfium;
-  const boxes: Box[] = [];
-  visitObjects(pdfium, page, (object, type, toPage) => {
-    if (type !== objectTypes.path) return;
-    call.FPDFPageObj_GetBounds(object, scratch, scratch + 4, scratch + 8, scratch + 12);
-    const box = view.place('', transform(lastRectangle(pdfium), toPage));
-    if (box) boxes.push(box);
+function paths(page: Ptr, view: View): Box[] {
+  const found: { object: Ptr; toPage: Matrix }[] = [];
+  visitObjects(page, (object, type, toPage) => {
+    if (type === objectTypes.path) found.push({ object, toPage });
   });
-  return boxes;
+  const corners = floatsFrom(4 * found.length, (room) =>
+    found.forEach(({ object }, at) => {
+      const side = (index: number): Ptr => offsetBy(room, 4 * (4 * at + index));
+      pdfium.FPDFPageObj_GetBounds(object, side(0), side(1), side(2), side(3));
+    }),
+  );
+  return found.flatMap(
+    ({ toPage }, at) =>
+      view.place('', transform(rectangleAround(corners, 4 * at, 4 * (at + 1)), toPage)) ?? [],
+  );
 }
 
 function runsThrough({ y }: Strike, { top, bottom }: Box): boolean {
@@ -54,11 +59,11 @@ function liesOnWords(strike: Strike, words: Word[]): boolean {
   return covered >= MIN_SHARE_OVER_WORDS * (strike.right - strike.left);
 }
 
-export function findStrikes(pdfium: Pdfium, page: number, view: View, lines: Word[][]): Strike[] {
-  const { strikeOuts, drawnLines } = readStrikeAnnotations(pdfium, page, view);
+export function findStrikes(page: Ptr, view: View, lines: Word[][]): Strike[] {
+  const { strikeOuts, drawnLines } = readStrikeAnnotations(page, view);
   const drawn = isDrawingSheet(view)
     ? []
-    : [...drawnLines, ...paths(pdfium, page, view)].filter(isThin).map(alongMiddle);
+    : [...drawnLines, ...paths(page, view)].filter(isThin).map(alongMiddle);
   const words = drawn.length > 0 ? lines.flat() : [];
   return strikeOuts.map(alongMiddle).concat(drawn.filter((line) => liesOnWords(line, words)));
 }

@@ -1,7 +1,8 @@
+import { withCharacters, type Characters } from './characters';
 import type { Word } from './page';
-import type { Pdfium } from './pdfium';
+import type { Ptr } from './pdfium';
 import { findStrikes, isStruck, type Strike } from './strikes';
-import { lastRectangle, union, type Rectangle, type View } from './view';
+import { rectangleAround, type View } from './view';
 
 export interface TextLayer {
   lines: Word[][];
@@ -9,86 +10,98 @@ export interface TextLayer {
   isGarbled: boolean;
 }
 
-const MAX_GARBLED_SHARE = 0.3;
-const NEWLINE = 0x0a;
-const SPACE = 0x20;
-const DELETE = 0x7f;
-/** PDFium puts one of these in place of a hyphen and the line break after it. */
-const LINE_END_HYPHENS = [0x02, 0xfffe];
-const BLANK = /\s/;
-const MEANINGLESS = /[\p{Cc}\p{Co}\p{Cn}\ufffd]/u;
-
-function readCharacters(
-  pdfium: Pdfium,
-  textPage: number,
-  view: View,
-  strikes: Strike[],
-): TextLayer {
-  const { call, scratch } = pdfium;
-  const count = call.FPDFText_CountChars(textPage);
-  const lines: Word[][] = [];
-  let line: Word[] = [];
-  let text = '';
-  let first = 0;
-  let last = 0;
-  let kept = 0;
-  let dropped = 0;
-  let unmapped = 0;
-
-  function rectangleOf(index: number): Rectangle {
-    call.FPDFText_GetLooseCharBox(textPage, index, scratch);
-    return lastRectangle(pdfium);
-  }
-
-  function add(character: string, index: number): void {
-    const box = strikes.length > 0 && view.place(character, rectangleOf(index));
-    if (box && isStruck(box, strikes)) return;
-    if (!text) first = index;
-    last = index;
-    text += character;
-  }
-
-  // A word runs straight, at whatever angle, so the characters at its ends bound it.
-  function endWord(): void {
-    if (!text) return;
-    const word = view.place(text, union(rectangleOf(first), rectangleOf(last)));
-    if (word) line.push(word);
-    if (call.FPDFText_HasUnicodeMapError(textPage, first) === 1) unmapped += text.length;
-    kept += text.length;
-    text = '';
-  }
-
-  function endLine(): void {
-    endWord();
-    if (line.length > 0) lines.push(line);
-    line = [];
-  }
-
-  for (let index = 0; index < count; index++) {
-    const code = call.FPDFText_GetUnicode(textPage, index);
-    if (code > SPACE && code < DELETE) add(String.fromCharCode(code), index);
-    else if (code === SPACE) endWord();
-    else if (code === NEWLINE) endLine();
-    else if (LINE_END_HYPHENS.includes(code) && call.FPDFText_IsHyphen(textPage, index) === 1) {
-      add('-', index);
-      endLine();
-    } else {
-      const character = code >>> 0 > 0x10ffff ? '\ufffd' : String.fromCodePoint(code);
-      if (BLANK.test(character)) endWord();
-      else if (MEANINGLESS.test(character)) dropped++;
-      else add(character, index);
-    }
-  }
-  endLine();
-  return { lines, isGarbled: dropped + unmapped > MAX_GARBLED_SHARE * (dropped + kept) };
+/** A word, with the offsets of the characters at its ends. */
+interface Run {
+  text: string;
+  first: number;
+  last: number;
+  endsLine: boolean;
 }
 
-/** Struck-out text is left out by the character, since a correction often runs on from it. */
-export function readTextLayer(pdfium: Pdfium, page: number, view: View): TextLayer {
-  const textPage = pdfium.call.FPDFText_LoadPage(page);
-  const whole = readCharacters(pdfium, textPage, view, []);
-  const strikes = findStrikes(pdfium, page, view, whole.lines);
-  const standing = strikes.length > 0 ? readCharacters(pdfium, textPage, view, strikes) : whole;
-  pdfium.call.FPDFText_ClosePage(textPage);
-  return standing;
+const MAX_GARBLED_SHARE = 0.3;
+const WORDS_SAMPLED = 100;
+/** PDFium puts it in place of a hyphen and the line break after it. */
+const LINE_END_HYPHEN = '\ufffe';
+/** Takes the place of a character that is left out, so that the others keep their offsets. */
+const GONE = '\ufffd';
+const MEANINGLESS = /(?![\s\ufffe])[\p{Cc}\p{Co}\p{Cn}\p{Cs}]/gu;
+const BEYOND_ASCII = /[^ -~\r\n]+/g;
+const WORD_OR_BREAK = /[^\s\ufffd\ufffe](?:[^\s\ufffe]*[^\s\ufffd])?|[\n\ufffe]/g;
+
+function withoutMeaningless(text: string): string {
+  return text.replace(BEYOND_ASCII, (rare) =>
+    rare.replace(MEANINGLESS, ({ length }) => GONE.repeat(length)),
+  );
+}
+
+function runOf({ 0: printed, index: first }: RegExpExecArray): Run {
+  const endsInPair = (printed.codePointAt(printed.length - 2) ?? 0) > 0xffff;
+  const endsLine = printed.endsWith(LINE_END_HYPHEN);
+  const kept = printed.includes(GONE) ? printed.replaceAll(GONE, '') : printed;
+  const text = endsLine ? kept.replace(LINE_END_HYPHEN, '-') : kept;
+  return { text, first, last: first + printed.length - (endsInPair ? 2 : 1), endsLine };
+}
+
+function runsIn(text: string): Run[] {
+  const runs: Run[] = [];
+  for (let match, latest; (match = WORD_OR_BREAK.exec(text));) {
+    if (match[0] !== '\n') runs.push((latest = runOf(match)));
+    else if (latest) latest.endsLine = true;
+  }
+  return runs;
+}
+
+/** A word runs straight, at whatever angle, so the characters at its ends bound it. */
+function linesOf(runs: Run[], characters: Characters, view: View): Word[][] {
+  const ends: number[] = [];
+  for (const { first, last } of runs) ends.push(first, last);
+  const corners = characters.rectanglesAt(ends);
+  let line: Word[] = [];
+  const lines = [line];
+  runs.forEach(({ text, endsLine }, at) => {
+    const word = view.place(text, rectangleAround(corners, 8 * at, 8 * (at + 1)));
+    if (word) line.push(word);
+    if (endsLine) lines.push((line = []));
+  });
+  return lines.filter((words) => words.length > 0);
+}
+
+const lengthOf = (runs: Run[]): number => runs.reduce((sum, { text }) => sum + text.length, 0);
+
+function isGarbled(text: string, runs: Run[], characters: Characters): boolean {
+  const dropped = characters.omitted + text.split(GONE).length - 1;
+  const kept = lengthOf(runs);
+  const step = Math.ceil(runs.length / WORDS_SAMPLED);
+  const sample = runs.filter((_, at) => at % step === 0);
+  const unmapped = step * lengthOf(sample.filter(({ first }) => characters.isUnmapped(first)));
+  return dropped + unmapped > MAX_GARBLED_SHARE * (dropped + kept);
+}
+
+/** By the character, since a correction often runs on from what it replaces. */
+function withoutStruck(
+  text: string,
+  strikes: Strike[],
+  characters: Characters,
+  view: View,
+): string {
+  const corners = characters.rectanglesAt([...Array(text.length).keys()]);
+  return text.replace(/\S/gu, (character, at: number) => {
+    const box = view.place(character, rectangleAround(corners, 4 * at, 4 * (at + 1)));
+    if (!box || !isStruck(box, strikes)) return character;
+    return character === LINE_END_HYPHEN ? '\n' : GONE.repeat(character.length);
+  });
+}
+
+export function readTextLayer(page: Ptr, view: View): TextLayer {
+  return withCharacters(page, (characters) => {
+    const text = withoutMeaningless(characters.text);
+    const runs = runsIn(text);
+    const printed = linesOf(runs, characters, view);
+    const strikes = findStrikes(page, view, printed);
+    const lines =
+      strikes.length > 0
+        ? linesOf(runsIn(withoutStruck(text, strikes, characters, view)), characters, view)
+        : printed;
+    return { lines, isGarbled: isGarbled(text, runs, characters) };
+  });
 }

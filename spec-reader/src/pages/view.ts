@@ -1,5 +1,5 @@
 import type { Word } from './page';
-import { floatAt, type Pdfium } from './pdfium';
+import { floatsFrom, pdfium, type Ptr } from './pdfium';
 
 /** In the file's own coordinates: unrotated, with y upward. */
 export interface Rectangle {
@@ -24,35 +24,25 @@ export function isDrawingSheet({ width, height }: View): boolean {
   return Math.max(width, height) > MAX_PROSE_PAGE_SIDE;
 }
 
-/** The rectangle that the last call left in `scratch`, from its float number `at`. */
-export function lastRectangle(pdfium: Pdfium, at = 0): Rectangle {
-  const x1 = floatAt(pdfium, at);
-  const y1 = floatAt(pdfium, at + 1);
-  const x2 = floatAt(pdfium, at + 2);
-  const y2 = floatAt(pdfium, at + 3);
-  return {
-    minX: Math.min(x1, x2),
-    minY: Math.min(y1, y2),
-    maxX: Math.max(x1, x2),
-    maxY: Math.max(y1, y2),
-  };
+/** Around the points that a stretch of floats gives, as x and y in turn. */
+export function rectangleAround(points: Float32Array, from = 0, to = points.length): Rectangle {
+  const around = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
+  for (let at = from; at < to; at += 2) {
+    const x = points[at] ?? 0;
+    const y = points[at + 1] ?? 0;
+    around.minX = Math.min(around.minX, x);
+    around.minY = Math.min(around.minY, y);
+    around.maxX = Math.max(around.maxX, x);
+    around.maxY = Math.max(around.maxY, y);
+  }
+  return around;
 }
 
-export function union(a: Rectangle, b: Rectangle): Rectangle {
-  return {
-    minX: Math.min(a.minX, b.minX),
-    minY: Math.min(a.minY, b.minY),
-    maxX: Math.max(a.maxX, b.maxX),
-    maxY: Math.max(a.maxY, b.maxY),
-  };
-}
-
-export function viewOf(pdfium: Pdfium, page: number): View {
-  pdfium.call.FPDF_GetPageBoundingBox(page, pdfium.scratch);
-  const crop = lastRectangle(pdfium);
+export function viewOf(page: Ptr): View {
+  const crop = rectangleAround(floatsFrom(4, (room) => pdfium.FPDF_GetPageBoundingBox(page, room)));
   const across = crop.maxX - crop.minX;
   const down = crop.maxY - crop.minY;
-  const quarterTurns = pdfium.call.FPDFPage_GetRotation(page);
+  const quarterTurns = pdfium.FPDFPage_GetRotation(page);
   const isSideways = quarterTurns % 2 === 1;
 
   return {

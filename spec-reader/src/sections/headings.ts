@@ -21,6 +21,7 @@ export interface Heading {
 }
 
 const HEADING = pattern`^(${SECTION_WORD}\s?)?(${SECTION_NUMBER})(?:\s?[-–—:.]+\s?|\s|$)(.*)`;
+const MAY_BE_HEADING = /^(?:s ?e ?c|spec|doc|\d\d\s?\d\d)/i;
 const FIRST_ITEM = /^[A1]\.\s/;
 const CONTINUED = /\(?\bcont(?:inued|['’]?d|\.)\)?$/i;
 /** Room for a wrapped title, a date and a note before Part 1. */
@@ -42,9 +43,9 @@ function plain(text: string): string {
 
 /** The number may stand at the right, across from the title or the division's. */
 function numberFirst({ text, cells }: Row): string {
+  if (cells.length !== 2) return text;
   const [left, right] = cells;
-  if (cells.length > 2 || !left || !right?.text.startsWith('SECTION ') || labelOf(text))
-    return text;
+  if (!left || !right?.text.startsWith('SECTION ') || labelOf(text)) return text;
   return /\d$/.test(right.text) ? `${right.text} ${left.text}` : right.text;
 }
 
@@ -78,7 +79,7 @@ function opensPartOne(below: Row[]): boolean {
 export function headingsOf({ body, width }: BodyPage, following: Row[]): Heading[] {
   const candidates = body.flatMap((row, at) => {
     const text = numberFirst(row);
-    const match = /^[SsDd\d]/.test(text) && HEADING.exec(plain(text));
+    const match = MAY_BE_HEADING.test(text) && HEADING.exec(plain(text));
     return match ? { row, at, match } : [];
   });
   const isContents = candidates.length >= MIN_CONTENTS_ENTRIES;

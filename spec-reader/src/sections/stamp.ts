@@ -1,5 +1,5 @@
 import type { Row } from '../lines/rows';
-import { pattern } from '../wording/pattern';
+import { everywhere, pattern } from '../wording/pattern';
 import { SECTION_NUMBER, SECTION_WORD } from '../wording/sections';
 import { packed } from './section-number';
 
@@ -20,7 +20,9 @@ const NUMBER_FORMS = [
   pattern`(?=\d\d \d\d ?\d\d)(?<!(?:issued|dated?|revised|no\.):? )(${SECTION_NUMBER})`,
 ];
 const PAGE_IN_SECTION = pattern`(?:${SECTION_NUMBER}\s?[-–—/]\s?|\bpage\s)(\d{1,3})\b(?: of (\d+))?`;
-const NOT_TITLE = pattern`\b${SECTION_WORD}(?=\s\d)|${PAGE_IN_SECTION}|${SECTION_NUMBER}`;
+const NOT_TITLE = everywhere(
+  pattern`\b${SECTION_WORD}(?=\s\d)|${PAGE_IN_SECTION}|${SECTION_NUMBER}`,
+);
 
 /** The words nearest to the number: in its cell, in a cell beside it, or in the next row. */
 function titleNear(row: Row, printed: string, running: Row[]): string {
@@ -30,7 +32,7 @@ function titleNear(row: Row, printed: string, running: Row[]): string {
   const titles = [row, ...others]
     .flatMap(({ cells }) => cells)
     .sort((a, b) => distance(a) - distance(b))
-    .map(({ text }) => text.replace(new RegExp(NOT_TITLE, 'gi'), '').replace(/^[-–— :]+/, ''))
+    .map(({ text }) => text.replace(NOT_TITLE, '').replace(/^[-–— :]+/, ''))
     .map((text) => text.trim().replace(/^\((.*)\)$/, '$1'));
   return titles.find((text) => /^\D{4,}$/.test(text)) ?? '';
 }

@@ -1,7 +1,7 @@
 import { read } from '../testing/typeset';
 
-const spans = (...pages) =>
-  read(...pages).sections.map(
+const spans = async (...pages) =>
+  (await read(...pages)).sections.map(
     (s) => `${s.number} ${s.firstPage}-${s.lastPage}${s.whole ? '' : ' excerpt'}`,
   );
 const GENERAL = 'PART 1 - GENERAL\n1.1 SUMMARY\n  A. Do the work.';
@@ -22,14 +22,14 @@ test.each([
   ['SECTION - 08710 - DOOR HARDWARE', '08710'],
   ['DOOR HARDWARE          SECTION 08 71 00', '087100'],
   ['DIVISION 08 - OPENINGS\nSECTION 08 71 00\nDOOR HARDWARE', '087100'],
-])('%j starts section %s', (heading, number) => {
-  expect(read(`${heading}\n${GENERAL}\n${END}`).sections).toMatchObject([
+])('%j starts section %s', async (heading, number) => {
+  expect((await read(`${heading}\n${GENERAL}\n${END}`)).sections).toMatchObject([
     { number, title: 'DOOR HARDWARE', whole: true },
   ]);
 });
 
-test('a section may start in the middle of a page, and says at which line', () => {
-  const { sections } = read(
+test('a section may start in the middle of a page, and says at which line', async () => {
+  const { sections } = await read(
     `SECTION 03300 - CONCRETE\n${GENERAL}`,
     `${EXECUTION}\n${END}\nSECTION 04200 - MASONRY\n${GENERAL}\n${END}`,
   );
@@ -39,7 +39,7 @@ test('a section may start in the middle of a page, and says at which line', () =
   ]);
 });
 
-test('a contents list and cross-references start nothing', () => {
+test('a contents list and cross-references start nothing', async () => {
   const contents = [
     '03 30 00 CONCRETE',
     '04 20 00 MASONRY',
@@ -47,7 +47,7 @@ test('a contents list and cross-references start nothing', () => {
     '06 10 00 CARPENTRY',
   ].map((entry) => `SECTION ${entry}`);
   expect(
-    spans(
+    await spans(
       contents.join('\n'),
       `SECTION 03 30 00 - CONCRETE\n${GENERAL}\n  B. Related work is in\n     Section 04 20 00 - Masonry\n_03 30 00 - 1`,
       `SECTION 05 12 00 - STEEL\n${EXECUTION}\n${END}\n_03 30 00 - 2`,
@@ -55,9 +55,9 @@ test('a contents list and cross-references start nothing', () => {
   ).toEqual(['033000 2-3']);
 });
 
-test('a heading outweighs a footer that is left over from another section', () => {
+test('a heading outweighs a footer that is left over from another section', async () => {
   expect(
-    spans(
+    await spans(
       `SECTION 07 53 00 - ROOFING\n${GENERAL}\n_07 62 00 - 1`,
       `${EXECUTION}\n${END}\n_07 62 00 - 2`,
       `SECTION 07 62 00 - FLASHING\n${GENERAL}\n${END}\n_07 62 00 - 1`,
@@ -65,23 +65,27 @@ test('a heading outweighs a footer that is left over from another section', () =
   ).toEqual(['075300 1-2', '076200 3-3']);
 });
 
-test('a heading that repeats on every page is one section', () => {
+test('a heading that repeats on every page is one section', async () => {
   const heading = 'SECTION 09 91 00 - PAINTING';
   expect(
-    spans(`${heading}\n${GENERAL}`, `${heading}\n  B. More.`, `${heading} (CONTINUED)\n${END}`),
+    await spans(
+      `${heading}\n${GENERAL}`,
+      `${heading}\n  B. More.`,
+      `${heading} (CONTINUED)\n${END}`,
+    ),
   ).toEqual(['099100 1-3']);
 });
 
-test('a section without a heading takes its number and title from its footer', () => {
+test('a section without a heading takes its number and title from its footer', async () => {
   expect(
-    read(`BID BOND FORM\nSign here.\n${END}\n_Elm Library      Bid Bond      00 43 13 - 1`)
+    (await read(`BID BOND FORM\nSign here.\n${END}\n_Elm Library      Bid Bond      00 43 13 - 1`))
       .sections,
   ).toMatchObject([{ number: '004313', title: 'Bid Bond', whole: true }]);
 });
 
-test('a blank back page and a form after the end belong to no section', () => {
+test('a blank back page and a form after the end belong to no section', async () => {
   expect(
-    spans(
+    await spans(
       `SECTION 01 25 00 - SUBSTITUTIONS\n${GENERAL}\n${END}`,
       'This page intentionally left blank',
       'REQUEST FORM\nName:',
@@ -89,47 +93,50 @@ test('a blank back page and a form after the end belong to no section', () => {
   ).toEqual(['012500 1-1']);
 });
 
-test('a schedule after the end belongs to the section whose footer it has', () => {
+test('a schedule after the end belongs to the section whose footer it has', async () => {
   expect(
-    spans(`SECTION 08 71 00 - HARDWARE\n${GENERAL}\n${END}\n_087100 - 1`, 'Set 1\n_087100 - 2'),
+    await spans(
+      `SECTION 08 71 00 - HARDWARE\n${GENERAL}\n${END}\n_087100 - 1`,
+      'Set 1\n_087100 - 2',
+    ),
   ).toEqual(['087100 1-2']);
 });
 
-test('a section that prints no end is whole when its last part is there and another follows', () => {
+test('a section that prints no end is whole when its last part is there and another follows', async () => {
   expect(
-    spans(
+    await spans(
       `SECTION 22 05 00 - PLUMBING\n${GENERAL}\n${EXECUTION}`,
       `SECTION 23 05 00 - HVAC\n${GENERAL}`,
     ),
   ).toEqual(['220500 1-1', '230500 2-2 excerpt']);
 });
 
-test('a section that lacks its start, or pages in its middle, is an excerpt', () => {
-  expect(spans(`${EXECUTION}\n${END}\n_01 10 00 - 3`)).toEqual(['011000 1-1 excerpt']);
+test('a section that lacks its start, or pages in its middle, is an excerpt', async () => {
+  expect(await spans(`${EXECUTION}\n${END}\n_01 10 00 - 3`)).toEqual(['011000 1-1 excerpt']);
   expect(
-    spans(
+    await spans(
       `SECTION 01 10 00 - SUMMARY\n${GENERAL}\n_01 10 00 - 1`,
       `${EXECUTION}\n${END}\n_01 10 00 - 5`,
     ),
   ).toEqual(['011000 1-2 excerpt']);
 });
 
-test('an excerpt with nothing else to go by is named by its last line', () => {
-  expect(spans(`${EXECUTION}\n${END} 09 29 00`)).toEqual(['092900 1-1 excerpt']);
+test('an excerpt with nothing else to go by is named by its last line', async () => {
+  expect(await spans(`${EXECUTION}\n${END} 09 29 00`)).toEqual(['092900 1-1 excerpt']);
 });
 
-test('what stands above a heading on its page is not the end of the section before', () => {
+test('what stands above a heading on its page is not the end of the section before', async () => {
   expect(
-    spans(
+    await spans(
       `SECTION 22 05 00 - PLUMBING\n${GENERAL}\n${EXECUTION}`,
       `DIVISION 23\nSECTION 23 05 00 - HVAC\n${GENERAL}\n${END}`,
     ),
   ).toEqual(['220500 1-1', '230500 2-2']);
 });
 
-test('a schedule without a footer stays in the section that it interrupts', () => {
+test('a schedule without a footer stays in the section that it interrupts', async () => {
   expect(
-    spans(
+    await spans(
       `SECTION 08 71 00 - HARDWARE\n${GENERAL}\n${EXECUTION}\n_087100 - 1`,
       'Set 1',
       `${END}\n_087100 - 3`,
@@ -137,35 +144,35 @@ test('a schedule without a footer stays in the section that it interrupts', () =
   ).toEqual(['087100 1-3']);
 });
 
-test('a military section holds the contents list that comes before it', () => {
+test('a military section holds the contents list that comes before it', async () => {
   expect(
-    spans(
+    await spans(
       'SECTION TABLE OF CONTENTS\nSECTION 08 71 00\nDOOR HARDWARE\nPART 1 GENERAL\n-- End of Section Table of Contents --\n_SECTION 08 71 00 Page 1',
       `SECTION 08 71 00\nDOOR HARDWARE\n${GENERAL}\n-- End of Section --\n_SECTION 08 71 00 Page 2`,
     ),
   ).toEqual(['087100 1-2']);
 });
 
-test('a project number or a postcode in a footer is no section', () => {
+test('a project number or a postcode in a footer is no section', async () => {
   expect(
-    spans('Notice to bidders\n_Project No. 210045 - 1      Salem, MA 01970-1234      Page 1'),
+    await spans('Notice to bidders\n_Project No. 210045 - 1      Salem, MA 01970-1234      Page 1'),
   ).toEqual([]);
 });
 
-test('a project number in the footer does not cut a section short', () => {
+test('a project number in the footer does not cut a section short', async () => {
   const footer = (page) => `_07 92 00 - ${page}\n_12026-01`;
   expect(
-    spans(`SECTION 07 92 00 - SEALANTS\n${GENERAL}\n${footer(1)}`, `${END}\n${footer(2)}`),
+    await spans(`SECTION 07 92 00 - SEALANTS\n${GENERAL}\n${footer(1)}`, `${END}\n${footer(2)}`),
   ).toEqual(['079200 1-2']);
 });
 
-test('a header that starts with an abbreviation still names the section', () => {
+test('a header that starts with an abbreviation still names the section', async () => {
   const header = '^St. Elm Hospital          SECTION 07 92 00';
-  expect(spans(`${header}\n${GENERAL}`, `${header}\n${END}`)).toEqual(['079200 1-2']);
+  expect(await spans(`${header}\n${GENERAL}`, `${header}\n${END}`)).toEqual(['079200 1-2']);
 });
 
-test('an outline specification has sections without parts, none known to be whole', () => {
-  expect(spans('07 31 13 SHINGLES\n  A. Laminated.\n07 46 46 SIDING\n  A. Smooth.')).toEqual([
+test('an outline specification has sections without parts, none known to be whole', async () => {
+  expect(await spans('07 31 13 SHINGLES\n  A. Laminated.\n07 46 46 SIDING\n  A. Smooth.')).toEqual([
     '073113 1-1 excerpt',
     '074646 1-1 excerpt',
   ]);

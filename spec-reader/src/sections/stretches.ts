@@ -1,6 +1,8 @@
 import type { Section } from '@leads/contract/reading/reading';
+import { addendumNumberOf } from '../addenda/addendum-number';
 import type { BodyPage } from '../lines/body';
 import type { Row } from '../lines/rows';
+import { withNeighbours, type Sequence } from '../neighbours';
 import {
   BLANK_PAGE,
   CONTENTS_TITLE,
@@ -19,6 +21,8 @@ export type SectionPlace = Omit<Section, 'substitutions'>;
 export interface Stretch {
   section: SectionPlace | null;
   rows: Row[];
+  /** That of the document, where its cover says that it is an addendum. */
+  addendumNumber: number | null;
 }
 
 interface Draft {
@@ -30,6 +34,7 @@ interface Draft {
   hasStart: boolean;
   hasEnd: boolean;
   lacksPages: boolean;
+  opensDocument?: true;
   /** Whether it has reached its first part or its last. A form has neither. */
   reached?: 'opening' | 'lastPart';
 }
@@ -98,7 +103,7 @@ function draftAtTop(
   return draft({ number: stamp.number, title: stamp.title }, hasStart);
 }
 
-function take(row: Row, open: Draft, isFirstDraft: boolean): void {
+function take(row: Row, open: Draft): void {
   open.rows.push(row);
   if (LAST_PART.test(row.text)) open.reached = 'lastPart';
   else if (OPENING.test(row.text)) open.reached ??= 'opening';
@@ -106,7 +111,7 @@ function take(row: Row, open: Draft, isFirstDraft: boolean): void {
     open.hasEnd = true;
     // An excerpt without a header or a footer may still say what it is at its end.
     const [printed] = SECTION_NUMBER.exec(row.text) ?? [];
-    if (printed && isFirstDraft) open.name = { number: packed(printed), title: '' };
+    if (printed && open.opensDocument) open.name = { number: packed(printed), title: '' };
   }
 }
 
@@ -126,47 +131,59 @@ function placeOf(done: Draft, isFollowed: boolean): SectionPlace | null {
   };
 }
 
-/** Cuts a document into its sections, weighing headings, headers, footers and printed ends. */
-export function stretchesOf(pages: BodyPage[], inAddendum: boolean): Stretch[] {
-  let open = draft(null);
-  const drafts = [open];
+/** Hands a page's rows to the open draft, and to those that start on it, which are returned. */
+function cut(page: BodyPage, following: Row[], first: Draft, inAddendum: boolean): Draft[] {
+  let open = first;
+  const begun: Draft[] = [];
   const begin = (next: Draft): void => {
-    if (next !== open) drafts.push((open = next));
+    if (next !== open) begun.push((open = next));
   };
 
-  for (const [index, page] of pages.entries()) {
-    if (isBlank(page)) continue;
-    const candidates = headingsOf(page, pages[index + 1]?.body ?? []);
-    const stamp = stampOf(page.running, [
-      open.name?.number,
-      ...candidates.map((one) => one.number),
-    ]);
-    const sure = candidates.filter((heading) => startsSection(heading, stamp, open, inAddendum));
-    const headings = candidates.filter(
-      (heading) =>
-        sure.includes(heading) ||
-        (!inAddendum && !sure.some(({ opens }) => opens) && continuesOutline(heading, stamp, open)),
-    );
-    const starts = new Map(headings.map((heading) => [heading.at, heading]));
-    if (!starts.has(0)) begin(draftAtTop(page, stamp, headings, open));
-    if (headings.length === 0 && stamp?.page && open.stamp?.page)
-      open.lacksPages ||= stamp.page - open.stamp.page > stamp.pdfPage - open.stamp.pdfPage;
+  const candidates = headingsOf(page, following);
+  const stamp = stampOf(page.running, [open.name?.number, ...candidates.map((one) => one.number)]);
+  const sure = candidates.filter((heading) => startsSection(heading, stamp, open, inAddendum));
+  const headings = candidates.filter(
+    (heading) =>
+      sure.includes(heading) ||
+      (!inAddendum && !sure.some(({ opens }) => opens) && continuesOutline(heading, stamp, open)),
+  );
+  const starts = new Map(headings.map((heading) => [heading.at, heading]));
+  if (!starts.has(0)) begin(draftAtTop(page, stamp, headings, open));
+  if (headings.length === 0 && stamp?.page && open.stamp?.page)
+    open.lacksPages ||= stamp.page - open.stamp.page > stamp.pdfPage - open.stamp.pdfPage;
 
-    for (const [at, row] of page.body.entries()) {
-      const heading = starts.get(at);
-      if (heading && (heading.number !== open.name?.number || open.hasEnd)) {
-        const title = heading.title || (stamp?.title ?? '');
-        begin(draft({ number: heading.number, title }, sure.includes(heading)));
-      }
-      take(row, open, drafts.length === 1);
+  page.body.forEach((row, at) => {
+    const heading = starts.get(at);
+    if (heading && (heading.number !== open.name?.number || open.hasEnd)) {
+      const title = heading.title || (stamp?.title ?? '');
+      begin(draft({ number: heading.number, title }, sure.includes(heading)));
     }
-    open.stamp = stamp ?? open.stamp;
-    open.hasEnd ||= stamp?.pageCount !== undefined && stamp.page === stamp.pageCount;
+    take(row, open);
+  });
+  open.stamp = stamp ?? open.stamp;
+  open.hasEnd ||= stamp?.pageCount !== undefined && stamp.page === stamp.pageCount;
+  return begun;
+}
+
+/** Cuts a document into its sections, weighing headings, headers, footers and printed ends. */
+export async function* stretchesOf(pages: Sequence<BodyPage>): AsyncGenerator<Stretch> {
+  let open: Draft = { ...draft(null), opensDocument: true };
+  let addendumNumber: number | null | undefined;
+
+  function* close(isFollowed: boolean): Generator<Stretch> {
+    const { rows } = open;
+    if (rows.length > 0)
+      yield { section: placeOf(open, isFollowed), rows, addendumNumber: addendumNumber ?? null };
   }
 
-  const filled = drafts.filter(({ rows }) => rows.length > 0);
-  return filled.map((done, at) => ({
-    section: placeOf(done, at < filled.length - 1),
-    rows: done.rows,
-  }));
+  for await (const { item: page, after } of withNeighbours(pages, 1)) {
+    if (addendumNumber === undefined && page.body.length > 0)
+      addendumNumber = addendumNumberOf(page.body) ?? addendumNumberOf(page.running);
+    if (isBlank(page)) continue;
+    for (const next of cut(page, after[0]?.body ?? [], open, Boolean(addendumNumber))) {
+      yield* close(true);
+      open = next;
+    }
+  }
+  yield* close(false);
 }

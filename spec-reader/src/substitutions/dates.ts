@@ -1,4 +1,4 @@
-import { calendarDate } from '@leads/contract/api/fields';
+import { isExists } from 'date-fns/isExists';
 import { matchesOf } from '../wording/pattern';
 import { REPLACED_BY } from '../wording/substitutions';
 
@@ -23,10 +23,11 @@ const FORMS = [
 export function datesIn(text: string): PrintedDate[] {
   const dates = FORMS.flatMap((form) => matchesOf(form, text)).flatMap((match) => {
     const { year = '', month = '', day = '' } = match.groups ?? {};
-    const monthNumber = MONTHS.indexOf(month.slice(0, 3).toLowerCase()) + 1 || month;
-    const date = `${year.padStart(4, '20')}-${String(monthNumber).padStart(2, '0')}-${day.padStart(2, '0')}`;
-    const { index: start, 0: printed } = match;
-    return calendarDate.safeParse(date).success ? { date, start, end: start + printed.length } : [];
+    const monthNumber = MONTHS.indexOf(month.slice(0, 3).toLowerCase()) + 1 || Number(month);
+    const fullYear = year.padStart(4, '20');
+    if (!isExists(Number(fullYear), monthNumber - 1, Number(day))) return [];
+    const date = `${fullYear}-${String(monthNumber).padStart(2, '0')}-${day.padStart(2, '0')}`;
+    return { date, start: match.index, end: match.index + match[0].length };
   });
   return dates.sort((a, b) => a.start - b.start);
 }

@@ -3,7 +3,7 @@ import { ancestorsOf, type Item } from '../outline/outline';
 import { quoteAround } from '../outline/sentences';
 import { ANSWER } from '../wording/addenda';
 import { NUMBER, numberFrom } from '../wording/numbers';
-import { lastMatch, matchesOf, pattern } from '../wording/pattern';
+import { everywhere, lastMatch, matchesOf, pattern } from '../wording/pattern';
 import {
   ABOUT_ASKING,
   ABOUT_SOMETHING_ELSE,
@@ -20,10 +20,9 @@ import { statementsIn, type Statement } from './statements';
 
 type Rule = Pick<Deadline, 'days' | 'unit' | 'anchor' | 'date'> & { offset: number };
 
-const KEYWORD = /\b(?:days?|weeks?|hours|20\d\d)\b|\d\/\d/i;
-const PERIOD = new RegExp(
+const KEYWORD = /\b(?:days?|weeks?|hours|20\d\d)\b|\/\d\d?\/\d/i;
+const PERIOD = everywhere(
   pattern`(${NUMBER})(?:th)?\]?\)?(?: \((\w{1,12})\))?[ -](?:(?:full|consecutive|clear) )?(calendar |working |business |work ?)?(day|week|hour)s?(?:\(s\)| \(\d+\))?,? (?:\(?${WEEKENDS_LEFT_OUT}[\w, ]{0,30}holidays[,)] )?`,
-  'gi',
 );
 const DAYS_IN: Record<Deadline['unit'], Record<string, number>> = {
   calendar: { day: 1, week: 7, hour: 1 / 24 },

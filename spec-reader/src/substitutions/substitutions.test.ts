@@ -1,7 +1,7 @@
 import { read, readProducts } from '../testing/typeset';
 
 describe('deadlines', () => {
-  const deadlines = (text) => readProducts(text, 'PROCEDURES').deadlines;
+  const deadlines = async (text) => (await readProducts(text, 'PROCEDURES')).deadlines;
 
   test.each([
     [
@@ -52,8 +52,8 @@ describe('deadlines', () => {
       'calendar',
       'before_work',
     ],
-  ])('%j', (text, days, unit, anchor) => {
-    expect(deadlines(`A. ${text}`)).toEqual([
+  ])('%j', async (text, days, unit, anchor) => {
+    expect(await deadlines(`A. ${text}`)).toEqual([
       { page: 1, section: '084413', days, unit, anchor, date: null, quote: text },
     ]);
   });
@@ -77,26 +77,26 @@ describe('deadlines', () => {
     ],
     ['no earlier than 30 days before bid and no later than 10 days before bid', { days: 10 }],
     ['by a deadline that moves from March 3, 2027 to March 10, 2027', { date: '2027-03-10' }],
-  ])('requests that are due %s', (when, rule) => {
-    expect(deadlines(`A. Submit substitution requests ${when}.`)).toMatchObject([rule]);
+  ])('requests that are due %s', async (when, rule) => {
+    expect(await deadlines(`A. Submit substitution requests ${when}.`)).toMatchObject([rule]);
   });
 
-  test('a deadline may be a date', () => {
+  test('a deadline may be a date', async () => {
     expect(
-      deadlines('A. Substitution requests are due by 2:00 PM on March 4th, 2027.'),
+      await deadlines('A. Substitution requests are due by 2:00 PM on March 4th, 2027.'),
     ).toMatchObject([{ anchor: 'fixed', date: '2027-03-04', days: null }]);
   });
 
-  test('a heading may say what the requests are for', () => {
+  test('a heading may say what the requests are for', async () => {
     expect(
-      deadlines('A. Substitutions:\n   1. Submit each request 9 days before the bid date.'),
+      await deadlines('A. Substitutions:\n   1. Submit each request 9 days before the bid date.'),
     ).toMatchObject([{ days: 9 }]);
   });
 
-  test('a notice on a cover is read across its short rows', () => {
+  test('a notice on a cover is read across its short rows', async () => {
     const cover =
       'PROJECT MANUAL\n\nSEND SUBSTITUTION REQUESTS\nNO LATER THAN 12 DAYS\nBEFORE THE BID DATE.';
-    expect(read(cover).deadlines).toMatchObject([
+    expect((await read(cover)).deadlines).toMatchObject([
       { section: null, days: 12, anchor: 'before_bid' },
     ]);
   });
@@ -111,8 +111,8 @@ describe('deadlines', () => {
     'A. Approved substitutions go in an addendum issued 4 days before bids are due.',
     'A. Architect will notify Contractor of a substitution decision within 15 days of receipt.',
     'A. Submit the list of products within 15 days after the Notice to Proceed.',
-  ])('%j is no deadline for substitutions', (text) => {
-    expect(deadlines(text)).toEqual([]);
+  ])('%j is no deadline for substitutions', async (text) => {
+    expect(await deadlines(text)).toEqual([]);
   });
 });
 
@@ -140,8 +140,8 @@ test.each([
   ['A. No substitutions will be considered after the bid date.', 'allowed'],
   ['A. Substitutions: No later than 10 days before bid.', 'unstated'],
   ['A. Thickness: Greater than or equal to 2 inches.', 'unstated'],
-])('a section that says %j is %s', (text, policy) => {
-  expect(readProducts(text).sections[0].substitutions).toBe(policy);
+])('a section that says %j is %s', async (text, policy) => {
+  expect((await readProducts(text)).sections[0].substitutions).toBe(policy);
 });
 
 test.each([
@@ -160,6 +160,6 @@ test.each([
   ['Pre-bid date: March 1, 2027', []],
   ['The bid date is unchanged. Questions close on March 5, 2027.', []],
   ['Bid Date: February 30, 2027', []],
-])('%j gives the bid dates %j', (text, dates) => {
-  expect(read(text).bidDates.map(({ date }) => date)).toEqual(dates);
+])('%j gives the bid dates %j', async (text, dates) => {
+  expect((await read(text)).bidDates.map(({ date }) => date)).toEqual(dates);
 });

@@ -2,7 +2,8 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { drawPicture } from '../ocr/picture';
-import { withPdf } from '../pages/open-pdf';
+import { openPdf } from '../pages/open-pdf';
+import { pdfium } from '../pages/pdfium';
 import { makePdf } from './pdfs';
 
 export async function withFile(bytes, use) {
@@ -18,12 +19,15 @@ export async function withFile(bytes, use) {
 /** For `makePdf`: a page as a scanner would give it, a picture at 144 dots an inch with no text. */
 export async function scanOf(content, { quarterTurns = 0, size = [612, 792] } = {}) {
   const [width, height] = (quarterTurns % 2 ? size.toReversed() : size).map((side) => side * 2);
-  const { file } = await withFile(makePdf([content], { size }), (path) =>
-    withPdf(path, ({ pdfium, document }) => {
-      const canvas = { page: pdfium.call.FPDF_LoadPage(document, 0), quarterTurns, width, height };
-      return drawPicture(pdfium, canvas, { left: 0, top: 0, right: width, bottom: height });
-    }),
-  );
+  const { file } = await withFile(makePdf([content], { size }), (path) => {
+    const { document, close } = openPdf(path);
+    const page = pdfium.FPDF_LoadPage(document, 0);
+    const whole = { left: 0, top: 0, right: width, bottom: height };
+    const picture = drawPicture({ page, quarterTurns, width, height }, whole);
+    pdfium.FPDF_ClosePage(page);
+    close();
+    return picture;
+  });
   return (pdf) => {
     const format = { Subtype: 'Image', ColorSpace: 'DeviceGray', BitsPerComponent: 8 };
     const image = pdf.ref({ ...format, Width: width, Height: height });

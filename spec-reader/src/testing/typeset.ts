@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { bodyPages } from '../lines/body';
 import { textPageOf } from '../lines/text-page';
 import type { Page } from '../pages/page';
@@ -38,8 +39,10 @@ export function typeset(text: string, number = 1): Page {
 export const textPages = (...pages: string[]) =>
   pages.map((page, at) => textPageOf(typeset(page, at + 1)));
 
-export const bodyRows = (...pages: string[]) =>
-  bodyPages(textPages(...pages)).flatMap(({ body }) => body);
+export const collect = (sequence) => Readable.from(sequence).toArray();
+
+export const bodyRows = async (...pages: string[]) =>
+  (await collect(bodyPages(textPages(...pages)))).flatMap(({ body }) => body);
 
 export const read = (...pages: string[]) => readSpecification(textPages(...pages));
 

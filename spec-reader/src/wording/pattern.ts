@@ -8,6 +8,15 @@ export function anyOf(...phrases: string[]): RegExp {
   return new RegExp(`\\b(?:${phrases.join('|')})(?![a-z])`, 'i');
 }
 
+const globals = new WeakMap<RegExp, RegExp>();
+
+/** The same wording, to find or replace every match of. */
+export function everywhere(wording: RegExp): RegExp {
+  const global = globals.get(wording) ?? new RegExp(wording, `${wording.flags}g`);
+  globals.set(wording, global);
+  return global;
+}
+
 export function wordSet(words: string): ReadonlySet<string> {
   return new Set(words.trim().split(/\s+/));
 }
@@ -20,5 +29,5 @@ export function matchesOf(global: RegExp, text: string): RegExpExecArray[] {
 }
 
 export function lastMatch(wording: RegExp, text: string): RegExpExecArray | undefined {
-  return wording.test(text) ? matchesOf(new RegExp(wording, 'gi'), text).at(-1) : undefined;
+  return matchesOf(everywhere(wording), text).at(-1);
 }

@@ -18,6 +18,8 @@ export interface Sought {
   sections: ConformedSection[];
 }
 
+type Assessed = Omit<BrandStanding, 'evidence'> & { evidence: Naming[] };
+
 export function bestOf<Item extends { standing: Standing }>(items: Item[]): Item | undefined {
   const rankOf = ({ standing }: Item): number => standingOrder.indexOf(standing);
   return items.toSorted((a, b) => rankOf(a) - rankOf(b))[0];
@@ -61,13 +63,13 @@ function withoutPagesOf(placed: Naming[], found: Naming[]): Naming[] {
   );
 }
 
-function itemOf(brand: Brand, section: string | null): BrandStanding {
+function itemOf(brand: Brand, section: string | null): Assessed {
   const { id: brandId, name, relation } = brand;
   const nothing = { documentId: null, page: null, evidence: [], correction: null };
   return { brandId, brand: name, relation, section, standing: 'unknown', ...nothing };
 }
 
-function verdict(placed: Naming[], unplaced: Naming[]): Partial<BrandStanding> | undefined {
+function verdict(placed: Naming[], unplaced: Naming[]): Partial<Assessed> | undefined {
   const deciding = decide(placed) ?? unplaced[0];
   if (!deciding) return undefined;
   const { standing, documentId, page } = deciding;
@@ -75,7 +77,7 @@ function verdict(placed: Naming[], unplaced: Naming[]): Partial<BrandStanding> |
   return { standing, documentId, page, evidence };
 }
 
-function standingsOf(sought: Sought, project: Conformed, text: RunningText): BrandStanding[] {
+export function standingsOf(sought: Sought, project: Conformed, text: RunningText): Assessed[] {
   const { brand, namings, sections } = sought;
   const isIn = (list: ConformedSection[], { section }: Naming): boolean =>
     list.some(({ number }) => number === section);
@@ -85,7 +87,7 @@ function standingsOf(sought: Sought, project: Conformed, text: RunningText): Bra
   // What is tied to no section in hand may be about any of them, so none can say "not named".
   const doubts = [...outside.filter((one) => !isIn(held, one)), ...loose].map(asMentioned);
 
-  const items = sections.map((section): BrandStanding => {
+  const items = sections.map((section): Assessed => {
     const { number, isReadable, documentId, page } = section;
     const placed = namings.filter((naming) => naming.section === number);
     const found =

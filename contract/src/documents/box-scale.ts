@@ -1,0 +1,2 @@
+/** Box coordinates are in these parts of the page's width and height. */
+export const BOX_SCALE = 10_000;

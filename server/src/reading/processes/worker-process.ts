@@ -1,0 +1,62 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { PdfError } from '@leads/spec-reader/pages/pdf-error';
+import { distPath } from '../../dist-path';
+import { STOP_SIGNALS, type Call, type Outcome } from './messages';
+
+export interface WorkerProcess {
+  /** One call at a time. Once the process has ended, each is rejected with the reason. */
+  ask(call: Call): Promise<unknown>;
+  end(reason?: unknown): void;
+  hasEnded(): boolean;
+}
+
+/**
+ * None of the server's settings, which hold secrets. Without the padding, glibc hands each page's
+ * memory back and asks for it again, which takes a third of the time on plain pages.
+ */
+const ENVIRONMENT = { MALLOC_TOP_PAD_: String(16 * 1024 ** 2) };
+
+/** A crash ends in a signal, as does the watchdog's kill. Windows has none to tell them by. */
+function reasonFor(status: number | null, signal: NodeJS.Signals | null): Error {
+  const isCrash = signal ? !STOP_SIGNALS.includes(signal) : process.platform === 'win32';
+  const cause = new Error(`A reader's process ended with ${signal ?? `status ${status}`}`);
+  return isCrash ? new PdfError('too_complex', { cause }) : cause;
+}
+
+export function startWorker(name: string, timeLimitSeconds: number): WorkerProcess {
+  const child = fork(distPath(`server/${name}.worker.js`), {
+    env: ENVIRONMENT,
+    execArgv: [],
+    serialization: 'advanced',
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+  });
+  // Only the timer of a call keeps the parent alive.
+  child.unref();
+  child.channel?.unref();
+  const life = new AbortController();
+  const { signal } = life;
+
+  function end(reason?: unknown): void {
+    life.abort(reason);
+    child.kill('SIGKILL');
+  }
+  child.on('exit', (status, by) => end(reasonFor(status, by))).on('error', end);
+
+  async function ask(call: Call): Promise<unknown> {
+    signal.throwIfAborted();
+    const timer = setTimeout(() => end(new PdfError('too_slow')), timeLimitSeconds * 1000);
+    try {
+      child.send(call);
+      const [outcome] = (await once(child, 'message', { signal })) as [Outcome];
+      if ('result' in outcome) return outcome.result;
+      throw 'refusal' in outcome ? new PdfError(outcome.refusal) : outcome.fault;
+    } catch (error) {
+      throw signal.reason ?? error;
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  return { ask, end, hasEnded: () => signal.aborted };
+}
