@@ -9,7 +9,9 @@ import { isOnlyHeading, type Naming, type Passage } from './passages';
 
 /** A label, and the colon, dash or verb that leads from it to a name. */
 const LABEL_END = /(?::| [-–])\s|\t|\b(?:are|is|include|shall be) /g;
-const AFTER_PLAIN_NAME = /^(?:\.?$|; [A-Z\d"“]|,? ["“]|,? (?:Model|Series) |: www\.)/;
+const AFTER_PLAIN_NAME = /^(?:\.?$|; [A-Z\d"“]|,? ["“]|,? (?:Model|Series) |[:;,] www\.)/;
+/** Among makers these follow a name too, though elsewhere they follow a material as often. */
+const CODE_OR_INITIALS = /^ (?:[A-Z]{1,4}-?\d{3}|Type [A-Z]{2}\w*\.?$|\([A-Z]{2,4}\)\.?$)/;
 const MAX_LABELS = 4;
 const MAX_LABEL_LENGTH = 90;
 
@@ -46,10 +48,12 @@ function labelledMakers(passage: Passage): Naming[] {
 }
 
 function makersInEntry(entry: Passage, needs: Evidence): Naming[] {
-  const { text, heading, names, children } = entry;
+  const { text, heading, names, children, parent } = entry;
   if (children.length > 0 && text.trim().endsWith(':') && !names.some(isDistinctive)) return [];
   if (NOT_A_LIST_OF_MAKERS.test(heading) && !isOnlyHeading(entry)) return [];
-  const found = entryAt(entry, 0, needs);
+  // The only entry under "Manufacturers" must hold them all.
+  const holdsAll = parent?.children.length === 1 && /manufacturers$/i.test(parent.heading);
+  const found = entryAt(entry, 0, needs, holdsAll && !text.includes(';'));
   if (found.length > 0 || !heading || isOnlyHeading(entry)) return found;
   // "Hinges: Acme, Zenith" under a Manufacturers heading.
   const mark = /^\s*[:\t–-]\s*/.exec(text.slice(heading.length))?.[0] ?? '';
@@ -61,8 +65,9 @@ function makersInEntry(entry: Passage, needs: Evidence): Naming[] {
 /** Among makers, an entry as plain as "Standard Pipe" is one too. `isAnnounced` admits one word. */
 function plainEntry(entry: Passage, isAnnounced: boolean): Naming[] {
   const [name] = entry.names;
-  const isWhole = name?.start === 0 && AFTER_PLAIN_NAME.test(entry.text.slice(name.end));
-  if (!isWhole || entry.children.length > 0) return [];
+  if (name?.start !== 0 || entry.children.length > 0) return [];
+  const after = entry.text.slice(name.end);
+  if (!AFTER_PLAIN_NAME.test(after) && !CODE_OR_INITIALS.test(after)) return [];
   const isInitials = isAnnounced && /^[A-Z]{2,4}$/.test(name.text);
   const isName = isInitials || ((isAnnounced || /[ -]/.test(name.text)) && !isRuledOut(name));
   return isName ? [{ passage: entry, name }] : [];

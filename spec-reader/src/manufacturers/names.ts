@@ -20,8 +20,9 @@ const WORD = new RegExp(
   'g',
 );
 const JOINT = /^(?:[®™]? |\.? (?:&|\+|and|AND) |\.? d[eu] )$/;
-/** What follows the surname in "Tollan, Jay R. Mfg. Co." */
-const GIVEN_NAME = /^, (?:[A-Z][a-z]+ )?[A-Z]\.(?: ?[A-Z]\.)?,? (?:Mfg|Co|Inc|Corp|&)/;
+/** "Tollan, Jay R. Mfg. Co." and "Tollan, USA, Inc." */
+const GOES_ON_AFTER_COMMA =
+  /^, (?:(?:[A-Z][a-z]+ )?[A-Z]\.(?: ?[A-Z]\.)?|USA),? (?:Mfg|Co|Inc|LLC|&)/;
 const JOINT_BEFORE_SUFFIX = /^(?:\.?,? | (?:&|and) )$/;
 
 export function nameOf(source: string, words: NameWord[]): Name {
@@ -51,7 +52,7 @@ function joins(words: NameWord[], next: NameWord, source: string): boolean {
   const isColorado = next.text === 'CO' && gap === ', ';
   if (next.is.legalSuffix) return JOINT_BEFORE_SUFFIX.test(gap) && !isColorado;
   if (last.is.legalSuffix || /\d/.test(next.text)) return false;
-  if (gap === ', ') return GIVEN_NAME.test(source.slice(last.end, last.end + 30));
+  if (gap === ', ') return GOES_ON_AFTER_COMMA.test(source.slice(last.end, last.end + 30));
   if (/^['’]s $/.test(gap)) return next.is.companyWord;
   if (gap === ' of ') return next.lower === 'america';
   // "W. R. Acme" goes on after a stop, where "Class A. Acme" does not.

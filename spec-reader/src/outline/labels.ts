@@ -12,7 +12,7 @@ const PART = /^PART\s?(?:[-–] )?([1-4]|I{1,3}|one|two|three)\b\.?\s?[-–—:.
 const PART_NAMES = [/^(?:1|I|one)$/i, /^(?:2|II|two)$/i, /^(?:3|III|three)$/i];
 const ARTICLE = /^([1-9])\.\s?\d{1,2}\.?\s(?:[-–]\s)?(?=\p{Lu}[\p{L} -])/u;
 const SUBARTICLE = /^[1-9](?:\.\d{1,2}){2,4}\.?\s(?=\p{Lu})/u;
-const ITEM = /^(\(?)(\d{1,2}|([a-zA-Z])\3?|[ivx]{2,4})([.)]\)?)(?:\s|$|(?=\p{Lu}\p{Ll}{2}))/u;
+const ITEM = /^(\(?)(\d{1,2}|([a-zA-Z])\3?|[ivx]{2,4})(\.\)?|\)[.)]?)(?:\s|$|(?=\p{Lu}\p{Ll}{2}))/u;
 /** Canadian specifications number every level ".1". */
 const DECIMAL_ITEM = /^\.(\d{1,2})\s/;
 const BULLET = /^(?:[•·▪■●○◦‣§*–-]|o(?=\t| \p{Lu}))\s/u;

@@ -42,7 +42,7 @@ export const NEXT_IN_SERIES = pattern`(?:[,;/]|\bor|\band) ?(?:(?:approved )?(?:
 const PRODUCT =
   /[®™]?(?: (?:model|series|no\.|fig\.|#?[a-z./-]{0,12}\d[\w./+-]{0,20}|["“][^"“”]{1,30}["”])){0,4}/i;
 const IS_ACCEPTED =
-  /(?: [a-z]+){0,4}? (?:(?:is|are|will be|shall be)(?: also)?(?: an?)? (?:acceptable|approved|considered|equal)|may be (?:used|substituted))/;
+  /(?: [a-z]+){0,4}? (?:(?:is|are|will be|shall be)(?: also)?(?: an?| the only)? (?:acceptable|approved|authorized|considered|equal)|may be (?:used|substituted))/;
 
 /** Around and between the names of a choice: "Rotors: Summit 12, Zorvex or Orbit." */
 export const CHOICE_STARTS = pattern`^$|[.;] $| [-–] $|${ITEM_LABEL}|${PROVIDE}|\b(?:by|with|such as) $`;
@@ -108,6 +108,11 @@ export const CUES: Cue[] = [
   },
   {
     after: new RegExp(`${CATALOGUE_NUMBER.source}\\S*,? or (?:approved )?equ`),
+    needs: 'plausible',
+    amongProducts: true,
+  },
+  {
+    after: /^ ["“][^"“”]{1,30}["”](?: [a-z-]+){0,4},? or (?:approved )?equ/,
     needs: 'plausible',
     amongProducts: true,
   },

@@ -33,11 +33,11 @@ export const STOP_WORDS = wordSet(`
   including indicated insert install installed into is it item its listed locate made match may
   model models must no none nos not note number obtain of on only or other others otherwise our
   p.o part per phone please preapproved provide provided question refer rejected remove replace
-  require required response revise same scheduled see selected series shall should shown similar
-  specified status style subject submit substitute substitutes substitution substitutions such
-  tel than that the their there these this those to type types under unless use used using
-  verify was we web website what when where which who why will with within without would yes you
-  your`);
+  require required requires response revise same scheduled see selected series shall should
+  shown similar specified status style subject submit substitute substitutes substitution
+  substitutions such tel than that the their there these this those to type types under unless
+  use used using verify was we web website what when where which who why will with within
+  without would yes you your`);
 
 /** Hyphens make one word of a phrase, and no name of it: "Basis-of-Design", "Owner-Approved". */
 export const STOP_COMPOUND =
@@ -50,30 +50,31 @@ export const LABEL_NOUNS = wordSet(`
 
 /** Those who write standards and test to them, and the trade's initials. */
 export const INITIALISMS = wordSet(`
-  aa aabc aama aashto aatcc abaa abma abs ac acgih aci acpa ada adaag afpa aga agma aha aham ahj
-  ahri aia aime aisc aisi aitc alsc amca anab ansi apa api apwa ari arl arma asa asce ashrae
-  asla asme aspa aspe asse astm awci awfs awg awi awmac awpa aws awwa bas bhma bia bicsi bifma
-  bms boca caltrans carb cbc cda cec cfci cfm cfr cgsb chps cisc cisca cispi clfmi cmaa cmu cpa
-  cpsc cpvc crca cri crrc crsi csa csi cssb cssbi cti cul dasma dc ddc dft dhi dipra doc dot
-  eemac eia eifs eima ejma emt en epa epdm eps esr etl faa fcc fda fema fgia fhwa fm fmg frp fs
-  fsc fsma ga gana gfci gfi hdpe hi hmma hpd hpva hud hvac iapmo ibc icbo icc iccb icea icpi
-  icri iec ieee ies iesna igcc igma imc ip ipcea isa isea iso issfa its lan lcd led leed lpi
-  mbma mdf mfma mia mil mpi mss naamm nace nbc ncma nebb nec neca nelma nema neta nfpa nfrc nhla
-  nic nicet niosh nist nlga nofma nomma npca npt nrca nrmca nrtl nsf ntma nwfa nwwda od oem ofci
-  ofoi opss osb osha pca pci pdf pdi pei poe ptfe pvc pvdf pwm rcsc rfci rfi rma rmc rohs sae
-  sbcci scaqmd scs scte sdi sefa sfia sgcc sji smacna spib spri ss ssma sspc stc swri tabb tas
-  tbd tca tcna tefc thhn thwn tia tms tpo ttmac ubc ufas ufc ufgs ul ulc ups usb uscg usda usgbc
-  uv vac vdc vfd voc wclib wdma wh whi wi wic wri wwpa xhhw xps`);
+  aa aabc aama aashto aatcc abaa abma abs ac acgih aci acpa acr ada adaag afpa aga agma aha aham
+  ahj ahri aia aime aisc aisi aitc alsc amca anab ansi apa api apwa ari arl arma asa asce ashrae
+  asj asla asme aspa aspe asse astm awci awfs awg awi awmac awpa aws awwa bas bhma bia bicsi
+  bifma bms boca caltrans carb cbc cda cec cfci cfm cfr cgsb chps cisc cisca cispi clfmi cmaa
+  cmu cpa cpsc cpvc crca cri crrc crsi csa csi cssb cssbi cti cul cwp dasma dc ddc dft dhi dipra
+  dn doc dot dwv eemac eia eifs eima ejma emt en epa epdm eps esr etl faa fcc fda fema fgia fhwa
+  fkm fm fmg frp fs fsc fsk fsma ga gana gfci gfi hdpe hi hmma hpd hpva hud hvac iapmo ibc icbo
+  icc iccb icea icpi icri iec ieee ies iesna igcc igma imc ip ipcea ips isa isea iso issfa its
+  lan lcd led leed lpi mbma mdf mfma mia mil mpi mss naamm nace naima nbc nbr ncma nebb nec neca
+  nelma nema neta nfpa nfrc nhla nic nicet niosh nist nlga nofma nomma npca nps npt nrca nrmca
+  nrtl nsf ntma nwfa nwwda od oem ofci ofoi opss osb osha pca pci pdf pdi pei pex poe ptfe pvc
+  pvdf pwm rcsc rfci rfi rma rmc rohs sae sbcci sbr scaqmd scs scte sdi sdr sefa sfia sgcc sji
+  smacna spib spri ss ssma sspc stc swp swri tabb tas tbd tca tcna tefc thhn thwn tia tms tpo
+  ttmac ubc ufas ufc ufgs ul ulc ups usb uscg usda usgbc uv vac vdc vfd voc wclib wdma wh whi wi
+  wic wog wri wwpa xhhw xps`);
 
 /** A name that holds one of these is a body, a party, a place or a document, and not a maker. */
 export const NOT_MAKERS = wordSet(`
   act addenda addendum administration agency appendix architect architects article association
   authority avenue bidder bidders blvd boulevard brand bureau code codes commission committee
-  conditions consultant consultants contractor contractors council county department district
-  documents drawing drawings engineer engineers government hersey installer installers institute
-  intertek manual manufacturer manufacturers mutual owner paragraph project road schedule school
-  section sections society specification specifications street subcontractor suite supplier
-  suppliers underwriter underwriters university vendor`);
+  completion conditions conservancy consultant consultants contractor contractors council county
+  department district documents drawing drawings engineer engineers government hersey installer
+  installers institute intertek manual manufacturer manufacturers mutual owner paragraph project
+  road schedule school section sections society specification specifications street
+  subcontractor suite supplier suppliers underwriter underwriters university vendor`);
 
 /** No name starts with a roads department, a grass, a question's number or a column's heading. */
 export const NEVER_FIRST = /^(?:\w{1,3}DOT|\w+grass|[AQR]\d|Mf[gr])$/;
