@@ -33,7 +33,7 @@ export function listUnder(passage: Passage): Evidence | undefined {
   if (isOpen && MAKERS_FOLLOW.test(last) && !/^submit/i.test(last)) return 'plausible';
   if (PRODUCTS_LABEL.test(heading) && (item.isArticle || item.part === 1)) return undefined;
   if (isMakersLabel(heading || (sentences[0] ?? '').slice(0, -1)))
-    return isOpen ? 'plausible' : 'distinctive';
+    return isOpen || /\bthe following\b/i.test(sentences[0] ?? '') ? 'plausible' : 'distinctive';
   // "Hinges:" between a Manufacturers heading and its names.
   if (parent && isOnlyHeading(passage) && listUnder(parent) === 'plausible')
     return last.endsWith(':') && (parent.item.isArticle || isKindOfProduct(passage))
