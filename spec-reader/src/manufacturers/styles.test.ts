@@ -35,6 +35,7 @@ describe('an engineer’s run-in text', () => {
       'Manufacturers:\n   1. Zorvex 52\n   2. Orbit 9\n   3. Standard Wire SW4065\n   4. Tile-Bond; www.example.com',
       ['Zorvex', 'Orbit', 'Standard Wire', 'Tile-Bond'],
     ],
+    ['Acceptable Products: Use the following. Submit samples.\n   1. Summit, Clear 12', ['Summit']],
     ['Gaskets shall be NBR, EPDM, or Viton.', []],
     ['Based on Zorvex.', ['*Zorvex']],
     ['Do not use Zorvex 12 sensors.', ['!Zorvex']],
