@@ -16,6 +16,10 @@ export interface WordedText {
 const MIN_STEM_LETTERS = 4;
 const INFLECTION = /^(?:.?|e[dnrs]s?|ings?|ly|al|ments?)$/;
 
+function startsWithInitials([first]: string[], of: string[]): boolean {
+  return of.length > 1 && first === of.map((word) => word[0]).join('');
+}
+
 function isInLowerCase(word: string, section: WordedText[]): boolean {
   return section.some(({ text, words }) =>
     words.some(({ folded, start }) => folded === word && text.startsWith(word, start)),
@@ -45,10 +49,16 @@ export function brandTraces({ name, aliases }: BrandNames, section: WordedText[]
   }
 
   return {
-    // "Manville" for Johns Manville.
+    // "Manville" and "JM" for Johns Manville.
     isNamedBy(printed) {
-      const [first = ''] = coreOf(printed);
-      return standsAlone(first) && cores.some((core) => core.includes(first));
+      const words = coreOf(printed);
+      const [first = ''] = words;
+      return cores.some(
+        (core) =>
+          (standsAlone(first) && core.includes(first)) ||
+          startsWithInitials(words, core) ||
+          startsWithInitials(core, words),
+      );
     },
     findIn: (text, words = wordsOf(text)) =>
       [

@@ -17,7 +17,13 @@ function explain(error: unknown): string | undefined {
   return path && reason ? `${path}: ${reason}` : error.message;
 }
 
+/** Whoever reads the output, such as `head`, has had enough. The work itself goes on. */
+function ignoreClosedPipe(error: NodeJS.ErrnoException): void {
+  if (error.code !== 'EPIPE') throw error;
+}
+
 export async function main(): Promise<void> {
+  process.stdout.on('error', ignoreClosedPipe);
   try {
     const program = await createProgram(process.argv[2]);
     await program.parseAsync();

@@ -1,5 +1,7 @@
 import { PdfError } from '@leads/spec-reader/pages/pdf-error';
+import pLimit from 'p-limit';
 import type { Job } from '../jobs/job';
+import { damagedPagesOf } from '../reading/damaged-pages';
 import { READERS } from '../reading/readers';
 import { spreadOverReaders } from '../reading/spread';
 import { markProjectsStale } from '../standing/stale';
@@ -7,22 +9,28 @@ import { withdrawUpdates } from '../updates/record';
 import { recountDocuments } from './count';
 import { ocrJob } from './ocr-job';
 import { settle } from './settle';
-import { deletePages, inPortions, storePages } from './store-pages';
+import { deletePages, giveUpPages, inPortions, storePages } from './store-pages';
 import { takeTurn, type DocumentRow, type IsDue, type Target, type Turn } from './turn';
 
+async function storeText({ stopping, write }: Turn, path: string): Promise<void> {
+  // They would wait for the project's lock anyway, and ahead of searches on the embedded database.
+  const oneAtATime = pLimit(1);
+  await spreadOverReaders({
+    path,
+    stopping,
+    read: (run, range) => run('readForIndex', range),
+    async take(pages) {
+      for (const portion of inPortions(pages))
+        await oneAtATime(write, ({ db }, document) => storePages(db, document, portion, 'text'));
+    },
+  });
+  const damaged = await damagedPagesOf(path, stopping);
+  if (damaged.length > 0) await write(({ db }, { id }) => giveUpPages(db, id, damaged));
+}
+
 async function index(turn: Turn, { id, hash }: DocumentRow): Promise<void> {
-  const { context, target, stopping, write } = turn;
-  await context.files.withLocalPath(hash, (path) =>
-    spreadOverReaders({
-      path,
-      stopping,
-      read: (run, range) => run('readForIndex', range),
-      async take(pages) {
-        for (const portion of inPortions(pages))
-          await write(({ db }, document) => storePages(db, document, portion, 'text'));
-      },
-    }),
-  );
+  const { context, target } = turn;
+  await context.files.withLocalPath(hash, (path) => storeText(turn, path));
   await settle(turn, async (tx, { awaitsOcr }, needsOcr) => {
     if (needsOcr && !awaitsOcr) await tx.enqueue(ocrJob, target);
     await tx.db

@@ -3,7 +3,7 @@ import type { Db } from '../database/schema';
 import type { Job } from '../jobs/job';
 import { withOcr } from '../reading/readers';
 import { settle } from './settle';
-import { storePages } from './store-pages';
+import { giveUpPages, storePages } from './store-pages';
 import { takeTurn, type DocumentRow, type IsDue, type Target, type Turn } from './turn';
 
 /** After this a long scan goes to the back of the queue, so that a short one is not kept waiting. */
@@ -28,13 +28,7 @@ async function recognise({ stopping, write }: Turn, path: string, number: number
     await write(({ db }, document) => storePages(db, document, [page], 'ocr'));
   } catch (error) {
     if (!(error instanceof PdfError)) throw error;
-    await write(({ db }, { id }) =>
-      db
-        .updateTable('documentPages')
-        .set({ awaitsOcr: false })
-        .where((eb) => eb.and({ documentId: id, page: number }))
-        .execute(),
-    );
+    await write(({ db }, { id }) => giveUpPages(db, id, [number]));
   }
 }
 

@@ -24,6 +24,16 @@ export async function deletePages(db: Db, documentId: string): Promise<void> {
   await db.deleteFrom('documentPages').where('documentId', '=', documentId).execute();
 }
 
+/** These pages stay unreadable, and wait for OCR no longer. */
+export async function giveUpPages(db: Db, documentId: string, numbers: number[]): Promise<void> {
+  await db
+    .updateTable('documentPages')
+    .set({ readable: false, awaitsOcr: false })
+    .where('documentId', '=', documentId)
+    .where('page', 'in', numbers)
+    .execute();
+}
+
 /** Replaces pages in place, so that search has no gap. What OCR found outlasts a reindex. */
 export async function storePages(
   db: Db,

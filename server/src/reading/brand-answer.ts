@@ -13,7 +13,9 @@ export interface BrandAnswer {
   namings: BrandMention[];
   /** Sections that were read whole, and do not hold the name. */
   notNamedIn: string[];
-  /** Sections that do not hold it either, but of which part is missing or unreadable. */
+  /** Sections that do not hold it either, but which a naming outside them all may be about. */
+  doubtfulIn: string[];
+  /** Sections that do not hold it, but of which part is missing or unreadable. */
   unknownIn: string[];
 }
 
@@ -40,17 +42,24 @@ export function answerFor(name: string, file: ReadFile): BrandAnswer {
   const items = seek(project, [brand]).flatMap((sought) =>
     standingsOf(sought, project, runningText(project, texts)),
   );
-  // What stands outside the sections is evidence for each of them.
-  const mentions = items.flatMap(({ evidence }) => evidence.map(mentionOf));
-  const distinct = new Map(mentions.map((one) => [[one.section, one.page, one.quote].join(), one]));
-  const sectionsWhere = (standing: Standing): string[] =>
-    sections.filter((one) =>
-      items.some((item) => item.section === one && item.standing === standing),
-    );
+  const inSections = items.flatMap(({ section, evidence }) =>
+    evidence.filter((naming) => section !== null && naming.section === section),
+  );
+  // Division 00 is searched both as sections and as loose text.
+  const outside = (items.find(({ section }) => section === null)?.evidence ?? []).filter(
+    (naming) =>
+      !inSections.some(({ page, quote }) => page === naming.page && quote === naming.quote),
+  );
+  const without = items.filter(
+    (item) => !inSections.some(({ section }) => section === item.section),
+  );
+  const sectionsWhere = (wanted: Standing): string[] =>
+    without.flatMap(({ section, standing }) => (section && standing === wanted ? section : []));
   return {
     name,
-    namings: [...distinct.values()].sort((a, b) => a.page - b.page),
+    namings: [...inSections, ...outside].map(mentionOf).sort((a, b) => a.page - b.page),
     notNamedIn: sectionsWhere('not_named'),
+    doubtfulIn: sectionsWhere('mentioned'),
     unknownIn: sectionsWhere('unknown'),
   };
 }

@@ -1,11 +1,12 @@
+import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { makePdf, scan } from '@leads/spec-reader/testing/pdfs';
+import { damaged, makePdf, scan } from '@leads/spec-reader/testing/pdfs';
 import { scanOf } from '@leads/spec-reader/testing/scans';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
-import { runLeads } from '../testing/command';
+import { runLeads, spawnLeads } from '../testing/command';
 import { painting, roofing } from './testing/manual';
 
 const folder = mkdtempSync(join(tmpdir(), 'leads-read-'));
@@ -96,6 +97,47 @@ test('a brand that is only in a schedule of finishes is mentioned, as in the app
     namings: ['090600', '099000'].map((section) => ({ section, page: 1, standing: 'mentioned' })),
     notNamedIn: [],
   });
+});
+
+test('a brand keeps each of its standings, though their words are the same', async () => {
+  const lists =
+    '2.1 PRIMERS\nA. Basis of Design:\n1. Zorvex\n2.2 TOPCOATS\nA. Manufacturers:\n1. Zorvex';
+  const section = `SECTION 09 91 00 - PAINT\nPART 1 - GENERAL\nPART 2 - PRODUCTS\n${lists}`;
+  const { results } = await readAsJson(
+    await file('twice.pdf', makePdf([section])),
+    '--brand',
+    'Zorvex',
+  );
+  expect(results[0].brand.namings).toMatchObject([
+    { standing: 'basis_of_design', article: 'PRIMERS' },
+    { standing: 'listed', article: 'TOPCOATS' },
+  ]);
+});
+
+test('a name outside every section leaves each of them in doubt', async () => {
+  const path = await file('cover.pdf', makePdf(['Walls to match the Zorvex sample.', painting]));
+  const { results } = await readAsJson(path, '--brand', 'Zorvex');
+  expect(results[0].brand).toMatchObject({
+    namings: [{ section: null, page: 1, standing: 'mentioned' }],
+    notNamedIn: [],
+    doubtfulIn: ['099000'],
+  });
+});
+
+test('a brand on a damaged page is unknown, and never "not named"', async () => {
+  const [start, middle, end] = painting.split(/(?=PART [23])/);
+  const path = await file('rotten.pdf', damaged(await makePdf([start, middle, end]), 2, 0.1));
+  const { results } = await readAsJson(path, '--brand', 'Halvorsen');
+  expect(results).toMatchObject([
+    { unreadablePages: [2], brand: { notNamedIn: [], unknownIn: ['099000'] } },
+  ]);
+});
+
+test('a pipe that closes early is no failure', async () => {
+  const path = await file('piped.pdf', makePdf([roofing]));
+  const command = spawnLeads(['read', ...Array(20).fill(path)]);
+  command.stdout.destroy();
+  expect(await once(command, 'exit')).toEqual([0, null]);
 });
 
 test('with --ocr a scan is read too', async () => {

@@ -1,6 +1,6 @@
 import { documentRoutes } from '@leads/contract/documents/routes';
 import { READER_VERSION } from '@leads/spec-reader/read-specification';
-import { scan } from '@leads/spec-reader/testing/pdfs';
+import { damaged, makePdf, scan } from '@leads/spec-reader/testing/pdfs';
 import { scanOf } from '@leads/spec-reader/testing/scans';
 import { beforeAll, expect, test } from 'vitest';
 import {
@@ -53,6 +53,15 @@ test("an addendum's number, bid date and deadline are stored", async () => {
   expect(await rowsOf('documents')).toMatchObject([{ addendumNumber: 2 }]);
   expect(await rowsOf('documentBidDates')).toMatchObject([{ page: 1, date: '2027-03-28' }]);
   expect(await rowsOf('documentDeadlines')).toMatchObject([{ days: 7, anchor: 'before_bid' }]);
+});
+
+test('a damaged page is unreadable, and is not sent to OCR', async () => {
+  const bytes = damaged(await makePdf([roofing, painting]), 2);
+  expect(await addDocument(server, await addProject(server), bytes)).toMatchObject({
+    state: 'partly_readable',
+    unreadablePages: [2],
+    awaitsOcr: false,
+  });
 });
 
 test('a hit names its section, even where two share a page', async () => {

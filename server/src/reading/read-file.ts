@@ -1,10 +1,11 @@
 import { access, constants, stat } from 'node:fs/promises';
-import { PassThrough } from 'node:stream';
+import { PassThrough, type Writable } from 'node:stream';
 import type { Reading } from '@leads/contract/reading/reading';
 import type { TextPage } from '@leads/spec-reader/lines/text-page';
 import { PdfError } from '@leads/spec-reader/pages/pdf-error';
 import { readSpecification } from '@leads/spec-reader/read-specification';
 import { Refusal } from '../refusal';
+import { damagedPagesOf } from './damaged-pages';
 import { withOcr } from './readers';
 import { spreadOverReaders } from './spread';
 
@@ -21,22 +22,22 @@ async function checkIsFile(path: string): Promise<void> {
   if (!(await stat(path)).isFile()) throw new Refusal('invalid', 'This is not a file');
 }
 
-function pagesInOrder(path: string): AsyncIterable<TextPage> {
-  const stream = new PassThrough({ objectMode: true });
+/** Writes the pages in order, until the stream is closed. */
+async function extractInto(stream: Writable, path: string): Promise<void> {
+  const closed = new AbortController();
+  stream.on('close', () => closed.abort());
   const arrived: TextPage[] = [];
   let next = 1;
-  spreadOverReaders({
+  await spreadOverReaders({
     path,
+    stopping: closed.signal,
     read: (run, range) => run('readText', range),
     take(pages) {
       for (const page of pages) arrived[page.number] = page;
       while (arrived[next]) stream.write(arrived[next++]);
     },
-  }).then(
-    () => stream.end(),
-    (error: Error) => stream.destroy(error),
-  );
-  return stream;
+  });
+  stream.end();
 }
 
 async function recognised(path: string, page: TextPage): Promise<TextPage> {
@@ -51,15 +52,21 @@ async function recognised(path: string, page: TextPage): Promise<TextPage> {
 /** What a PDF says, with no database. @throws PdfError or Refusal, with a message fit to show. */
 export async function readFile(path: string, { ocr }: { ocr?: boolean }): Promise<ReadFile> {
   await checkIsFile(path);
+  const extracted = new PassThrough({ objectMode: true });
   const pages: TextPage[] = [];
   async function* arriving(): AsyncGenerator<TextPage> {
-    for await (const typed of pagesInOrder(path)) {
+    for await (const typed of extracted as AsyncIterable<TextPage>) {
       const page = ocr && !typed.readable ? await recognised(path, typed) : typed;
       pages.push(page);
       yield page;
     }
   }
-  const reading = await readSpecification(arriving());
-  const unreadablePages = pages.filter(({ readable }) => !readable).map(({ number }) => number);
+  const [reading, damaged] = await Promise.all([
+    readSpecification(arriving()),
+    extractInto(extracted, path).then(() => damagedPagesOf(path)),
+  ]).finally(() => extracted.destroy());
+  const unreadablePages = pages.flatMap(({ number, readable }) =>
+    readable && !damaged.includes(number) ? [] : number,
+  );
   return { pages, unreadablePages, reading };
 }

@@ -1,5 +1,7 @@
 import assert from 'node:assert';
+import { createReadStream } from 'node:fs';
 import { textPageOf } from '@leads/spec-reader/lines/text-page';
+import { hasDamagedStream, MAX_STREAM_BYTES } from '@leads/spec-reader/pages/damage';
 import type { Page } from '@leads/spec-reader/pages/page';
 import { openPages, type PageSource } from '@leads/spec-reader/pages/read-pages';
 import { indexedPageOf, pageFrom, type StoredPage } from '../documents/indexed-page';
@@ -42,6 +44,13 @@ const tasks = {
   },
   readText: (range: PageRange) => readBatch(range, textPageOf),
   readForIndex: (range: PageRange) => readBatch(range, indexedPageOf),
+  /** In the streams that start within a part of a file. */
+  async hasDamage({ path, start, end }: { path: string; start: number; end: number }) {
+    const part = { start, end: end + MAX_STREAM_BYTES, highWaterMark: MAX_STREAM_BYTES };
+    return hasDamagedStream(Buffer.concat(await createReadStream(path, part).toArray()));
+  },
+  findDamage: (range: PageRange) =>
+    readBatch(range, ({ number }) => ({ number, isDamaged: source?.isDamaged(number) })),
   async understand(pages: StoredPage[]) {
     // Loaded late, as most processes only read pages.
     const { readSpecification } = await import('@leads/spec-reader/read-specification');

@@ -74,13 +74,14 @@ function sectionRows(numbers: string[], sections: Section[]): string[] {
 }
 
 function brandTable(answer: BrandAnswer, sections: Section[]): string[] {
-  const { name, namings, notNamedIn, unknownIn } = answer;
+  const { name, namings, notNamedIn, doubtfulIn, unknownIn } = answer;
   const listed = (label: string, numbers: string[]): string[] =>
     numbers.length > 0 ? ['', label, ...sectionRows(numbers, sections)] : [];
   return [
     ...(namings.length === 0 ? [`${name} is on none of the pages that could be read`] : []),
     ...bySection([], namings, sections, (naming) => [row(naming), `    “${naming.quote}”`]),
     ...listed('Not named in', notNamedIn),
+    ...listed('Not in these sections, but what is said outside them may apply', doubtfulIn),
     ...listed('Unknown, as pages are missing or unreadable, in', unknownIn),
   ];
 }

@@ -1,12 +1,16 @@
-import { stat } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { finished } from 'node:stream/promises';
+import { setTimeout } from 'node:timers/promises';
 import { PdfError } from '@leads/spec-reader/pages/pdf-error';
-import type { Run } from './processes/pool';
+import type { RunTask } from './processes/pool';
 import type { Batch, PageRange, ReaderTasks } from './reader.worker';
 import { READERS, withReader } from './readers';
 
+type Reader = RunTask<ReaderTasks>;
+
 interface Spread<T> {
   path: string;
-  read(run: Run<ReaderTasks>, range: PageRange): Promise<Batch<T>>;
+  read(run: Reader, range: PageRange): Promise<Batch<T>>;
   /** Gets each page once, in batches that come nearly in order. */
   take(pages: T[]): unknown;
   stopping?: AbortSignal;
@@ -15,7 +19,7 @@ interface Spread<T> {
 /** Short, so that the readers finish together. */
 const RANGE = { pages: 25, bytes: 1024 ** 2 };
 /** Files that are read together take turns of this length. */
-const TURN_MILLISECONDS = 4000;
+const TURN_MILLISECONDS = 1000;
 
 function rangesOf(pageCount: number, bytes: number): PageRange[] {
   const length = Math.min(Math.ceil((pageCount * RANGE.bytes) / bytes), RANGE.pages);
@@ -25,41 +29,61 @@ function rangesOf(pageCount: number, bytes: number): PageRange[] {
   }));
 }
 
+/** PDFium takes a failed read for a gap in the file. This fails instead, and fills the cache. */
+async function readThrough(path: string): Promise<number> {
+  const stream = createReadStream(path, { highWaterMark: RANGE.bytes });
+  await finished(stream.resume());
+  return stream.bytesRead;
+}
+
+function isStalled(work: Promise<unknown>): Promise<boolean> {
+  return Promise.race([
+    work.then(() => false),
+    setTimeout(TURN_MILLISECONDS, true, { ref: false }),
+  ]);
+}
+
 /** Reads every page of a file, with as many readers as it has work for. */
 export async function spreadOverReaders<T>(spread: Spread<T>): Promise<void> {
   const { path, read, take, stopping } = spread;
-  const { size } = await stat(path);
+  const bytes = await readThrough(path);
   let unread: PageRange[] | undefined;
   let anyPageOpened = false;
   const lanes: Promise<unknown>[] = [];
   const failures: unknown[] = [];
   const hasWork = (): boolean => unread?.length !== 0 && failures.length === 0;
 
-  async function readRanges(run: Run<ReaderTasks>, ranges: PageRange[]): Promise<void> {
+  /** Gives way to other files, and keeps no reader while `take` is held up. */
+  async function readRanges(run: Reader, othersWait: () => boolean): Promise<{ taking?: unknown }> {
     const deadline = performance.now() + TURN_MILLISECONDS;
-    for (let range; hasWork() && performance.now() < deadline && (range = ranges.shift());) {
+    for (let range; hasWork() && (range = unread?.shift());) {
       const batch = await read(run, range);
       const from = range.from + batch.pages.length;
-      if (from <= range.to) ranges.unshift({ ...range, from });
+      if (from <= range.to) unread?.unshift({ ...range, from });
       anyPageOpened ||= batch.anyPageOpened;
-      await take(batch.pages);
+      const taking = Promise.resolve(take(batch.pages));
+      if (await isStalled(taking)) return { taking };
+      if (othersWait() && performance.now() > deadline) break;
+    }
+    return {};
+  }
+
+  async function runLane(): Promise<void> {
+    while (hasWork()) {
+      const unfinished = await withReader(async (run, othersWait) => {
+        if (!hasWork()) return undefined;
+        const pageCount = await run('open', path);
+        unread ??= rangesOf(pageCount, bytes);
+        while (lanes.length < Math.min(READERS, unread.length)) addLane();
+        // A reader that cannot be asked to close the file has ended, which closes it.
+        return readRanges(run, othersWait).finally(() => run('close').catch(() => undefined));
+      }, stopping);
+      await unfinished?.taking;
     }
   }
 
-  async function takeTurn(run: Run<ReaderTasks>): Promise<void> {
-    if (!hasWork()) return;
-    const pageCount = await run('open', path);
-    unread ??= rangesOf(pageCount, size);
-    while (lanes.length < Math.min(READERS, unread.length)) addLane();
-    await readRanges(run, unread).finally(() => run('close'));
-  }
-
-  async function takeTurns(): Promise<void> {
-    while (hasWork()) await withReader(takeTurn, stopping);
-  }
-
   function addLane(): void {
-    lanes.push(takeTurns().catch((error: unknown) => failures.push(error)));
+    lanes.push(runLane().catch((error: unknown) => failures.push(error)));
   }
 
   addLane();

@@ -19,7 +19,7 @@ function startEngine(): Promise<Tesseract.Worker> {
   });
 }
 
-/** The lines in a picture, with boxes in its pixels. The engine lives as long as this thread. */
+/** The lines in a picture, with boxes in its pixels. The engine lives as long as this process. */
 export async function seeLines(
   picture: Buffer,
   layout: 'prose' | 'scattered',

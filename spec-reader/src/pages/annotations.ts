@@ -67,13 +67,16 @@ export function readStrikeAnnotations(
   page: Ptr,
   view: View,
 ): { strikeOuts: Box[]; drawnLines: Box[] } {
-  const strikeOuts: Rectangle[] = [];
-  const drawnLines: Rectangle[] = [];
+  const strikeOuts: Rectangle[][] = [];
+  const drawnLines: Rectangle[][] = [];
   visitAnnotations(page, (annotation) => {
     const subtype = pdfium.FPDFAnnot_GetSubtype(annotation);
-    if (subtype === STRIKE_OUT) strikeOuts.push(...markedRectangles(annotation));
-    if (subtype === LINE) drawnLines.push(...lineRectangle(annotation));
+    if (subtype === STRIKE_OUT) strikeOuts.push(markedRectangles(annotation));
+    if (subtype === LINE) drawnLines.push(lineRectangle(annotation));
   });
   const place = (rectangle: Rectangle): Box | [] => view.place('', rectangle) ?? [];
-  return { strikeOuts: strikeOuts.flatMap(place), drawnLines: drawnLines.flatMap(place) };
+  return {
+    strikeOuts: strikeOuts.flat().flatMap(place),
+    drawnLines: drawnLines.flat().flatMap(place),
+  };
 }

@@ -11,6 +11,11 @@ export interface Characters {
   isUnmapped(offset: number): boolean;
 }
 
+/** PDFium puts it in place of a hyphen and the line break after it, and of a glyph mapped to zero. */
+export const LINE_END_HYPHEN = '\ufffe';
+/** Takes the place of a character that is left out, so that the others keep their offsets. */
+export const GONE = '\ufffd';
+
 /** PDFium counts omitted characters too, and a surrogate pair as one. Its anchors say where. */
 function indexShifts(textPage: Ptr, length: number): Int32Array {
   const count = pdfium.EPDFText_GetCharToTextMap(textPage, NULL_PTR, 0);
@@ -33,7 +38,9 @@ export function withCharacters<T>(page: Ptr, use: (characters: Characters) => T)
   const shifts = indexShifts(textPage, text.length);
   const indexOf = (offset: number): number => offset + (shifts[offset] ?? 0);
   const result = use({
-    text,
+    text: text.replaceAll(LINE_END_HYPHEN, (mark, offset: number) =>
+      pdfium.FPDFText_IsHyphen(textPage, indexOf(offset)) === 1 ? mark : GONE,
+    ),
     omitted: Math.max(pdfium.FPDFText_CountChars(textPage) - text.length, 0),
     rectanglesAt: (offsets) =>
       floatsFrom(4 * offsets.length, (room) =>

@@ -9,23 +9,22 @@ export function offsetBy(pointer: Ptr, bytes: number): Ptr {
   return (pointer + BigInt(bytes)) as Ptr;
 }
 
-export function withRoom<T>(bytes: number, use: (room: Ptr) => T): T {
+/** What a call returns through a pointer. */
+export function bytesFrom(bytes: number, call: (room: Ptr) => unknown): Uint8Array {
   const room = memory.alloc(bytes);
-  const result = use(room);
+  call(room);
+  const result = memory.readBytes(room, bytes);
   memory.free(room);
   return result;
 }
 
-/** What a call returns through a pointer. */
-export function bytesFrom(bytes: number, call: (room: Ptr) => unknown): Uint8Array {
-  return withRoom(bytes, (room) => {
-    call(room);
-    return memory.readBytes(room, bytes);
-  });
-}
-
+/** Zero where the call fails. */
 export function floatsFrom(count: number, call: (room: Ptr) => unknown): Float32Array {
-  return new Float32Array(bytesFrom(4 * count, call).buffer);
+  const { buffer } = bytesFrom(4 * count, (room) => {
+    memory.writeBytes(room, new Uint8Array(4 * count));
+    call(room);
+  });
+  return new Float32Array(buffer);
 }
 
 /** `bytes` includes the two that end the text. */
@@ -35,11 +34,11 @@ export function textFrom(bytes: number, call: (room: Ptr) => unknown): string {
     : '';
 }
 
-const CONFIG = { bytes: 64, version: 2, fontFoldersAt: 8, unusedAt: 56 };
+const CONFIG = { bytes: 64, version: 2, fontFoldersAt: 8, emptyListAt: 56 };
 
 // With an empty list of font folders, a file reads the same whatever fonts the machine has.
 const config = memory.alloc(CONFIG.bytes);
 memory.writeBytes(config, new Uint8Array(CONFIG.bytes));
 memory.poke(config, 'i32', CONFIG.version);
-memory.poke(config, 'ptr', offsetBy(config, CONFIG.unusedAt), CONFIG.fontFoldersAt);
+memory.poke(config, 'ptr', offsetBy(config, CONFIG.emptyListAt), CONFIG.fontFoldersAt);
 pdfium.FPDF_InitLibraryWithConfig(config);

@@ -136,6 +136,23 @@ describe('readability', () => {
     pdf.text('REVIEWED FOR CODE COMPLIANCE\nJob copy, to remain on site', 72, 72);
   };
   const recognised = (pdf) => scan(pdf).addContent('3 Tr').text('Addendum 1');
+  const unmapped = (rows) => (pdf) => {
+    const Encoding = { Differences: [65, 'g1', 'g2', 'g3'] };
+    const widths = { FirstChar: 65, LastChar: 67, Widths: [500, 500, 500] };
+    const font = pdf.ref({
+      Type: 'Font',
+      Subtype: 'Type1',
+      BaseFont: 'Custom',
+      Encoding,
+      ...widths,
+    });
+    font.end();
+    pdf.page.fonts.Unmapped = font;
+    for (let row = 0; row < rows; row++) {
+      pdf.fontSize(5).text(`${row}.`, 72, 80 + 6 * row);
+      pdf.addContent(`BT /Unmapped 5 Tf 1 0 0 -1 100 ${84 + 6 * row} Tm (ABCABCABC) Tj ET`);
+    }
+  };
   const lettered = (pdf) => {
     outlines(pdf);
     pdf.text('Flashing at parapet. '.repeat(40));
@@ -152,6 +169,8 @@ describe('readability', () => {
     ['outlined lettering', false, outlines],
     ['outlined lettering with a stamp', false, stamped(outlines)],
     ['glyphs that stand for no letters', false, unicodeText('\ue001\ue002\ue003 \ue004\ue005 1')],
+    ['glyphs that are mapped to zero', false, unicodeText('\0\0\0 \0\0 1')],
+    ...[30, 55, 100].map((rows) => [`${rows} names in an unmapped font`, false, unmapped(rows)]),
   ])('%s: readable is %s', async (_, readable, drawing) => {
     expect(await readOne(drawing)).toMatchObject({ readable });
   });

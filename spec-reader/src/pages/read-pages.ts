@@ -1,5 +1,6 @@
 import { readAnnotations } from './annotations';
 import { isMostlyArtwork } from './artwork';
+import { isPageDamaged } from './damage';
 import { memoryGauge } from './memory-gauge';
 import { openPdf, type OpenPdf } from './open-pdf';
 import type { Page } from './page';
@@ -11,6 +12,7 @@ import { viewOf } from './view';
 export interface PageSource extends Pick<OpenPdf, 'pageCount' | 'close'> {
   /** A page that is too damaged to open has no size. This blocks its thread. */
   read(number: number): Page;
+  isDamaged(number: number): boolean;
 }
 
 function readPage({ document }: OpenPdf, number: number): Page {
@@ -28,18 +30,22 @@ function readPage({ document }: OpenPdf, number: number): Page {
 export function openPages(path: string): PageSource {
   let pdf = openPdf(path);
   let isSpent = memoryGauge();
+
+  function current(): OpenPdf {
+    // Only closing the file makes PDFium let go of what it has parsed.
+    if (isSpent()) {
+      const spent = pdf;
+      pdf = openPdf(path);
+      spent.close();
+      isSpent = memoryGauge();
+    }
+    return pdf;
+  }
+
   return {
     pageCount: pdf.pageCount,
-    read(number) {
-      // Only closing the file makes PDFium let go of what it has parsed.
-      if (isSpent()) {
-        const spent = pdf;
-        pdf = openPdf(path);
-        spent.close();
-        isSpent = memoryGauge();
-      }
-      return readPage(pdf, number);
-    },
+    read: (number) => readPage(current(), number),
+    isDamaged: (number) => isPageDamaged(current(), number),
     close: () => pdf.close(),
   };
 }

@@ -1,4 +1,4 @@
-import { withCharacters, type Characters } from './characters';
+import { GONE, LINE_END_HYPHEN, withCharacters, type Characters } from './characters';
 import type { Word } from './page';
 import type { Ptr } from './pdfium';
 import { findStrikes, isStruck, type Strike } from './strikes';
@@ -11,7 +11,7 @@ export interface TextLayer {
 }
 
 /** A word, with the offsets of the characters at its ends. */
-interface Run {
+interface Token {
   text: string;
   first: number;
   last: number;
@@ -20,10 +20,8 @@ interface Run {
 
 const MAX_GARBLED_SHARE = 0.3;
 const WORDS_SAMPLED = 100;
-/** PDFium puts it in place of a hyphen and the line break after it. */
-const LINE_END_HYPHEN = '\ufffe';
-/** Takes the place of a character that is left out, so that the others keep their offsets. */
-const GONE = '\ufffd';
+/** Its multiples fall evenly on the columns of any table, as every second or third word would not. */
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 const MEANINGLESS = /(?![\s\ufffe])[\p{Cc}\p{Co}\p{Cn}\p{Cs}]/gu;
 const BEYOND_ASCII = /[^ -~\r\n]+/g;
 const WORD_OR_BREAK = /[^\s\ufffd\ufffe](?:[^\s\ufffe]*[^\s\ufffd])?|[\n\ufffe]/g;
@@ -34,7 +32,7 @@ function withoutMeaningless(text: string): string {
   );
 }
 
-function runOf({ 0: printed, index: first }: RegExpExecArray): Run {
+function tokenOf({ 0: printed, index: first }: RegExpExecArray): Token {
   const endsInPair = (printed.codePointAt(printed.length - 2) ?? 0) > 0xffff;
   const endsLine = printed.endsWith(LINE_END_HYPHEN);
   const kept = printed.includes(GONE) ? printed.replaceAll(GONE, '') : printed;
@@ -42,23 +40,23 @@ function runOf({ 0: printed, index: first }: RegExpExecArray): Run {
   return { text, first, last: first + printed.length - (endsInPair ? 2 : 1), endsLine };
 }
 
-function runsIn(text: string): Run[] {
-  const runs: Run[] = [];
+function tokensIn(text: string): Token[] {
+  const tokens: Token[] = [];
   for (let match, latest; (match = WORD_OR_BREAK.exec(text));) {
-    if (match[0] !== '\n') runs.push((latest = runOf(match)));
+    if (match[0] !== '\n') tokens.push((latest = tokenOf(match)));
     else if (latest) latest.endsLine = true;
   }
-  return runs;
+  return tokens;
 }
 
 /** A word runs straight, at whatever angle, so the characters at its ends bound it. */
-function linesOf(runs: Run[], characters: Characters, view: View): Word[][] {
+function linesOf(tokens: Token[], characters: Characters, view: View): Word[][] {
   const ends: number[] = [];
-  for (const { first, last } of runs) ends.push(first, last);
+  for (const { first, last } of tokens) ends.push(first, last);
   const corners = characters.rectanglesAt(ends);
   let line: Word[] = [];
   const lines = [line];
-  runs.forEach(({ text, endsLine }, at) => {
+  tokens.forEach(({ text, endsLine }, at) => {
     const word = view.place(text, rectangleAround(corners, 8 * at, 8 * (at + 1)));
     if (word) line.push(word);
     if (endsLine) lines.push((line = []));
@@ -66,14 +64,15 @@ function linesOf(runs: Run[], characters: Characters, view: View): Word[][] {
   return lines.filter((words) => words.length > 0);
 }
 
-const lengthOf = (runs: Run[]): number => runs.reduce((sum, { text }) => sum + text.length, 0);
+const lengthOf = (tokens: Token[]): number =>
+  tokens.reduce((sum, { text }) => sum + text.length, 0);
 
-function isGarbled(text: string, runs: Run[], characters: Characters): boolean {
+function isGarbled(text: string, tokens: Token[], characters: Characters): boolean {
   const dropped = characters.omitted + text.split(GONE).length - 1;
-  const kept = lengthOf(runs);
-  const step = Math.ceil(runs.length / WORDS_SAMPLED);
-  const sample = runs.filter((_, at) => at % step === 0);
-  const unmapped = step * lengthOf(sample.filter(({ first }) => characters.isUnmapped(first)));
+  const kept = lengthOf(tokens);
+  const share = Math.min(WORDS_SAMPLED / tokens.length, 1);
+  const sample = tokens.filter((_, at) => (at * GOLDEN_RATIO) % 1 < share);
+  const unmapped = lengthOf(sample.filter(({ first }) => characters.isUnmapped(first))) / share;
   return dropped + unmapped > MAX_GARBLED_SHARE * (dropped + kept);
 }
 
@@ -95,13 +94,13 @@ function withoutStruck(
 export function readTextLayer(page: Ptr, view: View): TextLayer {
   return withCharacters(page, (characters) => {
     const text = withoutMeaningless(characters.text);
-    const runs = runsIn(text);
-    const printed = linesOf(runs, characters, view);
+    const tokens = tokensIn(text);
+    const printed = linesOf(tokens, characters, view);
     const strikes = findStrikes(page, view, printed);
     const lines =
       strikes.length > 0
-        ? linesOf(runsIn(withoutStruck(text, strikes, characters, view)), characters, view)
+        ? linesOf(tokensIn(withoutStruck(text, strikes, characters, view)), characters, view)
         : printed;
-    return { lines, isGarbled: isGarbled(text, runs, characters) };
+    return { lines, isGarbled: isGarbled(text, tokens, characters) };
   });
 }

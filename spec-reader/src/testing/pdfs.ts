@@ -19,6 +19,15 @@ export function makePdf(pages: (string | Drawing)[], options: PDFKit.PDFDocument
   return buffer(pdf);
 }
 
+/** Overwrites a byte of a plain page's text, at a share of the way through it. */
+export function damaged(sound: Buffer, page: number, share = 0.5) {
+  const streams = [...sound.toString('latin1').matchAll(/(?<=\nstream\n).*?(?=\nendstream)/gs)];
+  const { index, 0: stream } = streams[page - 1];
+  const bytes = Buffer.from(sound);
+  bytes[index + Math.floor(share * (stream.length - 1))] ^= 0xff;
+  return bytes;
+}
+
 /** A picture over the whole page, as a scanner makes. */
 export const scan: Drawing = (pdf) =>
   pdf.addContent('q 612 0 0 792 0 0 cm BI /W 1 /H 1 /BPC 8 /CS /G /F /AHx ID 80> EI Q');

@@ -78,6 +78,11 @@ test("a signal to the server's whole group blames no file", async () => {
   expect(await pool(firstPageOf(sound, () => latestChild.kill('SIGTERM')))).toBe('Roof');
 });
 
+test('a kill from outside, as when the machine is short of memory, blames no file', async () => {
+  const reading = poolOfOne()(firstPageOf(endless, () => latestChild.kill('SIGKILL')));
+  await expect(reading).rejects.toThrow("A reader's process ended with SIGKILL");
+});
+
 test('a process that ended while idle is replaced', async () => {
   const pool = poolOfOne();
   await pool(firstPageOf(sound));

@@ -3,14 +3,14 @@ import type { Tasks } from './messages';
 import { startWorker, type WorkerProcess } from './worker-process';
 
 /** @throws PdfError, also when the task crashes its process or overruns its time or memory. */
-export type Run<T extends Tasks> = <Name extends keyof T & string>(
+export type RunTask<T extends Tasks> = <Name extends keyof T & string>(
   name: Name,
   ...input: Parameters<T[Name]>
 ) => Promise<Awaited<ReturnType<T[Name]>>>;
 
 /** Waits its turn, and then gives `use` one process to itself. */
 export type Pool<T extends Tasks> = <Result>(
-  use: (run: Run<T>) => Promise<Result>,
+  use: (run: RunTask<T>, othersWait: () => boolean) => Promise<Result>,
   stopping?: AbortSignal,
 ) => Promise<Result>;
 
@@ -48,7 +48,7 @@ export function processPool<T extends Tasks>(options: PoolOptions): Pool<T> {
       };
       stopping?.addEventListener('abort', stop);
       try {
-        return await use(run as Run<T>);
+        return await use(run as RunTask<T>, () => inTurn.pendingCount > 0);
       } finally {
         stopping?.removeEventListener('abort', stop);
         if (worker) giveBack(worker);

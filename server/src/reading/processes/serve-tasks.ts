@@ -1,7 +1,8 @@
 import { Worker } from 'node:worker_threads';
 import { PdfError } from '@leads/spec-reader/pages/pdf-error';
 import { distPath } from '../../dist-path';
-import { STOP_SIGNALS, type Call, type Outcome, type Tasks } from './messages';
+import type { Call, Outcome, Tasks } from './messages';
+import { STOP_SIGNALS } from './signals';
 
 async function outcomeOf(tasks: Tasks, { name, input }: Call): Promise<Outcome> {
   try {

@@ -2,7 +2,8 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { PdfError } from '@leads/spec-reader/pages/pdf-error';
 import { distPath } from '../../dist-path';
-import { STOP_SIGNALS, type Call, type Outcome } from './messages';
+import type { Call, Outcome } from './messages';
+import { isFaultOfFile } from './signals';
 
 export interface WorkerProcess {
   /** One call at a time. Once the process has ended, each is rejected with the reason. */
@@ -11,17 +12,16 @@ export interface WorkerProcess {
   hasEnded(): boolean;
 }
 
-/**
- * None of the server's settings, which hold secrets. Without the padding, glibc hands each page's
- * memory back and asks for it again, which takes a third of the time on plain pages.
- */
-const ENVIRONMENT = { MALLOC_TOP_PAD_: String(16 * 1024 ** 2) };
+/** None of the server's settings, which hold secrets. */
+const ENVIRONMENT = {
+  LD_LIBRARY_PATH: process.env.LD_LIBRARY_PATH,
+  // Otherwise glibc hands each page's memory back and asks again, for up to a third of the time.
+  MALLOC_TOP_PAD_: String(16 * 1024 ** 2),
+};
 
-/** A crash ends in a signal, as does the watchdog's kill. Windows has none to tell them by. */
 function reasonFor(status: number | null, signal: NodeJS.Signals | null): Error {
-  const isCrash = signal ? !STOP_SIGNALS.includes(signal) : process.platform === 'win32';
   const cause = new Error(`A reader's process ended with ${signal ?? `status ${status}`}`);
-  return isCrash ? new PdfError('too_complex', { cause }) : cause;
+  return isFaultOfFile(signal) ? new PdfError('too_complex', { cause }) : cause;
 }
 
 export function startWorker(name: string, timeLimitSeconds: number): WorkerProcess {
@@ -50,7 +50,10 @@ export function startWorker(name: string, timeLimitSeconds: number): WorkerProce
       child.send(call);
       const [outcome] = (await once(child, 'message', { signal })) as [Outcome];
       if ('result' in outcome) return outcome.result;
-      throw 'refusal' in outcome ? new PdfError(outcome.refusal) : outcome.fault;
+      if ('refusal' in outcome) throw new PdfError(outcome.refusal);
+      // It may have been left holding PDFium's memory.
+      end(outcome.fault);
+      throw outcome.fault;
     } catch (error) {
       throw signal.reason ?? error;
     } finally {
