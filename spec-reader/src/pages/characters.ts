@@ -15,6 +15,7 @@ export interface Characters {
 export const LINE_END_HYPHEN = '\ufffe';
 /** Takes the place of a character that is left out, so that the others keep their offsets. */
 export const GONE = '\ufffd';
+const SURROGATE = /[\ud800-\udfff]/;
 
 /** PDFium counts omitted characters too, and a surrogate pair as one. Its anchors say where. */
 function indexShifts(textPage: Ptr, length: number): Int32Array {
@@ -35,13 +36,15 @@ export function withCharacters<T>(page: Ptr, use: (characters: Characters) => T)
   const textPage = pdfium.FPDFText_LoadPage(page);
   const units = pdfium.EPDFText_GetTextFull(textPage, NULL_PTR, 0);
   const text = textFrom(2 * units, (room) => pdfium.EPDFText_GetTextFull(textPage, room, units));
-  const shifts = indexShifts(textPage, text.length);
-  const indexOf = (offset: number): number => offset + (shifts[offset] ?? 0);
+  const surplus = pdfium.FPDFText_CountChars(textPage) - text.length;
+  const isOneToOne = surplus === 0 && !SURROGATE.test(text);
+  const shifts = isOneToOne ? undefined : indexShifts(textPage, text.length);
+  const indexOf = (offset: number): number => offset + (shifts?.[offset] ?? 0);
   const result = use({
     text: text.replaceAll(LINE_END_HYPHEN, (mark, offset: number) =>
       pdfium.FPDFText_IsHyphen(textPage, indexOf(offset)) === 1 ? mark : GONE,
     ),
-    omitted: Math.max(pdfium.FPDFText_CountChars(textPage) - text.length, 0),
+    omitted: Math.max(surplus, 0),
     rectanglesAt: (offsets) =>
       floatsFrom(4 * offsets.length, (room) =>
         offsets.forEach((offset, at) =>

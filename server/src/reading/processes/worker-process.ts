@@ -16,7 +16,7 @@ export interface WorkerProcess {
 const ENVIRONMENT = {
   LD_LIBRARY_PATH: process.env.LD_LIBRARY_PATH,
   // Otherwise glibc hands each page's memory back and asks again, for up to a third of the time.
-  MALLOC_TOP_PAD_: String(16 * 1024 ** 2),
+  GLIBC_TUNABLES: 'glibc.malloc.top_pad=0x1000000:glibc.malloc.tcache_count=4000',
 };
 
 function reasonFor(status: number | null, signal: NodeJS.Signals | null): Error {
