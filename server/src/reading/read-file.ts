@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { access, constants, stat } from 'node:fs/promises';
 import { PassThrough, type Writable } from 'node:stream';
 import type { Reading } from '@leads/contract/reading/reading';
@@ -63,7 +64,9 @@ export async function readFile(path: string, { ocr }: { ocr?: boolean }): Promis
   }
   const [reading, damaged] = await Promise.all([
     readSpecification(arriving()),
-    extractInto(extracted, path).then(() => damagedPagesOf(path)),
+    // Not before a page has come, so that a file which is refused is not searched.
+    once(extracted, 'readable').then(() => damagedPagesOf(path)),
+    extractInto(extracted, path),
   ]).finally(() => extracted.destroy());
   const unreadablePages = pages.flatMap(({ number, readable }) =>
     readable && !damaged.includes(number) ? [] : number,

@@ -1,6 +1,8 @@
 import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
 import { finished } from 'node:stream/promises';
 import { setTimeout } from 'node:timers/promises';
+import { limits } from '@leads/contract/limits';
 import { PdfError } from '@leads/spec-reader/pages/pdf-error';
 import type { RunTask } from './processes/pool';
 import type { Batch, PageRange, ReaderTasks } from './reader.worker';
@@ -30,10 +32,8 @@ function rangesOf(pageCount: number, bytes: number): PageRange[] {
 }
 
 /** PDFium takes a failed read for a gap in the file. This fails instead, and fills the cache. */
-async function readThrough(path: string): Promise<number> {
-  const stream = createReadStream(path, { highWaterMark: RANGE.bytes });
-  await finished(stream.resume());
-  return stream.bytesRead;
+async function readThrough(path: string): Promise<void> {
+  await finished(createReadStream(path, { highWaterMark: RANGE.bytes }).resume());
 }
 
 function isStalled(work: Promise<unknown>): Promise<boolean> {
@@ -46,7 +46,8 @@ function isStalled(work: Promise<unknown>): Promise<boolean> {
 /** Reads every page of a file, with as many readers as it has work for. */
 export async function spreadOverReaders<T>(spread: Spread<T>): Promise<void> {
   const { path, read, take, stopping } = spread;
-  const bytes = await readThrough(path);
+  const { size: bytes } = await stat(path);
+  if (bytes <= limits.pdfBytes) await readThrough(path);
   let unread: PageRange[] | undefined;
   let anyPageOpened = false;
   const lanes: Promise<unknown>[] = [];

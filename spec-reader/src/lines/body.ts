@@ -71,7 +71,11 @@ function runningRows(edge: EdgeRow[], nearby: EdgeRow[]): Row[] {
 function layOut(page: TextPage): LaidOutPage {
   const { number, width, height } = page;
   const isSheet = width > MIN_SHEET_WIDTH && width > height;
-  const rows = isSheet ? [] : columnsOf(page).flatMap(withoutMarginNumbers);
+  const rows = isSheet
+    ? []
+    : columnsOf(page)
+        .map(withoutMarginNumbers)
+        .reduce((all, column) => all.concat(column));
   return { number, width, rows, edges: edgesOf(rows, height) };
 }
 

@@ -51,7 +51,8 @@ function isAmongProducts(passage: Passage): boolean {
 
 /** `isTechnical` for a section that specifies products, where weaker cues are trusted. */
 export function namingsIn(passages: Passage[], isTechnical: boolean): Namings {
-  const placed = [hardwareMakers, tabledMakers, columnMakers, listedMakers]
+  const hasTables = passages.some(({ text }) => text.includes('\t'));
+  const placed = [...(hasTables ? [hardwareMakers, tabledMakers, columnMakers] : []), listedMakers]
     .flatMap((find) => find(passages))
     .filter((naming) => !isSetCode(naming));
   const acquaintance = acquaintanceOf(passages, placed);

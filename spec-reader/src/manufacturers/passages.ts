@@ -30,14 +30,16 @@ export interface Naming {
 const MASTER_TEXT = /\[[^[\]]{0,400}\]|<[^<>]{0,200}>/g;
 const HEADING_END = /[:\t]| [-–] (?=.{0,30}[a-z])/;
 const MAX_HEADING_LENGTH = 80;
-const SENTENCE = /\b(?:shall|provide|furnish|is|are|must|will)\b|\. (?<=[a-z]{3}\. )/i;
+const SENTENCE = /\b(?:shall|provide|furnish|is|are|must|will)\b/i;
+const FULL_STOP = /[a-z]{3}\. /i;
 
 function headingOf(text: string): string {
   const marked = text.search(HEADING_END);
   const whole = text.trimEnd();
   const end = marked >= 0 ? marked : whole.length - Number(whole.endsWith('.'));
   const heading = end > MAX_HEADING_LENGTH ? '' : text.slice(0, end);
-  return SENTENCE.test(heading) ? '' : heading.trim();
+  const isSentence = SENTENCE.test(heading) || (heading.includes('. ') && FULL_STOP.test(heading));
+  return isSentence ? '' : heading.trim();
 }
 
 function withoutMasterText(text: string): string {

@@ -17,7 +17,8 @@ const ITEM = /^(\(?)(\d{1,2}|([a-zA-Z])\3?|[ivx]{2,4})(\.\)?|\)[.)]?)(?:\s|$|(?=
 const DECIMAL_ITEM = /^\.(\d{1,2})\s/;
 const BULLET = /^(?:[•·▪■●○◦‣§*–-]|o(?=\t| \p{Lu}))\s/u;
 
-function itemLabel([whole, open = '', mark = '', letter, close = '']: RegExpExecArray): Label {
+function itemLabel(match: RegExpExecArray): Label {
+  const { 0: whole, 1: open = '', 2: mark = '', 3: letter, 4: close = '' } = match;
   const { length } = whole;
   if (/\d/.test(mark)) return { style: `${open}1${close}`, ordinal: Number(mark), length };
   if (!letter) return { style: `${open}i${close}`, ordinal: 2, length };

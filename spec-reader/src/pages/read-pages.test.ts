@@ -101,6 +101,15 @@ describe('boxes', () => {
     );
   });
 
+  test('are right to the last of thousands of words', async () => {
+    const { lines } = await readOne((pdf) => {
+      for (let row = 0; row < 100; row++) pdf.fontSize(4).text('ab '.repeat(30), 72, 72 + 6 * row);
+    });
+    expect(lines.map((line) => line.map(({ top }) => Math.round((top - 72) / 6) + 1))).toEqual(
+      Array.from({ length: 100 }, (_, row) => Array(30).fill(row + 1)),
+    );
+  });
+
   test('enclose text that runs up the page', async () => {
     const page = await readOne((pdf) => roofing({})(pdf.rotate(-90, { origin: [100, 200] })));
     expect(page.lines).toMatchObject([[{ text: 'Roofing', ...box(100, 158, 112, 200) }]]);

@@ -2,6 +2,7 @@ import { GONE, LINE_END_HYPHEN, withCharacters, type Characters } from './charac
 import type { Word } from './page';
 import type { Ptr } from './pdfium';
 import { findStrikes, isStruck, type Strike } from './strikes';
+import { tokensIn, type Tokens } from './tokens';
 import { rectangleAround, type View } from './view';
 
 export interface TextLayer {
@@ -10,21 +11,12 @@ export interface TextLayer {
   isGarbled: boolean;
 }
 
-/** A word, with the offsets of the characters at its ends. */
-interface Token {
-  text: string;
-  first: number;
-  last: number;
-  endsLine: boolean;
-}
-
 const MAX_GARBLED_SHARE = 0.3;
 const WORDS_SAMPLED = 100;
 /** Its multiples fall evenly on the columns of any table, as every second or third word would not. */
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 const MEANINGLESS = /(?![\s\ufffe])[\p{Cc}\p{Co}\p{Cn}\p{Cs}]/gu;
 const BEYOND_ASCII = /[^ -~\r\n]+/g;
-const WORD_OR_BREAK = /[^\s\ufffd\ufffe](?:[^\s\ufffe]*[^\s\ufffd])?|[\n\ufffe]/g;
 
 function withoutMeaningless(text: string): string {
   return text.replace(BEYOND_ASCII, (rare) =>
@@ -32,47 +24,31 @@ function withoutMeaningless(text: string): string {
   );
 }
 
-function tokenOf({ 0: printed, index: first }: RegExpExecArray): Token {
-  const endsInPair = (printed.codePointAt(printed.length - 2) ?? 0) > 0xffff;
-  const endsLine = printed.endsWith(LINE_END_HYPHEN);
-  const kept = printed.includes(GONE) ? printed.replaceAll(GONE, '') : printed;
-  const text = endsLine ? kept.replace(LINE_END_HYPHEN, '-') : kept;
-  return { text, first, last: first + printed.length - (endsInPair ? 2 : 1), endsLine };
-}
-
-function tokensIn(text: string): Token[] {
-  const tokens: Token[] = [];
-  for (let match, latest; (match = WORD_OR_BREAK.exec(text));) {
-    if (match[0] !== '\n') tokens.push((latest = tokenOf(match)));
-    else if (latest) latest.endsLine = true;
-  }
-  return tokens;
-}
-
 /** A word runs straight, at whatever angle, so the characters at its ends bound it. */
-function linesOf(tokens: Token[], characters: Characters, view: View): Word[][] {
-  const ends: number[] = [];
-  for (const { first, last } of tokens) ends.push(first, last);
+function linesOf({ texts, ends, lineEnds }: Tokens, characters: Characters, view: View): Word[][] {
   const corners = characters.rectanglesAt(ends);
-  let line: Word[] = [];
-  const lines = [line];
-  tokens.forEach(({ text, endsLine }, at) => {
-    const word = view.place(text, rectangleAround(corners, 8 * at, 8 * (at + 1)));
-    if (word) line.push(word);
-    if (endsLine) lines.push((line = []));
-  });
-  return lines.filter((words) => words.length > 0);
+  const lines: Word[][] = [];
+  let at = 0;
+  for (const lineEnd of lineEnds) {
+    const line: Word[] = [];
+    for (; at < lineEnd; at++) {
+      const word = view.place(texts[at] ?? '', rectangleAround(corners, 8 * at, 8 * (at + 1)));
+      if (word) line.push(word);
+    }
+    if (line.length > 0) lines.push(line);
+  }
+  return lines;
 }
 
-const lengthOf = (tokens: Token[]): number =>
-  tokens.reduce((sum, { text }) => sum + text.length, 0);
-
-function isGarbled(text: string, tokens: Token[], characters: Characters): boolean {
+function isGarbled(text: string, { texts, ends }: Tokens, characters: Characters): boolean {
   const dropped = characters.omitted + text.split(GONE).length - 1;
-  const kept = lengthOf(tokens);
-  const share = Math.min(WORDS_SAMPLED / tokens.length, 1);
-  const sample = tokens.filter((_, at) => (at * GOLDEN_RATIO) % 1 < share);
-  const unmapped = lengthOf(sample.filter(({ first }) => characters.isUnmapped(first))) / share;
+  const share = Math.min(WORDS_SAMPLED / texts.length, 1);
+  let [kept, unmapped] = [0, 0];
+  texts.forEach(({ length }, at) => {
+    kept += length;
+    const isSampled = at * GOLDEN_RATIO - Math.floor(at * GOLDEN_RATIO) < share;
+    if (isSampled && characters.isUnmapped(ends[2 * at] ?? 0)) unmapped += length / share;
+  });
   return dropped + unmapped > MAX_GARBLED_SHARE * (dropped + kept);
 }
 

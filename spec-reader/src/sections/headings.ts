@@ -77,10 +77,11 @@ function opensPartOne(below: Row[]): boolean {
 
 /** `following` is the next page's body, where Part 1 may fall. */
 export function headingsOf({ body, width }: BodyPage, following: Row[]): Heading[] {
-  const candidates = body.flatMap((row, at) => {
+  const candidates: { row: Row; at: number; match: RegExpExecArray }[] = [];
+  body.forEach((row, at) => {
     const text = numberFirst(row);
     const match = MAY_BE_HEADING.test(text) && HEADING.exec(plain(text));
-    return match ? { row, at, match } : [];
+    if (match) candidates.push({ row, at, match });
   });
   const isContents = candidates.length >= MIN_CONTENTS_ENTRIES;
   const rows = body.concat(following.slice(0, 2));
