@@ -22,17 +22,26 @@ const MAX_MILLISECONDS = 2000;
 
 let source: PageSource | undefined;
 
-function readBatch<T>({ from, to }: PageRange, keep: (page: Page) => T): Batch<T> {
+function whileInTime<T>(
+  { from, to }: PageRange,
+  visit: (open: PageSource, number: number) => T,
+): T[] {
   assert(source, 'No file is open');
   const deadline = performance.now() + MAX_MILLISECONDS;
-  const batch: Batch<T> = { pages: [], anyPageOpened: false };
+  const pages: T[] = [];
   for (let number = from; number <= to; number++) {
-    const page = source.read(number);
-    batch.pages.push(keep(page));
-    batch.anyPageOpened ||= page.width > 0;
+    pages.push(visit(source, number));
     if (performance.now() > deadline) break;
   }
-  return batch;
+  return pages;
+}
+
+function readBatch<T extends { width: number }>(
+  range: PageRange,
+  keep: (page: Page) => T,
+): Batch<T> {
+  const pages = whileInTime(range, (open, number) => keep(open.read(number)));
+  return { pages, anyPageOpened: pages.some(({ width }) => width > 0) };
 }
 
 const tasks = {
@@ -49,8 +58,11 @@ const tasks = {
     const part = { start, end: end + MAX_STREAM_BYTES, highWaterMark: MAX_STREAM_BYTES };
     return hasDamagedStream(Buffer.concat(await createReadStream(path, part).toArray()));
   },
-  findDamage: (range: PageRange) =>
-    readBatch(range, ({ number }) => ({ number, isDamaged: source?.isDamaged(number) })),
+  findDamage: (range: PageRange) => ({
+    pages: whileInTime(range, (open, number) => ({ number, isDamaged: open.isDamaged(number) })),
+    // A file of which no page opens is refused when its text is read.
+    anyPageOpened: true,
+  }),
   async understand(pages: StoredPage[]) {
     // Loaded late, as most processes only read pages.
     const { readSpecification } = await import('@leads/spec-reader/read-specification');

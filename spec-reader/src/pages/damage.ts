@@ -4,7 +4,7 @@ import { bytesFrom, memory, NULL_PTR, pdfium } from './pdfium';
 
 // PDFium reads a damaged stream as far as it can and says nothing, so checksums are tested here.
 
-/** A page of text is far smaller. Larger streams are not tested. */
+/** A page of text is far smaller. Parts of a file that are tested apart overlap by this much. */
 export const MAX_STREAM_BYTES = 1024 ** 2;
 const UNPACKING = { maxOutputLength: 64 * MAX_STREAM_BYTES };
 const MAX_DICTIONARY_BYTES = 4096;
