@@ -1,4 +1,4 @@
-import { bytesFrom, memory, NULL_PTR, offsetBy, pdfium, textFrom, type Ptr } from './pdfium';
+import { bytesFrom, floatsFrom, NULL_PTR, offsetBy, pdfium, textFrom, type Ptr } from './pdfium';
 
 /** A page's text, and what PDFium knows of the character at each offset in it. */
 export interface Characters {
@@ -32,25 +32,6 @@ function indexShifts(textPage: Ptr, length: number): Int32Array {
   return shifts;
 }
 
-const RECTANGLE_BYTES = 16;
-const RECTANGLES_AT_ONCE = 2048;
-const shelf = memory.alloc(RECTANGLES_AT_ONCE * RECTANGLE_BYTES);
-/** Made once, as making a pointer costs a third as much as the call that takes it. */
-const slots = Array.from({ length: RECTANGLES_AT_ONCE }, (_, at) =>
-  offsetBy(shelf, at * RECTANGLE_BYTES),
-);
-
-function rectanglesOf(textPage: Ptr, indexes: number[]): Float32Array {
-  const bytes = new Uint8Array(indexes.length * RECTANGLE_BYTES);
-  for (let from = 0; from < indexes.length; from += RECTANGLES_AT_ONCE) {
-    const count = Math.min(indexes.length - from, RECTANGLES_AT_ONCE);
-    for (let at = 0; at < count; at++)
-      pdfium.FPDFText_GetLooseCharBox(textPage, indexes[from + at] ?? 0, slots[at] ?? shelf);
-    bytes.set(memory.readBytes(shelf, count * RECTANGLE_BYTES), from * RECTANGLE_BYTES);
-  }
-  return new Float32Array(bytes.buffer);
-}
-
 export function withCharacters<T>(page: Ptr, use: (characters: Characters) => T): T {
   const textPage = pdfium.FPDFText_LoadPage(page);
   const units = pdfium.EPDFText_GetTextFull(textPage, NULL_PTR, 0);
@@ -64,7 +45,12 @@ export function withCharacters<T>(page: Ptr, use: (characters: Characters) => T)
       pdfium.FPDFText_IsHyphen(textPage, indexOf(offset)) === 1 ? mark : GONE,
     ),
     omitted: Math.max(surplus, 0),
-    rectanglesAt: (offsets) => rectanglesOf(textPage, shifts ? offsets.map(indexOf) : offsets),
+    rectanglesAt: (offsets) =>
+      floatsFrom(4 * offsets.length, (room) =>
+        offsets.forEach((offset, at) =>
+          pdfium.FPDFText_GetLooseCharBox(textPage, indexOf(offset), offsetBy(room, 16 * at)),
+        ),
+      ),
     isUnmapped: (offset) => pdfium.FPDFText_HasUnicodeMapError(textPage, indexOf(offset)) === 1,
   });
   pdfium.FPDFText_ClosePage(textPage);
